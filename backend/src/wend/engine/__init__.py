@@ -1,0 +1,1 @@
+"""Graph search and route generation, independent of Flask and SQLAlchemy."""

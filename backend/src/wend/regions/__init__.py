@@ -1,0 +1,1 @@
+"""OpenStreetMap import, region files and geocoding."""
