@@ -1,0 +1,2 @@
+export const DEFAULT_WALKING_SPEED_KMH = 4.8;
+export const DEFAULT_AUTO_START_SPEED_KMH = 2.5;

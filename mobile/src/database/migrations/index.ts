@@ -1,0 +1,2 @@
+/** SQL scripts in order; `PRAGMA user_version` counts those applied. Append only. */
+export const MIGRATIONS: readonly string[] = [];

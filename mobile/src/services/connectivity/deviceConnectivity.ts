@@ -1,0 +1,16 @@
+import * as Network from 'expo-network';
+
+import type { Connectivity } from './connectivity';
+
+export const deviceConnectivity: Connectivity = {
+  async checkIsOnline() {
+    const state = await Network.getNetworkStateAsync();
+    return state.isConnected !== false;
+  },
+  onChange(listener) {
+    const subscription = Network.addNetworkStateListener((state) =>
+      listener(state.isConnected !== false),
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports an unhandled render error, which the error boundary keeps from the global handler. */
+  reportUnhandledError(error: unknown): void;
+}

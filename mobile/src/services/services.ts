@@ -1,0 +1,37 @@
+import type { AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
+
+import type { MapViewProps } from 'types/map';
+import type { Clock } from './clock/clock';
+import type { Connectivity } from './connectivity/connectivity';
+import type { CrashReporter } from './crashReporter/crashReporter';
+import type { Haptics } from './haptics/haptics';
+import type { HomeWidget } from './homeWidget/homeWidget';
+import type { LiveActivity } from './liveActivity/liveActivity';
+import type { LocationProvider } from './location/locationProvider';
+import type { NativeSignIn } from './nativeSignIn/nativeSignIn';
+import type { SqliteDriver } from './sqlite/sqliteDriver';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+
+/** Services whose implementation needs no phone-only module. */
+export interface SharedServices {
+  clock: Clock;
+  computeSha256: (text: string) => Promise<string>;
+  connectivity: Connectivity;
+  generateId: () => string;
+  httpClient: AxiosInstance;
+  settingsStorage: KeyValueStorage;
+  sqliteDriver: SqliteDriver;
+}
+
+/** Everything outside the app. An entry point builds one and passes it to `createApp`. */
+export interface Services extends SharedServices {
+  MapView: ComponentType<MapViewProps>;
+  crashReporter: CrashReporter;
+  haptics: Haptics;
+  homeWidget: HomeWidget;
+  liveActivity: LiveActivity;
+  locationProvider: LocationProvider;
+  nativeSignIn: NativeSignIn;
+  secureStorage: KeyValueStorage;
+}

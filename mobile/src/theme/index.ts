@@ -1,0 +1,3 @@
+export * from './paletteContext';
+export * from './palettes';
+export * from './scales';

@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Route } from './domain';
+
+/** The action that opened the Paywall, which resumes it after a purchase. */
+export type LockedAction =
+  | { type: 'distance'; requestedKm: number }
+  | { type: 'favourite'; route: Route }
+  | { type: 'wallpaper'; wallpaperId: string };
+
+export type TabParams = {
+  Home: undefined;
+  Favourites: undefined;
+  Recording: undefined;
+  Recordings: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  StartSearch: undefined;
+  /** Shows the favourite's local copy, or the generated route without `favouriteId`. */
+  RoutePreview: { favouriteId?: string } | undefined;
+  Navigation: undefined;
+  WalkSummary: { walkId: string };
+  RecordingDetail: { recordingId: string };
+  Paywall: { lockedAction?: LockedAction } | undefined;
+};
