@@ -1,0 +1,27 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Packages beyond jest-expo's list that resolve to ES modules under React Native. */
+const ES_MODULE_PACKAGES = [
+  '@gorhom',
+  '@reduxjs',
+  '@rnmapbox',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+  modulePaths: ['<rootDir>/src'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+  testTimeout: 30_000,
+  transformIgnorePatterns: [
+    packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ...otherPatterns,
+  ],
+};

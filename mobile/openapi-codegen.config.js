@@ -1,0 +1,9 @@
+/** @type {import('@rtk-query/codegen-openapi').ConfigFile} */
+module.exports = {
+  schemaFile: '../backend/openapi.json',
+  apiFile: './src/store/api/baseApi.ts',
+  apiImport: 'baseApi',
+  outputFile: './src/store/api/generatedApi.ts',
+  exportName: 'wendApi',
+  hooks: { queries: true, lazyQueries: true, mutations: true },
+};
