@@ -1,0 +1,1 @@
+"""The `/me` endpoints and account deletion."""

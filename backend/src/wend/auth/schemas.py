@@ -1,0 +1,35 @@
+from typing import Annotated
+
+from pydantic import Field
+
+from wend.core.schemas import Schema, Text, Token
+from wend.services.identity import NativeProvider
+
+
+class CodeRequest(Schema):
+    email: Annotated[str, Field(max_length=320)]
+
+
+class CodeVerification(CodeRequest):
+    code: Annotated[Text, Field(max_length=32)]
+
+
+class NativeSignInRequest(Schema):
+    provider: NativeProvider
+    id_token: Token
+    nonce: Token | None = Field(
+        default=None,
+        description="Required for Apple: the raw value whose SHA-256 hex digest is in the token.",
+    )
+    authorization_code: Token | None = Field(
+        default=None, description="Apple only: lets account deletion revoke the sign-in."
+    )
+
+
+class RefreshRequest(Schema):
+    refresh_token: Token
+
+
+class TokenPair(Schema):
+    access_token: str
+    refresh_token: str

@@ -1,0 +1,1 @@
+"""Infrastructure that every feature shares: database, errors, logs, events and tasks."""

@@ -1,0 +1,47 @@
+"""JSON parsing and size limits of request bodies."""
+
+from collections.abc import Callable
+from functools import wraps
+from typing import Any, ParamSpec, TypeVar
+
+from flask import Request, request
+from flask.json.provider import JSONProvider
+from pydantic_core import from_json, to_json
+
+from wend.core.errors import ErrorCode, RequestError
+
+DEFAULT_MAX_BODY_BYTES = 64 * 1024
+MAX_ROUTE_BODY_BYTES = 8 * 1024 * 1024
+MAX_RECORDING_BODY_BYTES = 32 * 1024 * 1024
+
+P = ParamSpec("P")
+R = TypeVar("R")
+
+
+class StrictJsonProvider(JSONProvider):
+    """Rejects NaN, lone surrogates and deep nesting, which the standard parser lets through."""
+
+    def dumps(self, obj: Any, **kwargs: Any) -> str:
+        return to_json(obj).decode()
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        return from_json(s, allow_inf_nan=False)
+
+
+class JsonRequest(Request):
+    def on_json_loading_failed(self, e: ValueError | None) -> Any:
+        raise RequestError(ErrorCode.VALIDATION_FAILED, f"The body is not valid JSON: {e}.")
+
+
+def limit_body_size(max_bytes: int) -> Callable[[Callable[P, R]], Callable[P, R]]:
+    """Replace `DEFAULT_MAX_BODY_BYTES` for one view. Apply it above the `input` decorator."""
+
+    def decorate(view: Callable[P, R]) -> Callable[P, R]:
+        @wraps(view)
+        def call_view(*args: P.args, **kwargs: P.kwargs) -> R:
+            request.max_content_length = max_bytes
+            return view(*args, **kwargs)
+
+        return call_view
+
+    return decorate

@@ -1,0 +1,1 @@
+"""Durable deletion of stored files."""

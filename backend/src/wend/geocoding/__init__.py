@@ -1,0 +1,1 @@
+"""Start suggestions and the list of covered regions."""

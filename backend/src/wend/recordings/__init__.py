@@ -1,0 +1,1 @@
+"""Recorded walks, with their notes and points."""

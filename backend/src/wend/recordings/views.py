@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from apiflask import APIBlueprint
+
+from wend.auth.bearer import bearer_auth, get_current_user_id
+from wend.core.request_bodies import MAX_RECORDING_BODY_BYTES, limit_body_size
+from wend.recordings import service
+from wend.recordings.schemas import (
+    RecordingDetail,
+    RecordingInput,
+    RecordingPage,
+    RecordingVersion,
+)
+from wend.sync.schemas import DeletionQuery, PageQuery
+
+blueprint = APIBlueprint("recordings", __name__, url_prefix="/recordings")
+
+
+@blueprint.get("")
+@blueprint.auth_required(bearer_auth)
+@blueprint.input(PageQuery, location="query", arg_name="query")
+@blueprint.output(RecordingPage)
+def list_recordings(query: PageQuery) -> RecordingPage:
+    """List the recordings that changed after the cursor, without their points."""
+    return service.list_recordings(get_current_user_id(), query.cursor)
+
+
+@blueprint.get("/<uuid:id>")
+@blueprint.auth_required(bearer_auth)
+@blueprint.output(RecordingDetail)
+def get_recording(id: UUID) -> RecordingDetail:
+    """Return a recording with its points."""
+    return service.get_recording(get_current_user_id(), id)
+
+
+@blueprint.put("/<uuid:id>")
+@blueprint.auth_required(bearer_auth)
+@limit_body_size(MAX_RECORDING_BODY_BYTES)
+@blueprint.input(RecordingInput, arg_name="body")
+@blueprint.output(RecordingVersion)
+def put_recording(id: UUID, body: RecordingInput) -> RecordingVersion:
+    """Merge the recording and its notes by `updatedAt`, and return the stored version."""
+    return RecordingVersion(service.save_recording(get_current_user_id(), id, body))
+
+
+@blueprint.delete("/<uuid:id>")
+@blueprint.auth_required(bearer_auth)
+@blueprint.input(DeletionQuery, location="query", arg_name="query")
+@blueprint.output(RecordingVersion)
+def delete_recording(id: UUID, query: DeletionQuery) -> RecordingVersion:
+    """Delete the recording unless a newer version exists, and return the stored version."""
+    return RecordingVersion(service.delete_recording(get_current_user_id(), id, query.updated_at))

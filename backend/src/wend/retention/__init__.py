@@ -1,0 +1,1 @@
+"""Periodic removal of rows that nothing needs any more."""

@@ -1,0 +1,1 @@
+"""Interfaces to external systems, and their production implementations."""

@@ -1,0 +1,1 @@
+"""Verified purchases and the tier that they grant."""

@@ -1,0 +1,1 @@
+"""Rules that favourites and recordings share: versions, tombstones and cursor pages."""

@@ -1,0 +1,1 @@
+"""The user row and its preferences."""

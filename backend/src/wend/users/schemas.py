@@ -1,0 +1,43 @@
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StrictBool
+
+from wend.core.schemas import Number, Schema, Text, Timestamp
+from wend.engine.models import Category
+
+
+class Units(StrEnum):
+    KM = "km"
+    MI = "mi"
+
+
+class ThemeMode(StrEnum):
+    SYSTEM = "system"
+    LIGHT = "light"
+    DARK = "dark"
+
+
+def _remove_duplicates(categories: list[Category]) -> list[Category]:
+    return list(dict.fromkeys(categories))
+
+
+Categories = Annotated[list[Category], Field(max_length=20), AfterValidator(_remove_duplicates)]
+
+
+class PreferencesInput(Schema):
+    categories: Categories
+    units: Units
+    theme: ThemeMode
+    auto_record: StrictBool
+    auto_start_speed_kmh: Annotated[Number, Field(gt=0, le=20)]
+    widget_wallpaper_id: Annotated[Text, Field(min_length=1, max_length=60)]
+    voice_cues_enabled: StrictBool
+    updated_at: Timestamp
+
+
+class Preferences(PreferencesInput):
+    """`updatedAt` is the Unix epoch until the first write."""
+
+    user_id: UUID
