@@ -10,6 +10,7 @@ import type { HomeWidget } from './homeWidget/homeWidget';
 import type { LiveActivity } from './liveActivity/liveActivity';
 import type { LocationProvider } from './location/locationProvider';
 import type { NativeSignIn } from './nativeSignIn/nativeSignIn';
+import type { Speech } from './speech/speech';
 import type { SqliteDriver } from './sqlite/sqliteDriver';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
@@ -34,4 +35,5 @@ export interface Services extends SharedServices {
   locationProvider: LocationProvider;
   nativeSignIn: NativeSignIn;
   secureStorage: KeyValueStorage;
+  speech: Speech;
 }

@@ -1,4 +1,16 @@
+import type { Unsubscribe } from 'types/common';
 import type { LocationFix, LocationPermission } from 'types/location';
+
+export interface LocationUpdateOptions {
+  /** In the background, fixes are buffered and delivered at most this often. */
+  deliveryIntervalMs: number;
+  /** The text of Android's foreground service notification. */
+  notificationTitle: string;
+  notificationBody: string;
+}
+
+/** The background task ends when the returned promise settles. */
+export type FixListener = (fixes: LocationFix[]) => Promise<void>;
 
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
@@ -7,4 +19,10 @@ export interface LocationProvider {
   openSystemSettings(): Promise<void>;
   /** Rejects when the device cannot determine its position. */
   getCurrentFix(): Promise<LocationFix>;
+  /** Works only in the foreground. Updates continue in the background and outlive the process. */
+  startUpdates(options: LocationUpdateOptions): Promise<void>;
+  /** Also stops updates that an earlier process started. */
+  stopUpdates(): Promise<void>;
+  /** A batch may be unordered and may repeat earlier fixes. */
+  onFixes(listener: FixListener): Unsubscribe;
 }

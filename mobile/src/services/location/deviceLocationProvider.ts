@@ -1,0 +1,104 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { Linking } from 'react-native';
+
+import { LIGHT_PALETTE } from 'theme/palettes';
+import type { LocationFix, LocationPermission } from 'types/location';
+import type { FixListener, LocationProvider } from './locationProvider';
+
+const LOCATION_TASK_NAME = 'wend-location-updates';
+const FIX_INTERVAL_MS = 1000;
+
+const fixListeners = new Set<FixListener>();
+
+function toLocationFix({
+  coords,
+  timestamp,
+}: Location.LocationObject): LocationFix {
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    // iOS reports fractional milliseconds.
+    timestampMs: Math.round(timestamp),
+    accuracyM: coords.accuracy,
+    speedMps: coords.speed,
+  };
+}
+
+// A background launch evaluates the bundle and mounts nothing, so the task is
+// defined at module level.
+TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
+  LOCATION_TASK_NAME,
+  async ({ data, error }) => {
+    // iOS reports a lost signal as an error and keeps the updates running.
+    const fixes = error ? [] : data.locations.map(toLocationFix);
+    await Promise.all([...fixListeners].map((listener) => listener(fixes)));
+  },
+);
+
+async function getPermission(): Promise<LocationPermission> {
+  const { status, granted, canAskAgain, ios, android } =
+    await Location.getForegroundPermissionsAsync();
+  if (!granted) {
+    const isUndetermined = status === Location.PermissionStatus.UNDETERMINED;
+    return {
+      access: isUndetermined ? 'undetermined' : 'denied',
+      isPrecise: false,
+      canAskAgain,
+    };
+  }
+  const background = await Location.getBackgroundPermissionsAsync();
+  return {
+    access: background.granted ? 'always' : 'whileUsing',
+    isPrecise: ios?.accuracy === 'full' || android?.accuracy === 'fine',
+    canAskAgain: background.canAskAgain,
+  };
+}
+
+export const deviceLocationProvider: LocationProvider = {
+  getPermission,
+  async requestForegroundPermission() {
+    await Location.requestForegroundPermissionsAsync();
+    return getPermission();
+  },
+  async requestBackgroundPermission() {
+    await Location.requestBackgroundPermissionsAsync();
+    return getPermission();
+  },
+  openSystemSettings: () => Linking.openSettings(),
+  async getCurrentFix() {
+    return toLocationFix(
+      await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+      }),
+    );
+  },
+  startUpdates: (options) =>
+    Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+      accuracy: Location.Accuracy.Highest,
+      activityType: Location.ActivityType.Fitness,
+      timeInterval: FIX_INTERVAL_MS,
+      // Fixes of a stationary walker drive the timeouts and the live activity.
+      distanceInterval: 0,
+      deferredUpdatesInterval: options.deliveryIntervalMs,
+      // The native default is true, and iOS does not resume in the background.
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: options.notificationTitle,
+        notificationBody: options.notificationBody,
+        notificationColor: LIGHT_PALETTE.action,
+        killServiceOnDestroy: false,
+      },
+    }),
+  async stopUpdates() {
+    // stopLocationUpdatesAsync rejects for a task that is not registered.
+    if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
+      await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+    }
+  },
+  onFixes(listener) {
+    fixListeners.add(listener);
+    return () => fixListeners.delete(listener);
+  },
+};
