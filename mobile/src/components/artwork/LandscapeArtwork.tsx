@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { usePalette } from 'theme';
+import { drawLandscape, type LandscapeScene } from './scenes/landscapes';
+
+interface Props {
+  scene: LandscapeScene;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Fills its box and crops the sky. Every scene but `paywall` ends in the page colour. */
+export function LandscapeArtwork({ scene, style }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <View style={StyleSheet.absoluteFill}>
+        <SvgXml
+          xml={drawLandscape(scene, palette)}
+          width='100%'
+          height='100%'
+          preserveAspectRatio='xMidYMax slice'
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

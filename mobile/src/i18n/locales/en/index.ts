@@ -1,0 +1,13 @@
+import { categories, common, errors, tabs, units } from './common';
+import { homeWidget, liveActivity, wallpapers } from './native';
+
+export const en = {
+  homeWidget,
+  liveActivity,
+  wallpapers,
+  categories,
+  common,
+  errors,
+  tabs,
+  units,
+};
