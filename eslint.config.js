@@ -23,10 +23,9 @@ const DEV_IMPORTS = {
   message: 'Production code must not import from dev/.',
 };
 
-function restrictImports(directories, forbiddenDirectories, allowed = []) {
-  const exceptions = allowed.map((path) => `(?!${path})`).join('');
+function restrictImports(directories, forbiddenDirectories) {
   const layerImports = {
-    regex: `^(\\.\\./)*${exceptions}(${forbiddenDirectories.join('|')})(/|$)`,
+    regex: `^(\\.\\./)*(${forbiddenDirectories.join('|')})(/|$)`,
     message: `${directories.join(', ')} must not import from ${forbiddenDirectories.join(', ')}.`,
   };
   return {
@@ -70,7 +69,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
         'error',
-        { allowExpressions: true },
+        { allowExpressions: true, allowedNames: ['buildStyles'] },
       ],
       '@typescript-eslint/no-explicit-any': 'error',
     },
@@ -81,9 +80,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
   },
   ...LAYERS.slice(1).map((directories, index) =>
-    restrictImports(directories, LAYERS.slice(0, index + 1).flat(), [
-      'components/feedback/',
-    ]),
+    restrictImports(directories, LAYERS.slice(0, index + 1).flat()),
   ),
   restrictImports(
     ['services'],

@@ -5,5 +5,6 @@ module.exports = {
   apiImport: 'baseApi',
   outputFile: './src/store/api/generatedApi.ts',
   exportName: 'wendApi',
+  flattenArg: true,
   hooks: { queries: true, lazyQueries: true, mutations: true },
 };

@@ -1,4 +1,5 @@
 import { categories, common, errors, tabs, units } from './common';
+import { map } from './map';
 import { homeWidget, liveActivity, wallpapers } from './native';
 
 export const en = {
@@ -8,6 +9,7 @@ export const en = {
   categories,
   common,
   errors,
+  map,
   tabs,
   units,
 };

@@ -1,0 +1,34 @@
+import type { Coordinate } from 'types/geo';
+import type {
+  LocationSimulator,
+  SimulatedPermission,
+} from '../location/locationSimulator';
+
+const STORAGE_KEY = 'dev.simulatedLocation';
+
+interface StoredLocation {
+  permission: SimulatedPermission;
+  position: Coordinate;
+}
+
+/** A phone keeps its permission and position when the app restarts, so a page reload does too. */
+export function persistSimulatedLocation(simulator: LocationSimulator): void {
+  const json = localStorage.getItem(STORAGE_KEY);
+  if (json) {
+    const { permission, position }: StoredLocation = JSON.parse(json);
+    simulator.setPermission(permission);
+    // setPermission also fixes later answers; a user who granted only this much can still grant more.
+    if (permission === 'whileUsing') simulator.setPromptAnswer('always');
+    simulator.walker.moveTo(position);
+  }
+
+  window.addEventListener('pagehide', async () => {
+    const { access, isPrecise } = await simulator.getPermission();
+    const location: StoredLocation = {
+      permission:
+        access === 'whileUsing' && !isPrecise ? 'approximate' : access,
+      position: simulator.walker.getPosition(),
+    };
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(location));
+  });
+}

@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <link rel="icon" href="data:," />
+    <title>Wend</title>
+    <style>
+      html {
+        height: 100%;
+        background: #3a403d;
+      }
+      /* A phone-sized frame. The transform makes it contain dialogs too. */
+      body {
+        height: 100%;
+        max-width: 430px;
+        max-height: 932px;
+        margin: 0 auto;
+        overflow: clip;
+        transform: translate(0);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      /* A phone draws neither focus rings nor permanent scroll bars. */
+      * {
+        outline: none;
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createSharedServices } from 'services/createSharedServices';
+import type { Services } from 'services/services';
+import { DevClock } from './clock/DevClock';
+import {
+  createLocationSimulator,
+  type LocationSimulator,
+} from './location/locationSimulator';
+import { consoleCrashReporter } from './standIns/consoleCrashReporter';
+import { FakeHaptics } from './standIns/FakeHaptics';
+import { FakeHomeWidget } from './standIns/FakeHomeWidget';
+import { FakeLiveActivity } from './standIns/FakeLiveActivity';
+import { FakeNativeSignIn } from './standIns/FakeNativeSignIn';
+import { FakeSpeech } from './standIns/FakeSpeech';
+
+/** The services that the dev panel and the end-to-end tests control or inspect. */
+export interface StandIns {
+  clock: DevClock;
+  haptics: FakeHaptics;
+  homeWidget: FakeHomeWidget;
+  liveActivity: FakeLiveActivity;
+  locationSimulator: LocationSimulator;
+  nativeSignIn: FakeNativeSignIn;
+  speech: FakeSpeech;
+}
+
+export interface DevServices {
+  services: Services;
+  standIns: StandIns;
+}
+
+export function createDevServices(
+  apiUrl: string,
+  MapView: Services['MapView'],
+): DevServices {
+  const sharedServices = createSharedServices(apiUrl);
+  const clock = new DevClock(localStorage);
+
+  // Each key that names a service becomes that service.
+  const standIns: StandIns = {
+    clock,
+    haptics: new FakeHaptics(),
+    homeWidget: new FakeHomeWidget(),
+    liveActivity: new FakeLiveActivity(),
+    locationSimulator: createLocationSimulator(clock),
+    nativeSignIn: new FakeNativeSignIn(sharedServices),
+    speech: new FakeSpeech(),
+  };
+
+  return {
+    standIns,
+    services: {
+      ...sharedServices,
+      ...standIns,
+      MapView,
+      crashReporter: consoleCrashReporter,
+      locationProvider: standIns.locationSimulator,
+      secureStorage: AsyncStorage,
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from 'components/ui/AppText';
+import { Icon } from 'components/ui/Icon';
+import { useServices } from 'services/servicesContext';
+import { CORNER, SPACE, useStyles, type Palette } from 'theme';
+import type { MapViewProps } from 'types/map';
+import { CREDIT_HEIGHT, LOGO_HEIGHT } from './mapAppearance';
+
+/** The map that screens use. It fills its parent and credits the map data above `insets.bottom`. */
+export function WalkMap({
+  onTileAvailabilityChange,
+  ...mapProps
+}: MapViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const styles = useStyles(buildStyles);
+  const [areTilesAvailable, setAreTilesAvailable] = useState(true);
+
+  const handleTileAvailabilityChange = (isAvailable: boolean): void => {
+    setAreTilesAvailable(isAvailable);
+    onTileAvailabilityChange?.(isAvailable);
+  };
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        {...mapProps}
+        onTileAvailabilityChange={handleTileAvailabilityChange}
+      />
+      <View style={[styles.captions, { bottom: mapProps.insets.bottom }]}>
+        {!areTilesAvailable && (
+          <View style={styles.note}>
+            <Icon
+              name='cloud-offline-outline'
+              size={14}
+              colour='secondaryText'
+            />
+            <AppText variant='footnoteBold' colour='secondaryText'>
+              {t('map.tilesUnavailable')}
+            </AppText>
+          </View>
+        )}
+        <AppText
+          variant='footnote'
+          colour='secondaryText'
+          maxFontSizeMultiplier={1}
+          style={styles.credit}
+        >
+          {t('map.credit')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    container: {
+      ...StyleSheet.absoluteFill,
+      overflow: 'hidden',
+      backgroundColor: palette.mapLand,
+    },
+    captions: {
+      position: 'absolute',
+      left: SPACE.x4,
+      right: SPACE.x4,
+      alignItems: 'flex-start',
+      pointerEvents: 'none',
+    },
+    credit: {
+      fontSize: 10,
+      lineHeight: CREDIT_HEIGHT,
+    },
+    note: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.x1,
+      marginBottom: LOGO_HEIGHT,
+      paddingHorizontal: SPACE.x2,
+      paddingVertical: SPACE.x1,
+      borderRadius: CORNER.round,
+      backgroundColor: palette.card,
+    },
+  });

@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import type { MapCamera, MapInsets } from 'types/map';
+import {
+  computeViewport,
+  type MapSize,
+  type MapViewport,
+} from 'utils/mapViewport';
+
+interface MeasuredViewport {
+  /** Null before the first layout. */
+  size: MapSize | null;
+  /** Null while the camera is free. Keeps its identity until its value changes. */
+  viewport: MapViewport | null;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function useMapViewport(
+  camera: MapCamera,
+  insets: MapInsets,
+): MeasuredViewport {
+  const [size, setSize] = useState<MapSize | null>(null);
+  const { lat, lon, zoom } =
+    (size && computeViewport(camera, insets, size)) ?? {};
+  const viewport = useMemo(
+    () =>
+      lat === undefined || lon === undefined || zoom === undefined
+        ? null
+        : { lat, lon, zoom },
+    [lat, lon, zoom],
+  );
+
+  const onLayout = (event: LayoutChangeEvent): void => {
+    const { width, height } = event.nativeEvent.layout;
+    // A hidden screen has a zero size.
+    if (width > 0 && height > 0) setSize({ width, height });
+  };
+
+  return { size, viewport, onLayout };
+}
