@@ -5,6 +5,7 @@ import { v4 as createUuid } from 'uuid';
 import { systemClock } from './clock/clock';
 import { deviceConnectivity } from './connectivity/deviceConnectivity';
 import { createHttpClient } from './http/createHttpClient';
+import { createSocketServerEvents } from './serverEvents/socketServerEvents';
 import type { SharedServices } from './services';
 import { expoSqliteDriver } from './sqlite/expoSqliteDriver';
 
@@ -22,6 +23,7 @@ export function createSharedServices(apiUrl: string): SharedServices {
         random: Crypto.getRandomValues(new Uint8Array(UUID_BYTE_COUNT)),
       }),
     httpClient: createHttpClient(apiUrl),
+    serverEvents: createSocketServerEvents(apiUrl),
     settingsStorage: AsyncStorage,
     sqliteDriver: expoSqliteDriver,
   };

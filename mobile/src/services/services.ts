@@ -10,6 +10,8 @@ import type { HomeWidget } from './homeWidget/homeWidget';
 import type { LiveActivity } from './liveActivity/liveActivity';
 import type { LocationProvider } from './location/locationProvider';
 import type { NativeSignIn } from './nativeSignIn/nativeSignIn';
+import type { ServerEvents } from './serverEvents/serverEvents';
+import type { Sharing } from './sharing/sharing';
 import type { Speech } from './speech/speech';
 import type { SqliteDriver } from './sqlite/sqliteDriver';
 import type { KeyValueStorage } from './storage/keyValueStorage';
@@ -21,6 +23,7 @@ export interface SharedServices {
   connectivity: Connectivity;
   generateId: () => string;
   httpClient: AxiosInstance;
+  serverEvents: ServerEvents;
   settingsStorage: KeyValueStorage;
   sqliteDriver: SqliteDriver;
 }
@@ -35,5 +38,6 @@ export interface Services extends SharedServices {
   locationProvider: LocationProvider;
   nativeSignIn: NativeSignIn;
   secureStorage: KeyValueStorage;
+  sharing: Sharing;
   speech: Speech;
 }

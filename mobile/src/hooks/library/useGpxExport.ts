@@ -1,0 +1,48 @@
+import dayjs from 'dayjs';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from 'services/servicesContext';
+import type { Route } from 'types/domain';
+import {
+  buildRecordingGpx,
+  buildRouteGpx,
+  type GpxRecording,
+} from 'utils/gpx/buildGpx';
+import { buildGpxFileName } from 'utils/gpx/gpxFileName';
+import { showToast } from 'utils/toast';
+
+const GPX_MIME_TYPE = 'application/gpx+xml';
+
+interface GpxExport {
+  exportRoute(route: Route): Promise<void>;
+  exportRecording(recording: GpxRecording, name: string): Promise<void>;
+}
+
+export function useGpxExport(): GpxExport {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const isSharingRef = useRef(false);
+
+  async function shareGpx(title: string, content: string): Promise<void> {
+    if (isSharingRef.current) return;
+    isSharingRef.current = true;
+    await sharing
+      .shareFile({
+        fileName: buildGpxFileName(title),
+        content,
+        mimeType: GPX_MIME_TYPE,
+      })
+      .catch(() => showToast('error', t('library.exportFailed')));
+    isSharingRef.current = false;
+  }
+
+  return {
+    exportRoute: (route) => shareGpx(route.name, buildRouteGpx(route)),
+    exportRecording: (recording, name) =>
+      shareGpx(
+        `${dayjs(recording.startedAt).format('YYYY-MM-DD')} ${name}`,
+        buildRecordingGpx(recording, name),
+      ),
+  };
+}

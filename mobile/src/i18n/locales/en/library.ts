@@ -1,0 +1,77 @@
+export const library = {
+  deleteFailed: 'Couldn’t delete that. Please try again.',
+  exportFailed: 'Couldn’t share the GPX file. Please try again.',
+  loadFailed: 'Couldn’t open this',
+  loadFailedDetail: 'Nothing has been deleted.',
+  notBackedUp: 'Not backed up',
+  summaryBackedUp: '{{items}}, backed up and on this phone',
+  summaryUnsynced: '{{items}}, {{unsyncedCount}} not backed up',
+  backupDetail: {
+    pending:
+      'It’s safe on this phone, and Wend backs it up as soon as it can connect.',
+    needsSubscription:
+      'Free accounts can save and rename {{maxCount}} favourites. This change stays on this phone until you delete another or get Wend Plus.',
+    refused:
+      'It’s safe on this phone. Check the phone’s date and time; Wend tries again whenever you open it.',
+  },
+} as const;
+
+export const favourites = {
+  title: 'Favourites',
+  count_one: '{{count}} route',
+  count_other: '{{count}} routes',
+  empty: 'No favourites yet — generate a route and tap the star.',
+  emptyAction: 'Plan a walk',
+  notWalked: 'Not walked yet',
+  walkedToday: 'Walked today',
+  walkedYesterday: 'Walked yesterday',
+  walkedOnWeekday: 'Walked on {{weekday}}',
+  walkedOnDate: 'Walked {{date}}',
+  moreCategories: '+{{count}}',
+  options: 'Options for {{name}}',
+  rename: 'Rename',
+  renameTitle: 'Rename favourite',
+  nameLabel: 'Name',
+  deleteTitle: 'Delete this favourite?',
+  deleteMessage: '“{{name}}” will be removed from all your phones.',
+  readOnly: 'Read-only',
+  readOnlyTitle: 'Some favourites are read-only',
+  readOnlyDetail:
+    'You can walk or delete any of them. Without Wend Plus, only your {{maxCount}} oldest can be renamed, and you can’t add more.',
+  subscribe: 'See Wend Plus',
+  saved: 'Saved to favourites',
+  removed: 'Removed from favourites',
+  walkTooShort: 'This walk is too short to make a route.',
+} as const;
+
+export const recordings = {
+  title: 'Recordings',
+  count_one: '{{count}} walk',
+  count_other: '{{count}} walks',
+  empty: 'No walks recorded.',
+  emptyDetail: 'Walks that you save appear here, with their maps and notes.',
+  emptyAction: 'Start recording',
+  thisWeek: 'This week',
+  distance: 'Distance',
+  movingTime: 'Moving time',
+  walkCount_one: 'Walk',
+  walkCount_other: 'Walks',
+  noteCount_one: '{{count}} note',
+  noteCount_other: '{{count}} notes',
+  deleteWalk: 'Delete walk',
+  deleteTitle: 'Delete this walk?',
+  deleteMessage:
+    'Its map and notes will be removed from all your phones. This can’t be undone.',
+  deleted: 'This walk has been deleted',
+  export: 'Share as GPX',
+  saveAsFavourite: 'Save as favourite route',
+  savedAsFavourite: 'Saved as a favourite route',
+  traceMissing: 'The map of this walk isn’t on this phone yet',
+  traceMissingDetail:
+    'It downloads as soon as Wend can connect. You can edit the notes then.',
+  addNote: 'Add note',
+  editNote: 'Edit note',
+  noteLabel: 'Note',
+  deleteNote: 'Delete note',
+  deleteNoteTitle: 'Delete this note?',
+} as const;

@@ -1,0 +1,57 @@
+import type { AxiosRequestConfig } from 'axios';
+
+import { SessionExpiredError, type ApiClient } from 'store/api/apiClient';
+import { createApiFailure } from 'store/api/apiFailure';
+import { SyncRequestError, type SyncApi } from 'sync/syncApi';
+
+/** A six-hour trace is over 2 MB of JSON, and no screen waits for it. */
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+interface SyncApiOptions {
+  apiClient: ApiClient;
+  /** Must abort before `apiClient` receives another user's tokens. */
+  signal: AbortSignal;
+  onSessionExpired(): void;
+}
+
+/** Bypasses RTK Query, which would copy every trace into an action and the store. */
+export function createSyncApi({
+  apiClient,
+  signal,
+  onSessionExpired,
+}: SyncApiOptions): SyncApi {
+  async function sendRequest<Result>(
+    config: AxiosRequestConfig,
+  ): Promise<Result> {
+    try {
+      // axios sends nothing once `signal` has aborted.
+      return (await apiClient.sendRequest({ ...config, signal })) as Result;
+    } catch (error) {
+      if (error instanceof SessionExpiredError) onSessionExpired();
+      const { status, code } = createApiFailure(error);
+      throw new SyncRequestError(status, code);
+    }
+  }
+
+  return {
+    listChanges: (collection, cursor) =>
+      sendRequest({ url: `/${collection}`, params: { cursor } }),
+    deleteItem: (collection, id, updatedAt) =>
+      sendRequest({
+        method: 'DELETE',
+        url: `/${collection}/${id}`,
+        params: { updatedAt },
+      }),
+    putFavourite: (id, data) =>
+      sendRequest({ method: 'PUT', url: `/favourites/${id}`, data }),
+    putRecording: (id, data) =>
+      sendRequest({
+        method: 'PUT',
+        url: `/recordings/${id}`,
+        data,
+        timeout: data.points ? TRANSFER_TIMEOUT_MS : undefined,
+      }),
+    getRecording: (id) =>
+      sendRequest({ url: `/recordings/${id}`, timeout: TRANSFER_TIMEOUT_MS }),
+  };
+}

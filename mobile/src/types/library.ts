@@ -1,0 +1,60 @@
+import type { Outline } from 'utils/routeOutline';
+import type { Category, Favourite, Recording, RecordingPoint } from './domain';
+
+export type SyncState = 'local' | 'synced' | 'pending_delete';
+
+/** The server rejected the current version for the tier (`needsSubscription`) or another reason (`refused`). */
+export type BackupStatus =
+  'backedUp' | 'pending' | 'needsSubscription' | 'refused';
+
+/** The database file belongs to one user, so stored items carry no user id. */
+export type StoredFavourite = Omit<Favourite, 'userId' | 'deleted'>;
+export type StoredRecording = Omit<Recording, 'userId' | 'deleted'>;
+
+export interface RecordingWithPoints extends StoredRecording {
+  points: RecordingPoint[];
+}
+
+/** A position in a list that is ordered by time, newest first. */
+export interface PageKey {
+  timeMs: number;
+  id: string;
+}
+
+export interface FavouriteListItem extends PageKey {
+  name: string;
+  distanceKm: number;
+  categories: Category[];
+  lastWalkedAtMs: number | null;
+  outline: Outline;
+  backupStatus: BackupStatus;
+  /** True for the oldest favourites, which stay editable on the free tier. */
+  isWithinFreeLimit: boolean;
+}
+
+export interface RecordingListItem extends PageKey {
+  distanceKm: number;
+  movingSeconds: number;
+  noteCount: number;
+  /** Null until the trace has been downloaded. */
+  outline: Outline | null;
+  backupStatus: BackupStatus;
+}
+
+export interface WalkTotals {
+  startedAtMs: number;
+  distanceKm: number;
+  movingSeconds: number;
+}
+
+export interface CollectionCounts {
+  itemCount: number;
+  /** Items that the server lacks in their current version; deletions are left out. */
+  unsyncedCount: number;
+}
+
+export interface LibrarySummary {
+  favourites: CollectionCounts;
+  recordings: CollectionCounts;
+  lastWalkDistanceKm: number | null;
+}

@@ -1,0 +1,129 @@
+import type { Note, RecordingPoint, Route } from 'types/domain';
+import type { Coordinate } from 'types/geo';
+import { toCoordinate } from 'utils/geo';
+import { splitIntoSegments } from 'utils/traceSegments';
+
+const COORDINATE_DECIMALS = 7;
+const XML_ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+};
+/** The complement of the `Char` production of XML 1.0, which no escape can express. */
+const NON_XML_CHARACTERS =
+  /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
+
+const OPENSTREETMAP_COPYRIGHT =
+  '<copyright author="OpenStreetMap contributors"><license>https://www.openstreetmap.org/copyright</license></copyright>';
+
+export interface GpxRecording {
+  startedAt: string;
+  points: RecordingPoint[];
+  notes: Note[];
+}
+
+function buildTextElement(tag: string, text: string): string {
+  const content = text
+    .replace(NON_XML_CHARACTERS, '')
+    .replace(/[&<>]/g, (character) => XML_ENTITIES[character]);
+  return `<${tag}>${content}</${tag}>`;
+}
+
+function buildPointElement(
+  tag: 'wpt' | 'trkpt',
+  { lat, lon }: Coordinate,
+  children: string[] = [],
+): string {
+  // GPX takes decimals without an exponent, and a longitude below 180.
+  const roundedLon = Number(lon.toFixed(COORDINATE_DECIMALS));
+  const [latText, lonText] = [lat, roundedLon === 180 ? -180 : roundedLon].map(
+    (degrees) => degrees.toFixed(COORDINATE_DECIMALS),
+  );
+  return `<${tag} lat="${latText}" lon="${lonText}">${children.join('')}</${tag}>`;
+}
+
+/** The GPX schema fixes the order of the children of every element. */
+function buildDocument(content: {
+  name: string;
+  metadata: string[];
+  waypoints: string[];
+  description?: string;
+  segments: string[][];
+}): string {
+  const nameElement = buildTextElement('name', content.name);
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<gpx version="1.1" creator="Wend" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<metadata>${nameElement}${content.metadata.join('')}</metadata>`,
+    ...content.waypoints,
+    '<trk>',
+    nameElement,
+    ...(content.description
+      ? [buildTextElement('desc', content.description)]
+      : []),
+    '<type>walking</type>',
+    ...content.segments.map(
+      (points) => `<trkseg>\n${points.join('\n')}\n</trkseg>`,
+    ),
+    '</trk>',
+    '</gpx>\n',
+  ].join('\n');
+}
+
+/** Writes the line as a track, since devices re-route between the points of an `rte`. */
+export function buildRouteGpx(route: Route): string {
+  return buildDocument({
+    name: route.name,
+    metadata: [
+      OPENSTREETMAP_COPYRIGHT,
+      buildTextElement('time', route.createdAt),
+    ],
+    waypoints: route.waypoints
+      .filter((waypoint) => waypoint.category !== 'neutral')
+      .map((waypoint) =>
+        buildPointElement('wpt', waypoint, [
+          buildTextElement('name', waypoint.name),
+          buildTextElement('type', waypoint.category),
+        ]),
+      ),
+    segments: [
+      route.geometry.map((point) =>
+        buildPointElement('trkpt', toCoordinate(point)),
+      ),
+    ],
+  });
+}
+
+/** A note with a position becomes a waypoint; the others form the track's description. */
+export function buildRecordingGpx(
+  recording: GpxRecording,
+  name: string,
+): string {
+  const waypoints: string[] = [];
+  const descriptions: string[] = [];
+  for (const { text, lat, lon, createdAt, deletedAt } of recording.notes) {
+    if (deletedAt !== null) continue;
+    if (lat === null || lon === null) {
+      descriptions.push(text);
+    } else {
+      waypoints.push(
+        buildPointElement('wpt', { lat, lon }, [
+          buildTextElement('time', createdAt),
+          buildTextElement('name', text),
+          buildTextElement('type', 'note'),
+        ]),
+      );
+    }
+  }
+  return buildDocument({
+    name,
+    metadata: [buildTextElement('time', recording.startedAt)],
+    waypoints,
+    description: descriptions.join('\n\n'),
+    segments: splitIntoSegments(recording.points).map((points) =>
+      points.map((point) =>
+        buildPointElement('trkpt', point, [buildTextElement('time', point.t)]),
+      ),
+    ),
+  });
+}
