@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { MapViewProps } from 'types/map';
+import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crashReporter/crashReporter';
@@ -10,6 +11,7 @@ import type { HomeWidget } from './homeWidget/homeWidget';
 import type { LiveActivity } from './liveActivity/liveActivity';
 import type { LocationProvider } from './location/locationProvider';
 import type { NativeSignIn } from './nativeSignIn/nativeSignIn';
+import type { Push } from './push/push';
 import type { ServerEvents } from './serverEvents/serverEvents';
 import type { Sharing } from './sharing/sharing';
 import type { Speech } from './speech/speech';
@@ -31,12 +33,14 @@ export interface SharedServices {
 /** Everything outside the app. An entry point builds one and passes it to `createApp`. */
 export interface Services extends SharedServices {
   MapView: ComponentType<MapViewProps>;
+  billing: Billing;
   crashReporter: CrashReporter;
   haptics: Haptics;
   homeWidget: HomeWidget;
   liveActivity: LiveActivity;
   locationProvider: LocationProvider;
   nativeSignIn: NativeSignIn;
+  push: Push;
   secureStorage: KeyValueStorage;
   sharing: Sharing;
   speech: Speech;
