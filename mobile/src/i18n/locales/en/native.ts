@@ -18,3 +18,11 @@ export const homeWidget = {
 export const liveActivity = {
   channelName: 'Walk progress',
 } as const;
+
+/** The reasons in the iOS permission prompts, which the app config reads. */
+export const permissions = {
+  locationWhenInUse:
+    'Wend uses your location to start routes where you are, guide you along them and record your walks.',
+  locationAlways:
+    'Wend keeps guiding you and recording your walk while your phone is locked or in your pocket.',
+} as const;

@@ -1,0 +1,68 @@
+import type { BuildSettings } from '../src/types/buildSettings';
+
+export type Environment = Record<string, string | undefined>;
+
+const RELEASE_VARIABLES = ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_MAPBOX_TOKEN'];
+const RELEASE_PROFILES = ['preview', 'production'];
+
+function readText(environment: Environment, name: string): string | undefined {
+  return environment[name]?.trim() || undefined;
+}
+
+function readHttpsUrl(
+  environment: Environment,
+  name: string,
+): string | undefined {
+  const value = readText(environment, name);
+  if (value && !(URL.canParse(value) && value.startsWith('https://'))) {
+    throw new Error(`${name} must be an https:// URL, received "${value}".`);
+  }
+  return value;
+}
+
+function readMapboxToken(environment: Environment): string | undefined {
+  const token = readText(environment, 'EXPO_PUBLIC_MAPBOX_TOKEN');
+  if (token && !token.startsWith('pk.')) {
+    throw new Error(
+      'EXPO_PUBLIC_MAPBOX_TOKEN ships inside the app, so it must be a public token, starting with "pk.".',
+    );
+  }
+  return token;
+}
+
+/** Expo sets NODE_ENV whenever it makes a release bundle; the EAS profile fails a build sooner. */
+function checkIsRelease({
+  NODE_ENV,
+  EAS_BUILD_PROFILE = '',
+}: Environment): boolean {
+  return (
+    NODE_ENV === 'production' || RELEASE_PROFILES.includes(EAS_BUILD_PROFILE)
+  );
+}
+
+/** Throws for a malformed value, and for a release that lacks a required one. */
+export function readBuildSettings(
+  environment: Environment,
+): Partial<BuildSettings> {
+  const missingNames = RELEASE_VARIABLES.filter(
+    (name) => !readText(environment, name),
+  );
+  if (checkIsRelease(environment) && missingNames.length > 0) {
+    throw new Error(
+      `A release build needs ${missingNames.join(' and ')}. See docs/phone-builds.md.`,
+    );
+  }
+  return {
+    apiUrl: readHttpsUrl(environment, 'EXPO_PUBLIC_API_URL')?.replace(
+      /\/+$/,
+      '',
+    ),
+    mapboxToken: readMapboxToken(environment),
+    googleWebClientId: readText(
+      environment,
+      'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID',
+    ),
+    termsUrl: readHttpsUrl(environment, 'EXPO_PUBLIC_TERMS_URL'),
+    privacyUrl: readHttpsUrl(environment, 'EXPO_PUBLIC_PRIVACY_URL'),
+  };
+}

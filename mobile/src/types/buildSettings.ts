@@ -1,0 +1,14 @@
+/** The public values that a build takes from its environment. */
+export interface BuildSettings {
+  apiUrl: string;
+  mapboxToken?: string;
+  googleWebClientId?: string;
+  termsUrl?: string;
+  privacyUrl?: string;
+}
+
+/** The `extra` field of the app config, which the production entry reads. */
+export interface AppConfigExtra {
+  buildSettings: BuildSettings;
+  hasFirebase: boolean;
+}
