@@ -5,3 +5,4 @@ export const FREE_MAX_DISTANCE_KM = 5;
 export const FREE_MAX_FAVOURITE_COUNT = 3;
 export const MAX_FAVOURITE_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_SEARCH_QUERY_LENGTH = 200;

@@ -1,5 +1,8 @@
 import { categories, common, errors, tabs, units } from './common';
+import { generation, home, routePreview, startSearch } from './plan';
+import { onboarding, signIn } from './signIn';
 import { map } from './map';
+import { favourites, library, recordings } from './library';
 import { homeWidget, liveActivity, wallpapers } from './native';
 
 export const en = {
@@ -9,7 +12,16 @@ export const en = {
   categories,
   common,
   errors,
+  favourites,
+  library,
+  recordings,
   map,
+  generation,
+  home,
+  onboarding,
+  routePreview,
+  signIn,
+  startSearch,
   tabs,
   units,
 };

@@ -1,0 +1,88 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CORNER, SPACE, useStyles, type Palette } from 'theme';
+import { AppText } from './AppText';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** Called for a tap outside, Android back and the screen reader's escape gesture. */
+  onDismiss: () => void;
+}
+
+/** A modal card within thumb reach that stays above the keyboard. Mount it to show it. */
+export function DialogFrame({
+  title,
+  onDismiss,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior='padding' style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          onAccessibilityEscape={onDismiss}
+          style={[
+            styles.card,
+            {
+              marginTop: insets.top,
+              marginBottom: Math.max(insets.bottom, SPACE.x3),
+            },
+          ]}
+        >
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={styles.content}
+          >
+            <AppText role='heading' variant='sheetTitle'>
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    scrim: {
+      flex: 1,
+      justifyContent: 'flex-end',
+      backgroundColor: palette.scrim,
+    },
+    card: {
+      flexShrink: 1,
+      marginHorizontal: SPACE.x3,
+      borderRadius: CORNER.sheet,
+      backgroundColor: palette.card,
+    },
+    content: { gap: SPACE.x3, padding: SPACE.side, paddingTop: SPACE.x6 },
+  });

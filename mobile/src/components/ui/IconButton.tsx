@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import {
+  CORNER,
+  FLOATING_SHADOW,
+  SIZE,
+  usePalette,
+  useStyles,
+  type ColourRole,
+  type Palette,
+} from 'theme';
+import type { IconName } from 'types/common';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  /** `floating` sits on the map; `filled` sits in a row of action buttons. */
+  variant?: 'floating' | 'filled' | 'plain';
+  colour?: ColourRole;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  colour = 'text',
+  isBusy = false,
+  isDisabled = false,
+  style,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const styles = useStyles(buildStyles);
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={[
+        styles.button,
+        styles[variant],
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={palette[colour]} />
+      ) : (
+        <Icon name={icon} size={22} colour={colour} />
+      )}
+    </Touchable>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    button: { alignItems: 'center', justifyContent: 'center' },
+    floating: {
+      ...FLOATING_SHADOW,
+      width: SIZE.touchTarget,
+      borderRadius: CORNER.round,
+      backgroundColor: palette.card,
+    },
+    filled: {
+      width: SIZE.button,
+      minHeight: SIZE.button,
+      borderRadius: CORNER.button,
+      backgroundColor: palette.control,
+    },
+    plain: { width: SIZE.touchTarget },
+    disabled: { opacity: 0.45 },
+  });

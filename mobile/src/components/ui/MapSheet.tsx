@@ -1,0 +1,159 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CORNER, FLOATING_SHADOW, SPACE, useStyles, type Palette } from 'theme';
+
+interface Props extends PropsWithChildren {
+  /** Stays pinned below the scrolling content. */
+  footer: ReactNode;
+  /** Reports the height that the resting sheet and its footer cover, for the map's insets. */
+  onHeightChange: (height: number) => void;
+  /** Taller content scrolls, and the sheet can be dragged up to show it. */
+  maxRestingFraction?: number;
+  /** True on a tab, where the tab bar clears the home indicator. */
+  isAboveTabBar?: boolean;
+}
+
+const HANDLE_HEIGHT = 20;
+/** Leaves the controls at the top of the map uncovered when the sheet is expanded. */
+const TOP_CLEARANCE = 72;
+
+/** The bottom sheet over a full-screen map, as tall as its content. */
+export function MapSheet({
+  footer,
+  onHeightChange,
+  maxRestingFraction = 0.6,
+  isAboveTabBar = false,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+  const [containerHeight, setContainerHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const limitHeight = (maxCoveredHeight: number): number =>
+    Math.round(
+      Math.max(
+        Math.min(
+          contentHeight,
+          maxCoveredHeight - footerHeight - HANDLE_HEIGHT,
+        ),
+        0,
+      ) + HANDLE_HEIGHT,
+    );
+  const expandedHeight = limitHeight(
+    containerHeight - insets.top - TOP_CLEARANCE,
+  );
+  const restingHeight = Math.min(
+    limitHeight(containerHeight * maxRestingFraction),
+    expandedHeight,
+  );
+  const isExpandable = expandedHeight > restingHeight;
+  const bottomPadding = isAboveTabBar
+    ? SPACE.x6
+    : Math.max(insets.bottom, SPACE.x4);
+
+  useEffect(() => {
+    onHeightChange(restingHeight + footerHeight);
+  }, [onHeightChange, restingHeight, footerHeight]);
+
+  return (
+    <View
+      style={styles.container}
+      onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={styles.sheetArea}>
+        <BottomSheet
+          accessible={false}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          // A drag on the content would take touches from a slider inside it.
+          enableContentPanningGesture={isExpandable}
+          activeOffsetY={[-12, 12]}
+          failOffsetX={[-12, 12]}
+          snapPoints={
+            isExpandable ? [restingHeight, expandedHeight] : [restingHeight]
+          }
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+        >
+          <BottomSheetScrollView showsVerticalScrollIndicator={isExpandable}>
+            <View
+              style={styles.content}
+              onLayout={(event) =>
+                setContentHeight(event.nativeEvent.layout.height)
+              }
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      <View
+        style={[styles.footer, { paddingBottom: bottomPadding }]}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+function SheetBackground(): ReactElement {
+  const styles = useStyles(buildStyles);
+  return <View style={styles.background} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles(buildStyles);
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+    sheetArea: { flex: 1, pointerEvents: 'box-none' },
+    background: {
+      ...StyleSheet.absoluteFill,
+      ...FLOATING_SHADOW,
+      borderTopLeftRadius: CORNER.sheet,
+      borderTopRightRadius: CORNER.sheet,
+      backgroundColor: palette.card,
+    },
+    handle: {
+      height: HANDLE_HEIGHT,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    handleBar: {
+      width: 38,
+      height: 4,
+      borderRadius: CORNER.round,
+      backgroundColor: palette.divider,
+    },
+    content: {
+      gap: SPACE.x3,
+      paddingHorizontal: SPACE.side,
+      paddingVertical: SPACE.x1,
+    },
+    footer: {
+      gap: SPACE.x2,
+      paddingHorizontal: SPACE.side,
+      paddingTop: SPACE.x3,
+      backgroundColor: palette.card,
+    },
+  });

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Quantity } from 'utils/format';
+import { AppText } from './AppText';
+
+interface Props extends Quantity {
+  label: string;
+  variant?: 'figureLarge' | 'figure' | 'figureSmall';
+  isCentred?: boolean;
+  testID?: string;
+}
+
+/** A figure with its unit, over a label. Spread a `useFormat()` quantity into it. */
+export function Metric({
+  value,
+  unit,
+  label,
+  variant = 'figure',
+  isCentred = false,
+  testID,
+}: Props): ReactElement {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value} ${unit}`.trim()}
+      testID={testID}
+      style={isCentred && styles.centred}
+    >
+      <View style={styles.figure}>
+        <AppText variant={variant}>{value}</AppText>
+        <AppText
+          variant={variant === 'figureSmall' ? 'detail' : 'paragraph'}
+          colour='secondaryText'
+          maxFontSizeMultiplier={1.3}
+        >
+          {unit}
+        </AppText>
+      </View>
+      <AppText variant='footnote' colour='secondaryText'>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center' },
+  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
+});

@@ -1,0 +1,62 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE, useStyles, type Palette } from 'theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  subtitle?: ReactNode;
+  /** Adds a back button and makes the title compact. */
+  onBack?: () => void;
+}
+
+/** A page without a map: a title clear of the status bar, over a body that scrolls itself. */
+export function PageLayout({
+  title,
+  subtitle,
+  onBack,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.page, { paddingTop: insets.top }]}>
+      <View style={[styles.header, onBack && styles.compactHeader]}>
+        {onBack && (
+          <IconButton
+            icon='chevron-back'
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+        <View style={styles.titles}>
+          <AppText role='heading' variant={onBack ? 'sheetTitle' : 'pageTitle'}>
+            {title}
+          </AppText>
+          {subtitle}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: palette.page },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: SPACE.side,
+      paddingTop: SPACE.x4,
+      paddingBottom: SPACE.x3,
+    },
+    compactHeader: { paddingLeft: SPACE.x1, paddingTop: SPACE.x2 },
+    titles: { flex: 1, gap: 2 },
+  });

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+
+import { SPACE, usePalette } from 'theme';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+
+interface Props {
+  title: string;
+  detail?: string;
+  /** Shows a spinner in place of the illustration. */
+  isLoading?: boolean;
+  illustration?: ReactNode;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Fills a screen's body while it is loading, empty or in error. */
+export function StatusView({
+  title,
+  detail,
+  isLoading = false,
+  illustration,
+  action,
+}: Props): ReactElement {
+  const palette = usePalette();
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={styles.content}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden size='large' color={palette.action} />
+      ) : (
+        illustration
+      )}
+      <AppText
+        variant={isLoading ? 'paragraph' : 'button'}
+        colour={isLoading ? 'secondaryText' : 'text'}
+        style={[styles.text, styles.title]}
+      >
+        {title}
+      </AppText>
+      {detail ? (
+        <AppText colour='secondaryText' style={styles.text}>
+          {detail}
+        </AppText>
+      ) : null}
+      {action && <ActionButton style={styles.action} {...action} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.x2,
+    padding: SPACE.x8,
+  },
+  text: { textAlign: 'center' },
+  title: { marginTop: SPACE.x3 },
+  action: { marginTop: SPACE.x4, paddingHorizontal: SPACE.x8 },
+});
