@@ -1,0 +1,42 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+
+import { tokensRefused } from 'store/lifecycle';
+import { SessionExpiredError, type ApiClient } from './apiClient';
+import { createApiFailure, type ApiFailure } from './apiFailure';
+
+interface RequestArguments {
+  url: string;
+  method?: string;
+  body?: unknown;
+  params?: Record<string, unknown>;
+}
+
+const sendQuery: BaseQueryFn<RequestArguments, unknown, ApiFailure> = async (
+  { url, method, body, params },
+  { dispatch, extra, signal },
+) => {
+  const { apiClient } = extra as { apiClient: ApiClient };
+  try {
+    const config = { url, method, params, signal, data: body };
+    return { data: await apiClient.sendRequest(config) };
+  } catch (error) {
+    if (error instanceof SessionExpiredError) {
+      dispatch(tokensRefused());
+      return { error: { code: 'unauthorized', status: 401 } };
+    }
+    return { error: createApiFailure(error) };
+  }
+};
+
+/** `generatedApi.ts` adds the endpoints. The phone's database is the cache, so none is kept here. */
+export const baseApi = createApi({
+  baseQuery: sendQuery,
+  keepUnusedDataFor: 0,
+  endpoints: () => ({}),
+});
+
+/** Options for `initiate()` of a query that a thunk awaits once. */
+export const FRESH_QUERY = { subscribe: false, forceRefetch: true } as const;
+
+/** Options for `initiate()` of a mutation that a thunk awaits once. */
+export const UNTRACKED_MUTATION = { track: false } as const;

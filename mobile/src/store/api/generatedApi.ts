@@ -1,0 +1,580 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: () => ({ url: `/me`, method: 'DELETE' }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+      query: (queryArg) => ({
+        url: `/geocode`,
+        params: {
+          q: queryArg.q,
+          lat: queryArg.lat,
+          lon: queryArg.lon,
+        },
+      }),
+    }),
+    listRegions: build.query<ListRegionsApiResponse, ListRegionsApiArg>({
+      query: () => ({ url: `/regions` }),
+    }),
+    requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/code`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    listFavourites: build.query<
+      ListFavouritesApiResponse,
+      ListFavouritesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/favourites`,
+        params: {
+          cursor: queryArg,
+        },
+      }),
+    }),
+    listRecordings: build.query<
+      ListRecordingsApiResponse,
+      ListRecordingsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recordings`,
+        params: {
+          cursor: queryArg,
+        },
+      }),
+    }),
+    verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    signInNative: build.mutation<SignInNativeApiResponse, SignInNativeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/native`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    refreshTokens: build.mutation<
+      RefreshTokensApiResponse,
+      RefreshTokensApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sign-out`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    getPreferences: build.query<
+      GetPreferencesApiResponse,
+      GetPreferencesApiArg
+    >({
+      query: () => ({ url: `/me/preferences` }),
+    }),
+    putPreferences: build.mutation<
+      PutPreferencesApiResponse,
+      PutPreferencesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/preferences`,
+        method: 'PUT',
+        body: queryArg,
+      }),
+    }),
+    submitReceipt: build.mutation<
+      SubmitReceiptApiResponse,
+      SubmitReceiptApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/subscription`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    generateRoute: build.mutation<
+      GenerateRouteApiResponse,
+      GenerateRouteApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/routes/generate`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    findReturnPath: build.mutation<
+      FindReturnPathApiResponse,
+      FindReturnPathApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/routes/return-path`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    putFavourite: build.mutation<PutFavouriteApiResponse, PutFavouriteApiArg>({
+      query: (queryArg) => ({
+        url: `/favourites/${queryArg.id}`,
+        method: 'PUT',
+        body: queryArg.favouriteInput,
+      }),
+    }),
+    deleteFavourite: build.mutation<
+      DeleteFavouriteApiResponse,
+      DeleteFavouriteApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/favourites/${queryArg.id}`,
+        method: 'DELETE',
+        params: {
+          updatedAt: queryArg.updatedAt,
+        },
+      }),
+    }),
+    getRecording: build.query<GetRecordingApiResponse, GetRecordingApiArg>({
+      query: (queryArg) => ({ url: `/recordings/${queryArg}` }),
+    }),
+    putRecording: build.mutation<PutRecordingApiResponse, PutRecordingApiArg>({
+      query: (queryArg) => ({
+        url: `/recordings/${queryArg.id}`,
+        method: 'PUT',
+        body: queryArg.recordingInput,
+      }),
+    }),
+    deleteRecording: build.mutation<
+      DeleteRecordingApiResponse,
+      DeleteRecordingApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/recordings/${queryArg.id}`,
+        method: 'DELETE',
+        params: {
+          updatedAt: queryArg.updatedAt,
+        },
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as wendApi };
+export type GetMeApiResponse = /** status 200 Successful response */ User;
+export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type GetHealthApiResponse = /** status 200 Successful response */ Health;
+export type GetHealthApiArg = void;
+export type SearchPlacesApiResponse =
+  /** status 200 Successful response */ PlaceList;
+export type SearchPlacesApiArg = {
+  q: string;
+  lat?: number | null;
+  lon?: number | null;
+};
+export type ListRegionsApiResponse =
+  /** status 200 Successful response */ RegionList;
+export type ListRegionsApiArg = void;
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = CodeRequest;
+export type ListFavouritesApiResponse =
+  /** status 200 Successful response */ FavouritePage;
+export type ListFavouritesApiArg = string | undefined;
+export type ListRecordingsApiResponse =
+  /** status 200 Successful response */ RecordingPage;
+export type ListRecordingsApiArg = string | undefined;
+export type VerifyCodeApiResponse =
+  /** status 200 Successful response */ TokenPair;
+export type VerifyCodeApiArg = CodeVerification;
+export type SignInNativeApiResponse =
+  /** status 200 Successful response */ TokenPair;
+export type SignInNativeApiArg = NativeSignInRequest;
+export type RefreshTokensApiResponse =
+  /** status 200 Successful response */ TokenPair;
+export type RefreshTokensApiArg = RefreshRequest;
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = RefreshRequest;
+export type GetPreferencesApiResponse =
+  /** status 200 Successful response */ Preferences;
+export type GetPreferencesApiArg = void;
+export type PutPreferencesApiResponse =
+  /** status 200 Successful response */ Preferences;
+export type PutPreferencesApiArg = PreferencesInput;
+export type SubmitReceiptApiResponse =
+  /** status 200 Successful response */ User;
+export type SubmitReceiptApiArg = ReceiptSubmission;
+export type GenerateRouteApiResponse =
+  /** status 200 Successful response */ Route;
+export type GenerateRouteApiArg = GenerateRouteRequest;
+export type FindReturnPathApiResponse =
+  /** status 200 Successful response */ ReturnPath;
+export type FindReturnPathApiArg = ReturnPathRequest;
+export type PutFavouriteApiResponse =
+  /** status 200 Successful response */ FavouriteVersion;
+export type PutFavouriteApiArg = {
+  id: string;
+  favouriteInput: FavouriteInput;
+};
+export type DeleteFavouriteApiResponse =
+  /** status 200 Successful response */ FavouriteVersion;
+export type DeleteFavouriteApiArg = {
+  id: string;
+  updatedAt?: string | null;
+};
+export type GetRecordingApiResponse =
+  /** status 200 Successful response */ RecordingDetail;
+export type GetRecordingApiArg = string;
+export type PutRecordingApiResponse =
+  /** status 200 Successful response */ RecordingVersion;
+export type PutRecordingApiArg = {
+  id: string;
+  recordingInput: RecordingInput;
+};
+export type DeleteRecordingApiResponse =
+  /** status 200 Successful response */ RecordingVersion;
+export type DeleteRecordingApiArg = {
+  id: string;
+  updatedAt?: string | null;
+};
+export type Tier = 'free' | 'subscriber';
+export type SubscriptionStatus = 'none' | 'active' | 'past_due' | 'canceled';
+export type SubscriptionPeriod = 'monthly' | 'annual';
+export type User = {
+  id: string;
+  email: string;
+  createdAt: string;
+  tier: Tier;
+  subscriptionStatus: SubscriptionStatus;
+  subscriptionPeriod: SubscriptionPeriod | null;
+  currentPeriodEnd: string | null;
+};
+export type ErrorCode =
+  | 'validation_failed'
+  | 'invalid_email'
+  | 'unauthorized'
+  | 'code_incorrect'
+  | 'code_expired'
+  | 'too_many_attempts'
+  | 'rate_limited'
+  | 'email_unavailable'
+  | 'native_token_invalid'
+  | 'provider_unavailable'
+  | 'distance_limit_exceeded'
+  | 'favourite_limit_reached'
+  | 'favourite_read_only'
+  | 'no_route_found'
+  | 'region_too_small'
+  | 'outside_coverage'
+  | 'no_walkable_way'
+  | 'receipt_invalid'
+  | 'receipt_in_use'
+  | 'clock_ahead'
+  | 'points_required'
+  | 'storage_unavailable'
+  | 'not_found'
+  | 'method_not_allowed'
+  | 'payload_too_large'
+  | 'internal_error';
+export type ApiError = {
+  code: ErrorCode;
+  message: string;
+  details?: {
+    [key: string]: string[];
+  } | null;
+};
+export type Health = {
+  status: 'ok';
+};
+export type PlaceKind = 'poi' | 'street' | 'address' | 'locality';
+export type Category =
+  'park' | 'historic' | 'water' | 'cafe' | 'restaurant' | 'viewpoint';
+export type Place = {
+  name: string;
+  detail: string | null;
+  kind: PlaceKind;
+  category: Category | null;
+  lat: number;
+  lon: number;
+};
+export type PlaceList = {
+  items: Place[];
+};
+export type Coordinate = {
+  lat: number;
+  lon: number;
+};
+export type Bounds = {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+};
+export type Region = {
+  id: string;
+  name: string;
+  centre: Coordinate;
+  bounds: Bounds;
+};
+export type RegionList = {
+  items: Region[];
+};
+export type CodeRequest = {
+  email: string;
+};
+export type WaypointCategory =
+  | 'park'
+  | 'historic'
+  | 'water'
+  | 'cafe'
+  | 'restaurant'
+  | 'viewpoint'
+  | 'neutral';
+export type Waypoint = {
+  name: string;
+  category: WaypointCategory;
+  lat: number;
+  lon: number;
+};
+export type InstructionType =
+  | 'depart'
+  | 'straight'
+  | 'slight_left'
+  | 'left'
+  | 'sharp_left'
+  | 'slight_right'
+  | 'right'
+  | 'sharp_right'
+  | 'turn_around'
+  | 'arrive';
+export type Instruction = {
+  type: InstructionType;
+  pointIndex: number;
+  streetName: string | null;
+  previousStreetName: string | null;
+};
+export type Route = {
+  id: string;
+  userId: string;
+  name: string;
+  start: Coordinate;
+  loop: boolean;
+  requestedKm: number;
+  actualKm: number;
+  estMinutes: number;
+  categories: Category[];
+  /** [lat, lon] pairs. */
+  geometry: [number, number][];
+  waypoints: Waypoint[];
+  instructions: Instruction[];
+  hasPreferenceMatch: boolean;
+  greenRatio: number | null;
+  noveltyRatio: number | null;
+  seed: string;
+  signature: string;
+  createdAt: string;
+};
+export type Favourite = {
+  name: string;
+  savedAt: string;
+  lastWalkedAt: string | null;
+  updatedAt: string;
+  route: Route;
+  id: string;
+  userId: string;
+  routeId: string;
+  deleted: false;
+};
+export type Tombstone = {
+  id: string;
+  updatedAt: string;
+  deleted: true;
+};
+export type FavouritePage = {
+  /** The cursor to store, also when `hasMore` is false. */
+  nextCursor: string;
+  hasMore: boolean;
+  items: (Favourite | Tombstone)[];
+};
+export type RecordingMode = 'auto' | 'manual';
+export type Note = {
+  id: string;
+  recordingId: string;
+  text: string;
+  lat: number | null;
+  lon: number | null;
+  createdAt: string;
+  updatedAt: string;
+  deletedAt: string | null;
+};
+export type Recording = {
+  routeId: string | null;
+  mode: RecordingMode;
+  startedAt: string;
+  endedAt: string | null;
+  distanceKm: number;
+  movingSeconds: number;
+  updatedAt: string;
+  notes: Note[];
+  id: string;
+  userId: string;
+  deleted: false;
+};
+export type RecordingPage = {
+  /** The cursor to store, also when `hasMore` is false. */
+  nextCursor: string;
+  hasMore: boolean;
+  items: (Recording | Tombstone)[];
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type CodeVerification = {
+  email: string;
+  code: string;
+};
+export type NativeProvider = 'apple' | 'google';
+export type NativeSignInRequest = {
+  provider: NativeProvider;
+  idToken: string;
+  /** Required for Apple: the raw value whose SHA-256 hex digest is in the token. */
+  nonce?: string | null;
+  /** Apple only: lets account deletion revoke the sign-in. */
+  authorizationCode?: string | null;
+};
+export type RefreshRequest = {
+  refreshToken: string;
+};
+export type Units = 'km' | 'mi';
+export type ThemeMode = 'system' | 'light' | 'dark';
+export type Preferences = {
+  categories: Category[];
+  units: Units;
+  theme: ThemeMode;
+  autoRecord: boolean;
+  autoStartSpeedKmh: number;
+  widgetWallpaperId: string;
+  voiceCuesEnabled: boolean;
+  updatedAt: string;
+  userId: string;
+};
+export type PreferencesInput = {
+  categories: Category[];
+  units: Units;
+  theme: ThemeMode;
+  autoRecord: boolean;
+  autoStartSpeedKmh: number;
+  widgetWallpaperId: string;
+  voiceCuesEnabled: boolean;
+  updatedAt: string;
+};
+export type ReceiptSubmission = {
+  receipt: string;
+};
+export type GenerateRouteRequest = {
+  start: Coordinate;
+  requestedKm: number;
+  loop: boolean;
+  /** Empty means all. */
+  categories: Category[];
+};
+export type ReturnPath = {
+  geometry: [number, number][];
+  distanceKm: number;
+};
+export type ReturnPathRequest = {
+  position: Coordinate;
+  /** [lat, lon] pairs. */
+  geometry: [number, number][];
+};
+export type FavouriteVersion = Favourite | Tombstone;
+export type FavouriteInput = {
+  name: string;
+  savedAt: string;
+  lastWalkedAt: string | null;
+  updatedAt: string;
+  route: Route;
+};
+export type RecordingPoint = {
+  lat: number;
+  lon: number;
+  t: string;
+  /** Metres per second. */
+  speed: number;
+  accuracyM: number | null;
+  segmentIndex: number;
+};
+export type RecordingDetail = {
+  routeId: string | null;
+  mode: RecordingMode;
+  startedAt: string;
+  endedAt: string | null;
+  distanceKm: number;
+  movingSeconds: number;
+  updatedAt: string;
+  notes: Note[];
+  id: string;
+  userId: string;
+  deleted: false;
+  points: RecordingPoint[];
+};
+export type RecordingVersion = Recording | Tombstone;
+export type RecordingInput = {
+  routeId: string | null;
+  mode: RecordingMode;
+  startedAt: string;
+  endedAt: string | null;
+  distanceKm: number;
+  movingSeconds: number;
+  updatedAt: string;
+  notes: Note[];
+  /** Required on the first upload, and ignored afterwards. */
+  points?: RecordingPoint[] | null;
+};
+export const {
+  useGetMeQuery,
+  useLazyGetMeQuery,
+  useDeleteMeMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useSearchPlacesQuery,
+  useLazySearchPlacesQuery,
+  useListRegionsQuery,
+  useLazyListRegionsQuery,
+  useRequestCodeMutation,
+  useListFavouritesQuery,
+  useLazyListFavouritesQuery,
+  useListRecordingsQuery,
+  useLazyListRecordingsQuery,
+  useVerifyCodeMutation,
+  useSignInNativeMutation,
+  useRefreshTokensMutation,
+  useSignOutMutation,
+  useGetPreferencesQuery,
+  useLazyGetPreferencesQuery,
+  usePutPreferencesMutation,
+  useSubmitReceiptMutation,
+  useGenerateRouteMutation,
+  useFindReturnPathMutation,
+  usePutFavouriteMutation,
+  useDeleteFavouriteMutation,
+  useGetRecordingQuery,
+  useLazyGetRecordingQuery,
+  usePutRecordingMutation,
+  useDeleteRecordingMutation,
+} = injectedRtkApi;

@@ -1,0 +1,35 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { baseApi } from './api/baseApi';
+import { deviceSlice } from './device/deviceSlice';
+import { libraryApi } from './library/libraryApi';
+import { librarySlice } from './library/librarySlice';
+import { sessionClosed } from './lifecycle';
+import { locationSlice } from './location/locationSlice';
+import { planSlice } from './plan/planSlice';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { sessionSlice } from './session/sessionSlice';
+
+const combinedReducer = combineSlices(
+  baseApi,
+  deviceSlice,
+  libraryApi,
+  librarySlice,
+  locationSlice,
+  planSlice,
+  preferencesSlice,
+  sessionSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export function rootReducer(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (state && sessionClosed.match(action)) {
+    const { device, location } = state;
+    return combinedReducer({ device, location }, action);
+  }
+  return combinedReducer(state, action);
+}

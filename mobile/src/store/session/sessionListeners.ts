@@ -1,0 +1,56 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { selectIsOnline } from 'store/device/deviceSlice';
+import {
+  appForegrounded,
+  appLaunched,
+  connectivityChanged,
+  tokensRefused,
+} from 'store/lifecycle';
+import type { StartListening } from 'store/types';
+import {
+  onboardingCompleted,
+  selectSessionStatus,
+  selectUser,
+  selectUserId,
+  userUpdated,
+} from './sessionSlice';
+import { closeSession, refreshUser } from './sessionThunks';
+import { writeStoredUser } from './storedUser';
+
+export function addSessionListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: tokensRefused,
+    effect: async (_action, { dispatch, getState }) => {
+      if (selectSessionStatus(getState()) !== 'signedIn') return;
+      await dispatch(closeSession('expired'));
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(appLaunched, appForegrounded, connectivityChanged),
+    effect: async (_action, { dispatch, getState }) => {
+      const state = getState();
+      if (selectSessionStatus(state) === 'signedIn' && selectIsOnline(state)) {
+        await dispatch(refreshUser());
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: userUpdated,
+    effect: async (_action, { getState, extra }) => {
+      const user = selectUser(getState());
+      if (user) await writeStoredUser(extra.services.settingsStorage, user);
+    },
+  });
+
+  startListening({
+    actionCreator: onboardingCompleted,
+    effect: async (_action, { getState, extra }) => {
+      const userId = selectUserId(getState());
+      if (!userId) return;
+      await extra.userSettings.writeSetting(userId, 'onboarding', true);
+    },
+  });
+}

@@ -1,0 +1,128 @@
+import type { Database } from 'database/database';
+import { baseApi, FRESH_QUERY, UNTRACKED_MUTATION } from 'store/api/baseApi';
+import { wendApi } from 'store/api/generatedApi';
+import { appLaunched, sessionClosed, sessionOpened } from 'store/lifecycle';
+import { restorePlan } from 'store/plan/planThunks';
+import {
+  restorePreferences,
+  syncPreferences,
+} from 'store/preferences/preferencesThunks';
+import type { AppThunk } from 'store/types';
+import type { TokenPair, User } from 'types/domain';
+import {
+  accountLoaded,
+  launchFailed,
+  noSessionFound,
+  selectUserId,
+  userUpdated,
+} from './sessionSlice';
+import {
+  readStoredUser,
+  removeStoredUser,
+  writeStoredUser,
+} from './storedUser';
+
+type CloseReason = Parameters<typeof sessionClosed>[0]['reason'];
+
+/** Loads what this phone holds for `user`. Needs no connection. */
+function loadAccount(user: User): AppThunk {
+  return async (dispatch, _getState, { userDatabases, userSettings }) => {
+    await userDatabases.openDatabase(user.id);
+    const hasCompletedOnboarding =
+      (await userSettings.readSetting<boolean>(user.id, 'onboarding')) ?? false;
+    dispatch(accountLoaded({ user, hasCompletedOnboarding }));
+    await dispatch(restorePreferences(user.id));
+    await dispatch(restorePlan(user.id));
+  };
+}
+
+export function launchApp(): AppThunk {
+  return async (dispatch, _getState, { apiClient, services }) => {
+    try {
+      const user = await readStoredUser(services.settingsStorage);
+      if (user && (await apiClient.restoreTokens())) {
+        await dispatch(loadAccount(user));
+        dispatch(sessionOpened({ userId: user.id }));
+      } else {
+        dispatch(noSessionFound());
+      }
+      dispatch(appLaunched());
+    } catch (error) {
+      services.crashReporter.reportUnhandledError(error);
+      dispatch(launchFailed());
+    }
+  };
+}
+
+/** Opens a session with newly issued tokens. Rejects with an `ApiFailure` and can be retried. */
+export function completeSignIn(tokens: TokenPair): AppThunk {
+  return async (dispatch, _getState, { apiClient, services }) => {
+    await apiClient.storeTokens(tokens);
+    try {
+      const user = await dispatch(
+        wendApi.endpoints.getMe.initiate(undefined, FRESH_QUERY),
+      ).unwrap();
+      await dispatch(loadAccount(user));
+      await dispatch(syncPreferences());
+      await writeStoredUser(services.settingsStorage, user);
+      dispatch(sessionOpened({ userId: user.id }));
+    } catch (error) {
+      await apiClient.clearTokens();
+      throw error;
+    }
+  };
+}
+
+/** Re-reads the tier and subscription. Keeps the last known user when the request fails. */
+export function refreshUser(): AppThunk {
+  return async (dispatch) => {
+    const { data: user, isSuccess } = await dispatch(
+      wendApi.endpoints.getMe.initiate(undefined, FRESH_QUERY),
+    );
+    if (isSuccess) dispatch(userUpdated(user));
+  };
+}
+
+/** Forgets the tokens. The user's database and settings stay for their next sign-in. */
+export function closeSession(reason: CloseReason): AppThunk {
+  return async (dispatch, _getState, { apiClient, services }) => {
+    dispatch(sessionClosed({ reason }));
+    dispatch(baseApi.util.resetApiState());
+    await Promise.all([
+      apiClient.clearTokens(),
+      removeStoredUser(services.settingsStorage),
+    ]);
+  };
+}
+
+/** Signs out at once, also offline; revoking the refresh token does not hold it up. */
+export function signOut(): AppThunk {
+  return async (dispatch, _getState, { apiClient }) => {
+    const tokens = apiClient.getTokens();
+    await dispatch(closeSession('signedOut'));
+    if (!tokens) return;
+    void dispatch(
+      wendApi.endpoints.signOut.initiate(
+        { refreshToken: tokens.refreshToken },
+        UNTRACKED_MUTATION,
+      ),
+    );
+  };
+}
+
+/** Removes the tokens, settings and database of `userId`, whose account the server has deleted. */
+export function eraseLocalAccount(userId: string): AppThunk {
+  return async (dispatch, _getState, { userDatabases, userSettings }) => {
+    await dispatch(closeSession('accountDeleted'));
+    await userSettings.eraseSettings(userId);
+    await userDatabases.deleteDatabase(userId);
+  };
+}
+
+export function openUserDatabase(): AppThunk<Promise<Database>> {
+  return async (_dispatch, getState, { userDatabases }) => {
+    const userId = selectUserId(getState());
+    if (!userId) throw new Error('openUserDatabase requires a signed-in user');
+    return userDatabases.openDatabase(userId);
+  };
+}

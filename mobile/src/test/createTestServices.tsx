@@ -1,0 +1,69 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { Button } from 'react-native';
+
+import type { Services } from 'services/services';
+import type { KeyValueStorage } from 'services/storage/keyValueStorage';
+import { createFakeLocationProvider } from './fakeLocationProvider';
+import { createFakeServer } from './fakeServer';
+import { createSqlJsDriver } from './sqlJsDriver';
+
+export const START_TIME_MS = Date.parse('2026-06-01T09:00:00.000Z');
+
+function createMemoryStorage() {
+  const values = new Map<string, string>();
+  const storage: KeyValueStorage = {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+  return { ...storage, values };
+}
+
+function createManualClock() {
+  const clock = { nowMs: START_TIME_MS, getNowMs: () => clock.nowMs };
+  return clock;
+}
+
+function createAsyncMock() {
+  return jest.fn().mockResolvedValue(undefined);
+}
+
+/** Stand-ins for every service, plus the `server` behind `httpClient`. */
+export function createTestServices() {
+  const server = createFakeServer();
+  const services = {
+    MapView: jest.fn().mockReturnValue(null),
+    clock: createManualClock(),
+    computeSha256: async (text) =>
+      createHash('sha256').update(text).digest('hex'),
+    connectivity: {
+      checkIsOnline: async () => true,
+      onChange: () => () => undefined,
+    },
+    crashReporter: { reportUnhandledError: jest.fn() },
+    generateId: () => randomUUID(),
+    haptics: { playPattern: jest.fn() },
+    homeWidget: { update: createAsyncMock(), clear: createAsyncMock() },
+    httpClient: server.httpClient,
+    liveActivity: {
+      start: createAsyncMock(),
+      update: createAsyncMock(),
+      end: createAsyncMock(),
+    },
+    locationProvider: createFakeLocationProvider(),
+    nativeSignIn: {
+      Button: ({ onPress }) => (
+        <Button title='Continue with Apple' onPress={onPress} />
+      ),
+      checkIsAvailable: async () => true,
+      requestCredential: jest.fn().mockResolvedValue(null),
+    },
+    secureStorage: createMemoryStorage(),
+    settingsStorage: createMemoryStorage(),
+    speech: { speakText: jest.fn(), stopSpeaking: jest.fn() },
+    sqliteDriver: createSqlJsDriver(),
+  } satisfies Services;
+  return { ...services, server };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;

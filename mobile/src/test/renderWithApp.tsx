@@ -1,0 +1,18 @@
+import { renderAsync } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from 'AppProviders';
+import { AppRoot } from 'AppRoot';
+import type { TestApp } from './createTestStore';
+
+/** Renders `element`, by default the whole app with its navigators, over a test store. */
+export async function renderWithApp(
+  { store, services }: TestApp,
+  element: ReactElement = <AppRoot />,
+): Promise<void> {
+  await renderAsync(
+    <AppProviders store={store} services={services}>
+      {element}
+    </AppProviders>,
+  );
+}
