@@ -1,0 +1,128 @@
+import Slider from '@react-native-community/slider';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+
+import { AppText } from 'components/ui/AppText';
+import { Icon } from 'components/ui/Icon';
+import { Touchable } from 'components/ui/Touchable';
+import {
+  DISTANCE_STEP_KM,
+  MAX_DISTANCE_KM,
+  MIN_DISTANCE_KM,
+} from 'constants/limits';
+import { useFormat } from 'hooks/common/useFormat';
+import type { DistanceChoice } from 'hooks/plan/useDistanceChoice';
+import { SIZE, SPACE, usePalette } from 'theme';
+import {
+  convertToDistanceKm,
+  convertToTrackFraction,
+} from 'utils/distanceScale';
+import { joinQuantity } from 'utils/format';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export function DistanceSlider({
+  choice,
+}: {
+  choice: DistanceChoice;
+}): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const format = useFormat();
+  // The native slider keeps its thumb where it was released. A new key returns
+  // it to the committed value, also when that value has not changed.
+  const [releaseCount, setReleaseCount] = useState(0);
+
+  const formatLimit = (distanceKm: number): string =>
+    joinQuantity(
+      format.formatDistance(distanceKm, format.units === 'km' ? 0 : 1),
+    );
+
+  function releaseThumb(trackFraction: number): void {
+    choice.commitDistance(convertToDistanceKm(trackFraction));
+    setReleaseCount(releaseCount + 1);
+  }
+
+  function adjustDistance({ nativeEvent }: AccessibilityActionEvent): void {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    choice.commitDistance(choice.committedKm + direction * DISTANCE_STEP_KM);
+  }
+
+  return (
+    <View style={styles.control}>
+      <View
+        accessible
+        role='slider'
+        aria-label={t('home.distance')}
+        aria-valuetext={joinQuantity(format.formatDistance(choice.displayedKm))}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={adjustDistance}
+        style={styles.track}
+      >
+        <View aria-hidden>
+          <Slider
+            key={releaseCount}
+            testID='distance-slider'
+            tapToSeek
+            value={convertToTrackFraction(choice.committedKm)}
+            thumbSize={24}
+            thumbTintColor={palette.action}
+            minimumTrackTintColor={palette.action}
+            maximumTrackTintColor={palette.divider}
+            onValueChange={(trackFraction) =>
+              choice.previewDistance(convertToDistanceKm(trackFraction))
+            }
+            onSlidingComplete={releaseThumb}
+            style={styles.slider}
+          />
+        </View>
+      </View>
+      <View style={styles.limits}>
+        <AppText variant='footnote' colour='secondaryText'>
+          {formatLimit(MIN_DISTANCE_KM)}
+        </AppText>
+        {choice.hasLockedDistances ? (
+          <Touchable onPress={choice.openPaywall} style={styles.lockedLimit}>
+            <Icon name='lock-closed' size={12} colour='secondaryText' />
+            <AppText
+              variant='footnote'
+              colour='secondaryText'
+              style={styles.lockedText}
+            >
+              {t('home.lockedDistance', {
+                distance: formatLimit(MAX_DISTANCE_KM),
+              })}
+            </AppText>
+          </Touchable>
+        ) : (
+          <AppText variant='footnote' colour='secondaryText'>
+            {formatLimit(MAX_DISTANCE_KM)}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { marginTop: -SPACE.x2, marginBottom: -SPACE.x3 },
+  // The slider takes the touches where it overlaps the row of limits.
+  track: { zIndex: 1 },
+  slider: { height: SIZE.touchTarget },
+  limits: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.x4,
+    minHeight: SIZE.touchTarget,
+    marginTop: -SPACE.x4,
+  },
+  lockedLimit: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x1,
+  },
+  lockedText: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from 'components/ui/ConfirmDialog';
+import type { CurrentLocationChoice } from 'hooks/plan/useCurrentLocation';
+
+export function LocationRefusalDialog({
+  choice,
+}: {
+  choice: CurrentLocationChoice;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (!choice.isRefusalShown) return null;
+
+  return (
+    <ConfirmDialog
+      title={t('home.locationOff')}
+      message={t('home.locationOffDetail')}
+      confirmLabel={t('home.openSettings')}
+      onConfirm={choice.openSystemSettings}
+      onCancel={choice.dismissRefusal}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from 'components/ui/AppText';
+import { Icon } from 'components/ui/Icon';
+import { Touchable } from 'components/ui/Touchable';
+import { CATEGORIES, CATEGORY_ICONS } from 'constants/categories';
+import { useServices } from 'services/servicesContext';
+import { CORNER, SPACE, useStyles, type Palette } from 'theme';
+import type { Category } from 'types/domain';
+
+const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
+
+interface Props {
+  categories: Category[];
+  onChange: (categories: Category[]) => void;
+}
+
+export function CategoryPicker({ categories, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  const { haptics } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
+
+  function toggleCategory(toggledCategory: Category): void {
+    haptics.playPattern('selection');
+    onChange(
+      categories.includes(toggledCategory)
+        ? categories.filter((category) => category !== toggledCategory)
+        : [...categories, toggledCategory],
+    );
+  }
+
+  return (
+    <View role='group' aria-label={t('home.places')} style={styles.grid}>
+      {CATEGORIES.map((category) => {
+        const isSelected = categories.includes(category);
+        const label = t(`categories.plural.${category}`);
+        return (
+          <Touchable
+            key={category}
+            role='checkbox'
+            aria-label={label}
+            aria-checked={isSelected}
+            onPress={() => toggleCategory(category)}
+            style={[styles.chip, { flexBasis }, isSelected && styles.selected]}
+          >
+            <Icon name={CATEGORY_ICONS[category]} size={15} colour={category} />
+            <AppText variant='detailBold' maxFontSizeMultiplier={1.6}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    chip: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.x1,
+      borderRadius: CORNER.round,
+      borderWidth: 1,
+      borderColor: palette.divider,
+      backgroundColor: palette.card,
+    },
+    selected: {
+      borderColor: palette.action,
+      backgroundColor: palette.selected,
+    },
+  });

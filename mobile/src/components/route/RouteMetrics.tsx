@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Metric } from 'components/ui/Metric';
+import { MetricRow } from 'components/ui/MetricRow';
+import { useFormat } from 'hooks/common/useFormat';
+import type { Route } from 'types/domain';
+import { formatDuration, formatPercentage } from 'utils/format';
+
+/** Four full-size figures need this many points to share one line. */
+const MIN_FULL_SIZE_WIDTH = 390;
+
+export function RouteMetrics({ route }: { route: Route }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { width } = useWindowDimensions();
+  const variant = width < MIN_FULL_SIZE_WIDTH ? 'figureSmall' : 'figure';
+
+  return (
+    <MetricRow>
+      <Metric
+        testID='route-distance'
+        variant={variant}
+        label={t('routePreview.distance')}
+        {...format.formatDistance(route.actualKm)}
+      />
+      <Metric
+        variant={variant}
+        label={t('routePreview.time')}
+        {...formatDuration(route.estMinutes)}
+      />
+      {route.greenRatio !== null && (
+        <Metric
+          variant={variant}
+          label={t('routePreview.green')}
+          {...formatPercentage(route.greenRatio)}
+        />
+      )}
+      {route.noveltyRatio !== null && (
+        <Metric
+          variant={variant}
+          label={t('routePreview.novelty')}
+          {...formatPercentage(route.noveltyRatio)}
+        />
+      )}
+    </MetricRow>
+  );
+}

@@ -1,0 +1,132 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { WalkMap } from 'components/map/WalkMap';
+import { GenerationNotice } from 'components/plan/GenerationNotice';
+import { ActionButton } from 'components/ui/ActionButton';
+import { AppText } from 'components/ui/AppText';
+import { IconButton } from 'components/ui/IconButton';
+import { MapSheet } from 'components/ui/MapSheet';
+import { Notice } from 'components/ui/Notice';
+import { useGoBack } from 'hooks/common/useGoBack';
+import { useGpxExport } from 'hooks/library/useGpxExport';
+import { useRouteFavourite } from 'hooks/library/useRouteFavourite';
+import { useStartNavigation } from 'hooks/walk/useStartNavigation';
+import { SIZE, SPACE } from 'theme';
+import type { Route } from 'types/domain';
+import { computeBounds } from 'utils/geo';
+import { buildRouteMarkers } from 'utils/routeMarkers';
+import { RouteMetrics } from './RouteMetrics';
+import { WaypointGroups } from './WaypointGroups';
+
+interface Props {
+  route: Route;
+  isRegenerating: boolean;
+  onRegenerate: () => void;
+}
+
+export function RoutePreview({
+  route,
+  isRegenerating,
+  onRegenerate,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const startNavigation = useStartNavigation();
+  const { exportRoute } = useGpxExport();
+  const { isSaved, toggleFavourite } = useRouteFavourite(route);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const controlsTop = insets.top + SPACE.x2;
+
+  return (
+    <View style={styles.screen}>
+      <WalkMap
+        camera={{ mode: 'fit', bounds: computeBounds(route.geometry) }}
+        insets={{
+          top: controlsTop + SIZE.touchTarget / 2,
+          bottom: sheetHeight,
+        }}
+        plannedLine={route.geometry}
+        markers={buildRouteMarkers(route)}
+      />
+      <View style={[styles.controls, { top: controlsTop }]}>
+        <IconButton
+          variant='floating'
+          icon='chevron-back'
+          label={t('common.back')}
+          onPress={goBack}
+        />
+        <IconButton
+          variant='floating'
+          icon='share-outline'
+          label={t('routePreview.export')}
+          onPress={() => exportRoute(route)}
+        />
+      </View>
+      <MapSheet
+        maxRestingFraction={0.52}
+        onHeightChange={setSheetHeight}
+        footer={
+          <>
+            <GenerationNotice />
+            <View style={styles.actions}>
+              <IconButton
+                variant='filled'
+                icon={isSaved ? 'star' : 'star-outline'}
+                colour={isSaved ? 'action' : 'text'}
+                label={t(isSaved ? 'routePreview.unsave' : 'routePreview.save')}
+                onPress={toggleFavourite}
+              />
+              <ActionButton
+                variant='secondary'
+                icon='shuffle'
+                label={t('routePreview.regenerate')}
+                isBusy={isRegenerating}
+                onPress={onRegenerate}
+                style={styles.action}
+              />
+              <ActionButton
+                icon='navigate'
+                label={t('routePreview.start')}
+                isDisabled={isRegenerating}
+                onPress={() => startNavigation(route)}
+                style={styles.startAction}
+              />
+            </View>
+          </>
+        }
+      >
+        <AppText role='heading' variant='sheetTitle' numberOfLines={2}>
+          {route.name}
+        </AppText>
+        <RouteMetrics route={route} />
+        {!route.hasPreferenceMatch && (
+          <Notice
+            tone='info'
+            title={t('routePreview.noMatch')}
+            detail={t('routePreview.noMatchDetail')}
+          />
+        )}
+        <WaypointGroups route={route} />
+      </MapSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: {
+    position: 'absolute',
+    left: SPACE.x4,
+    right: SPACE.x4,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
+  action: { flexGrow: 1 },
+  startAction: { flexGrow: 4 },
+});

@@ -1,0 +1,65 @@
+import * as SplashScreen from 'expo-splash-screen';
+import type { ComponentType, ReactElement } from 'react';
+import { AppState, Linking } from 'react-native';
+
+import { GENERATE_URL } from 'constants/appIdentity';
+import type { Services } from 'services/services';
+import { createAppStore, type AppStore } from 'store/createAppStore';
+import { appForegrounded, connectivityChanged } from 'store/lifecycle';
+import { shortcutOpened } from 'store/plan/planSlice';
+import { launchApp } from 'store/session/sessionThunks';
+import { AppProviders } from './AppProviders';
+import { AppRoot } from './AppRoot';
+
+function forwardDeviceEvents(
+  store: AppStore,
+  { connectivity }: Services,
+): void {
+  function reportConnectivity(isOnline: boolean): void {
+    if (isOnline !== store.getState().device.isOnline) {
+      store.dispatch(connectivityChanged({ isOnline }));
+    }
+  }
+
+  void connectivity.checkIsOnline().then(reportConnectivity);
+  connectivity.onChange(reportConnectivity);
+  AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') return;
+    void connectivity.checkIsOnline().then(reportConnectivity);
+    store.dispatch(appForegrounded());
+  });
+}
+
+function forwardShortcut(store: AppStore): void {
+  function openUrl(url: string | null): void {
+    if (url?.startsWith(GENERATE_URL)) store.dispatch(shortcutOpened());
+  }
+
+  void Linking.getInitialURL().then(openUrl);
+  Linking.addEventListener('url', ({ url }) => openUrl(url));
+}
+
+/**
+ * Builds the store and launches it before anything renders, since the system can
+ * start the process for the location task alone, with no screen.
+ */
+export function createApp(services: Services): {
+  store: AppStore;
+  App: ComponentType;
+} {
+  void SplashScreen.preventAutoHideAsync();
+  const store = createAppStore(services);
+  forwardDeviceEvents(store, services);
+  forwardShortcut(store);
+  void store.dispatch(launchApp());
+
+  function App(): ReactElement {
+    return (
+      <AppProviders services={services} store={store}>
+        <AppRoot />
+      </AppProviders>
+    );
+  }
+
+  return { store, App };
+}

@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+
+import { i18n } from 'i18n';
+import { getFailureCode, type FailureCode } from 'store/api/apiFailure';
+import { getFailureMessage } from 'store/api/failureMessage';
+
+export interface SignInTask {
+  isRunning: boolean;
+  failureCode: FailureCode | null;
+  errorMessage: string | null;
+  /** Ignores the call while an earlier task is running. */
+  runTask: (task: () => Promise<void>) => void;
+  setFailureCode: (code: FailureCode | null) => void;
+}
+
+function getSignInMessage(code: FailureCode): string {
+  switch (code) {
+    case 'invalid_email':
+    case 'code_incorrect':
+    case 'code_expired':
+    case 'too_many_attempts':
+    case 'email_unavailable':
+    case 'native_token_invalid':
+      return i18n.t(`signIn.errors.${code}`);
+    default:
+      return getFailureMessage(code);
+  }
+}
+
+/** The busy and error state of one sign-in step. */
+export function useSignInTask(): SignInTask {
+  const [isRunning, setIsRunning] = useState(false);
+  const [failureCode, setFailureCode] = useState<FailureCode | null>(null);
+  const isRunningRef = useRef(false);
+
+  function runTask(task: () => Promise<void>): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    setFailureCode(null);
+    void task()
+      .catch((error: unknown) => setFailureCode(getFailureCode(error)))
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsRunning(false);
+      });
+  }
+
+  const errorMessage = failureCode && getSignInMessage(failureCode);
+  return { isRunning, failureCode, errorMessage, runTask, setFailureCode };
+}

@@ -1,0 +1,70 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useAppSelector } from 'hooks/common/useStore';
+import { OnboardingScreen } from 'screens/onboarding/OnboardingScreen';
+import { RoutePreviewScreen } from 'screens/plan/RoutePreviewScreen';
+import { StartSearchScreen } from 'screens/plan/StartSearchScreen';
+import { SignInScreen } from 'screens/signIn/SignInScreen';
+import {
+  selectHasCompletedOnboarding,
+  selectSessionStatus,
+} from 'store/session/sessionSlice';
+import { usePalette, type Palette } from 'theme';
+import type { StackParams } from 'types/navigation';
+import { MainTabs } from './MainTabs';
+import { ShortcutListener } from './ShortcutListener';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function buildNavigationTheme(palette: Palette): Theme {
+  return {
+    ...DefaultTheme,
+    dark: palette.isDark,
+    colors: { ...DefaultTheme.colors, background: palette.page },
+  };
+}
+
+export function AppNavigator(): ReactElement {
+  const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
+  const hasCompletedOnboarding = useAppSelector(selectHasCompletedOnboarding);
+  const isOnboarding = isSignedIn && !hasCompletedOnboarding;
+  const isInMainApp = isSignedIn && hasCompletedOnboarding;
+
+  return (
+    <NavigationContainer
+      theme={buildNavigationTheme(palette)}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
+      >
+        {!isSignedIn && <Stack.Screen name='SignIn' component={SignInScreen} />}
+        {isOnboarding && (
+          <Stack.Screen name='Onboarding' component={OnboardingScreen} />
+        )}
+        {isInMainApp && (
+          <Stack.Group>
+            <Stack.Screen name='Tabs' component={MainTabs} />
+            <Stack.Screen name='RoutePreview' component={RoutePreviewScreen} />
+          </Stack.Group>
+        )}
+        {isSignedIn && (
+          <Stack.Screen name='StartSearch' component={StartSearchScreen} />
+        )}
+      </Stack.Navigator>
+      {isInMainApp && <ShortcutListener />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import { i18n } from 'i18n';
+import type { Route } from 'types/domain';
+import type { MapMarker } from 'types/map';
+import { toCoordinate } from './geo';
+
+/** The start, the places, and the finish of a one-way route that does not end at a place. */
+export function buildRouteMarkers({
+  geometry,
+  loop,
+  waypoints,
+}: Pick<Route, 'geometry' | 'loop' | 'waypoints'>): MapMarker[] {
+  const start: MapMarker = {
+    id: 'start',
+    kind: 'start',
+    label: i18n.t('routePreview.startMarker'),
+    ...toCoordinate(geometry[0]),
+  };
+  const finish: MapMarker = {
+    id: 'finish',
+    kind: 'finish',
+    label: i18n.t('routePreview.finishMarker'),
+    ...toCoordinate(geometry[geometry.length - 1]),
+  };
+  const places = waypoints.flatMap(({ category, name, lat, lon }, index) =>
+    category === 'neutral'
+      ? []
+      : [{ id: `waypoint-${index}`, kind: category, label: name, lat, lon }],
+  );
+  const endsAtPlace = places.some(
+    ({ lat, lon }) => lat === finish.lat && lon === finish.lon,
+  );
+  return loop || endsAtPlace ? [start, ...places] : [start, ...places, finish];
+}
