@@ -1,0 +1,86 @@
+"""A region's own streets, parks and water as GeoJSON, for the browser preview's map."""
+
+import sqlite3
+from collections.abc import Iterator
+from contextlib import closing
+from typing import Any
+
+import numpy as np
+import shapely
+from shapely.geometry import mapping
+
+from wend.engine.arrays import expand_ranges
+from wend.engine.graph import NO_NAME
+from wend.regions.catalog import RegionCatalog
+from wend.regions.models import Bounds
+from wend.regions.region import Region
+
+# A wide view drops the minor ranks to stay under this many edges.
+MAX_EDGE_COUNT = 40_000
+MAIN_ROAD_COST_FACTOR = 1.45
+SIMPLIFY_DEGREES = 2e-6
+
+GeoJson = dict[str, Any]
+
+
+def build_basemap(catalog: RegionCatalog, bounds: Bounds) -> GeoJson:
+    """Return a FeatureCollection; a road's `rank` is 1 (service), 2 (street) or 3 (main)."""
+    features = [
+        feature
+        for region in catalog.load_regions()
+        for feature in (*_list_scenery(region, bounds), *_list_ways(region, bounds))
+    ]
+    return {"type": "FeatureCollection", "features": features}
+
+
+def _list_scenery(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
+    with closing(sqlite3.connect(region.database_uri, uri=True)) as connection:
+        rows = connection.execute(
+            "SELECT kind, wkb FROM scenery WHERE north >= ? AND east >= ? AND south <= ? AND west <= ?",
+            bounds,
+        ).fetchall()
+    for kind, wkb in rows:
+        geometry = shapely.from_wkb(wkb)
+        if geometry.area > 0:
+            yield _build_feature(geometry, layer=kind)
+        elif kind == "water" and geometry.length > 0:
+            yield _build_feature(geometry, layer="waterway")
+
+
+def _list_ways(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
+    graph = region.graph
+    first_points, last_points = graph.shapes["first_point"], graph.shapes["last_point"]
+    lat, lon = graph.point_coordinates[first_points].T
+    arcs = np.flatnonzero(
+        (first_points < last_points)
+        & (lat >= bounds.south) & (lat <= bounds.north) & (lon >= bounds.west) & (lon <= bounds.east)
+    )  # fmt: skip
+    is_named = graph.shapes["name"][arcs] != NO_NAME
+    is_main = graph.arcs["cost"][arcs] >= MAIN_ROAD_COST_FACTOR * graph.arcs["length_m"][arcs]
+    ranks = graph.shapes["is_road"][arcs] * (1 + is_named + (is_named & is_main))
+
+    edge_count = 0
+    for rank in (3, 2, 1, 0):
+        selected = arcs[ranks == rank]
+        edge_count += len(selected)
+        if edge_count > MAX_EDGE_COUNT and rank < 3:  # noqa: PLR2004
+            return
+        if len(selected):
+            starts, stops = first_points[selected], last_points[selected] + 1
+            lines = shapely.linestrings(
+                graph.point_coordinates[expand_ranges(starts, stops)],
+                indices=np.repeat(np.arange(len(selected)), stops - starts),
+            )
+            merged = shapely.line_merge(shapely.multilinestrings(lines)).simplify(SIMPLIFY_DEGREES)
+            yield (
+                _build_feature(merged, layer="road", rank=rank)
+                if rank
+                else _build_feature(merged, layer="path")
+            )
+
+
+def _build_feature(geometry: shapely.Geometry, **properties: str | int) -> GeoJson:
+    lon_lat_geometry = shapely.transform(
+        geometry, lambda coordinates: coordinates[:, ::-1].round(6)
+    )
+    return {"type": "Feature", "properties": properties, "geometry": mapping(lon_lat_geometry)}

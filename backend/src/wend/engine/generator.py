@@ -1,0 +1,99 @@
+"""Generates a route in up to four attempts of selecting, connecting and fitting."""
+
+import hashlib
+import math
+
+import numpy as np
+
+from wend.engine.arrays import compute_norms
+from wend.engine.assembly import assemble_route
+from wend.engine.candidates import Candidates, find_candidates
+from wend.engine.errors import NoRouteFoundError, RegionTooSmallError, RoutingError
+from wend.engine.fitting import POOR_RETRACED_RATIO, Objective, fit_path
+from wend.engine.graph import Graph
+from wend.engine.legs import connect_targets
+from wend.engine.models import GeneratedRoute, GenerationRequest
+from wend.engine.path import Path
+from wend.engine.router import Router
+from wend.engine.search import SearchScope
+from wend.engine.selection import select_targets
+from wend.engine.snapping import Snap
+from wend.engine.tree import TreePair
+
+MAX_ATTEMPTS = 4
+ONE_WAY_RADIUS_RATIO = 0.6
+SHRINK_FACTOR = 0.75
+EXPAND_FACTOR = 1.3
+# An out-and-back walk retraces half of its length; more means walking in circles.
+MAX_RETRACED_RATIO = 0.6
+
+
+def generate_route(
+    graph: Graph, trees: TreePair, start: Snap, request: GenerationRequest
+) -> GeneratedRoute:
+    """Return the best route within 10% of the requested distance.
+
+    Raises:
+        RegionTooSmallError: The network around `start` cannot hold the distance.
+        NoRouteFoundError: No attempt was accepted.
+    """
+    router = Router(graph, trees, start, request)
+    rng = np.random.default_rng(int.from_bytes(hashlib.sha256(request.seed.encode()).digest()[:16]))
+    radius_m = router.requested_m * (1 / math.tau if request.loop else ONE_WAY_RADIUS_RATIO)
+    objective = None
+    accepted: list[tuple[Path, float]] = []
+    for _ in range(MAX_ATTEMPTS):
+        candidates = find_candidates(router, request.categories, radius_m, rng)
+        objective = objective or _build_objective(router, request, candidates)
+        path = None
+        if len(candidates.nodes):
+            targets = select_targets(router, candidates, request.excluded_signatures, rng)
+            path = connect_targets(router, targets)
+        is_too_long = len(candidates.nodes) > 0 and (
+            path is None or path.length_m > router.requested_m
+        )
+        if path is not None and len(path.samples):
+            path = fit_path(router, objective, path)
+            if objective.is_accepted(path) and path.retraced_ratio <= MAX_RETRACED_RATIO:
+                accepted.append((path, radius_m))
+                if objective.is_good(path, POOR_RETRACED_RATIO):
+                    break
+        radius_m *= SHRINK_FACTOR if is_too_long else EXPAND_FACTOR
+
+    if objective is not None:
+        accepted.sort(key=lambda attempt: objective.compute_penalty(attempt[0]))
+    for path, radius_m in accepted:
+        route = assemble_route(graph, start, path, request, radius_m, rng)
+        if route is not None:
+            return route
+    raise _explain_failure(router)
+
+
+def _build_objective(
+    router: Router, request: GenerationRequest, candidates: Candidates
+) -> Objective:
+    has_match = bool(request.categories) and candidates.access_count > 0
+    stem_m = float(np.median(candidates.bridge_lengths_m)) if len(candidates.nodes) else 0.0
+    return Objective(
+        requested_m=router.requested_m,
+        no_match_penalty=1.0 if has_match else 0.05,
+        unavoidable_ratio=router.loop * stem_m / router.requested_m,
+    )
+
+
+def _explain_failure(router: Router) -> RoutingError:
+    """Blame the region if its network ends before the furthest point that the route needs."""
+    needed_m = router.requested_m * (1 / math.pi if router.loop else ONE_WAY_RADIUS_RATIO)
+    start = router.start.position
+    tree = router.grow_tree(
+        router.get_start_origins(),
+        SearchScope(*start.tolist(), max_length_m=2 * router.requested_m),
+    )
+    reach_m = compute_norms(router.graph.get_positions(tree.nodes) - start).max()
+    if reach_m < needed_m:
+        return RegionTooSmallError(
+            f"The network reaches {reach_m:.0f} m from the start; the route needs {needed_m:.0f} m."
+        )
+    return NoRouteFoundError(
+        f"None of {MAX_ATTEMPTS} attempts came within 10% of {router.requested_m:.0f} m."
+    )

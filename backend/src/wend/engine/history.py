@@ -1,0 +1,52 @@
+"""Marks the ground that a user already knows: recent routes and recorded walks."""
+
+import numpy as np
+
+from wend.engine.arrays import Floats, compute_norms
+from wend.engine.cells import get_cell_centres, get_cell_ids
+from wend.engine.geodesy import Projection
+from wend.engine.models import GenerationRequest
+from wend.engine.polyline import sample_line
+from wend.engine.raster import CELL_SIZE_M, FAMILIAR_LAYER, Raster, paint_raster
+
+MAX_RECENT_ROUTES = 8
+NEWEST_ROUTE_FAMILIARITY = 255
+FAMILIARITY_DECAY = 0.92
+WALKED_FAMILIARITY = 220
+ROUTE_MARGIN_M = 12.0
+CELL_MARGIN_M = 5.0
+MAX_ROUTE_LENGTH_M = 50_000.0
+
+
+def paint_history(
+    raster: Raster, projection: Projection, start: Floats, request: GenerationRequest
+) -> None:
+    def paint_nearby(positions: Floats, margin_m: float, familiarity: int) -> None:
+        # Anything further away would wrap around onto unrelated ground.
+        is_nearby = compute_norms(positions - start) < len(raster) * CELL_SIZE_M / 2
+        paint_raster(raster, FAMILIAR_LAYER, positions[is_nearby], margin_m, familiarity)
+
+    recent_geometries = request.recent_geometries[:MAX_RECENT_ROUTES]
+    for age, geometry in reversed(list(enumerate(recent_geometries))):
+        line = projection.project_points(np.asarray(geometry, np.float64).reshape(-1, 2))
+        samples = sample_line(line.astype(np.float32), 0.0, MAX_ROUTE_LENGTH_M)
+        paint_nearby(
+            samples, ROUTE_MARGIN_M, round(NEWEST_ROUTE_FAMILIARITY * FAMILIARITY_DECAY**age)
+        )
+    if len(request.walked_cells):
+        centres = projection.project_points(get_cell_centres(request.walked_cells))
+        paint_nearby(centres, CELL_MARGIN_M, WALKED_FAMILIARITY)
+
+
+def compute_novelty_ratio(line: Floats, offsets_m: Floats, request: GenerationRequest) -> float:
+    """Return the fraction of the (lat, lon) `line` that lies outside the walked cells."""
+    if not len(request.walked_cells):
+        return 1.0
+    sample_offsets_m = np.linspace(0, offsets_m[-1], int(offsets_m[-1] / CELL_SIZE_M) + 2)
+    cell_ids = get_cell_ids(
+        np.interp(sample_offsets_m, offsets_m, line[:, 0]),
+        np.interp(sample_offsets_m, offsets_m, line[:, 1]),
+    )
+    walked_cells = np.sort(request.walked_cells)
+    matches = walked_cells.take(walked_cells.searchsorted(cell_ids), mode="clip")
+    return float(np.mean(matches != cell_ids))

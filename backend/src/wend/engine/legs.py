@@ -1,0 +1,110 @@
+"""Connects the selected stops with the cheapest paths that avoid one another."""
+
+from contextlib import ExitStack
+
+import numpy as np
+
+from wend.engine.arrays import Integers
+from wend.engine.graph import Graph
+from wend.engine.path import NEUTRAL, Path, Stop, sample_arcs
+from wend.engine.router import Router
+from wend.engine.search import NO_INDEX, SearchScope
+from wend.engine.selection import Target
+
+# Relative to the typical cost. Above the cheapest cost, it trades exactness for speed.
+HEURISTIC_FACTOR = 0.8
+# A shorter cycle that visits no POI is a detour to nowhere.
+MIN_CYCLE_RATIO = 0.25
+
+
+def connect_targets(router: Router, targets: list[Target]) -> Path | None:
+    """Return a path from the start through `targets`, or None if one is out of reach."""
+    graph = router.graph
+    legs: list[Integers] = []
+    stops = [Stop(0, NEUTRAL)]
+    with ExitStack() as avoided_legs:
+        for target in targets:
+            leg = _find_leg(router, legs, target.node)
+            if leg is None:
+                return None
+            stops.append(Stop(stops[-1].arc_index + len(leg), target.access_point))
+            if len(leg):
+                skipped_m = 0.0 if legs else router.start.get_skipped_m(int(leg[0]))
+                samples = sample_arcs(graph, leg, skipped_m, router.requested_m)
+                avoided_legs.enter_context(router.avoid_samples(samples))
+                legs.append(leg)
+        if router.loop:
+            leg = _find_closing_leg(router, int(legs[0][0]), int(legs[-1][-1]))
+            if leg is None:
+                return None
+            stops.append(Stop(stops[-1].arc_index + len(leg), NEUTRAL))
+            legs.append(leg)
+    arcs, stops = _remove_cycles(
+        graph, np.concatenate(legs), stops, router.requested_m * MIN_CYCLE_RATIO
+    )
+    return router.measure_path(arcs, stops)
+
+
+def _find_leg(router: Router, earlier_legs: list[Integers], node: int) -> Integers | None:
+    if earlier_legs:
+        origins = router.get_node_origins(int(earlier_legs[-1][-1]))
+    else:
+        origins = router.get_start_origins()
+    tree = router.grow_tree(origins, _build_scope(router, node))
+    if not tree.has_nodes(node):
+        return None
+    return tree.trace_path(node)[1:] if earlier_legs else tree.trace_path(node)
+
+
+def _find_closing_leg(router: Router, first_arc: int, arrival_arc: int) -> Integers | None:
+    node = int(router.graph.arcs["head"][arrival_arc])
+    tree = router.grow_tree(
+        router.get_start_origins(first_arc, is_backward=True),
+        _build_scope(router, node, arrival_arc, is_backward=True),
+    )
+    return router.graph.reverse_arcs(tree.trace_path(node)) if tree.has_nodes(node) else None
+
+
+def _build_scope(
+    router: Router, node: int, reversal_arc: int = NO_INDEX, *, is_backward: bool = False
+) -> SearchScope:
+    record = router.graph.nodes[node]
+    return SearchScope(
+        focus_x=float(record["x"]),
+        focus_y=float(record["y"]),
+        max_length_m=router.requested_m * (0.85 if router.loop else 1.1),
+        detour_factor=1.0,
+        heuristic_weight=router.typical_cost * HEURISTIC_FACTOR,
+        target=node,
+        reversal_arc=reversal_arc,
+        is_backward=is_backward,
+    )
+
+
+def _remove_cycles(
+    graph: Graph, arcs: Integers, stops: list[Stop], max_cycle_m: float
+) -> tuple[Integers, list[Stop]]:
+    """Cut out the spurs and small cycles that exist only to reach a neutral stop."""
+    for stop_index in range(1, len(stops) - 1):
+        if stops[stop_index].access_point != NEUTRAL:
+            continue
+        # The first and last arcs are partial and stay.
+        low = max(stops[stop_index - 1].arc_index, 1)
+        middle = stops[stop_index].arc_index
+        high = min(stops[stop_index + 1].arc_index, len(arcs) - 1)
+        heads = graph.arcs["head"][arcs].tolist()
+        later_indices = {heads[index - 1]: index for index in range(middle + 1, high + 1)}
+        for first in range(low, middle):
+            last = later_indices.get(heads[first - 1])
+            if last is not None and graph.arcs["length_m"][arcs[first:last]].sum() < max_cycle_m:
+                arcs = np.concatenate((arcs[:first], arcs[last:]))
+                stops = [
+                    *stops[:stop_index],
+                    Stop(first, NEUTRAL),
+                    *(
+                        Stop(index - (last - first), access)
+                        for index, access in stops[stop_index + 1 :]
+                    ),
+                ]
+                break
+    return arcs, stops

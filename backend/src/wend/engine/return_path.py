@@ -1,0 +1,91 @@
+"""The shortest walking path from a position back to a route's line."""
+
+import numpy as np
+import shapely
+
+from wend.engine.arrays import Floats, Integers
+from wend.engine.errors import NoRouteFoundError
+from wend.engine.geodesy import compute_offsets_m
+from wend.engine.graph import Graph
+from wend.engine.line import COORDINATE_DECIMALS, build_line, to_geometry
+from wend.engine.models import Coordinate, GeometryLike, ReturnPath
+from wend.engine.raster import create_raster
+from wend.engine.search import CostModel, SearchScope
+from wend.engine.snapping import Snap, snap_coordinate
+from wend.engine.tree import SearchTree
+
+SEARCH_LENGTHS_M = (400.0, 1_600.0, 6_000.0, 20_000.0)
+# A generated line lies on the network; a recorded one only runs near it.
+GENERATED_TOLERANCE_M = 1.5
+RECORDED_TOLERANCE_M = 30.0
+# The cost per metre of the last step, which leaves the network for a recorded line.
+GAP_COST = 3.0
+PROBE_COUNT = 7
+
+
+def find_return_path(
+    graph: Graph, tree: SearchTree, position: Coordinate, start: Snap, geometry: GeometryLike
+) -> ReturnPath:
+    """Return the path from `position`, which snaps to `start`, to a point of `geometry`.
+
+    Raises:
+        NoRouteFoundError: No walkable path of up to 20 km reaches the line.
+    """
+    coordinates = np.asarray(geometry, np.float64)
+    positions = graph.projection.project_points(coordinates)
+    route = shapely.LineString(positions)
+    shapely.prepare(route)
+    tolerance_m = (
+        GENERATED_TOLERANCE_M if _is_on_network(graph, coordinates) else RECORDED_TOLERANCE_M
+    )
+
+    line = build_line(graph, start, _find_arcs(graph, tree, start, route, tolerance_m), loop=False)
+    is_on_route = shapely.dwithin(route, shapely.points(line.positions), GENERATED_TOLERANCE_M)
+    end = int(is_on_route.argmax()) if is_on_route.any() else len(is_on_route) - 1
+    nearest = _find_nearest_coordinate(route, coordinates, line.positions[end])
+
+    points = np.vstack((position, line.coordinates[: end + 1], nearest)).round(COORDINATE_DECIMALS)
+    offsets_m = compute_offsets_m(points)
+    is_kept = np.diff(offsets_m, prepend=-1.0) > 0
+    is_kept[-1] |= np.count_nonzero(is_kept) == 1
+    return ReturnPath(to_geometry(points[is_kept]), round(float(offsets_m[-1]) / 1000, 3))
+
+
+def _find_arcs(
+    graph: Graph, tree: SearchTree, start: Snap, route: shapely.LineString, tolerance_m: float
+) -> Integers:
+    origins = np.array(
+        [
+            (arc, length_m, length_m)
+            for arc, length_m in zip(start.arcs, start.remaining_m, strict=True)
+            if graph.arcs["is_open"][arc] or length_m == 0
+        ]
+    )
+    raster = create_raster(0.0)
+    for max_length_m in SEARCH_LENGTHS_M:
+        scope = SearchScope(*start.position.tolist(), max_length_m=max_length_m)
+        tree.grow_from(origins, start.position, raster, CostModel(), scope)
+        points = np.asarray(shapely.points(graph.get_positions(tree.nodes)))
+        is_near = shapely.dwithin(route, points, tolerance_m)
+        if is_near.any():
+            nodes = tree.nodes[is_near]
+            costs = tree.labels["length_m"][nodes] + GAP_COST * shapely.distance(
+                route, points[is_near]
+            )
+            return tree.trace_path(int(nodes[costs.argmin()]))
+    raise NoRouteFoundError(f"No path of up to {SEARCH_LENGTHS_M[-1]:.0f} m reaches the line.")
+
+
+def _is_on_network(graph: Graph, coordinates: Floats) -> bool:
+    probes = coordinates[np.linspace(0, len(coordinates) - 1, PROBE_COUNT).astype(np.int64)]
+    snaps = (snap_coordinate(graph, Coordinate(*probe), 0.0) for probe in probes.tolist())
+    return all(snap is not None and snap.distance_m <= GENERATED_TOLERANCE_M for snap in snaps)
+
+
+def _find_nearest_coordinate(
+    route: shapely.LineString, coordinates: Floats, position: Floats
+) -> Floats:
+    steps = np.diff(shapely.get_coordinates(route), axis=0)
+    offsets_m = np.concatenate(([0.0], np.hypot(steps[:, 0], steps[:, 1]).cumsum()))
+    offset_m = route.project(shapely.Point(position))
+    return np.array([np.interp(offset_m, offsets_m, coordinates[:, axis]) for axis in (0, 1)])

@@ -1,0 +1,241 @@
+"""The shortest-path kernel: Dijkstra or A*, bounded by length and distance."""
+
+import heapq
+import math
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import NDArray
+
+from wend.engine.arrays import Floats, Integers, Records, compile_kernel
+
+LABEL_DTYPE = np.dtype(
+    [
+        # 2 * generation once reached, plus 1 once settled. Labels of earlier searches
+        # are recognised by their generation and never cleared.
+        ("state", "i8"),
+        ("parent", "i4"),  # -1 at an origin
+        ("arc", "i4"),  # from the parent
+        ("cost", "f4"),
+        ("length_m", "f4"),
+        ("bridge_m", "f4"),  # the part of length_m that every path must use
+        ("area_m2", "f4"),  # the signed area that the path sweeps, seen from the route's start
+    ],
+    align=True,
+)
+NO_INDEX = -1
+# A heap entry is one integer: the priority in quarters of a cost unit, then the node.
+PRIORITY_SCALE = 4.0
+NODE_BITS = 32
+
+
+class CostModel(NamedTuple):
+    """The cost of an arc, in metres of an ideal path.
+
+    Attributes:
+        way_weight: 1 applies the ways' cost factors; 0 measures plain length.
+        scenery_weight: The relative surcharge on an arc with none of the chosen scenery.
+        green_share: 1 if green space counts as scenery, else 0.
+        waterside_share: The same for water.
+        familiar_weight: The relative surcharge on the most familiar ground.
+        retrace_cost: The surcharge per metre near the rest of the route.
+        turn_cost: The cost of a right-angle turn.
+        reversal_cost: The cost of turning around.
+    """
+
+    way_weight: float = 0.0
+    scenery_weight: float = 0.0
+    green_share: float = 0.0
+    waterside_share: float = 0.0
+    familiar_weight: float = 0.0
+    retrace_cost: float = 0.0
+    turn_cost: float = 0.0
+    reversal_cost: float = 0.0
+
+
+class SearchScope(NamedTuple):
+    """Where a search may go. Distances are straight lines to (`focus_x`, `focus_y`).
+
+    Attributes:
+        max_length_m: The bound on a path's length plus `detour_factor` times its distance.
+        heuristic_weight: The estimated cost per metre of distance; 0 gives Dijkstra.
+        target: The node at which to stop.
+        reversal_arc: An arc that costs as much as turning around.
+        is_backward: Whether the paths will be walked towards the origin.
+    """
+
+    focus_x: float
+    focus_y: float
+    max_length_m: float
+    detour_factor: float = 0.0
+    max_distance_m: float = math.inf
+    heuristic_weight: float = 0.0
+    target: int = NO_INDEX
+    reversal_arc: int = NO_INDEX
+    is_backward: bool = False
+
+
+@compile_kernel
+def grow_tree(
+    nodes: Records,
+    arcs: Records,
+    raster: NDArray[np.uint8],
+    labels: Records,
+    generation: int,
+    settled_nodes: Integers,
+    origins: Floats,
+    start: Floats,
+    model: CostModel,
+    scope: SearchScope,
+) -> int:
+    """Label the cheapest paths from `origins`, list the settled nodes and return their count.
+
+    Each row of `origins` is (arc, length_m, cost): a path that begins with the last
+    `length_m` of that arc.
+    """
+    reached, settled = 2 * generation, 2 * generation + 1
+    raster_mask = len(raster) - 1
+    heap = [0]
+    heap.pop()
+    for row in range(len(origins)):
+        origin_arc = int(origins[row, 0])
+        label = labels[arcs[origin_arc]["head"]]
+        if label["state"] == reached and label["cost"] <= origins[row, 2]:
+            continue
+        label["state"], label["parent"], label["arc"] = reached, NO_INDEX, origin_arc
+        label["length_m"], label["cost"], label["area_m2"] = origins[row, 1], origins[row, 2], 0.0
+        label["bridge_m"] = origins[row, 1] * arcs[origin_arc]["is_bridge"]
+        priority = int(origins[row, 2] * PRIORITY_SCALE)
+        heapq.heappush(heap, priority << NODE_BITS | arcs[origin_arc]["head"])
+
+    settled_count = 0
+    while heap:
+        node = heapq.heappop(heap) & ((1 << NODE_BITS) - 1)
+        label = labels[node]
+        if label["state"] == settled:
+            continue
+        label["state"] = settled
+        settled_nodes[settled_count] = node
+        settled_count += 1
+        if node == scope.target:
+            break
+
+        bearing = arcs[label["arc"]]["end_bearing"]
+        node_x, node_y = nodes[node]["x"] - start[0], nodes[node]["y"] - start[1]
+        for arc_index in range(nodes[node]["first_arc"], nodes[node]["end_arc"]):
+            arc = arcs[arc_index]
+            head_label = labels[arc["head"]]
+            is_open = arc["is_twin_open"] if scope.is_backward else arc["is_open"]
+            if head_label["state"] == settled or not is_open:
+                continue
+            head = nodes[arc["head"]]
+            distance_m = math.sqrt(
+                (head["x"] - scope.focus_x) ** 2 + (head["y"] - scope.focus_y) ** 2
+            )
+            length_m = label["length_m"] + arc["length_m"]
+            if (
+                distance_m > scope.max_distance_m
+                or length_m + scope.detour_factor * distance_m > scope.max_length_m
+            ):
+                continue
+
+            row, column = arc["raster_row"] & raster_mask, arc["raster_column"] & raster_mask
+            cost = (
+                label["cost"]
+                + _compute_arc_cost(arc, raster[row, column, 0], raster[row, column, 1], model)
+                + compute_turn_cost(bearing, arc["start_bearing"], model)
+                + (arc_index == scope.reversal_arc) * model.reversal_cost
+            )
+            if head_label["state"] == reached and head_label["cost"] <= cost:
+                continue
+            swept_m2 = (node_x * (head["y"] - start[1]) - node_y * (head["x"] - start[0])) / 2
+            head_label["state"], head_label["parent"], head_label["arc"] = reached, node, arc_index
+            head_label["cost"], head_label["length_m"] = cost, length_m
+            head_label["bridge_m"] = label["bridge_m"] + arc["length_m"] * arc["is_bridge"]
+            head_label["area_m2"] = label["area_m2"] + swept_m2
+            priority = int((cost + scope.heuristic_weight * distance_m) * PRIORITY_SCALE)
+            heapq.heappush(heap, priority << NODE_BITS | arc["head"])
+    return settled_count
+
+
+@compile_kernel
+def trace_path(labels: Records, node: int) -> Integers:
+    """Return the arcs from the origin, its own arc included, to `node`."""
+    count = 0
+    ancestor = node
+    while ancestor != NO_INDEX:
+        ancestor = labels[ancestor]["parent"]
+        count += 1
+    path = np.empty(count, np.int32)
+    for index in range(count - 1, -1, -1):
+        path[index] = labels[node]["arc"]
+        node = labels[node]["parent"]
+    return path
+
+
+class ViaGoal(NamedTuple):
+    """What a path through a via node should achieve; weights are in cost units.
+
+    Attributes:
+        tolerance_m: The deviation from `length_m` that costs nothing.
+        miss_cost: The cost of any larger deviation.
+        error_cost: The further cost per metre of deviation.
+        other_area_m2: The signed area that the rest of the route sweeps.
+        area_reward: The reward per square metre that the whole route encloses.
+    """
+
+    length_m: float
+    tolerance_m: float
+    miss_cost: float
+    error_cost: float
+    other_area_m2: float
+    area_reward: float
+
+
+@compile_kernel
+def score_via_nodes(
+    arcs: Records,
+    forward_labels: Records,
+    forward_generation: int,
+    backward_labels: Records,
+    backward_nodes: Integers,
+    model: CostModel,
+    goal: ViaGoal,
+) -> Floats:
+    """Score the path through each of `backward_nodes`; lower is better, infinite if none."""
+    scores = np.full(len(backward_nodes), math.inf)
+    for index, node in enumerate(backward_nodes):
+        forward, backward = forward_labels[node], backward_labels[node]
+        if forward["state"] != 2 * forward_generation + 1:
+            continue
+        length_m = forward["length_m"] + backward["length_m"]
+        cost = forward["cost"] + backward["cost"]
+        cost += compute_turn_cost(
+            arcs[forward["arc"]]["end_bearing"], arcs[backward["arc"]]["end_bearing"] + 128, model
+        )
+        excess_m = abs(length_m - goal.length_m) - goal.tolerance_m
+        area_m2 = goal.other_area_m2 + forward["area_m2"] - backward["area_m2"]
+        # Cost per metre, so that a shorter path has no advantage.
+        scores[index] = cost / max(length_m, 1.0) * goal.length_m - goal.area_reward * abs(area_m2)
+        if excess_m > 0:
+            scores[index] += goal.miss_cost + goal.error_cost * excess_m
+    return scores
+
+
+@compile_kernel
+def compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> float:
+    angle = abs(((np.int64(to_bearing) - np.int64(from_bearing) + 128) & 255) - 128)
+    if angle >= 122:
+        return model.reversal_cost
+    return model.turn_cost * (int(angle) / 64) ** 2
+
+
+@compile_kernel
+def _compute_arc_cost(arc: Records, is_used: int, familiarity: int, model: CostModel) -> float:
+    scenery = max(arc["green"] * model.green_share, arc["waterside"] * model.waterside_share) / 255
+    cost: float = (
+        (arc["length_m"] + model.way_weight * (arc["cost"] - arc["length_m"]))
+        * (1 + model.scenery_weight * (1 - scenery))
+        * (1 + model.familiar_weight * familiarity / 255)
+    ) + arc["length_m"] * model.retrace_cost * is_used
+    return cost

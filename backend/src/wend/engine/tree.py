@@ -1,0 +1,61 @@
+"""Reusable search memory, so that a request costs what it explores, not the region's size."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from queue import Empty, SimpleQueue
+
+import numpy as np
+
+from wend.engine.arrays import Floats, Integers
+from wend.engine.graph import Graph
+from wend.engine.raster import Raster
+from wend.engine.search import LABEL_DTYPE, CostModel, SearchScope, grow_tree, trace_path
+
+
+class SearchTree:
+    """The cheapest paths that the latest call of `grow_from` found."""
+
+    def __init__(self, graph: Graph) -> None:
+        self._graph = graph
+        self._node_buffer = np.empty(len(graph.nodes), np.int32)
+        self.labels = np.zeros(len(graph.nodes), LABEL_DTYPE)
+        self.generation = 0
+        self.nodes: Integers = self._node_buffer[:0]
+
+    def grow_from(
+        self, origins: Floats, start: Floats, raster: Raster, model: CostModel, scope: SearchScope
+    ) -> None:
+        self.generation += 1
+        node_count = grow_tree(
+            self._graph.nodes, self._graph.arcs, raster, self.labels, self.generation,
+            self._node_buffer, origins, start, model, scope,
+        )  # fmt: skip
+        self.nodes = self._node_buffer[:node_count]
+
+    def has_nodes(self, nodes: Integers | int) -> np.ndarray[tuple[int, ...], np.dtype[np.bool_]]:
+        return np.asarray(self.labels["state"][nodes] == 2 * self.generation + 1)
+
+    def trace_path(self, node: int) -> Integers:
+        return trace_path(self.labels, node)
+
+
+TreePair = tuple[SearchTree, SearchTree]
+
+
+class TreePool:
+    """Lends each concurrent request its own pair of trees."""
+
+    def __init__(self, graph: Graph) -> None:
+        self._graph = graph
+        self._idle_pairs: SimpleQueue[TreePair] = SimpleQueue()
+
+    @contextmanager
+    def acquire_trees(self) -> Iterator[TreePair]:
+        try:
+            pair = self._idle_pairs.get_nowait()
+        except Empty:
+            pair = (SearchTree(self._graph), SearchTree(self._graph))
+        try:
+            yield pair
+        finally:
+            self._idle_pairs.put(pair)

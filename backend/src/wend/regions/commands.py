@@ -1,0 +1,78 @@
+"""`wend regions`: manages map data. Needs no secrets and no database."""
+
+import time
+from pathlib import Path
+
+import click
+
+from wend.regions.errors import RegionError
+from wend.regions.importer import import_region
+from wend.regions.storage import list_manifest_paths, read_manifest, remove_region
+
+DEFAULT_DATA_DIRECTORY = Path(__file__).parents[3] / "var"
+
+
+@click.group("regions")
+@click.option(
+    "--data-directory",
+    type=click.Path(file_okay=False, path_type=Path),
+    envvar="WEND_DATA_DIRECTORY",
+    default=DEFAULT_DATA_DIRECTORY,
+    show_envvar=True,
+    help="The server's data directory.",
+)
+@click.pass_context
+def regions_group(context: click.Context, data_directory: Path) -> None:
+    """Import, list and remove regions. A running server picks up each change."""
+    context.obj = data_directory / "regions"
+
+
+@regions_group.command("import")
+@click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.option("--name", help="The name that users see. By default it comes from the file name.")
+@click.pass_obj
+def run_import(directory: Path, file: Path, name: str | None) -> None:
+    """Import an OpenStreetMap extract (.osm.pbf, .osm, .osm.gz or .osm.bz2)."""
+    started_at = time.monotonic()
+
+    def report_progress(message: str) -> None:
+        click.echo(f"[{time.monotonic() - started_at:5.1f} s] {message}")
+
+    try:
+        summary = import_region(file, directory, name, report_progress)
+    except (RegionError, OSError) as error:
+        raise click.ClickException(str(error)) from error
+    report_progress(f"Imported {summary.name} as {summary.id}")
+
+
+@regions_group.command("list")
+@click.pass_obj
+def run_list(directory: Path) -> None:
+    """List the imported regions."""
+    paths = list_manifest_paths(directory)
+    if not paths:
+        click.echo("No regions. Add one with `wend regions import FILE`.")
+    for path in paths:
+        try:
+            manifest = read_manifest(path)
+        except RegionError as error:
+            click.echo(str(error))
+            continue
+        summary = manifest.summary
+        click.echo(
+            f"{summary.id}\t{summary.name}\t{manifest.network_km:,.0f} km of ways"
+            f"\tcentre {summary.centre.lat:.4f}, {summary.centre.lon:.4f}"
+        )
+
+
+@regions_group.command("remove")
+@click.argument("region_id")
+@click.pass_obj
+def run_remove(directory: Path, region_id: str) -> None:
+    """Remove the region with the id that `list` shows."""
+    region_id = region_id.strip().casefold()
+    try:
+        remove_region(directory, region_id)
+    except (RegionError, OSError) as error:
+        raise click.ClickException(str(error)) from error
+    click.echo(f"Removed {region_id}")

@@ -1,0 +1,145 @@
+"""Finds places by the beginnings of their words, nearer ones first."""
+
+import math
+import sqlite3
+import threading
+from collections.abc import Iterable
+from typing import NamedTuple
+
+from wend.engine.geodesy import METERS_PER_DEGREE
+from wend.engine.models import Category, Coordinate
+from wend.regions.models import Place, PlaceKind
+from wend.regions.place_writer import INDEX_TABLES
+from wend.regions.search_terms import CELL_SIZES_DEGREES, get_cell_term, split_terms
+
+MAX_RESULTS = 10
+MAX_QUERY_TERMS = 8
+ROWS_PER_TABLE = 40
+# Bounds the work for a short query that matches nothing nearby but much elsewhere.
+MAX_SCANNED_ROWS = 5_000
+DUPLICATE_DISTANCE_M = 250.0
+
+
+class Match(NamedTuple):
+    """Sorts exact names first, then by distance."""
+
+    inexactness: int
+    distance_m: float
+    place: Place
+
+
+class Geocoder:
+    def __init__(self, connection: sqlite3.Connection) -> None:
+        self._connection = connection
+        self._lock = threading.Lock()
+
+    def find_matches(self, terms: list[str], near: Coordinate) -> list[Match]:
+        tables = [INDEX_TABLES[PlaceKind.LOCALITY], INDEX_TABLES[PlaceKind.STREET]]
+        if any(term[0].isdigit() for term in terms):
+            tables.append(INDEX_TABLES[PlaceKind.ADDRESS])
+        # Terms hold only letters and digits, so quoting them is safe.
+        expression = " ".join(f'"{term}"*' for term in terms)
+        return [
+            Match(
+                _rate_inexactness(terms, name),
+                math.sqrt(squared_degrees) * METERS_PER_DEGREE,
+                Place(name, detail, PlaceKind(kind), category and Category(category), lat, lon),
+            )
+            for table in tables
+            for name, detail, kind, category, lat, lon, squared_degrees in self._find_rows(
+                table, expression, near
+            )
+        ]
+
+    def _find_rows(self, table: str, expression: str, near: Coordinate) -> list[sqlite3.Row]:
+        """Search ever larger areas around `near` until one has enough rows."""
+        for area_filter in [
+            *(_build_area_filter(level, near) for level in range(len(CELL_SIZES_DEGREES))),
+            "",
+        ]:
+            with self._lock:
+                rows = self._connection.execute(
+                    "SELECT name, detail, kind, category, lat, lon,"  # noqa: S608
+                    " (lat - :lat) * (lat - :lat) + (lon - :lon) * (lon - :lon) * :lon_weight AS distance"
+                    f" FROM places WHERE id IN (SELECT rowid FROM {table}(:query) LIMIT :scan_limit)"
+                    " ORDER BY distance LIMIT :limit",
+                    {
+                        "lat": near.lat,
+                        "lon": near.lon,
+                        "lon_weight": math.cos(math.radians(near.lat)) ** 2,
+                        "query": expression + area_filter,
+                        "scan_limit": -1 if area_filter else MAX_SCANNED_ROWS,
+                        "limit": ROWS_PER_TABLE,
+                    },
+                ).fetchall()
+            if len(rows) == ROWS_PER_TABLE:
+                break
+        return rows
+
+
+def search_places(geocoders: Iterable[tuple[Geocoder, Coordinate]], query: str) -> list[Place]:
+    """Merge the matches of each geocoder around its coordinate.
+
+    A query such as "Main Street 5, Springfield" that matches nothing is repeated without its
+    last words, which usually name the town.
+    """
+    searches = list(geocoders)
+    terms = split_terms(query)[:MAX_QUERY_TERMS]
+    for count in range(len(terms), 0, -1):
+        matches = [
+            match
+            for geocoder, near in searches
+            for match in geocoder.find_matches(terms[:count], near)
+        ]
+        if matches:
+            return _select_places(matches, terms[count:])
+    return []
+
+
+def _select_places(matches: list[Match], locality_terms: list[str]) -> list[Place]:
+    def rank_match(match: Match) -> tuple[bool, int, float]:
+        detail_terms = split_terms(match.place.detail or "") if locality_terms else []
+        is_in_locality = any(
+            word.startswith(term) for term in locality_terms for word in detail_terms
+        )
+        return not is_in_locality, match.inexactness, match.distance_m
+
+    places: list[Place] = []
+    for _, _, place in sorted(matches, key=rank_match):
+        if len(places) < MAX_RESULTS and not any(_is_duplicate(place, other) for other in places):
+            places.append(place)
+    return places
+
+
+def _rate_inexactness(terms: list[str], name: str) -> int:
+    """Return 0 if the query is the whole name, 1 if it begins the name's words, 2 for an alias."""
+    words = split_terms(name)
+    if sorted(words) == sorted(terms):
+        return 0
+    return 1 if all(any(word.startswith(term) for word in words) for term in terms) else 2
+
+
+def _is_duplicate(place: Place, other: Place) -> bool:
+    if place.name != other.name:
+        return False
+    lon_scale = math.cos(math.radians(place.lat))
+    distance_m = (
+        math.hypot(place.lat - other.lat, (place.lon - other.lon) * lon_scale) * METERS_PER_DEGREE
+    )
+    both_streets = place.kind == other.kind == PlaceKind.STREET
+    return (place.kind, place.detail) == (
+        other.kind,
+        other.detail,
+    ) or distance_m < DUPLICATE_DISTANCE_M * (8 if both_streets else 1)
+
+
+def _build_area_filter(level: int, near: Coordinate) -> str:
+    size = CELL_SIZES_DEGREES[level]
+    # Cells narrow towards the poles, so the area takes more columns to stay square.
+    column_reach = min(round(1 / max(math.cos(math.radians(near.lat)), 0.1)), 4)
+    cells = (
+        get_cell_term(level, near.lat + row * size, near.lon + column * size)
+        for row in (-1, 0, 1)
+        for column in range(-column_reach, column_reach + 1)
+    )
+    return " AND (" + " OR ".join(f'"{cell}"' for cell in cells) + ")"

@@ -1,0 +1,48 @@
+"""An open region: its memory-mapped graph, search memory and place index."""
+
+import math
+import sqlite3
+import weakref
+from pathlib import Path
+
+from wend.engine.geodesy import METERS_PER_DEGREE
+from wend.engine.models import Coordinate
+from wend.engine.snapping import SEARCH_RADII_M
+from wend.engine.tree import TreePool
+from wend.regions.errors import RegionError
+from wend.regions.geocoder import Geocoder
+from wend.regions.storage import DATABASE_FILE_NAME, load_graph, read_manifest
+
+
+class Region:
+    """Opens all its files at once, so it keeps working after an import has replaced them."""
+
+    def __init__(self, manifest_path: Path) -> None:
+        manifest = read_manifest(manifest_path)
+        data_directory = manifest_path.parent / manifest.data_directory_name
+        self.summary = manifest.summary
+        self.database_uri = (
+            f"{(data_directory / DATABASE_FILE_NAME).resolve().as_uri()}?immutable=1&mode=ro"
+        )
+        try:
+            self.graph = load_graph(data_directory, manifest.projection)
+            connection = sqlite3.connect(self.database_uri, uri=True, check_same_thread=False)
+        except (OSError, ValueError, EOFError, sqlite3.Error) as error:
+            raise RegionError(
+                f"Region {manifest_path.stem} has damaged files; import it again."
+            ) from error
+        weakref.finalize(self, connection.close)
+        self.geocoder = Geocoder(connection)
+        self.tree_pool = TreePool(self.graph)
+
+    def compute_depth_m(self, coordinate: Coordinate) -> float:
+        """Return how far inside the bounds `coordinate` lies; negative outside them."""
+        south, west, north, east = self.summary.bounds
+        lat, lon = coordinate
+        lon_scale = math.cos(math.radians(lat))
+        return METERS_PER_DEGREE * min(
+            lat - south, north - lat, (lon - west) * lon_scale, (east - lon) * lon_scale
+        )
+
+    def covers_coordinate(self, coordinate: Coordinate) -> bool:
+        return self.compute_depth_m(coordinate) >= -SEARCH_RADII_M[-1]

@@ -1,0 +1,47 @@
+"""The terms under which places are indexed and searched."""
+
+import math
+import re
+import unicodedata
+
+# Letters that Unicode does not decompose into a base letter and an accent.
+_BASE_LETTERS = str.maketrans(
+    {
+        "ø": "o",
+        "ł": "l",
+        "đ": "d",
+        "ð": "d",
+        "ħ": "h",
+        "\u0131": "i",
+        "æ": "ae",
+        "œ": "oe",
+        "þ": "th",
+    }
+)
+_APOSTROPHES = re.compile("['\u2019\u02bc`]")
+# Scripts that are written without spaces: each character is a term.
+_UNSPACED_CHARACTER = re.compile("([\u3040-\u30ff\u3400-\u9fff])")
+_ASCII_WORD = re.compile("[a-z0-9]+")
+
+CELL_SIZES_DEGREES = (0.01, 0.1)
+
+
+def split_terms(text: str) -> list[str]:
+    """Return the words of `text` without case, accents or punctuation."""
+    text = _APOSTROPHES.sub("", text)
+    if text.isascii():
+        return _ASCII_WORD.findall(text.lower())
+    folded = unicodedata.normalize("NFKD", text).casefold().translate(_BASE_LETTERS)
+    letters = "".join(
+        character if unicodedata.category(character)[0] in "LNM" else " "
+        for character in folded
+        if not unicodedata.combining(character)
+    )
+    return _UNSPACED_CHARACTER.sub(r" \1 ", letters).split()
+
+
+def get_cell_term(level: int, lat: float, lon: float) -> str:
+    """Return the term of the grid cell of size CELL_SIZES_DEGREES[level] around a point."""
+    size = CELL_SIZES_DEGREES[level]
+    # The section sign keeps cell terms apart from words, since `split_terms` never returns it.
+    return f"§{level}y{math.floor((lat + 90) / size)}x{math.floor((lon + 180) / size)}"

@@ -1,0 +1,171 @@
+"""Relates features to the network: which vertices are scenic, and where each POI is visited."""
+
+from dataclasses import dataclass
+
+import numpy as np
+import shapely
+
+from wend.engine.arrays import Booleans, Floats, Integers, Records
+from wend.engine.geodesy import Projection
+from wend.engine.graph import ACCESS_DTYPE, CATEGORIES, NO_NAME, compute_grid_keys
+from wend.engine.models import Category
+from wend.regions.extract import Feature
+from wend.regions.feature_rules import Scenery
+
+SCENERY_DISTANCES_M = {Scenery.GREEN: 12.0, Scenery.WATER: 40.0}
+POI_DISTANCE_M = 50.0
+PARK_ACCESS_DISTANCE_M = 25.0
+# Smaller areas are flower beds and garden ponds.
+MIN_SCENERY_AREA_M2 = 800.0
+MIN_UNNAMED_POI_AREA_M2 = 2_000.0
+FULL_WEIGHT_AREA_M2 = 50_000.0
+# A park or a shore gets one access point in each grid cell of this size.
+ACCESS_SPACING_M = 150.0
+# In the choice of an access vertex, each of these counts like metres of distance.
+DEAD_END_PENALTY_M = 60.0
+COST_FACTOR_PENALTY_M = 15.0
+CHUNK_SIZE = 200_000
+
+
+@dataclass(frozen=True, slots=True)
+class Surroundings:
+    """Flags per vertex, and access points whose `node` field is still a vertex index."""
+
+    is_green: Booleans
+    is_waterside: Booleans
+    access_points: Records
+
+
+def analyse_surroundings(
+    features: list[Feature],
+    projection: Projection,
+    positions: Floats,
+    cost_factors: Floats,
+    is_on_cycle: Booleans,
+) -> Surroundings:
+    """`positions`, `cost_factors` and `is_on_cycle` are per vertex."""
+    geometries = shapely.transform(
+        np.array([feature.geometry for feature in features], object), projection.project_points
+    )
+    table = _build_feature_table(features, shapely.area(geometries))
+    is_green, is_waterside = np.zeros((2, len(positions)), np.bool_)
+    choices = []
+    # Chunks of neighbouring vertices bound the memory that the point objects need.
+    order = np.argsort(compute_grid_keys(positions))
+    for chunk in np.array_split(order, len(order) // CHUNK_SIZE + 1):
+        feature_indices, local_indices, distances_m = _find_nearby(
+            geometries, table, positions[chunk]
+        )
+        vertices, rows = chunk[local_indices], table[feature_indices]
+        is_scenic = distances_m <= rows["scenery_distance_m"]
+        is_green[vertices[is_scenic & rows["is_green"]]] = True
+        is_waterside[vertices[is_scenic & ~rows["is_green"]]] = True
+
+        penalties_m = distances_m + COST_FACTOR_PENALTY_M * cost_factors[vertices]
+        penalties_m += DEAD_END_PENALTY_M * (~is_on_cycle[vertices] & ~rows["allows_dead_end"])
+        # A park or shore is entered elsewhere rather than by a dead end.
+        is_usable = (rows["weight"] > 0) & (is_on_cycle[vertices] | ~rows["is_extensive"])
+        pairs = (
+            feature_indices[is_usable],
+            vertices[is_usable],
+            penalties_m[is_usable],
+            distances_m[is_usable],
+        )
+        best = _find_best_pairs(table, positions, *pairs[:3])
+        choices.append([values[best] for values in pairs])
+
+    feature_indices, vertices, penalties_m, distances_m = map(
+        np.concatenate, zip(*choices, strict=True)
+    )
+    best = _find_best_pairs(table, positions, feature_indices, vertices, penalties_m)
+    rows = table[feature_indices[best]]
+    access_points = np.zeros(len(best), ACCESS_DTYPE)
+    for field in ("poi", "name", "weight", "category"):
+        access_points[field] = rows[field]
+    access_points["node"] = vertices[best]
+    access_points["weight"] *= np.where(rows["is_green"] & (distances_m[best] > 0), 0.5, 1.0)
+    return Surroundings(is_green, is_waterside, access_points)
+
+
+_FEATURE_DTYPE = np.dtype(
+    [
+        ("poi", "i4"), ("name", "i4"), ("weight", "f4"), ("category", "u1"),
+        ("search_distance_m", "f4"), ("scenery_distance_m", "f4"),
+        ("is_green", "?"), ("is_extensive", "?"), ("allows_dead_end", "?"),
+    ]
+)  # fmt: skip
+
+
+def _build_feature_table(features: list[Feature], areas_m2: Floats) -> Records:
+    poi_indices: dict[tuple[Category | None, int], int] = {}
+    rows = []
+    for index, ((profile, name_index, _), area_m2) in enumerate(
+        zip(features, areas_m2.tolist(), strict=True)
+    ):
+        category, weight, scenery = profile
+        search_distance_m, scenery_distance_m = POI_DISTANCE_M, -1.0
+        if scenery is not None:
+            is_green = scenery == Scenery.GREEN
+            if area_m2 >= MIN_SCENERY_AREA_M2 or (area_m2 == 0 and not is_green):
+                scenery_distance_m = SCENERY_DISTANCES_M[scenery]
+            if area_m2 > 0 or is_green:
+                weight *= min(max(area_m2 / FULL_WEIGHT_AREA_M2, 0.005), 1.0) ** 0.3
+                weight *= name_index != NO_NAME or area_m2 >= MIN_UNNAMED_POI_AREA_M2
+            search_distance_m = (
+                PARK_ACCESS_DISTANCE_M if is_green and weight else scenery_distance_m
+            )
+        # The parts of a river, like the branches of a chain, count as one POI.
+        poi = (
+            poi_indices.setdefault((category, name_index), index)
+            if name_index != NO_NAME
+            else index
+        )
+        rows.append(
+            (
+                poi, name_index, weight, CATEGORIES.index(category) if category else 0,
+                search_distance_m, scenery_distance_m,
+                scenery == Scenery.GREEN, scenery is not None and area_m2 > MIN_UNNAMED_POI_AREA_M2 or (scenery == Scenery.WATER and area_m2 == 0),
+                category == Category.VIEWPOINT,
+            )
+        )  # fmt: skip
+    return np.array(rows, _FEATURE_DTYPE)
+
+
+def _find_nearby(
+    geometries: np.ndarray, table: Records, positions: Floats
+) -> tuple[Integers, Integers, Floats]:
+    """Return (feature, position, distance) for each position within a feature's search distance."""
+    points = np.asarray(shapely.points(positions))
+    searched = np.flatnonzero(table["search_distance_m"] > 0)
+    matches, point_indices = shapely.STRtree(points).query(
+        geometries[searched], predicate="dwithin", distance=table["search_distance_m"][searched]
+    )
+    feature_indices = searched[matches]
+    shapely.prepare(geometries[np.unique(feature_indices)])
+    is_outside = ~shapely.intersects_xy(geometries[feature_indices], positions[point_indices])
+    distances_m = np.zeros(len(feature_indices))
+    distances_m[is_outside] = shapely.length(
+        shapely.shortest_line(
+            geometries[feature_indices[is_outside]], points[point_indices[is_outside]]
+        )
+    )
+    return feature_indices, point_indices, distances_m
+
+
+def _find_best_pairs(
+    table: Records,
+    positions: Floats,
+    feature_indices: Integers,
+    vertices: Integers,
+    penalties_m: Floats,
+) -> Integers:
+    """Return the pair with the least penalty per feature, or per cell of an extensive feature."""
+    cells = (
+        np.floor(positions[vertices] / ACCESS_SPACING_M)
+        * table["is_extensive"][feature_indices, None]
+    )
+    order = np.lexsort((penalties_m, cells[:, 0], cells[:, 1], feature_indices))
+    groups = np.column_stack((feature_indices, cells))[order]
+    is_first = np.ones(len(order), np.bool_)
+    is_first[1:] = (groups[1:] != groups[:-1]).any(axis=1)
+    return order[is_first]
