@@ -11,10 +11,10 @@ import type { Unsubscribe } from 'types/common';
 import type { SubscriptionPeriod, SubscriptionStatus } from 'types/domain';
 
 /** `hang` never settles, like a payment sheet that stays open. */
-export type PurchaseBehaviour =
-  'succeed' | 'cancel' | 'fail' | 'defer' | 'hang';
-
-export type PlansBehaviour = 'succeed' | 'fail' | 'hang';
+interface Behaviours {
+  getPlans: 'succeed' | 'fail' | 'hang';
+  purchase: 'succeed' | 'cancel' | 'fail' | 'defer' | 'hang';
+}
 
 /** The receipt's payload, which the dev backend's verifier accepts as it stands. */
 interface StoreSubscription {
@@ -50,8 +50,7 @@ function createPurchase(subscription: StoreSubscription): Purchase {
 
 /** One store account, whose subscription survives a relaunch and a sign-out. */
 export class FakeBilling implements Billing {
-  purchaseBehaviour: PurchaseBehaviour = 'succeed';
-  plansBehaviour: PlansBehaviour = 'succeed';
+  behaviours: Behaviours = { getPlans: 'succeed', purchase: 'succeed' };
   private deferredPlan: Plan | null = null;
   private readonly listeners = new Set<(purchase: Purchase) => void>();
 
@@ -63,9 +62,10 @@ export class FakeBilling implements Billing {
   ) {}
 
   async getPlans(): Promise<Plan[]> {
-    if (this.plansBehaviour === 'hang') return new Promise(() => undefined);
-    if (this.plansBehaviour === 'fail') {
-      throw new Error('FakeBilling.plansBehaviour is "fail"');
+    if (this.behaviours.getPlans === 'hang')
+      return new Promise(() => undefined);
+    if (this.behaviours.getPlans === 'fail') {
+      throw new Error('FakeBilling.behaviours.getPlans is "fail"');
     }
     return PLANS;
   }
@@ -74,7 +74,7 @@ export class FakeBilling implements Billing {
     const plan = PLANS.find(({ id }) => id === planId);
     if (!plan) throw new Error(`Unknown planId "${planId}"`);
 
-    switch (this.purchaseBehaviour) {
+    switch (this.behaviours.purchase) {
       case 'succeed':
         return { status: 'purchased', purchase: await this.chargePlan(plan) };
       case 'cancel':
@@ -85,7 +85,7 @@ export class FakeBilling implements Billing {
       case 'hang':
         return new Promise(() => undefined);
       case 'fail':
-        throw new Error('FakeBilling.purchaseBehaviour is "fail"');
+        throw new Error('FakeBilling.behaviours.purchase is "fail"');
     }
   }
 
@@ -100,6 +100,10 @@ export class FakeBilling implements Billing {
       if (purchase && this.listeners.has(listener)) listener(purchase);
     });
     return () => this.listeners.delete(listener);
+  }
+
+  setBehaviours(changes: Partial<Behaviours>): void {
+    this.behaviours = { ...this.behaviours, ...changes };
   }
 
   async approveDeferredPurchase(): Promise<void> {

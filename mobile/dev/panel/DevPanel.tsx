@@ -10,6 +10,7 @@ import {
   type Palette,
 } from 'theme';
 import type { DevControls } from '../devControls';
+import { BillingSection } from './BillingSection';
 import { OutputSection } from './OutputSection';
 import { SignInSection } from './SignInSection';
 
@@ -33,6 +34,7 @@ export function DevPanel({ controls, children }: Props): ReactElement {
           >
             <SignInSection controls={controls} />
             {children}
+            <BillingSection controls={controls} />
             <OutputSection controls={controls} />
           </ScrollView>
         </View>

@@ -11,7 +11,13 @@ import { useAppSelector } from 'hooks/common/useStore';
 import { OnboardingScreen } from 'screens/onboarding/OnboardingScreen';
 import { RoutePreviewScreen } from 'screens/plan/RoutePreviewScreen';
 import { StartSearchScreen } from 'screens/plan/StartSearchScreen';
+import { AboutScreen } from 'screens/settings/AboutScreen';
+import { PrivacyScreen } from 'screens/settings/PrivacyScreen';
+import { TermsScreen } from 'screens/settings/TermsScreen';
+import { WallpaperScreen } from 'screens/settings/WallpaperScreen';
 import { SignInScreen } from 'screens/signIn/SignInScreen';
+import { PaywallScreen } from 'screens/subscription/PaywallScreen';
+import { SubscriptionScreen } from 'screens/subscription/SubscriptionScreen';
 import {
   selectHasCompletedOnboarding,
   selectSessionStatus,
@@ -58,11 +64,27 @@ export function AppNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name='Tabs' component={MainTabs} />
             <Stack.Screen name='RoutePreview' component={RoutePreviewScreen} />
+            <Stack.Screen
+              name='Paywall'
+              component={PaywallScreen}
+              options={{
+                animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+                gestureDirection: 'vertical',
+              }}
+            />
+            <Stack.Screen name='Subscription' component={SubscriptionScreen} />
+            <Stack.Screen name='Wallpaper' component={WallpaperScreen} />
+            <Stack.Screen name='About' component={AboutScreen} />
           </Stack.Group>
         )}
         {isSignedIn && (
           <Stack.Screen name='StartSearch' component={StartSearchScreen} />
         )}
+        {/* The key closes these two when the session opens or ends. */}
+        <Stack.Group navigationKey={isSignedIn ? 'signedIn' : 'signedOut'}>
+          <Stack.Screen name='Terms' component={TermsScreen} />
+          <Stack.Screen name='Privacy' component={PrivacyScreen} />
+        </Stack.Group>
       </Stack.Navigator>
       {isInMainApp && <ShortcutListener />}
     </NavigationContainer>

@@ -3,13 +3,21 @@ import {
   type UserDatabases,
 } from 'database/userDatabases';
 import type { Services } from 'services/services';
+import { createTaskQueue, type EnqueueTask } from 'utils/taskQueue';
 import { createApiClient, type ApiClient } from './api/apiClient';
 import type { SyncSession } from './library/syncThunks';
+import {
+  createPurchaseClaims,
+  type PurchaseClaims,
+} from './subscription/purchaseClaims';
 import { createUserSettings, type UserSettings } from './userSettings';
 
 /** The `extra` argument of every thunk and listener. */
 export interface StoreDependencies {
   apiClient: ApiClient;
+  /** Orders the requests that return the user, so that an older response never wins. */
+  enqueueUserRequest: EnqueueTask;
+  purchaseClaims: PurchaseClaims;
   services: Services;
   syncSession: SyncSession;
   userDatabases: UserDatabases;
@@ -19,6 +27,8 @@ export interface StoreDependencies {
 export function createStoreDependencies(services: Services): StoreDependencies {
   return {
     apiClient: createApiClient(services),
+    enqueueUserRequest: createTaskQueue(),
+    purchaseClaims: createPurchaseClaims(services.settingsStorage),
     services,
     syncSession: { engine: null },
     userDatabases: createUserDatabases(services.sqliteDriver),

@@ -1,12 +1,18 @@
 import { addLibraryListeners } from './library/libraryListeners';
 import { addLocationListeners } from './location/locationListeners';
 import { addPlanListeners } from './plan/planListeners';
+import { addPushListeners } from './push/pushListeners';
 import { addSessionListeners } from './session/sessionListeners';
+import { addSubscriptionListeners } from './subscription/subscriptionListeners';
 import type { StartListening } from './types';
+import { addWidgetListeners } from './widget/widgetListeners';
 
 export function addListeners(startListening: StartListening): void {
   addLibraryListeners(startListening);
   addLocationListeners(startListening);
   addPlanListeners(startListening);
+  addPushListeners(startListening);
   addSessionListeners(startListening);
+  addSubscriptionListeners(startListening);
+  addWidgetListeners(startListening);
 }

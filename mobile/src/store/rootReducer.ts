@@ -9,6 +9,7 @@ import { locationSlice } from './location/locationSlice';
 import { planSlice } from './plan/planSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { sessionSlice } from './session/sessionSlice';
+import { subscriptionSlice } from './subscription/subscriptionSlice';
 
 const combinedReducer = combineSlices(
   baseApi,
@@ -19,6 +20,7 @@ const combinedReducer = combineSlices(
   planSlice,
   preferencesSlice,
   sessionSlice,
+  subscriptionSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -27,4 +27,9 @@ export type StackParams = {
   WalkSummary: { walkId: string };
   RecordingDetail: { recordingId: string };
   Paywall: { lockedAction?: LockedAction } | undefined;
+  Subscription: undefined;
+  Wallpaper: undefined;
+  About: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };

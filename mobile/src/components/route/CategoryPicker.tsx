@@ -15,14 +15,22 @@ const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
 interface Props {
   categories: Category[];
   onChange: (categories: Category[]) => void;
+  columnCount?: 2 | 3;
 }
 
-export function CategoryPicker({ categories, onChange }: Props): ReactElement {
+export function CategoryPicker({
+  categories,
+  onChange,
+  columnCount = 3,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const { haptics } = useServices();
   const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
+  const flexBasis =
+    columnCount === 2 || fontScale > MAX_THREE_COLUMN_FONT_SCALE
+      ? '45%'
+      : '30%';
 
   function toggleCategory(toggledCategory: Category): void {
     haptics.playPattern('selection');

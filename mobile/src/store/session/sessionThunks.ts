@@ -75,12 +75,14 @@ export function completeSignIn(tokens: TokenPair): AppThunk {
 
 /** Re-reads the tier and subscription. Keeps the last known user when the request fails. */
 export function refreshUser(): AppThunk {
-  return async (dispatch) => {
-    const { data: user, isSuccess } = await dispatch(
-      wendApi.endpoints.getMe.initiate(undefined, FRESH_QUERY),
-    );
-    if (isSuccess) dispatch(userUpdated(user));
-  };
+  return (dispatch, getState, { enqueueUserRequest }) =>
+    enqueueUserRequest(async () => {
+      if (!selectUserId(getState())) return;
+      const { data: user, isSuccess } = await dispatch(
+        wendApi.endpoints.getMe.initiate(undefined, FRESH_QUERY),
+      );
+      if (isSuccess) dispatch(userUpdated(user));
+    });
 }
 
 /** Forgets the tokens. The user's database and settings stay for their next sign-in. */
@@ -112,8 +114,13 @@ export function signOut(): AppThunk {
 
 /** Removes the tokens, settings and database of `userId`, whose account the server has deleted. */
 export function eraseLocalAccount(userId: string): AppThunk {
-  return async (dispatch, _getState, { userDatabases, userSettings }) => {
+  return async (
+    dispatch,
+    _getState,
+    { purchaseClaims, userDatabases, userSettings },
+  ) => {
     await dispatch(closeSession('accountDeleted'));
+    await purchaseClaims.removeUser(userId);
     await userSettings.eraseSettings(userId);
     await userDatabases.deleteDatabase(userId);
   };

@@ -1,11 +1,23 @@
+import { about, heldData, privacy, terms } from './about';
 import { categories, common, errors, tabs, units } from './common';
 import { generation, home, routePreview, startSearch } from './plan';
 import { onboarding, signIn } from './signIn';
 import { map } from './map';
 import { favourites, library, recordings } from './library';
 import { homeWidget, liveActivity, wallpapers } from './native';
+import { account, settings, wallpaperPicker } from './settings';
+import { paywall, subscription } from './subscription';
 
 export const en = {
+  about,
+  account,
+  heldData,
+  paywall,
+  privacy,
+  settings,
+  subscription,
+  terms,
+  wallpaperPicker,
   homeWidget,
   liveActivity,
   wallpapers,

@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from 'components/ui/AppText';
+import { IconTile } from 'components/ui/IconTile';
+import { SPACE } from 'theme';
+import type { IconName } from 'types/common';
+
+export interface RowContentProps {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  isDestructive?: boolean;
+}
+
+/** The icon and text of a row; `children` sit at its trailing edge. */
+export function RowContent({
+  icon,
+  title,
+  detail,
+  isDestructive = false,
+  children,
+}: PropsWithChildren<RowContentProps>): ReactElement {
+  return (
+    <View style={styles.row}>
+      <IconTile
+        icon={icon}
+        colour={isDestructive ? 'destructive' : 'action'}
+        fill={isDestructive ? 'destructiveFill' : 'selected'}
+      />
+      <View style={styles.text}>
+        <AppText
+          variant='rowTitle'
+          colour={isDestructive ? 'destructive' : 'text'}
+        >
+          {title}
+        </AppText>
+        {detail && (
+          <AppText variant='detail' colour='secondaryText'>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.x3,
+    paddingHorizontal: SPACE.x4,
+    paddingVertical: SPACE.x3,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from 'hooks/common/useStore';
+import { selectUser } from 'store/session/sessionSlice';
+import {
+  getSubscriptionPhase,
+  type SubscriptionPhase,
+} from 'store/subscription/subscriptionPhase';
+
+export interface SubscriptionStatusText {
+  phase: SubscriptionPhase;
+  planName: string;
+  summary: string;
+  hasPaymentFailed: boolean;
+}
+
+export function useSubscriptionStatus(): SubscriptionStatusText {
+  const { t } = useTranslation();
+  const user = useAppSelector(selectUser);
+  const phase = user ? getSubscriptionPhase(user) : 'free';
+  const period = user?.tier === 'subscriber' ? user.subscriptionPeriod : null;
+
+  return {
+    phase,
+    planName: period
+      ? t(`subscription.planName.${period}`)
+      : t('subscription.freePlan'),
+    summary: t(`subscription.summary.${phase}`, {
+      date: dayjs(user?.currentPeriodEnd).format('D MMMM YYYY'),
+    }),
+    hasPaymentFailed: user?.subscriptionStatus === 'past_due',
+  };
+}

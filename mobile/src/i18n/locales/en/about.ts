@@ -1,0 +1,92 @@
+export const about = {
+  title: 'About Wend',
+  summary: 'Map credits, your data, terms',
+  version: 'Version {{version}}',
+  credits: 'Map credits',
+  openStreetMap: '© OpenStreetMap contributors',
+  openStreetMapDetail: 'Routes and places, under the Open Database Licence',
+  mapbox: '© Mapbox',
+  mapboxDetail: 'The map you see',
+  improveMap: 'Improve this map',
+  improveMapDetail: 'Report a missing or closed path',
+  legal: 'Legal',
+} as const;
+
+export const heldData = {
+  title: 'What Wend holds',
+  sections: [
+    {
+      title: 'Your account',
+      body: 'Your e-mail address, when you joined, your settings and a sign-in record for each phone. If you use Apple or Google to sign in, the ID they give Wend, and for Apple a token to end that link.',
+    },
+    {
+      title: 'Routes and favourites',
+      body: 'Your favourites, the routes you’ve recorded walks on, and your last 50 routes with their start points, so that the next one is different. Older routes are cleared automatically.',
+    },
+    {
+      title: 'Walks you save',
+      body: 'Each position with its time, speed and accuracy, and your notes with where you wrote them. Walks of the last 30 days steer new routes to new streets. A walk stays on your phone until you save it.',
+    },
+    {
+      title: 'Your subscription',
+      body: 'The plan, its status, its end date and the store’s purchase ID. Wend never sees your card.',
+    },
+  ],
+} as const;
+
+export const privacy = {
+  title: 'Privacy',
+  sectionsTitle: 'How your data is used',
+  sections: [
+    {
+      title: 'Location',
+      body: 'Wend reads your position to start a route where you are, to guide you and to record. It does so in the background only during a walk or while auto-record is on. A position goes to Wend’s server when you generate a route, search for a start point, ask for the way back or save a walk. Searches and ways back aren’t stored.',
+    },
+    {
+      title: 'Who else receives data',
+      body: 'Mapbox receives your IP address and the part of the map you look at. Firebase Crashlytics receives a report when Wend crashes, with your phone’s model and an installation ID, and without positions, notes or your e-mail address. The providers that run Wend’s server, file storage and sign-in e-mails handle data on its behalf. Wend shows no adverts and sells no data.',
+    },
+    {
+      title: 'Keeping the service safe',
+      body: 'Wend’s server counts requests from your IP address to limit abuse. A sign-in code is stored scrambled and expires after 10 minutes.',
+    },
+    {
+      title: 'On this phone',
+      body: 'Your favourites, walks and settings are kept on the phone so that they open without a connection. They stay there when you sign out, ready for your next sign-in.',
+    },
+    {
+      title: 'Your choices',
+      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. Delete account, in Settings, erases everything from the server and this phone, and from your other phones when they next connect.',
+    },
+  ],
+} as const;
+
+export const terms = {
+  title: 'Terms',
+  sections: [
+    {
+      title: 'Using Wend',
+      body: 'Wend suggests, guides and records walks for your personal use. Keep your e-mail account secure, since it is how you sign in, and don’t disrupt the service or use it to break the law.',
+    },
+    {
+      title: 'Walk with care',
+      body: 'Routes come from map data that can be wrong or out of date. A path may be closed, private, steep or unsafe. Follow signs, watch for traffic and use your own judgement. Distances and times are estimates, and Wend isn’t for emergencies.',
+    },
+    {
+      title: 'Wend Plus',
+      body: 'Plus is billed monthly or annually by your app store, at the price shown before you buy. It renews until you cancel in your store account, at least 24 hours before the period ends. You keep Plus until the end of the period you paid for. One purchase serves one Wend account, and your store handles refunds.',
+    },
+    {
+      title: 'When Plus ends',
+      body: 'The free limits apply again. You keep all your walks and favourites. Favourites beyond the free limit can be walked and deleted, but not renamed.',
+    },
+    {
+      title: 'Your walks are yours',
+      body: 'Wend stores your walks, notes and favourites only to provide the app to you. Map data is © OpenStreetMap contributors, under the Open Database Licence.',
+    },
+    {
+      title: 'Leaving',
+      body: 'You can delete your account at any time in Settings. That doesn’t cancel a subscription, which only your store can do. Nothing here limits your rights under consumer law.',
+    },
+  ],
+} as const;

@@ -1,0 +1,86 @@
+import type { KeyValueStorage } from 'services/storage/keyValueStorage';
+import { createTaskQueue } from 'utils/taskQueue';
+
+const STORAGE_KEY = 'purchaseClaims';
+
+interface StoredClaims {
+  /** Users who opened the payment sheet and have neither cancelled nor received a purchase. */
+  buyerIds: string[];
+  claimantIdsByTransactionId: Partial<Record<string, string[]>>;
+}
+
+/**
+ * Records which users bought or restored each purchase on this phone. The store reports
+ * a purchase to whoever is signed in, and the server binds it to the first who submits it.
+ */
+export interface PurchaseClaims {
+  addBuyer(userId: string): Promise<void>;
+  removeBuyer(userId: string): Promise<void>;
+  addClaimant(transactionId: string, userId: string): Promise<void>;
+  /**
+   * Assigns a new `transactionId` to the sole buyer, or to nobody when there are several.
+   * Resolves to null for a purchase that was not made on this phone.
+   */
+  resolveClaimantIds(transactionId: string): Promise<string[] | null>;
+  removeUser(userId: string): Promise<void>;
+}
+
+function excludeId(ids: string[] = [], excludedId: string): string[] {
+  return ids.filter((id) => id !== excludedId);
+}
+
+export function createPurchaseClaims(storage: KeyValueStorage): PurchaseClaims {
+  const enqueueTask = createTaskQueue();
+
+  function updateClaims<Result>(
+    mutateClaims: (claims: StoredClaims) => Result,
+  ): Promise<Result> {
+    return enqueueTask(async () => {
+      const json = await storage.getItem(STORAGE_KEY);
+      const claims: StoredClaims =
+        json === null
+          ? { buyerIds: [], claimantIdsByTransactionId: {} }
+          : JSON.parse(json);
+      const result = mutateClaims(claims);
+      await storage.setItem(STORAGE_KEY, JSON.stringify(claims));
+      return result;
+    });
+  }
+
+  return {
+    addBuyer: (userId) =>
+      updateClaims((claims) => {
+        claims.buyerIds = [...excludeId(claims.buyerIds, userId), userId];
+      }),
+    removeBuyer: (userId) =>
+      updateClaims((claims) => {
+        claims.buyerIds = excludeId(claims.buyerIds, userId);
+      }),
+    addClaimant: (transactionId, userId) =>
+      updateClaims((claims) => {
+        const claimantIds = claims.claimantIdsByTransactionId;
+        claimantIds[transactionId] = [
+          ...excludeId(claimantIds[transactionId], userId),
+          userId,
+        ];
+        claims.buyerIds = excludeId(claims.buyerIds, userId);
+      }),
+    resolveClaimantIds: (transactionId) =>
+      updateClaims((claims) => {
+        const { buyerIds, claimantIdsByTransactionId: claimantIds } = claims;
+        if (!claimantIds[transactionId] && buyerIds.length > 0) {
+          claimantIds[transactionId] = buyerIds.length === 1 ? buyerIds : [];
+          claims.buyerIds = [];
+        }
+        return claimantIds[transactionId] ?? null;
+      }),
+    removeUser: (userId) =>
+      updateClaims((claims) => {
+        const claimantIds = claims.claimantIdsByTransactionId;
+        for (const [transactionId, ids] of Object.entries(claimantIds)) {
+          claimantIds[transactionId] = excludeId(ids, userId);
+        }
+        claims.buyerIds = excludeId(claims.buyerIds, userId);
+      }),
+  };
+}
