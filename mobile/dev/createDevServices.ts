@@ -2,26 +2,32 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createSharedServices } from 'services/createSharedServices';
 import type { Services } from 'services/services';
+import { FakeBilling } from './billing/FakeBilling';
 import { DevClock } from './clock/DevClock';
 import {
   createLocationSimulator,
   type LocationSimulator,
 } from './location/locationSimulator';
+import { FakePush } from './push/FakePush';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { FakeHaptics } from './standIns/FakeHaptics';
 import { FakeHomeWidget } from './standIns/FakeHomeWidget';
 import { FakeLiveActivity } from './standIns/FakeLiveActivity';
 import { FakeNativeSignIn } from './standIns/FakeNativeSignIn';
+import { FakeSharing } from './standIns/FakeSharing';
 import { FakeSpeech } from './standIns/FakeSpeech';
 
 /** The services that the dev panel and the end-to-end tests control or inspect. */
 export interface StandIns {
+  billing: FakeBilling;
   clock: DevClock;
   haptics: FakeHaptics;
   homeWidget: FakeHomeWidget;
   liveActivity: FakeLiveActivity;
   locationSimulator: LocationSimulator;
   nativeSignIn: FakeNativeSignIn;
+  push: FakePush;
+  sharing: FakeSharing;
   speech: FakeSpeech;
 }
 
@@ -39,12 +45,15 @@ export function createDevServices(
 
   // Each key that names a service becomes that service.
   const standIns: StandIns = {
+    billing: new FakeBilling(sharedServices),
     clock,
     haptics: new FakeHaptics(),
     homeWidget: new FakeHomeWidget(),
     liveActivity: new FakeLiveActivity(),
     locationSimulator: createLocationSimulator(clock),
     nativeSignIn: new FakeNativeSignIn(sharedServices),
+    push: new FakePush(),
+    sharing: new FakeSharing(),
     speech: new FakeSpeech(),
   };
 

@@ -1,5 +1,5 @@
 import type {
-  ExpressionSpecification,
+  FilterSpecification,
   LayerSpecification,
   LineLayerSpecification,
   Map as LibreMap,
@@ -11,6 +11,8 @@ import {
   CASING_WIDTH,
   DIRECT_LINE_DASHES,
   LINE_WIDTH,
+  WAY_WIDTHS,
+  buildWayWidth,
   getLineColours,
 } from 'components/map/mapAppearance';
 import type { Palette } from 'theme';
@@ -64,17 +66,15 @@ function buildLayers(palette: Palette): LayerSpecification[] {
     },
     buildArea('green', palette.mapGreen),
     buildArea('water', palette.mapWater),
-    buildWay('waterway', palette.mapWater, 4),
-    buildWay('path', palette.mapRoad, 1.1),
-    buildWay('road', palette.mapRoad, [
-      'match',
-      ['get', 'rank'],
-      1,
-      8,
-      2,
-      5.5,
-      3,
-    ]),
+    buildWay(
+      'waterway',
+      ['==', ['get', 'layer'], 'waterway'],
+      palette.mapWater,
+    ),
+    buildWay('path', ['==', ['get', 'layer'], 'path'], palette.mapRoad),
+    buildWay('minorRoad', ['==', ['get', 'rank'], 1], palette.mapRoad),
+    buildWay('middleRoad', ['==', ['get', 'rank'], 2], palette.mapRoad),
+    buildWay('majorRoad', ['==', ['get', 'rank'], 3], palette.mapRoad),
     ...buildCasedLine('planned', colours.planned, colours.casing),
     {
       id: 'arrows',
@@ -112,31 +112,20 @@ function buildArea(id: string, colour: string): LayerSpecification {
   };
 }
 
-/** `width` applies at zoom level 15. */
 function buildWay(
-  id: string,
+  id: keyof typeof WAY_WIDTHS,
+  filter: FilterSpecification,
   colour: string,
-  width: number | ExpressionSpecification,
 ): LineLayerSpecification {
   return {
     id,
     type: 'line',
     source: 'basemap',
-    filter: ['==', ['get', 'layer'], id],
+    filter,
     layout: { 'line-cap': 'round' },
     paint: {
       'line-color': colour,
-      'line-width': [
-        'interpolate',
-        ['exponential', 1.5],
-        ['zoom'],
-        12,
-        ['*', width, 0.3],
-        15,
-        width,
-        18,
-        ['*', width, 3],
-      ],
+      'line-width': buildWayWidth(WAY_WIDTHS[id]),
     },
   };
 }

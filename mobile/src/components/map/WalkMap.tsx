@@ -7,7 +7,7 @@ import { Icon } from 'components/ui/Icon';
 import { useServices } from 'services/servicesContext';
 import { CORNER, SPACE, useStyles, type Palette } from 'theme';
 import type { MapViewProps } from 'types/map';
-import { CREDIT_HEIGHT, LOGO_HEIGHT } from './mapAppearance';
+import { CREDIT_HEIGHT } from './mapAppearance';
 
 /** The map that screens use. It fills its parent and credits the map data above `insets.bottom`. */
 export function WalkMap({
@@ -31,18 +31,6 @@ export function WalkMap({
         onTileAvailabilityChange={handleTileAvailabilityChange}
       />
       <View style={[styles.captions, { bottom: mapProps.insets.bottom }]}>
-        {!areTilesAvailable && (
-          <View style={styles.note}>
-            <Icon
-              name='cloud-offline-outline'
-              size={14}
-              colour='secondaryText'
-            />
-            <AppText variant='footnoteBold' colour='secondaryText'>
-              {t('map.tilesUnavailable')}
-            </AppText>
-          </View>
-        )}
         <AppText
           variant='footnote'
           colour='secondaryText'
@@ -51,6 +39,22 @@ export function WalkMap({
         >
           {t('map.credit')}
         </AppText>
+        {!areTilesAvailable && (
+          <View style={styles.note}>
+            <Icon
+              name='cloud-offline-outline'
+              size={14}
+              colour='secondaryText'
+            />
+            <AppText
+              variant='footnoteBold'
+              maxFontSizeMultiplier={1}
+              colour='secondaryText'
+            >
+              {t('map.tilesUnavailable')}
+            </AppText>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -67,7 +71,9 @@ const buildStyles = (palette: Palette) =>
       position: 'absolute',
       left: SPACE.x4,
       right: SPACE.x4,
-      alignItems: 'flex-start',
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
       pointerEvents: 'none',
     },
     credit: {
@@ -78,9 +84,7 @@ const buildStyles = (palette: Palette) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.x1,
-      marginBottom: LOGO_HEIGHT,
       paddingHorizontal: SPACE.x2,
-      paddingVertical: SPACE.x1,
       borderRadius: CORNER.round,
       backgroundColor: palette.card,
     },

@@ -7,9 +7,8 @@ export const ARROW_SPACING = 90;
 export const DIRECT_LINE_DASHES = [1, 1.5];
 export const CAMERA_DURATION_MS = 500;
 
-/** Above the sheet sit the OpenStreetMap credit, then the map vendor's logo, then any note. */
+/** The row of the OpenStreetMap credit, directly above the sheet. Mapbox's logo sits above it. */
 export const CREDIT_HEIGHT = 24;
-export const LOGO_HEIGHT = 28;
 
 interface LineColours {
   casing: string;
@@ -25,4 +24,37 @@ export function getLineColours(palette: Palette): LineColours {
     trace: palette.trace,
     returnPath: palette.action,
   };
+}
+
+/** Widths at zoom level 15. */
+export const WAY_WIDTHS = {
+  path: 1.1,
+  minorRoad: 2.5,
+  middleRoad: 4.5,
+  majorRoad: 7,
+  waterway: 4,
+};
+
+type ZoomInterpolation = [
+  'interpolate',
+  ['exponential', number],
+  ['zoom'],
+  number,
+  number,
+  ...number[],
+];
+
+/** A style expression that scales one of `WAY_WIDTHS` with the zoom level. */
+export function buildWayWidth(width: number): ZoomInterpolation {
+  return [
+    'interpolate',
+    ['exponential', 1.5],
+    ['zoom'],
+    12,
+    width * 0.3,
+    15,
+    width,
+    18,
+    width * 3,
+  ];
 }

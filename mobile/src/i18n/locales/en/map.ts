@@ -1,5 +1,5 @@
 export const map = {
   credit: '© OpenStreetMap contributors',
   position: 'Your position',
-  tilesUnavailable: 'Map background unavailable',
+  tilesUnavailable: 'No map background',
 } as const;

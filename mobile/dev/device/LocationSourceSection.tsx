@@ -1,0 +1,34 @@
+import { reloadAppAsync } from 'expo';
+import type { ReactElement } from 'react';
+
+import { PanelButton, PanelSection } from '../panel/PanelSection';
+
+const STORAGE_KEY = 'dev.isLocationSimulated';
+
+export function checkIsLocationSimulated(): boolean {
+  return localStorage.getItem(STORAGE_KEY) === 'true';
+}
+
+/** Services are fixed at launch, so a change reloads the app. */
+function selectLocationSource(isSimulated: boolean): Promise<void> {
+  localStorage.setItem(STORAGE_KEY, String(isSimulated));
+  return reloadAppAsync();
+}
+
+export function LocationSourceSection(): ReactElement {
+  const isSimulated = checkIsLocationSimulated();
+  return (
+    <PanelSection title='Location source'>
+      <PanelButton
+        label='This phone'
+        isSelected={!isSimulated}
+        onPress={() => selectLocationSource(false)}
+      />
+      <PanelButton
+        label='Simulator'
+        isSelected={isSimulated}
+        onPress={() => selectLocationSource(true)}
+      />
+    </PanelSection>
+  );
+}

@@ -1,0 +1,47 @@
+// Gives the stand-ins the synchronous `localStorage` that they have in the browser.
+import 'expo-sqlite/localStorage/install';
+
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+
+import { createDeviceServices } from 'services/createDeviceServices';
+import { createDevServices } from '../createDevServices';
+import { registerDevApp } from '../registerDevApp';
+import {
+  LocationSourceSection,
+  checkIsLocationSimulated,
+} from './LocationSourceSection';
+import { SvgMap } from './SvgMap';
+
+// The dev backend runs on the computer that serves this bundle.
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_BACKEND_PORT}`;
+const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+
+const deviceServices = createDeviceServices({ apiUrl, mapboxToken });
+const { services, standIns } = createDevServices(
+  apiUrl,
+  mapboxToken ? deviceServices.MapView : SvgMap,
+);
+// Fixes carry the time of their own source, so the clock goes with the location.
+const { clock, locationProvider } = checkIsLocationSimulated()
+  ? services
+  : deviceServices;
+
+registerDevApp(
+  {
+    standIns,
+    services: {
+      ...services,
+      clock,
+      locationProvider,
+      haptics: deviceServices.haptics,
+      homeWidget: deviceServices.homeWidget,
+      liveActivity: deviceServices.liveActivity,
+      secureStorage: deviceServices.secureStorage,
+      sharing: deviceServices.sharing,
+      speech: deviceServices.speech,
+    },
+  },
+  createElement(LocationSourceSection),
+);

@@ -1,0 +1,261 @@
+import * as Mapbox from '@rnmapbox/maps';
+import {
+  act,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import 'i18n';
+import type { Geometry } from 'types/geo';
+import type { MapViewProps } from 'types/map';
+import { createMapboxMap } from './createMapboxMap';
+
+const mockQueryFeatures = jest.fn();
+
+jest.mock('@rnmapbox/maps', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  const componentNames = [
+    'BackgroundLayer',
+    'Camera',
+    'FillLayer',
+    'Images',
+    'LineLayer',
+    'MarkerView',
+    'ShapeSource',
+    'SymbolLayer',
+    'VectorSource',
+  ];
+  return {
+    ...Object.fromEntries(componentNames.map((name) => [name, name])),
+    MapView: function MapView({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({
+        queryRenderedFeaturesInRect: mockQueryFeatures,
+      }));
+      return createElement('MapView', props);
+    },
+    setAccessToken: jest.fn(async () => 'pk.test'),
+    setTelemetryEnabled: jest.fn(),
+  };
+});
+
+jest.mock('react-native-reanimated', () => ({
+  useReducedMotion: jest.fn(),
+  setUpTests: jest.fn(),
+}));
+
+const LINE: Geometry = [
+  [60.17, 24.94],
+  [60.18, 24.95],
+];
+const DEFAULT_PROPS: MapViewProps = {
+  camera: { mode: 'centre', centre: { lat: 60.17, lon: 24.94 }, zoom: 15 },
+  insets: { top: 100, bottom: 300 },
+};
+
+async function renderMap(props: Partial<MapViewProps> = {}) {
+  const MapView = createMapboxMap('pk.test');
+  await renderAsync(<MapView {...DEFAULT_PROPS} {...props} />);
+  await fireEventAsync(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 844 } },
+  });
+  return (newProps: Partial<MapViewProps>) =>
+    screen.rerenderAsync(
+      <MapView {...DEFAULT_PROPS} {...props} {...newProps} />,
+    );
+}
+
+function getProps(type: string, id?: string) {
+  return screen.UNSAFE_root.find(
+    (node) => node.type === type && node.props.id === id,
+  ).props;
+}
+
+async function emitMapEvent(handlerName: string, payload?: object) {
+  await act(async () => getProps('MapView')[handlerName](payload));
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
+
+describe('configuration', () => {
+  it('turns telemetry off', async () => {
+    await renderMap();
+
+    expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
+  });
+
+  it('leaves the SDK alone until a map is shown', () => {
+    createMapboxMap('pk.test');
+
+    expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
+  });
+
+  it('mounts nothing until the token is set', async () => {
+    jest
+      .mocked(Mapbox.setAccessToken)
+      .mockReturnValueOnce(new Promise(() => undefined));
+    const MapView = createMapboxMap('pk.test');
+
+    await renderAsync(<MapView {...DEFAULT_PROPS} />);
+
+    expect(screen.toJSON()).toBeNull();
+  });
+
+  it('reports tiles as unavailable without a token', async () => {
+    const onChange = jest.fn();
+    const MapView = createMapboxMap(undefined);
+
+    await renderAsync(
+      <MapView {...DEFAULT_PROPS} onTileAvailabilityChange={onChange} />,
+    );
+
+    expect(screen.toJSON()).toBeNull();
+    expect(onChange).toHaveBeenCalledWith(false);
+  });
+
+  it('keeps the logo and the attribution above the sheet', async () => {
+    await renderMap();
+
+    const { logoPosition, attributionPosition } = getProps('MapView');
+    expect(logoPosition.bottom).toBeGreaterThan(300);
+    expect(attributionPosition.bottom).toBeGreaterThan(300);
+  });
+});
+
+describe('tiles', () => {
+  it('loads a style that depends on no request', async () => {
+    await renderMap();
+
+    const { styleJSON, styleURL } = getProps('MapView');
+    expect(styleURL).toBeUndefined();
+    expect(JSON.parse(styleJSON).sources).toEqual({});
+  });
+
+  it('reports unavailable tiles when an error leaves the background blank', async () => {
+    const onChange = jest.fn();
+    await renderMap({ onTileAvailabilityChange: onChange });
+    mockQueryFeatures.mockResolvedValue({ features: [] });
+
+    await emitMapEvent('onMapLoadingError');
+
+    expect(onChange).toHaveBeenLastCalledWith(false);
+  });
+
+  it('ignores one failed tile among loaded ones', async () => {
+    const onChange = jest.fn();
+    await renderMap({ onTileAvailabilityChange: onChange });
+    mockQueryFeatures.mockResolvedValue({ features: [{}] });
+
+    await emitMapEvent('onMapLoadingError');
+
+    expect(onChange).not.toHaveBeenCalledWith(false);
+  });
+
+  it('reports available tiles once they load after an error', async () => {
+    const onChange = jest.fn();
+    await renderMap({ onTileAvailabilityChange: onChange });
+    mockQueryFeatures.mockResolvedValue({ features: [] });
+    await emitMapEvent('onMapLoadingError');
+    mockQueryFeatures.mockResolvedValue({ features: [{}] });
+
+    await emitMapEvent('onMapIdle');
+
+    expect(onChange).toHaveBeenLastCalledWith(true);
+  });
+});
+
+describe('lines', () => {
+  it('sends the planned line as [lon, lat] positions', async () => {
+    await renderMap({ plannedLine: LINE });
+
+    expect(
+      getProps('ShapeSource', 'planned').shape.features[0].geometry.coordinates,
+    ).toEqual([
+      [24.94, 60.17],
+      [24.95, 60.18],
+    ]);
+  });
+
+  it('sends no line for a trace of one point', async () => {
+    await renderMap({ traceChunks: [{ id: 'a', geometry: [LINE[0]] }] });
+
+    expect(getProps('ShapeSource', 'trace-a').shape.features).toEqual([]);
+  });
+
+  it('does not resend an unchanged trace chunk', async () => {
+    const firstChunk = { id: 'a', geometry: LINE };
+    const rerenderMap = await renderMap({ traceChunks: [firstChunk] });
+    const { shape } = getProps('ShapeSource', 'trace-a');
+
+    await rerenderMap({
+      traceChunks: [firstChunk, { id: 'b', geometry: LINE }],
+    });
+
+    expect(getProps('ShapeSource', 'trace-a').shape).toBe(shape);
+    expect(getProps('ShapeSource', 'trace-b').shape.features).toHaveLength(1);
+  });
+
+  it('draws a direct return path only in the dashed layer', async () => {
+    await renderMap({ returnPath: { geometry: LINE, isDirect: true } });
+
+    expect(
+      getProps('ShapeSource', 'directReturnPath').shape.features,
+    ).toHaveLength(1);
+    expect(getProps('ShapeSource', 'returnPath').shape.features).toEqual([]);
+  });
+});
+
+describe('camera', () => {
+  it('stays still when an equal camera is passed again', async () => {
+    const rerenderMap = await renderMap();
+    const { centerCoordinate } = getProps('Camera');
+
+    await rerenderMap({ camera: { ...DEFAULT_PROPS.camera } });
+
+    expect(getProps('Camera').centerCoordinate).toBe(centerCoordinate);
+  });
+
+  it('sets no centre for a free camera', async () => {
+    await renderMap({ camera: { mode: 'free' } });
+
+    expect(getProps('Camera').centerCoordinate).toBeUndefined();
+  });
+
+  it('jumps when motion is reduced', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+
+    await renderMap();
+
+    expect(getProps('Camera').animationDuration).toBe(0);
+  });
+
+  it.each([
+    { isGestureActive: true, expectedCount: 1 },
+    { isGestureActive: false, expectedCount: 0 },
+  ])(
+    'reports $expectedCount pans when isGestureActive is $isGestureActive',
+    async ({ isGestureActive, expectedCount }) => {
+      const onUserPan = jest.fn();
+      await renderMap({ onUserPan });
+
+      await emitMapEvent('onCameraChanged', { gestures: { isGestureActive } });
+
+      expect(onUserPan).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  it('reports the coordinate of a long press', async () => {
+    const onLongPress = jest.fn();
+    await renderMap({ onLongPress });
+
+    await emitMapEvent('onLongPress', {
+      geometry: { coordinates: [24.94, 60.17] },
+    });
+
+    expect(onLongPress).toHaveBeenCalledWith({ lat: 60.17, lon: 24.94 });
+  });
+});
