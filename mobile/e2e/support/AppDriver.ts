@@ -1,0 +1,135 @@
+import {
+  expect,
+  type CDPSession,
+  type Locator,
+  type Page,
+} from '@playwright/test';
+
+import type { LineId } from '../../dev/browser/map/mapLayers';
+import type { SimulatedPermission } from '../../dev/location/locationSimulator';
+import { UNHANDLED_ERROR_PREFIX } from '../../dev/standIns/consoleCrashReporter';
+import { STANDARD_PHONE, type Device } from './devices';
+
+interface SignInOptions {
+  /** Defaults to the test's own account. */
+  email?: string;
+  permission?: SimulatedPermission;
+  skipsOnboarding?: boolean;
+}
+
+/** One phone running the preview. Anything else is reachable through `wendDev` in `page.evaluate`. */
+export class AppDriver {
+  /** Uncaught exceptions, unhandled rejections and crash reports. */
+  readonly errors: string[] = [];
+  readonly apiUrl = process.env.WEND_API_URL!;
+  private readonly previewUrl = process.env.WEND_PREVIEW_URL!;
+  private cdpSession?: CDPSession;
+
+  constructor(
+    readonly page: Page,
+    readonly email: string,
+  ) {
+    page.on('pageerror', (error) =>
+      this.errors.push(error.stack ?? error.message),
+    );
+    page.on('console', (message) => {
+      if (message.text().startsWith(UNHANDLED_ERROR_PREFIX))
+        this.errors.push(message.text());
+    });
+  }
+
+  /** Starts the app, or restarts it with everything that it has stored. */
+  async launch(): Promise<void> {
+    if (!this.cdpSession) await this.setDevice(STANDARD_PHONE);
+    const bundleResponse = this.page.waitForResponse(
+      (response) => response.request().resourceType() === 'script',
+      { timeout: 0 },
+    );
+    await this.page.goto(`${this.previewUrl}/?apiUrl=${this.apiUrl}`);
+    const bundle = await bundleResponse;
+    if (!bundle.ok()) {
+      const metroError = await this.page.request.get(bundle.url());
+      throw new Error(
+        `The preview did not bundle: ${(await metroError.json()).message}`,
+      );
+    }
+    expect(this.errors, 'errors during launch').toEqual([]);
+    await this.page.waitForFunction(
+      () => wendDev.store.getState().session.status !== 'launching',
+    );
+  }
+
+  /** Launches the app and signs in without the Sign-in screen. By default it ends on Home. */
+  async launchSignedIn({
+    email = this.email,
+    skipsOnboarding = true,
+    permission = skipsOnboarding ? 'always' : 'undetermined',
+  }: SignInOptions = {}): Promise<void> {
+    await this.launch();
+    await this.setPermission(permission);
+    await this.page.evaluate(
+      async (options) => {
+        await wendDev.signIn(options.email);
+        if (options.skipsOnboarding) wendDev.completeOnboarding();
+      },
+      { email, skipsOnboarding },
+    );
+  }
+
+  async readInboxCode(email = this.email): Promise<string> {
+    const response = await this.page.request.get(`${this.apiUrl}/dev/inbox`, {
+      params: { email },
+    });
+    await expect(response).toBeOK();
+    return (await response.json()).code;
+  }
+
+  /** Changes the location permission as system settings would, then returns to the app. */
+  async setPermission(permission: SimulatedPermission): Promise<void> {
+    await this.page.evaluate((value) => {
+      wendDev.locationSimulator.setPermission(value);
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, permission);
+  }
+
+  /** Airplane mode. The app's own files still load, as they do on a phone. */
+  async goOffline(): Promise<void> {
+    const context = this.page.context();
+    await context.route(`${this.previewUrl}/**`, async (route) =>
+      route.fulfill({ response: await route.fetch({ timeout: 0 }) }),
+    );
+    await context.setOffline(true);
+  }
+
+  async goOnline(): Promise<void> {
+    await this.page.context().setOffline(false);
+  }
+
+  /** Skips `durationMs` and delivers the location fixes of that time. */
+  async advanceClock(durationMs: number): Promise<void> {
+    await this.page.evaluate(
+      (value) => wendDev.advanceClock(value),
+      durationMs,
+    );
+  }
+
+  async setDevice({ size, safeAreaInsets }: Device): Promise<void> {
+    this.cdpSession ??= await this.page.context().newCDPSession(this.page);
+    await this.page.setViewportSize(size);
+    await this.cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: safeAreaInsets,
+    });
+  }
+
+  /** The topmost screen's map. */
+  getMap(): Locator {
+    return this.page.getByTestId('map').filter({ visible: true }).last();
+  }
+
+  async expectLineOnMap(lineId: LineId): Promise<void> {
+    await expect(this.getMap()).toHaveAttribute(
+      'data-drawn-lines',
+      new RegExp(`\\b${lineId}\\b`),
+    );
+  }
+}

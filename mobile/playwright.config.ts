@@ -1,0 +1,49 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const executablePath =
+    process.env.WEND_CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map((command) =>
+      which.sync(command, { nothrow: true }),
+    ).find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Install Chromium or set WEND_CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
+
+export default defineConfig({
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    colorScheme: 'light',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium() },
+    locale: 'en-GB',
+    screenshot: 'only-on-failure',
+    timezoneId: 'Europe/Helsinki',
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.screens.ts',
+      timeout: 300_000,
+      use: {
+        deviceScaleFactor: Number(process.env.WEND_SCREENSHOT_SCALE ?? 1),
+      },
+    },
+  ],
+});
