@@ -1,0 +1,73 @@
+import type { LocationFix } from 'types/location';
+
+const COLUMNS = ['elapsed_s', 'lat', 'lon', 'accuracy_m', 'speed_mps'] as const;
+
+type Column = (typeof COLUMNS)[number];
+
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const MAX_QUOTED_LENGTH = 40;
+const MAX_MAGNITUDES: Record<Column, number> = {
+  elapsed_s: 1e10,
+  lat: 90,
+  lon: 180,
+  accuracy_m: 1e10,
+  speed_mps: 1e10,
+};
+
+/** `trim` also removes a byte order mark and a carriage return. */
+function splitCells(line: string): string[] {
+  return line.split(',').map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
+}
+
+function parseRow(
+  header: string[],
+  cells: string[],
+  lineNumber: number,
+): LocationFix {
+  if (cells.length !== header.length) {
+    throw new Error(
+      `line ${lineNumber}: expected ${header.length} cells, found ${cells.length}`,
+    );
+  }
+
+  const getCell = (column: Column): string => cells[header.indexOf(column)];
+
+  function parseNumber(column: Column): number {
+    const cell = getCell(column);
+    const limit = MAX_MAGNITUDES[column];
+    if (!DECIMAL_PATTERN.test(cell) || Math.abs(Number(cell)) > limit) {
+      const quotedCell = JSON.stringify(cell.slice(0, MAX_QUOTED_LENGTH));
+      throw new Error(
+        `line ${lineNumber}: ${column} must be a number from -${limit} to ${limit}, found ${quotedCell}`,
+      );
+    }
+    return Number(cell);
+  }
+
+  return {
+    timestampMs: Math.round(parseNumber('elapsed_s') * 1000),
+    lat: parseNumber('lat'),
+    lon: parseNumber('lon'),
+    accuracyM: getCell('accuracy_m') ? parseNumber('accuracy_m') : null,
+    speedMps: getCell('speed_mps') ? parseNumber('speed_mps') : null,
+  };
+}
+
+/** Parses a CSV trace. An empty `accuracy_m` or `speed_mps` is a value that the device did not report. */
+export function parseTraceFile(text: string): LocationFix[] {
+  const [headerLine, ...lines] = text.split(/\r\n|\r|\n/);
+  const header = splitCells(headerLine.toLowerCase());
+  const missingColumns = COLUMNS.filter((column) => !header.includes(column));
+  if (missingColumns.length > 0) {
+    throw new Error(
+      `line 1: the header lacks ${missingColumns.join(', ')}; expected ${COLUMNS.join(',')}`,
+    );
+  }
+  const fixes = lines.flatMap((line, index) =>
+    line.trim() ? [parseRow(header, splitCells(line), index + 2)] : [],
+  );
+  if (fixes.length === 0) {
+    throw new Error('the file has a header but no fixes');
+  }
+  return fixes;
+}

@@ -1,0 +1,47 @@
+import { readFileSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import type { LocationFix } from 'types/location';
+import { parseTraceFile } from './replay/parseTraceFile';
+import { replayFixes, type ReplayResult } from './replay/replayFixes';
+
+const USAGE = 'usage: npm run replay -- TRACE.csv [--mode manual|auto]';
+const MAX_FILE_SIZE_BYTES = 50_000_000;
+
+function readTrace(path: string): LocationFix[] {
+  // npm runs scripts in the package's directory and keeps the caller's in INIT_CWD.
+  const absolutePath = resolve(process.env.INIT_CWD ?? '.', path);
+  const stats = statSync(absolutePath, { throwIfNoEntry: false });
+  if (!stats?.isFile()) {
+    throw new Error(`${absolutePath} is not a file`);
+  }
+  if (stats.size > MAX_FILE_SIZE_BYTES) {
+    throw new Error(
+      `${absolutePath} has ${stats.size} bytes; the limit is ${MAX_FILE_SIZE_BYTES}`,
+    );
+  }
+  return parseTraceFile(readFileSync(absolutePath, 'utf8'));
+}
+
+function runReplay(): ReplayResult {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { mode: { type: 'string', default: 'manual' } },
+  });
+  const mode = values.mode.toLowerCase();
+  if (positionals.length !== 1) {
+    throw new Error(USAGE);
+  }
+  if (mode !== 'manual' && mode !== 'auto') {
+    throw new Error(`--mode must be manual or auto, found "${values.mode}"`);
+  }
+  return replayFixes(readTrace(positionals[0]), mode);
+}
+
+try {
+  console.log(JSON.stringify(runReplay()));
+} catch (error) {
+  console.error(`replay: ${error instanceof Error ? error.message : error}`);
+  process.exitCode = 1;
+}

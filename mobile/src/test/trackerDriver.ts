@@ -1,0 +1,88 @@
+import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
+import { createCourses, type GuidedRoute } from 'tracking/course';
+import type { Cue } from 'tracking/guidance';
+import { finishRecorder, pauseRecorder } from 'tracking/recorder';
+import type { TracePoint } from 'tracking/traceStep';
+import { createTracker, resumeTracker, trackFixes } from 'tracking/tracker';
+import { getTrackerStatus } from 'tracking/trackerStatus';
+import type { RecordingMode } from 'types/domain';
+import type { LocationFix } from 'types/location';
+import {
+  simulateStanding,
+  simulateWalk,
+  WALK_START_MS,
+  type FixOptions,
+  type GridPoint,
+} from './simulatedWalks';
+
+/** Drives a tracker in simulated time and collects its output. */
+export function createTrackerDriver(
+  mode: RecordingMode = 'manual',
+  route?: GuidedRoute,
+) {
+  const courses = route ? createCourses(route) : null;
+  const driver = {
+    tracker: createTracker(mode, WALK_START_MS, DEFAULT_AUTO_START_SPEED_KMH),
+    nowMs: WALK_START_MS,
+    points: [] as TracePoint[],
+    cues: [] as Cue[],
+    getStatus: () => getTrackerStatus(driver.tracker, courses, driver.nowMs),
+    getRouteStatus: () => driver.getStatus().route!,
+    getCueTypes: () => driver.cues.map((cue) => cue.type),
+    deliverBatch(fixes: LocationFix[]) {
+      const timestampsMs = fixes.map((fix) => fix.timestampMs);
+      driver.nowMs = Math.max(driver.nowMs, ...timestampsMs);
+      const update = trackFixes(driver.tracker, courses, fixes, driver.nowMs);
+      driver.points.push(...update.points);
+      driver.cues.push(...update.cues);
+    },
+    deliverEach(fixes: LocationFix[]) {
+      fixes.forEach((fix) => driver.deliverBatch([fix]));
+    },
+    walk(points: GridPoint[], options?: FixOptions) {
+      driver.deliverEach(
+        simulateWalk(points, { startMs: driver.nowMs, ...options }),
+      );
+    },
+    stand(point: GridPoint, seconds: number, options?: FixOptions) {
+      driver.deliverEach(
+        simulateStanding(point, seconds, { startMs: driver.nowMs, ...options }),
+      );
+    },
+    tickAfter(seconds: number) {
+      driver.nowMs += seconds * 1000;
+      driver.deliverBatch([]);
+    },
+    pause() {
+      driver.points.push(
+        ...pauseRecorder(driver.tracker.recorder, driver.nowMs),
+      );
+    },
+    resume: () => resumeTracker(driver.tracker, driver.nowMs),
+    finish() {
+      driver.points.push(
+        ...finishRecorder(driver.tracker.recorder, driver.nowMs),
+      );
+    },
+    restart() {
+      driver.tracker = JSON.parse(JSON.stringify(driver.tracker));
+    },
+  };
+  return driver;
+}
+
+/** Parses "0,0 100,0" into grid points. */
+export function parsePath(text: string): GridPoint[] {
+  return text
+    .split(' ')
+    .map((pair) => pair.split(',').map(Number) as GridPoint);
+}
+
+export function expectWithin(
+  actual: number,
+  expected: number,
+  tolerance: number,
+) {
+  expect(actual).toBeGreaterThanOrEqual(expected - tolerance);
+  expect(actual).toBeLessThanOrEqual(expected + tolerance);
+}
