@@ -3,7 +3,9 @@ import { Button } from 'react-native';
 
 import type { Services } from 'services/services';
 import type { KeyValueStorage } from 'services/storage/keyValueStorage';
+import { createBillingMock } from './fakeBilling';
 import { createFakeLocationProvider } from './fakeLocationProvider';
+import { createPushMock } from './fakePush';
 import { createFakeServer } from './fakeServer';
 import { createSqlJsDriver } from './sqlJsDriver';
 
@@ -33,6 +35,7 @@ export function createTestServices() {
   const server = createFakeServer();
   const services = {
     MapView: jest.fn().mockReturnValue(null),
+    billing: createBillingMock(),
     clock: createManualClock(),
     computeSha256: async (text) =>
       createHash('sha256').update(text).digest('hex'),
@@ -58,6 +61,7 @@ export function createTestServices() {
       checkIsAvailable: async () => true,
       requestCredential: jest.fn().mockResolvedValue(null),
     },
+    push: createPushMock(),
     secureStorage: createMemoryStorage(),
     settingsStorage: createMemoryStorage(),
     speech: { speakText: jest.fn(), stopSpeaking: jest.fn() },

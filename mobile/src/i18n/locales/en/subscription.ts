@@ -1,7 +1,7 @@
 export const paywall = {
   title: 'Go further with Plus',
   reason: {
-    distance: 'A {{distance}} route needs Wend Plus.',
+    distance: '{{distance}} routes need Wend Plus.',
     favourite: 'You’ve used your {{maxCount}} free favourites.',
     wallpaper: '{{name}} is a Wend Plus wallpaper.',
   },

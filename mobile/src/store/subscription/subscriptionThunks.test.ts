@@ -1,0 +1,133 @@
+import { connectivityChanged } from 'store/lifecycle';
+import { selectIsSubscriber } from 'store/session/sessionSlice';
+import { refreshUser } from 'store/session/sessionThunks';
+import { createSignedInStore } from 'test/createTestStore';
+import { buildUser } from 'test/factories';
+import { PURCHASE } from 'test/fakeBilling';
+import { createErrorResponse, type FakeResponse } from 'test/fakeServer';
+import {
+  acceptReceipts,
+  listSubmittedReceipts,
+  RECEIPT_ENDPOINT,
+} from 'test/subscriptionServer';
+import { selectUnconfirmedReceipt } from './subscriptionSlice';
+import { purchasePlan, restorePurchase } from './subscriptionThunks';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('purchasePlan', () => {
+  it('makes a subscriber once the server accepts the receipt', async () => {
+    const { store, services } = await createSignedInStore();
+    acceptReceipts(services);
+
+    expect(await store.dispatch(purchasePlan('monthly'))).toBe('subscribed');
+
+    expect(listSubmittedReceipts(services)).toEqual([PURCHASE.receipt]);
+    expect(selectIsSubscriber(store.getState())).toBe(true);
+  });
+
+  it.each(['cancelled', 'deferred'] as const)(
+    'submits nothing when the purchase is %s',
+    async (status) => {
+      const { store, services } = await createSignedInStore();
+      services.billing.purchase.mockResolvedValue({ status });
+
+      expect(await store.dispatch(purchasePlan('monthly'))).toBe(status);
+
+      expect(listSubmittedReceipts(services)).toEqual([]);
+    },
+  );
+
+  it('reports a failed payment', async () => {
+    const { store, services } = await createSignedInStore();
+    services.billing.purchase.mockRejectedValue(new Error('declined'));
+
+    expect(await store.dispatch(purchasePlan('monthly'))).toBe(
+      'purchaseFailed',
+    );
+  });
+
+  it('does not open the payment sheet while offline', async () => {
+    const { store, services } = await createSignedInStore();
+    store.dispatch(connectivityChanged({ isOnline: false }));
+
+    expect(await store.dispatch(purchasePlan('monthly'))).toBe('offline');
+
+    expect(services.billing.purchase).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [409, 'receipt_in_use', 'receiptInUse'],
+    [400, 'receipt_invalid', 'receiptInvalid'],
+  ] as const)(
+    'drops a receipt refused with %i %s',
+    async (status, code, outcome) => {
+      const { store, services } = await createSignedInStore();
+      services.server.setHandler(RECEIPT_ENDPOINT, () =>
+        createErrorResponse(status, code),
+      );
+
+      expect(await store.dispatch(purchasePlan('monthly'))).toBe(outcome);
+
+      expect(selectUnconfirmedReceipt(store.getState())).toBeNull();
+    },
+  );
+
+  it('keeps the free tier until the server has confirmed the receipt', async () => {
+    const { store } = await createSignedInStore();
+
+    expect(await store.dispatch(purchasePlan('monthly'))).toBe('unconfirmed');
+
+    expect(selectIsSubscriber(store.getState())).toBe(false);
+  });
+
+  it('keeps the new tier when an earlier read of the user answers late', async () => {
+    const { store, services } = await createSignedInStore();
+    acceptReceipts(services);
+    services.server.setHandler(
+      'GET /me',
+      () =>
+        new Promise<FakeResponse>((resolve) =>
+          setTimeout(resolve, 500, { data: buildUser() }),
+        ),
+    );
+
+    void store.dispatch(refreshUser());
+    void store.dispatch(purchasePlan('monthly'));
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(selectIsSubscriber(store.getState())).toBe(true);
+  });
+});
+
+describe('restorePurchase', () => {
+  it('submits the purchase of the store account', async () => {
+    const { store, services } = await createSignedInStore();
+    acceptReceipts(services);
+    services.billing.restore.mockResolvedValue(PURCHASE);
+
+    expect(await store.dispatch(restorePurchase())).toBe('subscribed');
+  });
+
+  it('reports a store account with no purchase', async () => {
+    const { store } = await createSignedInStore();
+
+    expect(await store.dispatch(restorePurchase())).toBe('nothingToRestore');
+  });
+
+  it('reports a purchase whose period has ended', async () => {
+    const { store, services } = await createSignedInStore();
+    acceptReceipts(services, buildUser({ subscriptionStatus: 'canceled' }));
+    services.billing.restore.mockResolvedValue(PURCHASE);
+
+    expect(await store.dispatch(restorePurchase())).toBe('expired');
+  });
+
+  it('reports a store failure', async () => {
+    const { store, services } = await createSignedInStore();
+    services.billing.restore.mockRejectedValue(new Error('store unreachable'));
+
+    expect(await store.dispatch(restorePurchase())).toBe('restoreFailed');
+  });
+});
