@@ -27,7 +27,7 @@ export function drawDusk(): Markup[] {
         [342, 20, 5],
         [146, 42, 4],
       ],
-      '#7E6FAE',
+      '#7868A8',
     ),
     drawClouds(
       [

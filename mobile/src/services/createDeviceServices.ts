@@ -1,10 +1,13 @@
 import { createMapboxMap } from 'components/map/mapbox/createMapboxMap';
 import type { BuildSettings } from 'types/buildSettings';
+import { noVendorBilling } from './billing/noVendorBilling';
 import { createPlatformServices } from './createPlatformServices';
 import { createSharedServices } from './createSharedServices';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceLocationProvider } from './location/deviceLocationProvider';
+import { noVendorPush } from './push/noVendorPush';
 import type { Services } from './services';
+import { deviceSharing } from './sharing/deviceSharing';
 import { deviceSpeech } from './speech/deviceSpeech';
 import { deviceSecureStorage } from './storage/deviceSecureStorage';
 
@@ -17,9 +20,12 @@ export function createDeviceServices(
     ...sharedServices,
     ...createPlatformServices(sharedServices, settings),
     MapView: createMapboxMap(settings.mapboxToken),
+    billing: noVendorBilling,
     haptics: deviceHaptics,
     locationProvider: deviceLocationProvider,
+    push: noVendorPush,
     secureStorage: deviceSecureStorage,
+    sharing: deviceSharing,
     speech: deviceSpeech,
   };
 }
