@@ -1,7 +1,9 @@
 from apiflask import APIBlueprint
+from flask import request
 
 from wend.auth import codes, native, sessions
 from wend.auth.email_addresses import normalize_email
+from wend.auth.hashing import compute_keyed_hash
 from wend.auth.schemas import (
     CodeRequest,
     CodeVerification,
@@ -10,37 +12,42 @@ from wend.auth.schemas import (
     TokenPair,
 )
 from wend.core import rate_limits
+from wend.core.rate_limits import limiter
 
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
+
+
+def _get_email_key() -> str:
+    """Return the rate-limit key of the validated body's address, which Redis must not hold."""
+    return compute_keyed_hash(normalize_email(request.get_json(force=True)["email"]))
 
 
 @blueprint.post("/code")
 @blueprint.input(CodeRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
+@limiter.limit(rate_limits.CODES_PER_EMAIL, key_func=_get_email_key)
+@limiter.limit(rate_limits.CODES_PER_CLIENT)
 def request_code(body: CodeRequest) -> str:
     """Send a six-digit sign-in code to an e-mail address."""
-    email = normalize_email(body.email)
-    rate_limits.enforce_for_client(rate_limits.CODES_PER_CLIENT)
-    rate_limits.enforce(rate_limits.CODES_PER_EMAIL, email)
-    codes.send_code(email)
+    codes.send_code(normalize_email(body.email))
     return ""
 
 
 @blueprint.post("/verify")
 @blueprint.input(CodeVerification, arg_name="body")
 @blueprint.output(TokenPair)
+@limiter.limit(rate_limits.SIGN_INS_PER_CLIENT)
 def verify_code(body: CodeVerification) -> TokenPair:
     """Sign in with a code, creating the account on first use."""
-    rate_limits.enforce_for_client(rate_limits.SIGN_INS_PER_CLIENT)
     return codes.sign_in_with_code(normalize_email(body.email), body.code)
 
 
 @blueprint.post("/native")
 @blueprint.input(NativeSignInRequest, arg_name="body")
 @blueprint.output(TokenPair)
+@limiter.limit(rate_limits.SIGN_INS_PER_CLIENT)
 def sign_in_native(body: NativeSignInRequest) -> TokenPair:
     """Sign in with an Apple or Google identity token."""
-    rate_limits.enforce_for_client(rate_limits.SIGN_INS_PER_CLIENT)
     return native.sign_in_with_identity_token(body)
 
 

@@ -12,6 +12,7 @@ class ErrorCode(StrEnum):
     VALIDATION_FAILED = "validation_failed"
     INVALID_EMAIL = "invalid_email"
     UNAUTHORIZED = "unauthorized"
+    ACCOUNT_DELETED = "account_deleted"
     CODE_INCORRECT = "code_incorrect"
     CODE_EXPIRED = "code_expired"
     TOO_MANY_ATTEMPTS = "too_many_attempts"
@@ -41,6 +42,7 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.VALIDATION_FAILED: 422,
     ErrorCode.INVALID_EMAIL: 422,
     ErrorCode.UNAUTHORIZED: 401,
+    ErrorCode.ACCOUNT_DELETED: 401,
     ErrorCode.CODE_INCORRECT: 400,
     ErrorCode.CODE_EXPIRED: 400,
     ErrorCode.TOO_MANY_ATTEMPTS: 429,

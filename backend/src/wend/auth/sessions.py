@@ -1,0 +1,73 @@
+"""Starting, refreshing and ending sessions."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, select, update
+
+from wend.auth.hashing import compute_keyed_hash
+from wend.auth.models import DeletedAccountRow, SessionRow
+from wend.auth.schemas import TokenPair
+from wend.auth.tokens import REFRESH_TOKEN_LIFETIME, TokenType, create_token_pair, decode_token
+from wend.core.database import db
+from wend.core.errors import ErrorCode, RequestError
+from wend.services.container import get_current_time
+
+
+def start_session(user_id: UUID) -> TokenPair:
+    """Add a session to the current transaction, and return its first tokens."""
+    expires_at = get_current_time() + REFRESH_TOKEN_LIFETIME
+    session = SessionRow(id=uuid4(), user_id=user_id, generation=0, expires_at=expires_at)
+    db.session.add(session)
+    return create_token_pair(session)
+
+
+def authenticate_access_token(access_token: str) -> UUID | None:
+    """Return the id of the token's user, or None if the token is refused."""
+    claims = decode_token(access_token, TokenType.ACCESS)
+    if claims is None:
+        return None
+    return db.session.scalar(select(SessionRow.user_id).filter_by(id=claims.session_id))
+
+
+def refresh_session(refresh_token: str) -> TokenPair:
+    """Rotate the session's tokens.
+
+    A token stays valid until its successor has been used, so a lost response can be retried.
+    Presenting it after that means that two parties hold the session, which is then ended.
+    """
+    claims = decode_token(refresh_token, TokenType.REFRESH)
+    if claims is None:
+        raise RequestError(ErrorCode.UNAUTHORIZED, "refreshToken is invalid or expired.")
+    if db.session.get(DeletedAccountRow, compute_keyed_hash(str(claims.user_id))):
+        raise RequestError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
+    session = db.session.scalar(
+        update(SessionRow)
+        .where(SessionRow.id == claims.session_id, SessionRow.generation <= claims.generation + 1)
+        .values(
+            generation=claims.generation + 1,
+            expires_at=get_current_time() + REFRESH_TOKEN_LIFETIME,
+        )
+        .returning(SessionRow)
+    )
+    if session is None:
+        end_session(refresh_token)
+        raise RequestError(ErrorCode.UNAUTHORIZED, "The session of refreshToken has ended.")
+    db.session.commit()
+    return create_token_pair(session)
+
+
+def mark_account_deleted(user_id: UUID) -> None:
+    """Make the user's refresh tokens report the deletion, in this transaction."""
+    db.session.add(
+        DeletedAccountRow(
+            user_id_hash=compute_keyed_hash(str(user_id)),
+            expires_at=get_current_time() + REFRESH_TOKEN_LIFETIME,
+        )
+    )
+
+
+def end_session(refresh_token: str) -> None:
+    claims = decode_token(refresh_token, TokenType.REFRESH)
+    if claims is not None:
+        db.session.execute(delete(SessionRow).filter_by(id=claims.session_id))
+        db.session.commit()

@@ -1,0 +1,40 @@
+"""Request rate limits."""
+
+from ipaddress import ip_network
+
+from flask import Flask
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+CODES_PER_EMAIL = "5 per 15 minutes; 20 per day"
+CODES_PER_CLIENT = "20 per minute; 100 per hour"
+SIGN_INS_PER_CLIENT = "30 per minute; 300 per hour"
+ROUTES_PER_USER = "300 per minute"
+
+IPV6_CLIENT_PREFIX_LENGTH = 64
+REDIS_TIMEOUT_SECONDS = 0.5
+
+
+def get_client_key() -> str:
+    """Return the client's IPv4 address, or the IPv6 network that one subscriber controls."""
+    address = get_remote_address()
+    if "." in address:
+        return address
+    return str(ip_network((address, IPV6_CLIENT_PREFIX_LENGTH), strict=False))
+
+
+limiter = Limiter(get_client_key)
+
+
+def init_rate_limits(app: Flask, *, is_enabled: bool, redis_url: str | None) -> None:
+    app.config.update(
+        RATELIMIT_ENABLED=is_enabled,
+        RATELIMIT_STORAGE_URI=redis_url or "memory://",
+        RATELIMIT_STORAGE_OPTIONS={
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        # While Redis is down, each process counts for itself.
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+    )
+    limiter.init_app(app)

@@ -1,0 +1,55 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKeyConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from wend.core.database import Base
+from wend.recordings.schemas import RecordingMode
+from wend.sync.models import SyncedRow
+
+
+class NoteRow(Base):
+    __tablename__ = "notes"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["user_id", "recording_id"], ["recordings.user_id", "recordings.id"], ondelete="CASCADE"
+        ),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    recording_id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    text: Mapped[str]
+    lat: Mapped[float | None]
+    lon: Mapped[float | None]
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+
+
+class RecordingRow(SyncedRow):
+    """A finished walk.
+
+    Attributes:
+        route_id: Not a foreign key: the route may have been cleaned up before the upload.
+        points_key: The key of the points' file in the file storage.
+        walked_cells: The grid cells that the points cover, from `encode_cells`.
+    """
+
+    __tablename__ = "recordings"
+    __table_args__ = (
+        Index(None, "user_id", "change_number"),
+        Index(None, "user_id", "started_at"),
+    )
+
+    route_id: Mapped[UUID | None]
+    mode: Mapped[RecordingMode]
+    started_at: Mapped[datetime]
+    ended_at: Mapped[datetime | None]
+    distance_km: Mapped[float]
+    moving_seconds: Mapped[int]
+    points_key: Mapped[str]
+    walked_cells: Mapped[bytes] = mapped_column(deferred=True)
+
+    notes: Mapped[list[NoteRow]] = relationship(lazy="selectin", cascade="all, delete-orphan")

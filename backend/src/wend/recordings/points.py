@@ -1,0 +1,45 @@
+"""A recording's points, kept as gzipped JSON in the file storage."""
+
+import gzip
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from pydantic import TypeAdapter
+
+from wend.core.errors import ErrorCode, RequestError
+from wend.files.service import write_provisional_file
+from wend.recordings.schemas import RecordingPoint
+from wend.services.container import get_services
+from wend.services.storage import StorageError
+
+COMPRESSION_LEVEL = 3
+
+_points_adapter = TypeAdapter(list[RecordingPoint])
+
+logger = logging.getLogger(__name__)
+
+
+def write_points(user_id: UUID, points: list[RecordingPoint]) -> str:
+    """Store `points` as a provisional file, and return its key."""
+    content = gzip.compress(_points_adapter.dump_json(points, by_alias=True), COMPRESSION_LEVEL)
+    with _translate_storage_errors():
+        return write_provisional_file(user_id, ".points.json.gz", content)
+
+
+def read_points(key: str) -> list[RecordingPoint]:
+    with _translate_storage_errors():
+        content = get_services().file_storage.read_file(key)
+    return _points_adapter.validate_json(gzip.decompress(content))
+
+
+@contextmanager
+def _translate_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except StorageError as error:
+        logger.exception("The file storage failed")
+        raise RequestError(
+            ErrorCode.STORAGE_UNAVAILABLE, "The file storage is unavailable."
+        ) from error

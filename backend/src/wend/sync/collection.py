@@ -1,0 +1,119 @@
+"""Versions, deletions and cursor pages of one synced table."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Generic, TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from wend.core.clock_skew import check_clock_skew
+from wend.core.database import db
+from wend.core.events import Event, publish_event
+from wend.services.container import get_current_time
+from wend.sync.models import SyncedRow, TombstoneRow
+from wend.sync.schemas import Tombstone
+from wend.users.service import begin_user_write, get_user_row
+
+RowT = TypeVar("RowT", bound=SyncedRow)
+ItemT = TypeVar("ItemT")
+
+
+@dataclass(frozen=True)
+class ChangePage(Generic[ItemT]):
+    items: list[ItemT | Tombstone]
+    next_cursor: str
+    has_more: bool
+
+
+@dataclass(frozen=True)
+class SyncedCollection(Generic[RowT, ItemT]):
+    """An item's stored version is its row in `model`, or else its tombstone.
+
+    Attributes:
+        convert_row: Builds the API's item from a row.
+        before_delete: Runs in the transaction that deletes a row.
+    """
+
+    model: type[RowT]
+    page_size: int
+    convert_row: Callable[[RowT], ItemT]
+    before_delete: Callable[[RowT], None] | None = None
+
+    def has_row(self, user_id: UUID, item_id: UUID) -> bool:
+        query = select(self.model.id).filter_by(user_id=user_id, id=item_id)
+        return db.session.scalar(query) is not None
+
+    def find_version(self, user_id: UUID, item_id: UUID) -> RowT | TombstoneRow | None:
+        return db.session.get(self.model, (user_id, item_id)) or db.session.get(
+            TombstoneRow, (user_id, item_id, self.model.__tablename__)
+        )
+
+    def convert_version(self, version: RowT | TombstoneRow) -> ItemT | Tombstone:
+        if isinstance(version, TombstoneRow):
+            return Tombstone(id=version.id, updated_at=version.updated_at, deleted=True)
+        return self.convert_row(version)
+
+    def commit_version(self, version: RowT | TombstoneRow) -> ItemT | Tombstone:
+        """Commit `version`, tell the user's devices, and return it as the API's item."""
+        db.session.add(version)
+        db.session.commit()
+        publish_event(version.user_id, Event.SYNC)
+        return self.convert_version(version)
+
+    def delete_item(
+        self, user_id: UUID, item_id: UUID, updated_at: datetime | None
+    ) -> ItemT | Tombstone:
+        """Store a tombstone unless a newer version exists. Without `updated_at`, it always wins.
+
+        An unknown id gets a tombstone too, which defeats an older PUT that is still on its way.
+        """
+        now = get_current_time()
+        check_clock_skew(updated_at or now, now)
+        change_number = begin_user_write(user_id)
+        stored = self.find_version(user_id, item_id)
+        if updated_at is None:
+            updated_at = max(now, stored.updated_at + timedelta(milliseconds=1)) if stored else now
+        if stored is not None and updated_at <= stored.updated_at:
+            return self.convert_version(stored)
+
+        if isinstance(stored, self.model):
+            if self.before_delete:
+                self.before_delete(stored)
+            db.session.delete(stored)
+        tombstone = TombstoneRow(
+            user_id=user_id,
+            id=item_id,
+            collection=self.model.__tablename__,
+            updated_at=updated_at,
+            change_number=change_number,
+        )
+        return self.commit_version(db.session.merge(tombstone))
+
+    def list_changes(self, user_id: UUID, cursor: str) -> ChangePage[ItemT]:
+        previous_number = int(cursor or 0)
+        # Both queries share this bound, so a write that commits between them is not skipped.
+        numbers = (previous_number + 1, get_user_row(user_id).change_counter)
+        row_query = _select_changes(self.model, user_id, numbers)
+        tombstone_query = _select_changes(TombstoneRow, user_id, numbers).filter_by(
+            collection=self.model.__tablename__
+        )
+        versions: list[RowT | TombstoneRow] = [
+            *db.session.scalars(row_query.limit(self.page_size + 1)),
+            *db.session.scalars(tombstone_query.limit(self.page_size + 1)),
+        ]
+        page = sorted(versions, key=lambda version: version.change_number)[: self.page_size]
+        return ChangePage(
+            items=[self.convert_version(version) for version in page],
+            next_cursor=str(page[-1].change_number if page else previous_number),
+            has_more=len(versions) > self.page_size,
+        )
+
+
+def _select_changes(model: type[RowT], user_id: UUID, numbers: tuple[int, int]) -> Select[RowT]:
+    return (
+        select(model)
+        .where(model.user_id == user_id, model.change_number.between(*numbers))
+        .order_by(model.change_number)
+    )

@@ -1,0 +1,40 @@
+from uuid import UUID
+
+from wend.core.clock_skew import check_clock_skew
+from wend.core.database import db
+from wend.core.events import Event, publish_event
+from wend.core.schemas import EPOCH
+from wend.services.container import get_current_time
+from wend.users.models import PreferencesRow
+from wend.users.schemas import Preferences, PreferencesInput, ThemeMode, Units
+from wend.users.service import begin_user_write
+
+DEFAULT_PREFERENCES = PreferencesInput(
+    categories=[],
+    units=Units.KM,
+    theme=ThemeMode.SYSTEM,
+    auto_record=False,
+    auto_start_speed_kmh=2.5,
+    widget_wallpaper_id="meadow",
+    voice_cues_enabled=True,
+    updated_at=EPOCH,
+)
+
+
+def get_preferences(user_id: UUID) -> Preferences:
+    row = db.session.get(PreferencesRow, user_id)
+    if row is None:
+        return Preferences(user_id=user_id, **dict(DEFAULT_PREFERENCES))
+    return Preferences.model_validate(row)
+
+
+def save_preferences(user_id: UUID, preferences: PreferencesInput) -> Preferences:
+    check_clock_skew(preferences.updated_at, get_current_time())
+    begin_user_write(user_id)
+    stored = get_preferences(user_id)
+    if preferences.updated_at <= stored.updated_at:
+        return stored
+    row = db.session.merge(PreferencesRow(user_id=user_id, **dict(preferences)))
+    db.session.commit()
+    publish_event(user_id, Event.SYNC)
+    return Preferences.model_validate(row)

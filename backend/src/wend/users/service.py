@@ -1,0 +1,58 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy import select, update
+
+from wend.core.database import create_insert, db
+from wend.core.errors import ErrorCode, RequestError
+from wend.services.container import get_current_time
+from wend.users.models import UserRow
+
+
+def find_or_create_user(verified_email: str) -> UUID:
+    db.session.execute(
+        create_insert(UserRow)
+        .values(
+            id=uuid4(),
+            email=verified_email,
+            verified_email=verified_email,
+            created_at=get_current_time(),
+        )
+        .on_conflict_do_nothing()
+    )
+    return db.session.scalars(select(UserRow.id).filter_by(verified_email=verified_email)).one()
+
+
+def create_unverified_user(email: str) -> UUID:
+    """Create an account that shows `email`, but that no sign-in can reach through it."""
+    user = UserRow(id=uuid4(), email=email, created_at=get_current_time())
+    db.session.add(user)
+    db.session.flush()
+    return user.id
+
+
+def get_user_row(user_id: UUID) -> UserRow:
+    user = db.session.get(UserRow, user_id)
+    if user is None:
+        raise _create_deleted_error()
+    return user
+
+
+def begin_user_write(user_id: UUID) -> int:
+    """Lock the user's row until the transaction ends, and return the write's change number.
+
+    Every write to a user's data starts here. One user's writes therefore run one at a time, and
+    commit in the order of their change numbers.
+    """
+    change_number = db.session.scalar(
+        update(UserRow)
+        .filter_by(id=user_id)
+        .values(change_counter=UserRow.change_counter + 1)
+        .returning(UserRow.change_counter)
+    )
+    if change_number is None:
+        raise _create_deleted_error()
+    return change_number
+
+
+def _create_deleted_error() -> RequestError:
+    return RequestError(ErrorCode.UNAUTHORIZED, "The account has been deleted.")

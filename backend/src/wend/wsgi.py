@@ -1,0 +1,9 @@
+"""The entry point of gunicorn."""
+
+from wend.production import create_production_app
+from wend.services.container import get_services
+
+app = create_production_app()
+
+with app.app_context():
+    get_services().region_catalog.warm_up()

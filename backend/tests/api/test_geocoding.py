@@ -1,0 +1,30 @@
+import pytest
+
+from tests.api.support.factories import HELSINKI_START, create_generation_request
+from tests.api.support.helpers import get_error
+
+
+@pytest.mark.parametrize("position", [{}, HELSINKI_START])
+def test_places_are_suggested_by_prefix(walker, position):
+    response = walker.get("/geocode", query_string={"q": " MANNERHEIMINT", **position})
+
+    assert "Mannerheimintie" in [place["name"] for place in response.json["items"]]
+
+
+@pytest.mark.parametrize("query", ["", "  ", '"*(', "zzzzzzzz"])
+def test_query_without_a_match_gives_no_places(walker, query):
+    assert walker.get("/geocode", query_string={"q": query}).json == {"items": []}
+
+
+@pytest.mark.parametrize("query", ["q=a&lat=60", "q=a&lat=nan&lon=0", "q=a&lat=91&lon=0", "q=%00"])
+def test_invalid_query_is_refused(walker, query):
+    assert get_error(walker.get(f"/geocode?{query}")) == (422, "validation_failed")
+
+
+def test_centre_of_a_listed_region_is_a_usable_start(walker):
+    (region,) = walker.get("/regions").json["items"]
+
+    response = walker.post("/routes/generate", create_generation_request(start=region["centre"]))
+
+    assert region["name"] == "Helsinki"
+    assert response.status_code == 200

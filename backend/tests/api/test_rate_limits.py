@@ -1,0 +1,72 @@
+from dataclasses import replace
+
+import pytest
+
+from tests.api.support.helpers import find_free_port, get_error
+
+
+@pytest.fixture
+def config(config):
+    return replace(config, has_rate_limits=True, proxy_count=1)
+
+
+def request_code(guest, email, forwarded_for):
+    return guest.post("/auth/code", {"email": email}, headers={"X-Forwarded-For": forwarded_for})
+
+
+def test_codes_are_limited_per_address_across_clients_and_spellings(guest):
+    for index in range(5):
+        assert request_code(guest, "ada@example.com", f"192.0.2.{index}").status_code == 204
+
+    assert get_error(request_code(guest, " ADA@example.com", "192.0.2.9")) == (429, "rate_limited")
+
+
+@pytest.mark.parametrize(
+    "forwarded_for",
+    ["192.0.2.1", "2001:db8::{index}", "198.51.100.{index}, 192.0.2.1"],
+    ids=["one address", "one IPv6 network", "a forged first hop"],
+)
+def test_codes_are_limited_per_client(guest, forwarded_for):
+    statuses = [
+        request_code(guest, f"{index}@example.com", forwarded_for.format(index=index)).status_code
+        for index in range(21)
+    ]
+
+    assert statuses == [204] * 20 + [429]
+
+
+def test_limit_of_one_client_does_not_affect_another(guest):
+    for index in range(21):
+        request_code(guest, f"{index}@example.com", "192.0.2.1")
+
+    assert request_code(guest, "ada@example.com", "192.0.2.2").status_code == 204
+
+
+def test_limited_client_cannot_use_up_the_codes_of_an_address(guest):
+    for index in range(20):
+        request_code(guest, f"{index}@example.com", "192.0.2.1")
+    for _ in range(5):
+        request_code(guest, "ada@example.com", "192.0.2.1")
+
+    assert request_code(guest, "ada@example.com", "192.0.2.2").status_code == 204
+
+
+def test_verifications_are_limited_per_client(guest):
+    statuses = [guest.verify_code(f"{index}@example.com", "0").status_code for index in range(31)]
+
+    assert statuses == [400] * 30 + [429]
+
+
+def test_invalid_body_is_refused_before_its_address_is_counted(guest):
+    assert get_error(guest.post("/auth/code", {"email": 1})) == (422, "validation_failed")
+
+
+class TestWithoutRedis:
+    @pytest.fixture
+    def config(self, config):
+        return replace(config, redis_url=f"redis://127.0.0.1:{find_free_port()}")
+
+    def test_limits_still_apply(self, guest):
+        responses = [request_code(guest, "ada@example.com", "192.0.2.1") for _ in range(6)]
+
+        assert [response.status_code for response in responses] == [204] * 5 + [429]

@@ -1,0 +1,75 @@
+from sqlalchemy import select
+
+from tests.api.support.factories import (
+    create_favourite,
+    create_generation_request,
+    create_recording,
+)
+from tests.api.support.helpers import count_rows, run_task
+from wend.core.database import db
+from wend.retention.tasks import delete_expired_credentials, delete_unused_routes
+from wend.routes.models import RouteRow
+
+
+def generate_routes(client, route_count):
+    body = create_generation_request(requestedKm=2)
+    return [client.post("/routes/generate", body).json for _ in range(route_count)]
+
+
+def list_route_ids(app):
+    with app.app_context():
+        return {str(route_id) for route_id in db.session.scalars(select(RouteRow.id))}
+
+
+def test_expired_credentials_are_deleted(app, guest, walker, subscriber, clock):
+    subscriber.delete("/me")
+    guest.request_code("ada@example.com")
+    clock.advance(days=90)
+
+    run_task(app, delete_expired_credentials)
+
+    assert count_rows(app) == {"users": 1}
+
+
+def test_credentials_in_use_are_kept(app, guest, walker, clock):
+    clock.advance(days=89)
+    walker.sign_in_again()
+    clock.advance(days=89)
+    code = guest.request_code("ada@example.com")
+
+    run_task(app, delete_expired_credentials)
+
+    assert walker.refresh_tokens().status_code == 200
+    assert guest.verify_code("ada@example.com", code).status_code == 200
+
+
+def test_only_unreferenced_routes_outside_the_last_fifty_are_deleted(app, walker, subscriber):
+    other_users_routes = generate_routes(subscriber, 1)
+    unused, favourite, recorded, *last_fifty = generate_routes(walker, 53)
+    walker.put_favourite(create_favourite(route=favourite))
+    walker.put_recording(create_recording(routeId=recorded["id"]))
+    subscriber.put_recording(create_recording(routeId=unused["id"]))
+
+    run_task(app, delete_unused_routes)
+
+    expected_routes = [favourite, recorded, *last_fifty, *other_users_routes]
+    assert list_route_ids(app) == {route["id"] for route in expected_routes}
+
+
+def test_uploaded_route_is_deleted_after_its_favourite(app, walker):
+    kept, deleted = create_favourite(), create_favourite()
+    walker.put_favourite(kept)
+    walker.put_favourite(deleted)
+    walker.delete_item("favourites", deleted)
+
+    run_task(app, delete_unused_routes)
+
+    assert list_route_ids(app) == {kept["route"]["id"]}
+
+
+def test_every_task_has_a_periodic_run(app):
+    celery = app.extensions["celery"]
+
+    task_names = {name for name in celery.tasks if name.startswith("wend.")}
+
+    assert {entry["task"] for entry in celery.conf.beat_schedule.values()} == task_names

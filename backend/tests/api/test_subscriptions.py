@@ -1,0 +1,81 @@
+from dataclasses import replace
+
+import pytest
+
+from tests.api.support.factories import create_preferences, create_receipt, create_timestamp
+from tests.api.support.helpers import get_error, run_concurrently
+from wend.services.purchases import NoStorePurchaseVerifier
+
+
+def test_verified_receipt_makes_a_subscriber(walker):
+    user = walker.submit_receipt(create_receipt(period="annual")).json
+
+    assert user == walker.get("/me").json
+    assert user["tier"] == "subscriber"
+    assert user["subscriptionStatus"] == "active"
+    assert user["subscriptionPeriod"] == "annual"
+    assert user["currentPeriodEnd"] == create_timestamp(days=30)
+
+
+def test_receipt_can_be_submitted_again(subscriber):
+    assert subscriber.submit_receipt(create_receipt()).json["tier"] == "subscriber"
+
+
+def test_unverified_receipt_changes_nothing(walker):
+    assert get_error(walker.submit_receipt("forged")) == (400, "receipt_invalid")
+    assert walker.get("/me").json["tier"] == "free"
+
+
+def test_client_cannot_set_its_tier(walker):
+    walker.put("/me/preferences", create_preferences(tier="subscriber"))
+
+    assert walker.get("/me").json["tier"] == "free"
+
+
+@pytest.mark.parametrize("status", ["canceled", "past_due"])
+def test_tier_lasts_until_the_period_ends_whatever_the_status(subscriber, status):
+    user = subscriber.submit_receipt(create_receipt(status=status)).json
+
+    assert (user["tier"], user["subscriptionStatus"]) == ("subscriber", status)
+
+
+def test_tier_lapses_without_a_background_task(subscriber, clock):
+    clock.advance(days=30)
+    subscriber.sign_in_again()
+
+    assert subscriber.get("/me").json["tier"] == "free"
+
+
+def test_receipt_of_an_ended_period_lapses_its_subscription(subscriber):
+    receipt = create_receipt(currentPeriodEnd=create_timestamp())
+
+    assert subscriber.submit_receipt(receipt).json["tier"] == "free"
+
+
+def test_expired_older_purchase_does_not_end_the_current_one(subscriber):
+    receipt = create_receipt(transactionId="older", currentPeriodEnd=create_timestamp(days=-90))
+
+    assert subscriber.submit_receipt(receipt).json["tier"] == "subscriber"
+
+
+def test_receipt_serves_one_account_under_concurrent_requests(guest):
+    clients = [guest.sign_in(f"{index}@example.com") for index in range(4)]
+
+    responses = run_concurrently(lambda client: client.submit_receipt(create_receipt()), clients)
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
+
+
+def test_receipt_is_released_when_its_account_is_deleted(subscriber, walker):
+    subscriber.delete("/me")
+
+    assert walker.submit_receipt(create_receipt()).json["tier"] == "subscriber"
+
+
+class TestWithoutStore:
+    @pytest.fixture
+    def services(self, services):
+        return replace(services, purchase_verifier=NoStorePurchaseVerifier())
+
+    def test_every_receipt_is_refused(self, walker):
+        assert get_error(walker.submit_receipt(create_receipt())) == (400, "receipt_invalid")
