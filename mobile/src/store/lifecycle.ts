@@ -16,7 +16,9 @@ export const sessionClosed = createAction<{
 }>('lifecycle/sessionClosed');
 
 /** The server refused both the access token and the refresh token. */
-export const tokensRefused = createAction('lifecycle/tokensRefused');
+export const tokensRefused = createAction<{ isAccountDeleted: boolean }>(
+  'lifecycle/tokensRefused',
+);
 
 export const connectivityChanged = createAction<{ isOnline: boolean }>(
   'lifecycle/connectivityChanged',

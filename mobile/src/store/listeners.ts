@@ -1,3 +1,4 @@
+import { addAccountListeners } from './account/accountListeners';
 import { addLibraryListeners } from './library/libraryListeners';
 import { addLocationListeners } from './location/locationListeners';
 import { addPlanListeners } from './plan/planListeners';
@@ -8,6 +9,7 @@ import type { StartListening } from './types';
 import { addWidgetListeners } from './widget/widgetListeners';
 
 export function addListeners(startListening: StartListening): void {
+  addAccountListeners(startListening);
   addLibraryListeners(startListening);
   addLocationListeners(startListening);
   addPlanListeners(startListening);

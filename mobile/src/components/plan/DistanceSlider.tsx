@@ -34,11 +34,6 @@ export function DistanceSlider({
   // it to the committed value, also when that value has not changed.
   const [releaseCount, setReleaseCount] = useState(0);
 
-  const formatLimit = (distanceKm: number): string =>
-    joinQuantity(
-      format.formatDistance(distanceKm, format.units === 'km' ? 0 : 1),
-    );
-
   function releaseThumb(trackFraction: number): void {
     choice.commitDistance(convertToDistanceKm(trackFraction));
     setReleaseCount(releaseCount + 1);
@@ -80,7 +75,7 @@ export function DistanceSlider({
       </View>
       <View style={styles.limits}>
         <AppText variant='footnote' colour='secondaryText'>
-          {formatLimit(MIN_DISTANCE_KM)}
+          {format.formatDistanceLimit(MIN_DISTANCE_KM)}
         </AppText>
         {choice.hasLockedDistances ? (
           <Touchable onPress={choice.openPaywall} style={styles.lockedLimit}>
@@ -91,13 +86,13 @@ export function DistanceSlider({
               style={styles.lockedText}
             >
               {t('home.lockedDistance', {
-                distance: formatLimit(MAX_DISTANCE_KM),
+                distance: format.formatDistanceLimit(MAX_DISTANCE_KM),
               })}
             </AppText>
           </Touchable>
         ) : (
           <AppText variant='footnote' colour='secondaryText'>
-            {formatLimit(MAX_DISTANCE_KM)}
+            {format.formatDistanceLimit(MAX_DISTANCE_KM)}
           </AppText>
         )}
       </View>

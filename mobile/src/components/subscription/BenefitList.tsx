@@ -11,24 +11,19 @@ import {
 } from 'constants/limits';
 import { useFormat } from 'hooks/common/useFormat';
 import { SPACE } from 'theme';
-import { joinQuantity } from 'utils/format';
 
 export function BenefitList(): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, units } = useFormat();
-
-  function formatLimit(distanceKm: number): string {
-    return joinQuantity(formatDistance(distanceKm, units === 'km' ? 0 : 1));
-  }
+  const { formatDistanceLimit } = useFormat();
 
   const benefits = [
     {
       icon: 'trail-sign',
       title: t('subscription.benefits.distance', {
-        distance: formatLimit(MAX_DISTANCE_KM),
+        distance: formatDistanceLimit(MAX_DISTANCE_KM),
       }),
       detail: t('subscription.benefits.distanceDetail', {
-        distance: formatLimit(FREE_MAX_DISTANCE_KM),
+        distance: formatDistanceLimit(FREE_MAX_DISTANCE_KM),
       }),
     },
     {

@@ -5,6 +5,7 @@ import {
   formatPace,
   formatShortDistance,
   formatSpeed,
+  joinQuantity,
   type Quantity,
 } from 'utils/format';
 import { useAppSelector } from './useStore';
@@ -12,6 +13,8 @@ import { useAppSelector } from './useStore';
 export interface Formatters {
   units: Units;
   formatDistance(distanceKm: number, fractionDigits?: number): Quantity;
+  /** "30 km" or "18.6 mi", for a limit that is a whole number of kilometres. */
+  formatDistanceLimit(distanceKm: number): string;
   formatShortDistance(distanceM: number): Quantity;
   formatSpeed(speedKmh: number): Quantity;
   formatPace(secondsPerKm: number): Quantity;
@@ -24,6 +27,8 @@ export function useFormat(): Formatters {
     units,
     formatDistance: (distanceKm, fractionDigits) =>
       formatDistance(distanceKm, units, fractionDigits),
+    formatDistanceLimit: (distanceKm) =>
+      joinQuantity(formatDistance(distanceKm, units, units === 'km' ? 0 : 1)),
     formatShortDistance: (distanceM) => formatShortDistance(distanceM, units),
     formatSpeed: (speedKmh) => formatSpeed(speedKmh, units),
     formatPace: (secondsPerKm) => formatPace(secondsPerKm, units),

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from 'hooks/common/useStore';
 import { deleteAccount } from 'store/account/accountThunks';
-import { showToast } from 'utils/toast';
 
 export function useAccountDeletion(): {
   isDeleting: boolean;
@@ -19,10 +18,7 @@ export function useAccountDeletion(): {
     setIsDeleting(true);
     setErrorMessage(null);
     const result = await dispatch(deleteAccount());
-    if (result === 'deleted') {
-      showToast('success', t('account.deleted'));
-      return;
-    }
+    if (result === 'deleted') return;
     setIsDeleting(false);
     setErrorMessage(
       t(

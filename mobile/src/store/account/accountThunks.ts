@@ -14,7 +14,9 @@ export function deleteAccount(): AppThunk<Promise<'deleted' | FailureCode>> {
       wendApi.endpoints.deleteMe.initiate(undefined, UNTRACKED_MUTATION),
     );
     if (error) return getFailureCode(error);
-    await dispatch(eraseLocalAccount(userId));
+    // A concurrent request can learn of the deletion, and erase the account, first.
+    if (userId === selectUserId(getState()))
+      await dispatch(eraseLocalAccount(userId));
     return 'deleted';
   };
 }

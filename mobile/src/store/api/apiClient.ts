@@ -2,6 +2,7 @@ import { isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import type { Services } from 'services/services';
 import type { TokenPair } from 'types/domain';
+import { createApiFailure } from './apiFailure';
 
 const ACCESS_TOKEN_KEY = 'accessToken';
 const REFRESH_TOKEN_KEY = 'refreshToken';
@@ -13,7 +14,11 @@ interface Credentials {
 }
 
 /** The server refused the current credentials, and refused to renew them. */
-export class SessionExpiredError extends Error {}
+export class SessionExpiredError extends Error {
+  constructor(readonly isAccountDeleted: boolean) {
+    super('The server refused the refresh token');
+  }
+}
 
 export interface ApiClient {
   /** Sends the access token. A refused token triggers one refresh, shared by concurrent calls. */
@@ -86,7 +91,8 @@ export function createApiClient({
         return await sendWithRefresh(config, credentials);
       } catch (error) {
         if (isTokenRefusal(error) && credentials === currentCredentials) {
-          throw new SessionExpiredError();
+          const { code } = createApiFailure(error);
+          throw new SessionExpiredError(code === 'account_deleted');
         }
         throw error;
       }

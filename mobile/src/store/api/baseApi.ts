@@ -21,7 +21,7 @@ const sendQuery: BaseQueryFn<RequestArguments, unknown, ApiFailure> = async (
     return { data: await apiClient.sendRequest(config) };
   } catch (error) {
     if (error instanceof SessionExpiredError) {
-      dispatch(tokensRefused());
+      dispatch(tokensRefused({ isAccountDeleted: error.isAccountDeleted }));
       return { error: { code: 'unauthorized', status: 401 } };
     }
     return { error: createApiFailure(error) };

@@ -267,6 +267,7 @@ export type ErrorCode =
   | 'validation_failed'
   | 'invalid_email'
   | 'unauthorized'
+  | 'account_deleted'
   | 'code_incorrect'
   | 'code_expired'
   | 'too_many_attempts'

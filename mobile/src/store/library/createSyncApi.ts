@@ -11,7 +11,7 @@ interface SyncApiOptions {
   apiClient: ApiClient;
   /** Must abort before `apiClient` receives another user's tokens. */
   signal: AbortSignal;
-  onSessionExpired(): void;
+  onSessionExpired(error: SessionExpiredError): void;
 }
 
 /** Bypasses RTK Query, which would copy every trace into an action and the store. */
@@ -27,7 +27,7 @@ export function createSyncApi({
       // axios sends nothing once `signal` has aborted.
       return (await apiClient.sendRequest({ ...config, signal })) as Result;
     } catch (error) {
-      if (error instanceof SessionExpiredError) onSessionExpired();
+      if (error instanceof SessionExpiredError) onSessionExpired(error);
       const { status, code } = createApiFailure(error);
       throw new SyncRequestError(status, code);
     }

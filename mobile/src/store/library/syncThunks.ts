@@ -78,7 +78,8 @@ export function startSync(
       api: createSyncApi({
         apiClient,
         signal,
-        onSessionExpired: () => dispatch(tokensRefused()),
+        onSessionExpired: ({ isAccountDeleted }) =>
+          dispatch(tokensRefused({ isAccountDeleted })),
       }),
       clock: services.clock,
       database,

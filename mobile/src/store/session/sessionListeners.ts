@@ -15,15 +15,20 @@ import {
   selectUserId,
   userUpdated,
 } from './sessionSlice';
-import { closeSession, refreshUser } from './sessionThunks';
+import { closeSession, eraseLocalAccount, refreshUser } from './sessionThunks';
 import { writeStoredUser } from './storedUser';
 
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: tokensRefused,
-    effect: async (_action, { dispatch, getState }) => {
-      if (selectSessionStatus(getState()) !== 'signedIn') return;
-      await dispatch(closeSession('expired'));
+    effect: async ({ payload }, { dispatch, getState }) => {
+      const userId = selectUserId(getState());
+      if (!userId || selectSessionStatus(getState()) !== 'signedIn') return;
+      await dispatch(
+        payload.isAccountDeleted
+          ? eraseLocalAccount(userId)
+          : closeSession('expired'),
+      );
     },
   });
 
