@@ -14,16 +14,12 @@ it('reads every setting of a release', () => {
   const settings = readBuildSettings({
     ...RELEASE_ENVIRONMENT,
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: 'web-client',
-    EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
-    EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
   });
 
   expect(settings).toEqual({
     apiUrl: 'https://api.example.com',
     mapboxToken: 'pk.example',
     googleWebClientId: 'web-client',
-    termsUrl: 'https://example.com/terms',
-    privacyUrl: 'https://example.com/privacy',
   });
 });
 

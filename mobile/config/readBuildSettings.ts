@@ -9,15 +9,14 @@ function readText(environment: Environment, name: string): string | undefined {
   return environment[name]?.trim() || undefined;
 }
 
-function readHttpsUrl(
-  environment: Environment,
-  name: string,
-): string | undefined {
-  const value = readText(environment, name);
-  if (value && !(URL.canParse(value) && value.startsWith('https://'))) {
-    throw new Error(`${name} must be an https:// URL, received "${value}".`);
+function readApiUrl(environment: Environment): string | undefined {
+  const url = readText(environment, 'EXPO_PUBLIC_API_URL');
+  if (url && !(URL.canParse(url) && url.startsWith('https://'))) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https:// URL, received "${url}".`,
+    );
   }
-  return value;
+  return url?.replace(/\/+$/, '');
 }
 
 function readMapboxToken(environment: Environment): string | undefined {
@@ -53,16 +52,11 @@ export function readBuildSettings(
     );
   }
   return {
-    apiUrl: readHttpsUrl(environment, 'EXPO_PUBLIC_API_URL')?.replace(
-      /\/+$/,
-      '',
-    ),
+    apiUrl: readApiUrl(environment),
     mapboxToken: readMapboxToken(environment),
     googleWebClientId: readText(
       environment,
       'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID',
     ),
-    termsUrl: readHttpsUrl(environment, 'EXPO_PUBLIC_TERMS_URL'),
-    privacyUrl: readHttpsUrl(environment, 'EXPO_PUBLIC_PRIVACY_URL'),
   };
 }

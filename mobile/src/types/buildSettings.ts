@@ -3,8 +3,6 @@ export interface BuildSettings {
   apiUrl: string;
   mapboxToken?: string;
   googleWebClientId?: string;
-  termsUrl?: string;
-  privacyUrl?: string;
 }
 
 /** The `extra` field of the app config, which the production entry reads. */
