@@ -13,10 +13,10 @@ export function deleteAccount(): AppThunk<Promise<'deleted' | FailureCode>> {
     const { error } = await dispatch(
       wendApi.endpoints.deleteMe.initiate(undefined, UNTRACKED_MUTATION),
     );
+    // A refused token ends the session meanwhile, and erases the account if it is deleted.
+    if (userId !== selectUserId(getState())) return 'unauthorized';
     if (error) return getFailureCode(error);
-    // A concurrent request can learn of the deletion, and erase the account, first.
-    if (userId === selectUserId(getState()))
-      await dispatch(eraseLocalAccount(userId));
+    await dispatch(eraseLocalAccount(userId));
     return 'deleted';
   };
 }

@@ -53,7 +53,7 @@ export function addSubscriptionListeners(startListening: StartListening): void {
     },
   });
 
-  // The server sends no event when a period ends, since nothing is written then.
+  // The server's event for a lapse comes from a periodic job, which may be late or stopped.
   startListening({
     matcher: isAnyOf(sessionOpened, userUpdated, sessionClosed),
     effect: async (_action, listener) => {

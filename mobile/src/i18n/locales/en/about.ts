@@ -48,7 +48,7 @@ export const privacy = {
     },
     {
       title: 'Keeping the service safe',
-      body: 'Wend’s server counts requests from your IP address to limit abuse. A sign-in code is stored scrambled and expires after 10 minutes.',
+      body: 'Wend’s server counts requests by IP address, e-mail address and account to limit abuse. A sign-in code is stored scrambled and expires after 10 minutes.',
     },
     {
       title: 'On this phone',
@@ -56,7 +56,7 @@ export const privacy = {
     },
     {
       title: 'Your choices',
-      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. Delete account, in Settings, erases everything from the server and this phone, and from your other phones when they next connect.',
+      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. Delete account, in Settings, erases your data from the server and this phone. For 90 days the server keeps a scrambled account ID, so that your other signed-in phones erase their copies when they connect.',
     },
   ],
 } as const;
