@@ -11,6 +11,7 @@ import {
   type PurchaseClaims,
 } from './subscription/purchaseClaims';
 import { createUserSettings, type UserSettings } from './userSettings';
+import { createWalkRuntime, type WalkRuntime } from './walk/walkRuntime';
 
 /** The `extra` argument of every thunk and listener. */
 export interface StoreDependencies {
@@ -22,6 +23,7 @@ export interface StoreDependencies {
   syncSession: SyncSession;
   userDatabases: UserDatabases;
   userSettings: UserSettings;
+  walkRuntime: WalkRuntime;
 }
 
 export function createStoreDependencies(services: Services): StoreDependencies {
@@ -29,6 +31,7 @@ export function createStoreDependencies(services: Services): StoreDependencies {
     apiClient: createApiClient(services),
     enqueueUserRequest: createTaskQueue(),
     purchaseClaims: createPurchaseClaims(services.settingsStorage),
+    walkRuntime: createWalkRuntime(services),
     services,
     syncSession: { engine: null },
     userDatabases: createUserDatabases(services.sqliteDriver),

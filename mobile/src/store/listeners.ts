@@ -6,6 +6,7 @@ import { addPushListeners } from './push/pushListeners';
 import { addSessionListeners } from './session/sessionListeners';
 import { addSubscriptionListeners } from './subscription/subscriptionListeners';
 import type { StartListening } from './types';
+import { addWalkListeners } from './walk/walkListeners';
 import { addWidgetListeners } from './widget/widgetListeners';
 
 export function addListeners(startListening: StartListening): void {
@@ -17,4 +18,5 @@ export function addListeners(startListening: StartListening): void {
   addSessionListeners(startListening);
   addSubscriptionListeners(startListening);
   addWidgetListeners(startListening);
+  addWalkListeners(startListening);
 }

@@ -10,6 +10,7 @@ import { planSlice } from './plan/planSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { subscriptionSlice } from './subscription/subscriptionSlice';
+import { walkSlice } from './walk/walkSlice';
 
 const combinedReducer = combineSlices(
   baseApi,
@@ -21,6 +22,7 @@ const combinedReducer = combineSlices(
   preferencesSlice,
   sessionSlice,
   subscriptionSlice,
+  walkSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

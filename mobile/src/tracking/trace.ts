@@ -37,7 +37,7 @@ export function createTrace(): Trace {
   };
 }
 
-function toTracePoint(trace: Trace, sample: MotionSample): TracePoint {
+function createTracePoint(trace: Trace, sample: MotionSample): TracePoint {
   return {
     ...sample.smoothed,
     speedMps: sample.speedMps,
@@ -82,7 +82,7 @@ function checkIsDrifting(trace: Trace, point: TracePoint): boolean {
 
 /** Returns the points that `sample` adds: none until the walker has moved a whole step. */
 export function extendTrace(trace: Trace, sample: MotionSample): TracePoint[] {
-  const point = toTracePoint(trace, sample);
+  const point = createTracePoint(trace, sample);
   const { stepOrigin, stationaryCentre } = trace;
   if (!stepOrigin || !stationaryCentre) {
     trace.stepOrigin = point;
@@ -115,7 +115,7 @@ export function closeSegment(
   lastSample: MotionSample | undefined,
 ): TracePoint[] {
   const origin = trace.stepOrigin;
-  const point = lastSample && toTracePoint(trace, lastSample);
+  const point = lastSample && createTracePoint(trace, lastSample);
   const hasPartialStep =
     origin &&
     point &&
@@ -135,7 +135,7 @@ export function markEmptyTrace(
   if (trace.lastPoint || !lastSample) {
     return [];
   }
-  trace.lastPoint = toTracePoint(trace, lastSample);
+  trace.lastPoint = createTracePoint(trace, lastSample);
   return [trace.lastPoint];
 }
 

@@ -1,4 +1,8 @@
 import { CREATE_LIBRARY } from './createLibrary';
+import { CREATE_WALK_DRAFTS } from './createWalkDrafts';
 
 /** SQL scripts in order; `PRAGMA user_version` counts those applied. Append only. */
-export const MIGRATIONS: readonly string[] = [CREATE_LIBRARY];
+export const MIGRATIONS: readonly string[] = [
+  CREATE_LIBRARY,
+  CREATE_WALK_DRAFTS,
+];

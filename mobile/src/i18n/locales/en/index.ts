@@ -7,6 +7,14 @@ import { favourites, library, recordings } from './library';
 import { homeWidget, liveActivity, wallpapers } from './native';
 import { account, settings, wallpaperPicker } from './settings';
 import { paywall, subscription } from './subscription';
+import {
+  directions,
+  guidance,
+  recorder,
+  walk,
+  walkNotices,
+  walkSummary,
+} from './walk';
 
 export const en = {
   about,
@@ -36,4 +44,10 @@ export const en = {
   startSearch,
   tabs,
   units,
+  directions,
+  guidance,
+  recorder,
+  walk,
+  walkNotices,
+  walkSummary,
 };

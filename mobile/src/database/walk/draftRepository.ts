@@ -1,0 +1,116 @@
+import type { Database, SqlExecutor } from 'database/database';
+import type { TracePoint } from 'tracking/traceStep';
+import type { Tracker } from 'tracking/tracker';
+import type { Note, Route } from 'types/domain';
+
+/** A walk that has not been saved or discarded. Points and notes are append-only. */
+export interface WalkDraft {
+  id: string;
+  route: Route | null;
+  tracker: Tracker;
+  points: TracePoint[];
+  notes: Note[];
+}
+
+/** How much of a draft the database holds. */
+export interface StoredCounts {
+  pointCount: number;
+  noteCount: number;
+}
+
+export function countDraftRows({ points, notes }: WalkDraft): StoredCounts {
+  return { pointCount: points.length, noteCount: notes.length };
+}
+
+async function appendRows(
+  executor: SqlExecutor,
+  { id, points, notes }: WalkDraft,
+  from: StoredCounts,
+  to: StoredCounts,
+): Promise<void> {
+  for (let index = from.pointCount; index < to.pointCount; index += 1) {
+    const { lat, lon, timestampMs, speedMps, accuracyM, segmentIndex } =
+      points[index];
+    await executor.runStatement(
+      `INSERT INTO walk_draft_points
+         (walk_id, point_index, lat, lon, timestamp_ms, speed_mps, accuracy_m, segment_index)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+      [id, index, lat, lon, timestampMs, speedMps, accuracyM, segmentIndex],
+    );
+  }
+  for (let index = from.noteCount; index < to.noteCount; index += 1) {
+    await executor.runStatement(
+      'INSERT INTO walk_draft_notes (walk_id, note_index, note_json) VALUES (?, ?, ?)',
+      [id, index, JSON.stringify(notes[index])],
+    );
+  }
+}
+
+/** Replaces the checkpoint and appends what `storedCounts` lacks, atomically. Pass null for the first write. */
+export async function writeDraft(
+  database: Database,
+  draft: WalkDraft,
+  storedCounts: StoredCounts | null,
+): Promise<StoredCounts> {
+  const counts = countDraftRows(draft);
+  const trackerJson = JSON.stringify(draft.tracker);
+  await database.runTransaction(async (executor) => {
+    await executor.runStatement(
+      `INSERT INTO walk_drafts (id, tracker_json) VALUES (?, ?)
+       ON CONFLICT (id) DO UPDATE SET tracker_json = excluded.tracker_json`,
+      [draft.id, trackerJson],
+    );
+    if (!storedCounts && draft.route) {
+      await executor.runStatement(
+        'INSERT INTO walk_draft_routes (walk_id, route_json) VALUES (?, ?)',
+        [draft.id, JSON.stringify(draft.route)],
+      );
+    }
+    const from = storedCounts ?? { pointCount: 0, noteCount: 0 };
+    await appendRows(executor, draft, from, counts);
+  });
+  return counts;
+}
+
+interface DraftRow {
+  id: string;
+  tracker_json: string;
+  route_json: string | null;
+}
+
+async function readDraft(
+  database: Database,
+  row: DraftRow,
+): Promise<WalkDraft> {
+  const points = await database.selectRows<TracePoint>(
+    `SELECT lat, lon, timestamp_ms AS timestampMs, speed_mps AS speedMps,
+            accuracy_m AS accuracyM, segment_index AS segmentIndex
+     FROM walk_draft_points WHERE walk_id = ? ORDER BY point_index`,
+    [row.id],
+  );
+  const noteRows = await database.selectRows<{ note_json: string }>(
+    'SELECT note_json FROM walk_draft_notes WHERE walk_id = ? ORDER BY note_index',
+    [row.id],
+  );
+  return {
+    id: row.id,
+    route: row.route_json === null ? null : JSON.parse(row.route_json),
+    tracker: JSON.parse(row.tracker_json),
+    points,
+    notes: noteRows.map((noteRow) => JSON.parse(noteRow.note_json)),
+  };
+}
+
+/** Returns the drafts oldest first. */
+export async function readDrafts(database: Database): Promise<WalkDraft[]> {
+  const rows = await database.selectRows<DraftRow>(
+    `SELECT id, tracker_json, route_json
+     FROM walk_drafts LEFT JOIN walk_draft_routes ON walk_id = id
+     ORDER BY walk_drafts.rowid`,
+  );
+  return Promise.all(rows.map((row) => readDraft(database, row)));
+}
+
+export function deleteDraft(database: Database, id: string): Promise<void> {
+  return database.runStatement('DELETE FROM walk_drafts WHERE id = ?', [id]);
+}

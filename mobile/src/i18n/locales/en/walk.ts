@@ -1,0 +1,185 @@
+export const walk = {
+  states: {
+    idle: 'Ready to record',
+    armed: 'Waiting for you to walk',
+    recording: 'Recording',
+    navigating: 'Following your route',
+    offRoute: 'Off route',
+    arrived: 'You’ve arrived',
+    paused: 'Paused',
+    finished: 'Finished',
+  },
+  service: {
+    title: 'Wend is using your location',
+    body: 'This keeps your walk recording while the phone is locked.',
+  },
+  distanceLeft: '{{distance}} left',
+  distance: 'Distance',
+  pause: 'Pause',
+  resume: 'Resume',
+  recentre: 'Recentre the map',
+  note: {
+    add: 'Add note',
+    title: 'Add a note',
+    field: 'Note',
+    placeholder: 'What’s here?',
+    save: 'Save note',
+    added: 'Note added',
+  },
+  bar: {
+    unsaved: 'Walk not saved yet',
+    review: 'Review',
+    open: 'Open',
+  },
+  replace: {
+    title: 'You’re already on a walk',
+    message:
+      'Starting this route ends that walk. What you’ve walked so far is saved to Recordings.',
+    confirm: 'Save and start this route',
+    cancel: 'Keep my current walk',
+  },
+} as const;
+
+export const walkNotices = {
+  openSettings: 'Open settings',
+  undetermined: {
+    title: 'Wend needs your location',
+    detail: 'It’s used to guide you and to draw the path you walk.',
+    action: 'Allow location',
+  },
+  denied: {
+    title: 'Location is off for Wend',
+    detail:
+      'Recording and navigation need it. Allow location in your phone’s settings.',
+    action: 'Open settings',
+  },
+  approximate: {
+    title: 'Turn on precise location',
+    detail: 'An approximate location can’t tell which path you’re on.',
+    action: 'Open settings',
+  },
+  whileUsing: {
+    title: 'Recording stops in the background',
+    detail: 'Allow location all the time to walk with your phone locked.',
+    action: 'Allow all the time',
+  },
+  updatesFailed: {
+    title: 'Wend can’t get your location',
+    detail: 'Check that location services are on for this phone.',
+  },
+  weakSignal: {
+    title: 'Weak GPS signal',
+    detail: 'Wend picks up your path again under open sky.',
+  },
+  storageFailed: {
+    title: 'This walk isn’t being stored',
+    detail:
+      'Free up space on your phone, and keep Wend open until you’ve saved it.',
+  },
+} as const;
+
+export const directions = {
+  turns: {
+    straight: 'Continue straight',
+    slight_left: 'Bear left',
+    left: 'Turn left',
+    sharp_left: 'Turn sharp left',
+    slight_right: 'Bear right',
+    right: 'Turn right',
+    sharp_right: 'Turn sharp right',
+    turn_around: 'Turn around',
+  },
+  onto: '{{turn}} onto {{streetName}}',
+  spokenTurn: {
+    km: 'In {{distance}} metres: {{turn}}',
+    mi: 'In {{distance}} feet: {{turn}}',
+  },
+  cues: {
+    waypoint: 'You’ve reached {{name}}',
+    offRoute: 'You’re off the route',
+    backOnRoute: 'You’re back on the route',
+    reversed: 'You’re walking the loop the other way. Directions are updated.',
+    arrival: 'You’ve arrived',
+  },
+} as const;
+
+export const guidance = {
+  banner: {
+    unavailable: 'Can’t guide you',
+    unavailableDetail: 'Wend needs your location',
+    searching: 'Finding you…',
+    searchingDetail: 'Waiting for a GPS signal',
+    pausedDetail: 'Resume when you’re ready',
+    arrivedDetail: 'Finish to see your walk',
+    offRouteDetail: 'Head back to the orange line',
+    lastLeg: 'Follow the route to the finish',
+    pathBack: 'Follow the green path back',
+    directLine: 'Straight line back, not a path',
+  },
+  mute: 'Mute voice cues',
+  unmute: 'Turn on voice cues',
+  speed: 'Speed',
+  ofTotal: 'of {{total}}',
+  timeLeft: 'Time left',
+  progress: 'Route progress',
+  returnToRoute: 'Return to route',
+  finish: 'Finish',
+  finishEarly: {
+    title: 'Finish here?',
+    message: 'You have {{distance}} of the route to go.',
+    confirm: 'Finish walk',
+    cancel: 'Keep walking',
+  },
+} as const;
+
+export const recorder = {
+  mode: 'Recording mode',
+  auto: 'Auto',
+  manual: 'Manual',
+  start: 'Start',
+  stop: 'Stop',
+  time: 'Time: {{time}}',
+  pace: 'Pace',
+  autoHint: 'Recording starts by itself once you’ve walked for 20 seconds.',
+  autoPausedHint: 'It resumes when you move, and ends after 20 minutes.',
+  openNavigation: 'Open navigation',
+} as const;
+
+export const walkSummary = {
+  titles: {
+    morning: '{{weekday}} morning walk',
+    afternoon: '{{weekday}} afternoon walk',
+    evening: '{{weekday}} evening walk',
+    night: '{{weekday}} night walk',
+  },
+  period: '{{date}} · {{start}} to {{end}}',
+  duration: 'Duration',
+  averageSpeed: 'Average speed',
+  stops: 'Not counting {{duration}} of stops',
+  splits: { km: 'Pace by kilometre', mi: 'Pace by mile' },
+  split: '{{distance}}: {{pace}}',
+  editNote: 'Edit note: {{text}}',
+  save: 'Save recording',
+  saved: 'Walk saved',
+  saveAsFavourite: 'Save as favourite route',
+  savedAsFavourite: 'Saved as favourite',
+  noMovement: {
+    title: 'No movement recorded',
+    detail: 'You stayed in one spot, or your phone had no GPS signal.',
+  },
+  recovered: {
+    title: 'Walk recovered',
+    detail: 'Wend closed before you saved it.',
+  },
+  timeout: {
+    title: 'This walk ended by itself',
+    detail: 'You’d stopped for more than 20 minutes.',
+  },
+  discard: {
+    title: 'Discard this walk?',
+    message: 'Its path and notes are deleted for good.',
+    confirm: 'Discard walk',
+    cancel: 'Keep it',
+    failed: 'Couldn’t discard that. Please try again.',
+  },
+} as const;

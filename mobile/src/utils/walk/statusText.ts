@@ -1,0 +1,49 @@
+import { i18n } from 'i18n';
+import type { LiveActivityContent } from 'services/liveActivity/liveActivity';
+import type { RouteStatus, TrackerStatus } from 'tracking/trackerStatus';
+import type { Units } from 'types/domain';
+import { formatDistance, formatStopwatch, joinQuantity } from 'utils/format';
+
+/** The live activity's Swift views split the subtitle into columns at this text. */
+const FIGURE_SEPARATOR = ' · ';
+
+export function getRouteFraction({ lengthM, remainingM }: RouteStatus): number {
+  return 1 - remainingM / lengthM;
+}
+
+export function describeWalkState({ state, route }: TrackerStatus): string {
+  if (state !== 'recording' || !route) return i18n.t(`walk.states.${state}`);
+  if (route.hasArrived) return i18n.t('walk.states.arrived');
+  return i18n.t(
+    route.isOffRoute ? 'walk.states.offRoute' : 'walk.states.navigating',
+  );
+}
+
+/** "34:08 · 2.75 km · 1.2 km left". */
+export function describeWalkFigures(
+  { elapsedMs, distanceM, route }: TrackerStatus,
+  units: Units,
+): string {
+  const figures = [
+    formatStopwatch(elapsedMs / 1000),
+    joinQuantity(formatDistance(distanceM / 1000, units, 2)),
+  ];
+  if (route) {
+    const distance = joinQuantity(
+      formatDistance(route.remainingM / 1000, units),
+    );
+    figures.push(i18n.t('walk.distanceLeft', { distance }));
+  }
+  return figures.join(FIGURE_SEPARATOR);
+}
+
+export function buildLiveActivityContent(
+  status: TrackerStatus,
+  units: Units,
+): LiveActivityContent {
+  return {
+    title: describeWalkState(status),
+    subtitle: describeWalkFigures(status, units),
+    progress: status.route && getRouteFraction(status.route),
+  };
+}
