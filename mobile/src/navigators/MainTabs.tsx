@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { HomeScreen } from 'screens/plan/HomeScreen';
+import { SettingsScreen } from 'screens/settings/SettingsScreen';
 import { createTabNavigator } from './createTabNavigator';
 
 const Tab = createTabNavigator();
@@ -9,6 +10,7 @@ export function MainTabs(): ReactElement {
   return (
     <Tab.Navigator>
       <Tab.Screen name='Home' component={HomeScreen} />
+      <Tab.Screen name='Settings' component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
