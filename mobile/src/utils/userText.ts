@@ -1,12 +1,12 @@
-// With the `u` flag the surrogate range matches unpaired surrogates only.
+// The group keeps surrogate pairs. Babel's rewrite of the `u` flag mismatches unpaired ones.
 const UNSTORABLE_CHARACTERS =
-  /[\u0000-\u0008\u000E-\u001F\u007F-\u009F\uD800-\uDFFF\uFFFE\uFFFF]/gu;
-const INVISIBLE_TEXT = /^[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]*$/u;
+  /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\u0000-\u0008\u000E-\u001F\u007F-\u009F\uD800-\uDFFF\uFFFE\uFFFF]/g;
+const INVISIBLE_TEXT = /^[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]*$/;
 
-/** Returns `text` in NFC, trimmed, without control characters, and with its line breaks as `\n`. */
+/** Returns `text` in NFC, trimmed, with its line breaks as `\n`, and without the characters that XML or the server rejects. */
 export function normaliseParagraphs(text: string): string {
   const result = text
-    .replace(UNSTORABLE_CHARACTERS, '')
+    .replace(UNSTORABLE_CHARACTERS, '$1')
     .replace(/\r\n|[\r\v\f]/g, '\n')
     .normalize('NFC')
     .trim();

@@ -1,38 +1,50 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppDispatch } from 'hooks/common/useStore';
+import { FREE_MAX_FAVOURITE_COUNT } from 'constants/limits';
+import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { libraryApi } from 'store/library/libraryApi';
+import { selectFavouriteCount } from 'store/library/librarySlice';
 import { deleteFavourite } from 'store/library/libraryThunks';
+import { selectIsSubscriber } from 'store/session/sessionSlice';
 import type { Route } from 'types/domain';
 import { showToast } from 'utils/toast';
 import { useSaveFavourite } from './useSaveFavourite';
 
 interface RouteFavourite {
   isSaved: boolean;
-  toggleFavourite(): Promise<void>;
+  /** True if the free limit would prevent saving the route again. */
+  isRemovalFinal: boolean;
+  /** Rejects if the deletion fails. */
+  removeFavourite(): Promise<void>;
+  /** Shows its result, a failure included, as a toast. */
+  toggleFavourite(): Promise<unknown>;
 }
 
 export function useRouteFavourite(route: Route): RouteFavourite {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const saveRoute = useSaveFavourite();
+  const isSubscriber = useAppSelector(selectIsSubscriber);
+  const favouriteCount = useAppSelector(selectFavouriteCount);
   const { currentData: favouriteIds = [] } =
     libraryApi.useListRouteFavouriteIdsQuery(route.id);
   const isSaved = favouriteIds.length > 0;
 
+  async function removeFavourite(): Promise<void> {
+    await Promise.all(favouriteIds.map((id) => dispatch(deleteFavourite(id))));
+    showToast('success', t('favourites.removed'));
+  }
+
   return {
     isSaved,
-    async toggleFavourite() {
-      if (!isSaved) {
-        await saveRoute(route);
-        return;
-      }
-      await Promise.all(
-        favouriteIds.map((id) => dispatch(deleteFavourite(id))),
-      ).then(
-        () => showToast('success', t('favourites.removed')),
-        () => showToast('error', t('library.deleteFailed')),
-      );
-    },
+    isRemovalFinal:
+      isSaved && !isSubscriber && favouriteCount > FREE_MAX_FAVOURITE_COUNT,
+    removeFavourite,
+    toggleFavourite: () =>
+      isSaved
+        ? removeFavourite().catch(() =>
+            showToast('error', t('library.deleteFailed')),
+          )
+        : saveRoute(route),
   };
 }

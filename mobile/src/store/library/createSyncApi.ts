@@ -8,7 +8,7 @@ import { SyncRequestError, type SyncApi } from 'sync/syncApi';
 const TRANSFER_TIMEOUT_MS = 120_000;
 
 interface SyncApiOptions {
-  apiClient: ApiClient;
+  apiClient: Pick<ApiClient, 'sendRequest'>;
   /** Must abort before `apiClient` receives another user's tokens. */
   signal: AbortSignal;
   onSessionExpired(error: SessionExpiredError): void;

@@ -18,6 +18,7 @@ import {
 } from 'database/library/recordingRepository';
 import { findTrace } from 'database/library/traceRepository';
 import { openUserDatabase } from 'store/session/sessionThunks';
+import type { AppDispatch } from 'store/types';
 import type { RecordingPoint } from 'types/domain';
 import type {
   FavouriteListItem,
@@ -33,7 +34,8 @@ const readDatabase: BaseQueryFn<
   string
 > = async (readData, { dispatch }) => {
   try {
-    return { data: await readData(await dispatch(openUserDatabase())) };
+    const database = await (dispatch as AppDispatch)(openUserDatabase());
+    return { data: await readData(database) };
   } catch (error) {
     return { error: String(error) };
   }

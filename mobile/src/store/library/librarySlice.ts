@@ -19,13 +19,15 @@ export const librarySlice = createSlice({
   },
   selectors: {
     selectLibrarySummary: (state) => state.summary,
+    selectFavouriteCount: ({ summary }) => summary?.favourites.itemCount ?? 0,
     selectUnsyncedCount: ({ summary }) =>
       summary
         ? summary.favourites.unsyncedCount + summary.recordings.unsyncedCount
         : 0,
+    /** Null without a walk, and undefined until the summary has been read. */
     selectLastWalkDistanceM({ summary }) {
-      const distanceKm = summary?.lastWalkDistanceKm ?? null;
-      return distanceKm === null ? null : Math.round(distanceKm * 1000);
+      const distanceKm = summary?.lastWalkDistanceKm;
+      return distanceKm && Math.round(distanceKm * 1000);
     },
   },
 });
@@ -33,6 +35,7 @@ export const librarySlice = createSlice({
 export const { summaryLoaded } = librarySlice.actions;
 
 export const {
+  selectFavouriteCount,
   selectLastWalkDistanceM,
   selectLibrarySummary,
   selectUnsyncedCount,

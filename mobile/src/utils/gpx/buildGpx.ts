@@ -2,6 +2,7 @@ import type { Note, RecordingPoint, Route } from 'types/domain';
 import type { Coordinate } from 'types/geo';
 import { toCoordinate } from 'utils/geo';
 import { splitIntoSegments } from 'utils/traceSegments';
+import { normaliseParagraphs } from 'utils/userText';
 
 const COORDINATE_DECIMALS = 7;
 const XML_ENTITIES: Record<string, string> = {
@@ -9,9 +10,6 @@ const XML_ENTITIES: Record<string, string> = {
   '<': '&lt;',
   '>': '&gt;',
 };
-/** The complement of the `Char` production of XML 1.0, which no escape can express. */
-const NON_XML_CHARACTERS =
-  /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 const OPENSTREETMAP_COPYRIGHT =
   '<copyright author="OpenStreetMap contributors"><license>https://www.openstreetmap.org/copyright</license></copyright>';
@@ -23,9 +21,10 @@ export interface GpxRecording {
 }
 
 function buildTextElement(tag: string, text: string): string {
-  const content = text
-    .replace(NON_XML_CHARACTERS, '')
-    .replace(/[&<>]/g, (character) => XML_ENTITIES[character]);
+  const content = normaliseParagraphs(text).replace(
+    /[&<>]/g,
+    (character) => XML_ENTITIES[character],
+  );
   return `<${tag}>${content}</${tag}>`;
 }
 

@@ -4,11 +4,10 @@ export const library = {
   loadFailed: 'Couldn’t open this',
   loadFailedDetail: 'Nothing has been deleted.',
   notBackedUp: 'Not backed up',
+  options: 'Options for {{name}}',
   summaryBackedUp: '{{items}}, backed up and on this phone',
   summaryUnsynced: '{{items}}, {{unsyncedCount}} not backed up',
   backupDetail: {
-    pending:
-      'It’s safe on this phone, and Wend backs it up as soon as it can connect.',
     needsSubscription:
       'Free accounts can save and rename {{maxCount}} favourites. This change stays on this phone until you delete another or get Wend Plus.',
     refused:
@@ -27,13 +26,13 @@ export const favourites = {
   walkedYesterday: 'Walked yesterday',
   walkedOnWeekday: 'Walked on {{weekday}}',
   walkedOnDate: 'Walked {{date}}',
-  moreCategories: '+{{count}}',
-  options: 'Options for {{name}}',
   rename: 'Rename',
   renameTitle: 'Rename favourite',
   nameLabel: 'Name',
   deleteTitle: 'Delete this favourite?',
   deleteMessage: '“{{name}}” will be removed from all your phones.',
+  finalRemovalMessage:
+    'Free accounts keep {{maxCount}} favourites, so you won’t be able to save it again.',
   readOnly: 'Read-only',
   readOnlyTitle: 'Some favourites are read-only',
   readOnlyDetail:
@@ -62,6 +61,7 @@ export const recordings = {
   deleteTitle: 'Delete this walk?',
   deleteMessage:
     'Its map and notes will be removed from all your phones. This can’t be undone.',
+  dayDistance: '{{weekday}}: {{distance}}',
   deleted: 'This walk has been deleted',
   export: 'Share as GPX',
   saveAsFavourite: 'Save as favourite route',

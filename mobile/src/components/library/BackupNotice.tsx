@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from 'components/ui/Notice';
+import { FREE_MAX_FAVOURITE_COUNT } from 'constants/limits';
+import { useAppNavigation } from 'hooks/common/useAppNavigation';
+import type { BackupStatus } from 'types/library';
+
+type Refusal = Exclude<BackupStatus, 'backedUp' | 'pending'>;
+
+export function findRefusal(
+  items: { backupStatus: BackupStatus }[],
+): Refusal | undefined {
+  return items
+    .map((item) => item.backupStatus)
+    .find((status) => status === 'needsSubscription' || status === 'refused');
+}
+
+interface Props {
+  status: Refusal;
+}
+
+/** Explains why the server refused an item. */
+export function BackupNotice({ status }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const subscribeAction = {
+    label: t('favourites.subscribe'),
+    onPress: () => navigation.navigate('Paywall'),
+  };
+  return (
+    <Notice
+      tone='caution'
+      icon='cloud-offline-outline'
+      title={t('library.notBackedUp')}
+      detail={t(`library.backupDetail.${status}`, {
+        maxCount: FREE_MAX_FAVOURITE_COUNT,
+      })}
+      action={status === 'needsSubscription' ? subscribeAction : undefined}
+    />
+  );
+}

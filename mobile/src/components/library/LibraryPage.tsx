@@ -1,0 +1,90 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SpotIllustration } from 'components/artwork/SpotIllustration';
+import { AppText } from 'components/ui/AppText';
+import { Icon } from 'components/ui/Icon';
+import { PageLayout } from 'components/ui/PageLayout';
+import { StatusView } from 'components/ui/StatusView';
+import { useAppSelector } from 'hooks/common/useStore';
+import type { PagedList } from 'hooks/library/useLibraryLists';
+import { selectLibrarySummary } from 'store/library/librarySlice';
+import { SPACE } from 'theme';
+import { LoadFailureView } from './LoadFailureView';
+
+interface Props extends PropsWithChildren {
+  collection: 'favourites' | 'recordings';
+  list: PagedList<unknown>;
+  emptyDetail?: string;
+  onEmptyAction(): void;
+}
+
+function BackupSummary({
+  collection,
+}: Pick<Props, 'collection'>): ReactElement | null {
+  const { t } = useTranslation();
+  const counts = useAppSelector(selectLibrarySummary)?.[collection];
+  if (!counts?.itemCount) return null;
+
+  const { itemCount, unsyncedCount } = counts;
+  const items = t(`${collection}.count`, { count: itemCount });
+  const isBackedUp = unsyncedCount === 0;
+  return (
+    <View style={styles.summary}>
+      <Icon
+        name={isBackedUp ? 'cloud-done-outline' : 'cloud-offline-outline'}
+        size={16}
+        colour={isBackedUp ? 'secondaryText' : 'caution'}
+      />
+      <AppText variant='detail' colour='secondaryText' style={styles.text}>
+        {isBackedUp
+          ? t('library.summaryBackedUp', { items })
+          : t('library.summaryUnsynced', { items, unsyncedCount })}
+      </AppText>
+    </View>
+  );
+}
+
+/** The frame of both lists. Shows `children` once `list` has items. */
+export function LibraryPage({
+  collection,
+  list,
+  emptyDetail,
+  onEmptyAction,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const isLoaded = list.status === 'loaded';
+  const isEmpty = list.items.length === 0;
+  return (
+    <PageLayout
+      title={t(`${collection}.title`)}
+      subtitle={<BackupSummary collection={collection} />}
+    >
+      {list.status === 'loading' && (
+        <StatusView isLoading title={t('common.loading')} />
+      )}
+      {list.status === 'failed' && (
+        <LoadFailureView onRetry={list.reloadList} />
+      )}
+      {isLoaded && isEmpty && (
+        <StatusView
+          illustration={<SpotIllustration subject={collection} />}
+          title={t(`${collection}.empty`)}
+          detail={emptyDetail}
+          action={{
+            label: t(`${collection}.emptyAction`),
+            onPress: onEmptyAction,
+          }}
+        />
+      )}
+      {isLoaded && !isEmpty && children}
+    </PageLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2 },
+  text: { flex: 1 },
+});

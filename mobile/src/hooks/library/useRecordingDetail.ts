@@ -1,0 +1,45 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
+
+import type { LocalRecording } from 'database/library/recordingRepository';
+import { useAppDispatch } from 'hooks/common/useStore';
+import { libraryApi } from 'store/library/libraryApi';
+import { downloadTrace } from 'store/library/syncThunks';
+import type { RecordingPoint } from 'types/domain';
+
+export type RecordingDetailState =
+  | { status: 'loading' | 'deleted' }
+  | { status: 'failed'; reloadRecording(): void }
+  | { status: 'loaded'; local: LocalRecording; points: RecordingPoint[] };
+
+const NO_POINTS: RecordingPoint[] = [];
+
+export function useRecordingDetail(recordingId: string): RecordingDetailState {
+  const dispatch = useAppDispatch();
+  const recordingQuery = libraryApi.useGetRecordingQuery(recordingId);
+  const local = recordingQuery.currentData;
+  const traceQuery = libraryApi.useGetTraceQuery(
+    local?.hasTrace ? recordingId : skipToken,
+  );
+  const isTraceMissing = local?.hasTrace === false;
+
+  useEffect(() => {
+    // After a failure the screen says that the trace is missing, and sync keeps trying.
+    if (isTraceMissing)
+      dispatch(downloadTrace(recordingId)).catch(() => undefined);
+  }, [dispatch, isTraceMissing, recordingId]);
+
+  const failedQuery = [recordingQuery, traceQuery].find(
+    ({ isError }) => isError,
+  );
+  if (failedQuery) {
+    return {
+      status: 'failed',
+      reloadRecording: () => void failedQuery.refetch(),
+    };
+  }
+  if (local === null) return { status: 'deleted' };
+  const points = isTraceMissing ? NO_POINTS : traceQuery.currentData;
+  if (!local || !points) return { status: 'loading' };
+  return { status: 'loaded', local, points };
+}
