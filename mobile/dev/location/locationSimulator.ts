@@ -21,6 +21,13 @@ const SIGNAL_ACCURACIES_M = { good: 5, weak: 120, none: null };
 export type SimulatedPermission = keyof typeof PERMISSIONS;
 export type SimulatedSignal = keyof typeof SIGNAL_ACCURACIES_M;
 
+export const SIMULATED_PERMISSIONS = Object.keys(
+  PERMISSIONS,
+) as SimulatedPermission[];
+export const SIMULATED_SIGNALS = Object.keys(
+  SIGNAL_ACCURACIES_M,
+) as SimulatedSignal[];
+
 export interface LocationSimulator extends LocationProvider {
   walker: SimulatedWalker;
   /** Changes the permission as system settings would. Later prompts keep it, unless it is `undetermined`. */

@@ -11,6 +11,7 @@ import {
 } from 'theme';
 import type { DevControls } from '../devControls';
 import { BillingSection } from './BillingSection';
+import { LocationSection } from './LocationSection';
 import { OutputSection } from './OutputSection';
 import { SignInSection } from './SignInSection';
 
@@ -34,6 +35,7 @@ export function DevPanel({ controls, children }: Props): ReactElement {
           >
             <SignInSection controls={controls} />
             {children}
+            <LocationSection controls={controls} />
             <BillingSection controls={controls} />
             <OutputSection controls={controls} />
           </ScrollView>

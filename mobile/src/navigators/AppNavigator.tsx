@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ReplaceWalkDialog } from 'components/walk/ReplaceWalkDialog';
 import { useAppSelector } from 'hooks/common/useStore';
 import { OnboardingScreen } from 'screens/onboarding/OnboardingScreen';
 import { RoutePreviewScreen } from 'screens/plan/RoutePreviewScreen';
@@ -18,6 +19,8 @@ import { WallpaperScreen } from 'screens/settings/WallpaperScreen';
 import { SignInScreen } from 'screens/signIn/SignInScreen';
 import { PaywallScreen } from 'screens/subscription/PaywallScreen';
 import { SubscriptionScreen } from 'screens/subscription/SubscriptionScreen';
+import { NavigationScreen } from 'screens/walk/NavigationScreen';
+import { WalkSummaryScreen } from 'screens/walk/WalkSummaryScreen';
 import {
   selectHasCompletedOnboarding,
   selectSessionStatus,
@@ -64,6 +67,8 @@ export function AppNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name='Tabs' component={MainTabs} />
             <Stack.Screen name='RoutePreview' component={RoutePreviewScreen} />
+            <Stack.Screen name='Navigation' component={NavigationScreen} />
+            <Stack.Screen name='WalkSummary' component={WalkSummaryScreen} />
             <Stack.Screen
               name='Paywall'
               component={PaywallScreen}
@@ -87,6 +92,7 @@ export function AppNavigator(): ReactElement {
         </Stack.Group>
       </Stack.Navigator>
       {isInMainApp && <ShortcutListener />}
+      {isInMainApp && <ReplaceWalkDialog />}
     </NavigationContainer>
   );
 }

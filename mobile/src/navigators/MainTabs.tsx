@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 
+import { useUnseenSummary } from 'hooks/walk/useUnseenSummary';
+import { FavouritesScreen } from 'screens/library/FavouritesScreen';
 import { HomeScreen } from 'screens/plan/HomeScreen';
 import { SettingsScreen } from 'screens/settings/SettingsScreen';
+import { RecordingScreen } from 'screens/walk/RecordingScreen';
 import { createTabNavigator } from './createTabNavigator';
 
 const Tab = createTabNavigator();
 
 export function MainTabs(): ReactElement {
+  useUnseenSummary();
   return (
     <Tab.Navigator>
       <Tab.Screen name='Home' component={HomeScreen} />
+      <Tab.Screen name='Favourites' component={FavouritesScreen} />
       <Tab.Screen name='Settings' component={SettingsScreen} />
+      <Tab.Screen name='Recording' component={RecordingScreen} />
     </Tab.Navigator>
   );
 }

@@ -7,6 +7,7 @@ import {
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActiveWalkBar } from 'components/walk/ActiveWalkBar';
 import type { TabParams } from 'types/navigation';
 import { TabBar } from './TabBar';
 
@@ -36,6 +37,7 @@ function TabNavigator({ children }: PropsWithChildren): ReactElement {
             </View>
           ))}
       </View>
+      <ActiveWalkBar isRecordingTab={activeRoute.name === 'Recording'} />
       <TabBar
         activeTab={activeRoute.name as keyof TabParams}
         onSelect={(tab) => navigation.dispatch(TabActions.jumpTo(tab))}

@@ -45,7 +45,7 @@ function getSignal(recorder: Recorder, nowMs: number): TrackerStatus['signal'] {
   return lastAcceptedFix ? 'good' : 'searching';
 }
 
-function getRouteStatus(
+export function getRouteStatus(
   { recorder, guidance }: Tracker,
   courses: Courses,
   nowMs: number,

@@ -124,12 +124,6 @@ export const guidance = {
   progress: 'Route progress',
   returnToRoute: 'Return to route',
   finish: 'Finish',
-  finishEarly: {
-    title: 'Finish here?',
-    message: 'You have {{distance}} of the route to go.',
-    confirm: 'Finish walk',
-    cancel: 'Keep walking',
-  },
 } as const;
 
 export const recorder = {

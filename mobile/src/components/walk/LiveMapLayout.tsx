@@ -1,0 +1,96 @@
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { WalkMap } from 'components/map/WalkMap';
+import { IconButton } from 'components/ui/IconButton';
+import { MapSheet } from 'components/ui/MapSheet';
+import { useFollowCamera } from 'hooks/walk/useFollowCamera';
+import { SPACE } from 'theme';
+import type { Coordinate } from 'types/geo';
+import type { MapViewProps } from 'types/map';
+
+interface Props extends PropsWithChildren {
+  /** The camera follows this point. */
+  centre: Coordinate | null;
+  mapContent: Omit<MapViewProps, 'camera' | 'insets'>;
+  header: ReactNode;
+  footer: ReactNode;
+  /** Floats under the header's left edge. */
+  backButton?: ReactNode;
+  isAboveTabBar?: boolean;
+}
+
+/** A map that follows the walker, between a floating header and a sheet of figures. */
+export function LiveMapLayout({
+  centre,
+  mapContent,
+  header,
+  footer,
+  backButton,
+  isAboveTabBar,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const headerTop = useSafeAreaInsets().top + SPACE.x2;
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const { camera, isFollowing, releaseCamera, recentreCamera } =
+    useFollowCamera(centre);
+  const headerBottom = headerTop + headerHeight;
+
+  return (
+    <View style={styles.screen}>
+      <WalkMap
+        {...mapContent}
+        camera={camera}
+        insets={{ top: headerBottom, bottom: sheetHeight }}
+        onUserPan={releaseCamera}
+      />
+      <View
+        style={[styles.header, { top: headerTop }]}
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        {header}
+      </View>
+      <View style={[styles.back, { top: headerBottom + SPACE.x3 }]}>
+        {backButton}
+      </View>
+      {!isFollowing && (
+        <IconButton
+          variant='floating'
+          icon='navigate'
+          label={t('walk.recentre')}
+          onPress={recentreCamera}
+          style={[styles.recentre, { bottom: sheetHeight + SPACE.x8 }]}
+        />
+      )}
+      <MapSheet
+        isAboveTabBar={isAboveTabBar}
+        maxRestingFraction={0.66}
+        footer={footer}
+        onHeightChange={setSheetHeight}
+      >
+        {children}
+      </MapSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    position: 'absolute',
+    left: SPACE.x4,
+    right: SPACE.x4,
+    pointerEvents: 'box-none',
+  },
+  back: { position: 'absolute', left: SPACE.x4 },
+  recentre: { position: 'absolute', right: SPACE.x4 },
+});

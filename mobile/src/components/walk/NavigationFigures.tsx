@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Metric } from 'components/ui/Metric';
+import { MetricRow } from 'components/ui/MetricRow';
+import { useFormat } from 'hooks/common/useFormat';
+import type { RouteStatus } from 'tracking/trackerStatus';
+import { formatDuration, joinQuantity } from 'utils/format';
+import { getRouteFraction } from 'utils/walk/statusText';
+import { ProgressBar } from './ProgressBar';
+
+interface Props {
+  speedKmh: number;
+  distanceM: number;
+  totalKm: number;
+  routeStatus: RouteStatus;
+}
+
+export function NavigationFigures({
+  speedKmh,
+  distanceM,
+  totalKm,
+  routeStatus,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatSpeed } = useFormat();
+  const total = joinQuantity(formatDistance(totalKm));
+  return (
+    <>
+      <MetricRow>
+        <Metric {...formatSpeed(speedKmh)} label={t('guidance.speed')} />
+        <Metric
+          {...formatDistance(distanceM / 1000)}
+          label={t('guidance.ofTotal', { total })}
+        />
+        <Metric
+          {...formatDuration(Math.ceil(routeStatus.remainingMs / 60_000))}
+          label={t('guidance.timeLeft')}
+        />
+      </MetricRow>
+      <ProgressBar
+        label={t('guidance.progress')}
+        fraction={getRouteFraction(routeStatus)}
+      />
+    </>
+  );
+}

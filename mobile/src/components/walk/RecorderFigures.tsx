@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from 'components/ui/AppText';
+import { Metric } from 'components/ui/Metric';
+import { useFormat } from 'hooks/common/useFormat';
+import { SPACE } from 'theme';
+import type { TrackerStatus } from 'tracking/trackerStatus';
+import { formatStopwatch } from 'utils/format';
+import { computePaceSecondsPerKm } from 'utils/walk/pace';
+import { describeWalkState } from 'utils/walk/statusText';
+import { StateLabel } from './StateLabel';
+
+const IDLE_FIGURES = { elapsedMs: 0, distanceM: 0, movingMs: 0 };
+
+/** `status` is missing while the recorder is idle. */
+export function RecorderFigures({
+  status,
+}: {
+  status: TrackerStatus | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatPace } = useFormat();
+  const figures = status ?? IDLE_FIGURES;
+  const time = formatStopwatch(figures.elapsedMs / 1000);
+
+  return (
+    <View style={styles.figures}>
+      <StateLabel
+        state={status?.state ?? 'idle'}
+        text={status ? describeWalkState(status) : t('walk.states.idle')}
+      />
+      <AppText variant='figureHero' aria-label={t('recorder.time', { time })}>
+        {time}
+      </AppText>
+      <View style={styles.metrics}>
+        <Metric
+          isCentred
+          {...formatDistance(figures.distanceM / 1000, 2)}
+          label={t('walk.distance')}
+        />
+        <Metric
+          isCentred
+          {...formatPace(computePaceSecondsPerKm(figures))}
+          label={t('recorder.pace')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'center' },
+  metrics: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACE.x6 * 2,
+    marginTop: SPACE.x2,
+  },
+});

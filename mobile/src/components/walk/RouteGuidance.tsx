@@ -1,0 +1,106 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from 'components/ui/ActionButton';
+import { IconButton } from 'components/ui/IconButton';
+import { useAppNavigation } from 'hooks/common/useAppNavigation';
+import { useFormat } from 'hooks/common/useFormat';
+import { useGoBack } from 'hooks/common/useGoBack';
+import { useCourse } from 'hooks/walk/useCourse';
+import { useReturnPath } from 'hooks/walk/useReturnPath';
+import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
+import type { ActiveWalk } from 'store/walk/walkSlice';
+import type { Route } from 'types/domain';
+import { buildRouteMarkers } from 'utils/routeMarkers';
+import { buildNoteMarkers } from 'utils/walk/noteMarkers';
+import { getBannerContent } from './bannerContent';
+import { GuidanceBanner } from './GuidanceBanner';
+import { LiveMapLayout } from './LiveMapLayout';
+import { NavigationFigures } from './NavigationFigures';
+import { TrackingNotice } from './TrackingNotice';
+import { WalkControls } from './WalkControls';
+
+interface Props {
+  route: Route;
+  /** Null while the route waits for the location permission. */
+  walk: ActiveWalk | null;
+}
+
+export function RouteGuidance({ route, walk }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack();
+  const { units } = useFormat();
+  const { canTrack } = useTrackingPermission();
+  const { status, traceChunks, notes } = walk ?? {};
+  const position = status?.position ?? null;
+  const { line, routeStatus, remainingGeometry } = useCourse(
+    route,
+    status?.route,
+  );
+  const isOffRoute = routeStatus.isOffRoute && status?.state === 'recording';
+  const { returnPath, isFindingPath, findPath } = useReturnPath(
+    line,
+    isOffRoute ? position : null,
+  );
+  const markers = useMemo(
+    () => [...buildRouteMarkers(route), ...buildNoteMarkers(notes ?? [])],
+    [route, notes],
+  );
+
+  return (
+    <LiveMapLayout
+      centre={position ?? line.origin}
+      mapContent={{
+        // Off route, the way back may lead to a part that is already walked.
+        plannedLine: isOffRoute ? line.geometry : remainingGeometry,
+        position: position ?? undefined,
+        traceChunks,
+        returnPath,
+        markers,
+      }}
+      header={
+        <GuidanceBanner
+          {...getBannerContent({ status, canTrack, returnPath, units })}
+        />
+      }
+      backButton={
+        <IconButton
+          variant='floating'
+          icon='chevron-back'
+          label={t('common.back')}
+          onPress={goBack}
+        />
+      }
+      footer={
+        <>
+          {isOffRoute && (
+            <ActionButton
+              variant='destructive'
+              icon='return-up-back'
+              label={t('guidance.returnToRoute')}
+              isBusy={isFindingPath}
+              onPress={findPath}
+            />
+          )}
+          {status && (
+            <WalkControls
+              status={status}
+              onFinished={(walkId) =>
+                navigation.replace('WalkSummary', { walkId })
+              }
+            />
+          )}
+        </>
+      }
+    >
+      <TrackingNotice />
+      <NavigationFigures
+        speedKmh={status?.speedKmh ?? 0}
+        distanceM={status?.distanceM ?? 0}
+        totalKm={route.actualKm}
+        routeStatus={routeStatus}
+      />
+    </LiveMapLayout>
+  );
+}

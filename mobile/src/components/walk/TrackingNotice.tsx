@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from 'components/ui/Notice';
+import { useAppSelector } from 'hooks/common/useStore';
+import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
+import { useServices } from 'services/servicesContext';
+import {
+  selectActiveWalk,
+  selectHasStorageFailed,
+  selectHasUpdatesFailed,
+} from 'store/walk/walkSlice';
+
+/** The most serious thing that keeps a walk from being recorded in full. */
+export function TrackingNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { locationProvider } = useServices();
+  const { canTrack, issue, resolveIssue } = useTrackingPermission();
+  const signal = useAppSelector(
+    (state) => selectActiveWalk(state)?.status.signal,
+  );
+  const hasStorageFailed = useAppSelector(selectHasStorageFailed);
+  const hasUpdatesFailed = useAppSelector(selectHasUpdatesFailed);
+
+  const permissionNotice = issue && (
+    <Notice
+      tone={issue === 'denied' ? 'error' : 'caution'}
+      icon={canTrack ? 'lock-closed' : 'location'}
+      title={t(`walkNotices.${issue}.title`)}
+      detail={t(`walkNotices.${issue}.detail`)}
+      action={{
+        label: t(`walkNotices.${issue}.action`),
+        onPress: resolveIssue,
+      }}
+    />
+  );
+
+  if (!canTrack || !signal) return permissionNotice;
+  if (hasUpdatesFailed) {
+    return (
+      <Notice
+        tone='error'
+        title={t('walkNotices.updatesFailed.title')}
+        detail={t('walkNotices.updatesFailed.detail')}
+        action={{
+          label: t('walkNotices.openSettings'),
+          onPress: () => locationProvider.openSystemSettings(),
+        }}
+      />
+    );
+  }
+  if (hasStorageFailed) {
+    return (
+      <Notice
+        tone='error'
+        title={t('walkNotices.storageFailed.title')}
+        detail={t('walkNotices.storageFailed.detail')}
+      />
+    );
+  }
+  if (signal === 'weak') {
+    return (
+      <Notice
+        tone='caution'
+        icon='cellular'
+        title={t('walkNotices.weakSignal.title')}
+        detail={t('walkNotices.weakSignal.detail')}
+      />
+    );
+  }
+  return permissionNotice;
+}

@@ -1,0 +1,103 @@
+import { i18n } from 'i18n';
+import type { Turn } from 'tracking/course';
+import type { TrackerStatus } from 'tracking/trackerStatus';
+import type { IconName } from 'types/common';
+import type { Units } from 'types/domain';
+import type { MapReturnPath } from 'types/map';
+import { formatShortDistance, joinQuantity } from 'utils/format';
+import { describeTurn } from 'utils/walk/directionText';
+
+export interface BannerContent {
+  tone: 'guiding' | 'alert' | 'idle';
+  icon: IconName;
+  rotationDegrees?: number;
+  title: string;
+  detail: string;
+}
+
+const TURN_ICONS: Record<
+  Turn['type'],
+  Pick<BannerContent, 'icon' | 'rotationDegrees'>
+> = {
+  straight: { icon: 'arrow-up' },
+  slight_left: { icon: 'arrow-up', rotationDegrees: -45 },
+  left: { icon: 'return-up-back' },
+  sharp_left: { icon: 'arrow-up', rotationDegrees: -135 },
+  slight_right: { icon: 'arrow-up', rotationDegrees: 45 },
+  right: { icon: 'return-up-forward' },
+  sharp_right: { icon: 'arrow-up', rotationDegrees: 135 },
+  turn_around: { icon: 'return-down-back', rotationDegrees: -90 },
+};
+
+interface BannerInput {
+  /** Missing until the walk starts. */
+  status: TrackerStatus | undefined;
+  canTrack: boolean;
+  returnPath: MapReturnPath | undefined;
+  units: Units;
+}
+
+function describeWayBack(returnPath: MapReturnPath | undefined): string {
+  if (!returnPath) return i18n.t('guidance.banner.offRouteDetail');
+  return i18n.t(
+    `guidance.banner.${returnPath.isDirect ? 'directLine' : 'pathBack'}`,
+  );
+}
+
+export function getBannerContent({
+  status,
+  canTrack,
+  returnPath,
+  units,
+}: BannerInput): BannerContent {
+  if (!canTrack) {
+    return {
+      tone: 'idle',
+      icon: 'location-outline',
+      title: i18n.t('guidance.banner.unavailable'),
+      detail: i18n.t('guidance.banner.unavailableDetail'),
+    };
+  }
+  if (status?.state === 'paused') {
+    return {
+      tone: 'idle',
+      icon: 'pause',
+      title: i18n.t('walk.states.paused'),
+      detail: i18n.t('guidance.banner.pausedDetail'),
+    };
+  }
+  if (!status?.route || !status.position) {
+    return {
+      tone: 'idle',
+      icon: 'locate',
+      title: i18n.t('guidance.banner.searching'),
+      detail: i18n.t('guidance.banner.searchingDetail'),
+    };
+  }
+
+  const { hasArrived, isOffRoute, nextTurn, nextTurnDistanceM } = status.route;
+  if (hasArrived) {
+    return {
+      tone: 'guiding',
+      icon: 'checkmark-circle',
+      title: i18n.t('walk.states.arrived'),
+      detail: i18n.t('guidance.banner.arrivedDetail'),
+    };
+  }
+  if (isOffRoute) {
+    return {
+      tone: 'alert',
+      icon: 'warning',
+      title: i18n.t('walk.states.offRoute'),
+      detail: describeWayBack(returnPath),
+    };
+  }
+  return {
+    tone: 'guiding',
+    ...(nextTurn ? TURN_ICONS[nextTurn.type] : { icon: 'flag' }),
+    title: joinQuantity(formatShortDistance(nextTurnDistanceM, units)),
+    detail: nextTurn
+      ? describeTurn(nextTurn)
+      : i18n.t('guidance.banner.lastLeg'),
+  };
+}

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from 'hooks/common/useAppNavigation';
+import { useAppDispatch } from 'hooks/common/useStore';
+import { useServices } from 'services/servicesContext';
+import { syncTracking } from 'store/walk/trackingThunks';
+import { discardWalk, saveWalk } from 'store/walk/walkCommands';
+import { showToast } from 'utils/toast';
+
+type SummaryAction = 'save' | 'discard';
+
+interface SummaryActions {
+  runningAction: SummaryAction | null;
+  failedAction: SummaryAction | null;
+  runAction: (action: SummaryAction) => Promise<void>;
+}
+
+export function useSummaryActions(walkId: string): SummaryActions {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { haptics } = useServices();
+  const [runningAction, setRunningAction] = useState<SummaryAction | null>(
+    null,
+  );
+  const [failedAction, setFailedAction] = useState<SummaryAction | null>(null);
+
+  // Auto mode re-arms when the summary closes, not at the Stop that opened it.
+  useEffect(() => () => void dispatch(syncTracking()), [dispatch]);
+
+  async function runAction(action: SummaryAction): Promise<void> {
+    const isSave = action === 'save';
+    const thunk = isSave ? saveWalk(walkId) : discardWalk(walkId);
+    setRunningAction(action);
+    setFailedAction(null);
+    try {
+      await dispatch(thunk);
+    } catch {
+      setRunningAction(null);
+      setFailedAction(action);
+      return;
+    }
+    if (isSave) {
+      haptics.playPattern('success');
+      showToast('success', t('walkSummary.saved'));
+    }
+    navigation.popTo('Tabs', isSave ? { screen: 'Recordings' } : undefined);
+  }
+
+  return { runningAction, failedAction, runAction };
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SegmentSwitch } from 'components/ui/SegmentSwitch';
+import { LiveMapLayout } from 'components/walk/LiveMapLayout';
+import { RecorderActions } from 'components/walk/RecorderActions';
+import { RecorderFigures } from 'components/walk/RecorderFigures';
+import { TrackingNotice } from 'components/walk/TrackingNotice';
+import { useAppSelector } from 'hooks/common/useStore';
+import { useIdlePosition } from 'hooks/walk/useIdlePosition';
+import { useRecorderMode } from 'hooks/walk/useRecorderMode';
+import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
+import { selectStart } from 'store/plan/planSelectors';
+import { selectActiveWalk } from 'store/walk/walkSlice';
+import { buildNoteMarkers } from 'utils/walk/noteMarkers';
+
+export function RecordingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { mode, changeMode } = useRecorderMode();
+  const { canTrack } = useTrackingPermission();
+  const idlePosition = useIdlePosition();
+  const plannedStart = useAppSelector(selectStart);
+  const { status, traceChunks, notes } = useAppSelector(selectActiveWalk) ?? {};
+  const position = status?.position ?? idlePosition;
+
+  return (
+    <LiveMapLayout
+      isAboveTabBar
+      centre={position ?? plannedStart}
+      mapContent={{
+        position: position ?? undefined,
+        traceChunks,
+        markers: notes && buildNoteMarkers(notes),
+      }}
+      header={
+        <SegmentSwitch
+          isFloating
+          label={t('recorder.mode')}
+          segments={[
+            { value: 'auto', label: t('recorder.auto') },
+            { value: 'manual', label: t('recorder.manual') },
+          ]}
+          value={mode}
+          isDisabled={status && status.state !== 'armed'}
+          onChange={changeMode}
+          style={styles.modeSwitch}
+        />
+      }
+      footer={<RecorderActions mode={mode} status={status} />}
+    >
+      <TrackingNotice />
+      {(canTrack || status) && <RecorderFigures status={status} />}
+    </LiveMapLayout>
+  );
+}
+
+const styles = StyleSheet.create({ modeSwitch: { alignSelf: 'center' } });
