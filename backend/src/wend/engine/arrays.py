@@ -23,7 +23,8 @@ def compile_kernel(function: Callable[P, R]) -> Callable[P, R]:
     Numba invalidates its disk cache per source file, so a kernel must not use functions
     or constants of another module.
     """
-    return cast("Callable[P, R]", numba.njit(cache=True, nogil=True, error_model="numpy")(function))
+    kernel = numba.njit(cache=True, nogil=True, error_model="numpy", fastmath={"arcp"})(function)
+    return cast("Callable[P, R]", kernel)
 
 
 def expand_ranges(starts: Integers, stops: Integers) -> Integers:

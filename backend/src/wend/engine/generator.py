@@ -5,15 +5,16 @@ import math
 
 import numpy as np
 
-from wend.engine.arrays import compute_norms
+from wend.engine.arrays import Records, compute_norms
 from wend.engine.assembly import assemble_route
-from wend.engine.candidates import Candidates, find_candidates
+from wend.engine.candidates import find_candidates, get_stem_length_m
 from wend.engine.errors import NoRouteFoundError, RegionTooSmallError, RoutingError
-from wend.engine.fitting import POOR_RETRACED_RATIO, Objective, fit_path
+from wend.engine.fitting import MAX_CLEAN_STEPS, fit_path
 from wend.engine.graph import Graph
 from wend.engine.legs import connect_targets
 from wend.engine.models import GeneratedRoute, GenerationRequest
-from wend.engine.path import Path
+from wend.engine.objective import Objective
+from wend.engine.path import NEUTRAL, Path
 from wend.engine.router import Router
 from wend.engine.search import SearchScope
 from wend.engine.selection import select_targets
@@ -24,8 +25,6 @@ MAX_ATTEMPTS = 4
 ONE_WAY_RADIUS_RATIO = 0.6
 SHRINK_FACTOR = 0.75
 EXPAND_FACTOR = 1.3
-# An out-and-back walk retraces half of its length; more means walking in circles.
-MAX_RETRACED_RATIO = 0.6
 
 
 def generate_route(
@@ -40,44 +39,39 @@ def generate_route(
     router = Router(graph, trees, start, request)
     rng = np.random.default_rng(int.from_bytes(hashlib.sha256(request.seed.encode()).digest()[:16]))
     radius_m = router.requested_m * (1 / math.tau if request.loop else ONE_WAY_RADIUS_RATIO)
-    objective = None
+    candidates = find_candidates(router, request.categories, radius_m, rng)
+    objective = _build_objective(router, request, candidates)
     accepted: list[tuple[Path, float]] = []
-    for _ in range(MAX_ATTEMPTS):
-        candidates = find_candidates(router, request.categories, radius_m, rng)
-        objective = objective or _build_objective(router, request, candidates)
-        path = None
-        if len(candidates.nodes):
-            targets = select_targets(router, candidates, request.excluded_signatures, rng)
-            path = connect_targets(router, targets)
-        is_too_long = len(candidates.nodes) > 0 and (
-            path is None or path.length_m > router.requested_m
-        )
+    for attempt in range(MAX_ATTEMPTS):
+        if attempt:
+            candidates = find_candidates(router, request.categories, radius_m, rng)
+        if not len(candidates):
+            radius_m *= EXPAND_FACTOR
+            continue
+        targets = select_targets(router, candidates, request.excluded_signatures, rng)
+        path = connect_targets(router, targets, radius_m)
+        is_too_long = path is None or path.length_m > router.requested_m
         if path is not None and len(path.samples):
-            path = fit_path(router, objective, path)
-            if objective.is_accepted(path) and path.retraced_ratio <= MAX_RETRACED_RATIO:
+            path = fit_path(router, objective, candidates, path)
+            if objective.is_accepted(path):
                 accepted.append((path, radius_m))
-                if objective.is_good(path, POOR_RETRACED_RATIO):
-                    break
+            if objective.is_good(path, MAX_CLEAN_STEPS):
+                break
         radius_m *= SHRINK_FACTOR if is_too_long else EXPAND_FACTOR
 
-    if objective is not None:
-        accepted.sort(key=lambda attempt: objective.compute_penalty(attempt[0]))
-    for path, radius_m in accepted:
+    for path, radius_m in sorted(accepted, key=lambda result: objective.compute_penalty(result[0])):
         route = assemble_route(graph, start, path, request, radius_m, rng)
         if route is not None:
             return route
     raise _explain_failure(router)
 
 
-def _build_objective(
-    router: Router, request: GenerationRequest, candidates: Candidates
-) -> Objective:
-    has_match = bool(request.categories) and candidates.access_count > 0
-    stem_m = float(np.median(candidates.bridge_lengths_m)) if len(candidates.nodes) else 0.0
+def _build_objective(router: Router, request: GenerationRequest, candidates: Records) -> Objective:
+    has_match = bool(request.categories) and (candidates["poi"] != NEUTRAL).any()
     return Objective(
         requested_m=router.requested_m,
         no_match_penalty=1.0 if has_match else 0.05,
-        unavoidable_ratio=router.loop * stem_m / router.requested_m,
+        stem_ratio=router.loop * get_stem_length_m(candidates) / router.requested_m,
     )
 
 

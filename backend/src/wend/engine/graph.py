@@ -76,6 +76,8 @@ class Graph:
     node_keys: Integers
     component_lengths_m: Floats
     """Per node, the total length of its connected component."""
+    dead_end_depths_m: Floats
+    """Per node, the distance to the nearest cycle."""
     arcs: Records
     shapes: Records
     """Per arc, the data that a search does not need."""

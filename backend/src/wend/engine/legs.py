@@ -5,7 +5,7 @@ from contextlib import ExitStack
 import numpy as np
 
 from wend.engine.arrays import Integers
-from wend.engine.graph import Graph
+from wend.engine.detours import remove_detours
 from wend.engine.path import NEUTRAL, Path, Stop, sample_arcs
 from wend.engine.router import Router
 from wend.engine.search import NO_INDEX, SearchScope
@@ -13,11 +13,9 @@ from wend.engine.selection import Target
 
 # Relative to the typical cost. Above the cheapest cost, it trades exactness for speed.
 HEURISTIC_FACTOR = 0.8
-# A shorter cycle that visits no POI is a detour to nowhere.
-MIN_CYCLE_RATIO = 0.25
 
 
-def connect_targets(router: Router, targets: list[Target]) -> Path | None:
+def connect_targets(router: Router, targets: list[Target], radius_m: float) -> Path | None:
     """Return a path from the start through `targets`, or None if one is out of reach."""
     graph = router.graph
     legs: list[Integers] = []
@@ -39,10 +37,7 @@ def connect_targets(router: Router, targets: list[Target]) -> Path | None:
                 return None
             stops.append(Stop(stops[-1].arc_index + len(leg), NEUTRAL))
             legs.append(leg)
-    arcs, stops = _remove_cycles(
-        graph, np.concatenate(legs), stops, router.requested_m * MIN_CYCLE_RATIO
-    )
-    return router.measure_path(arcs, stops)
+    return router.measure_path(*remove_detours(router, np.concatenate(legs), stops, radius_m))
 
 
 def _find_leg(router: Router, earlier_legs: list[Integers], node: int) -> Integers | None:
@@ -79,32 +74,3 @@ def _build_scope(
         reversal_arc=reversal_arc,
         is_backward=is_backward,
     )
-
-
-def _remove_cycles(
-    graph: Graph, arcs: Integers, stops: list[Stop], max_cycle_m: float
-) -> tuple[Integers, list[Stop]]:
-    """Cut out the spurs and small cycles that exist only to reach a neutral stop."""
-    for stop_index in range(1, len(stops) - 1):
-        if stops[stop_index].access_point != NEUTRAL:
-            continue
-        # The first and last arcs are partial and stay.
-        low = max(stops[stop_index - 1].arc_index, 1)
-        middle = stops[stop_index].arc_index
-        high = min(stops[stop_index + 1].arc_index, len(arcs) - 1)
-        heads = graph.arcs["head"][arcs].tolist()
-        later_indices = {heads[index - 1]: index for index in range(middle + 1, high + 1)}
-        for first in range(low, middle):
-            last = later_indices.get(heads[first - 1])
-            if last is not None and graph.arcs["length_m"][arcs[first:last]].sum() < max_cycle_m:
-                arcs = np.concatenate((arcs[:first], arcs[last:]))
-                stops = [
-                    *stops[:stop_index],
-                    Stop(first, NEUTRAL),
-                    *(
-                        Stop(index - (last - first), access)
-                        for index, access in stops[stop_index + 1 :]
-                    ),
-                ]
-                break
-    return arcs, stops

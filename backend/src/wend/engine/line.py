@@ -36,7 +36,7 @@ def build_line(graph: Graph, start: Snap, arcs: Integers, *, loop: bool) -> Line
     coordinates = graph.point_coordinates.take(points, axis=0)
     offsets_m = compute_offsets_m(coordinates)
     begin_m = start.get_skipped_m(int(arcs[0]))
-    end_m = offsets_m[-1] - (start.get_skipped_m(int(graph.arcs["twin"][arcs[-1]])) if loop else 0)
+    end_m = offsets_m[-1] - (start.get_remaining_m(int(arcs[-1])) if loop else 0)
     first = min(int(offsets_m.searchsorted(begin_m + MIN_STEP_M)), len(points) - 1) - 1
     last = (
         max(int(offsets_m.searchsorted(end_m - MIN_STEP_M)), first + 1) if loop else len(points) - 1

@@ -41,7 +41,9 @@ class Router:
 
     def grow_tree(self, origins: Floats, scope: SearchScope) -> SearchTree:
         tree = self.backward_tree if scope.is_backward else self.forward_tree
-        tree.grow_from(origins, self.start.position, self.raster, self.model, scope)
+        tree.grow_from(
+            origins, self.start.position, self.raster, self.model, scope, self.forward_tree
+        )
         return tree
 
     def get_start_origins(

@@ -1,6 +1,5 @@
 """The shortest-path kernel: Dijkstra or A*, bounded by length and distance."""
 
-import heapq
 import math
 from typing import NamedTuple
 
@@ -62,6 +61,8 @@ class SearchScope(NamedTuple):
         target: The node at which to stop.
         reversal_arc: An arc that costs as much as turning around.
         is_backward: Whether the paths will be walked towards the origin.
+        opposite_generation: If set, the search stays within that generation of the opposite
+            tree, whose path lengths then count towards `max_length_m`.
     """
 
     focus_x: float
@@ -70,9 +71,11 @@ class SearchScope(NamedTuple):
     detour_factor: float = 0.0
     max_distance_m: float = math.inf
     heuristic_weight: float = 0.0
+    max_node_count: int = 1 << 31
     target: int = NO_INDEX
     reversal_arc: int = NO_INDEX
     is_backward: bool = False
+    opposite_generation: int = NO_INDEX
 
 
 @compile_kernel
@@ -81,8 +84,10 @@ def grow_tree(
     arcs: Records,
     raster: NDArray[np.uint8],
     labels: Records,
+    opposite_labels: Records,
     generation: int,
     settled_nodes: Integers,
+    heap: Integers,
     origins: Floats,
     start: Floats,
     model: CostModel,
@@ -91,12 +96,11 @@ def grow_tree(
     """Label the cheapest paths from `origins`, list the settled nodes and return their count.
 
     Each row of `origins` is (arc, length_m, cost): a path that begins with the last
-    `length_m` of that arc.
+    `length_m` of that arc. `heap` is scratch memory with an entry per arc and origin.
     """
     reached, settled = 2 * generation, 2 * generation + 1
     raster_mask = len(raster) - 1
-    heap = [0]
-    heap.pop()
+    heap_size = 0
     for row in range(len(origins)):
         origin_arc = int(origins[row, 0])
         label = labels[arcs[origin_arc]["head"]]
@@ -106,18 +110,20 @@ def grow_tree(
         label["length_m"], label["cost"], label["area_m2"] = origins[row, 1], origins[row, 2], 0.0
         label["bridge_m"] = origins[row, 1] * arcs[origin_arc]["is_bridge"]
         priority = int(origins[row, 2] * PRIORITY_SCALE)
-        heapq.heappush(heap, priority << NODE_BITS | arcs[origin_arc]["head"])
+        _push_entry(heap, heap_size, priority << NODE_BITS | arcs[origin_arc]["head"])
+        heap_size += 1
 
     settled_count = 0
-    while heap:
-        node = heapq.heappop(heap) & ((1 << NODE_BITS) - 1)
+    while heap_size:
+        node = _pop_entry(heap, heap_size) & ((1 << NODE_BITS) - 1)
+        heap_size -= 1
         label = labels[node]
         if label["state"] == settled:
             continue
         label["state"] = settled
         settled_nodes[settled_count] = node
         settled_count += 1
-        if node == scope.target:
+        if node == scope.target or settled_count == scope.max_node_count:
             break
 
         bearing = arcs[label["arc"]]["end_bearing"]
@@ -139,11 +145,19 @@ def grow_tree(
             ):
                 continue
 
+            if scope.opposite_generation != NO_INDEX:
+                opposite = opposite_labels[arc["head"]]
+                if (
+                    opposite["state"] != 2 * scope.opposite_generation + 1
+                    or length_m + opposite["length_m"] > scope.max_length_m
+                ):
+                    continue
+
             row, column = arc["raster_row"] & raster_mask, arc["raster_column"] & raster_mask
             cost = (
                 label["cost"]
                 + _compute_arc_cost(arc, raster[row, column, 0], raster[row, column, 1], model)
-                + compute_turn_cost(bearing, arc["start_bearing"], model)
+                + _compute_turn_cost(bearing, arc["start_bearing"], model)
                 + (arc_index == scope.reversal_arc) * model.reversal_cost
             )
             if head_label["state"] == reached and head_label["cost"] <= cost:
@@ -154,7 +168,8 @@ def grow_tree(
             head_label["bridge_m"] = label["bridge_m"] + arc["length_m"] * arc["is_bridge"]
             head_label["area_m2"] = label["area_m2"] + swept_m2
             priority = int((cost + scope.heuristic_weight * distance_m) * PRIORITY_SCALE)
-            heapq.heappush(heap, priority << NODE_BITS | arc["head"])
+            _push_entry(heap, heap_size, priority << NODE_BITS | arc["head"])
+            heap_size += 1
     return settled_count
 
 
@@ -173,57 +188,8 @@ def trace_path(labels: Records, node: int) -> Integers:
     return path
 
 
-class ViaGoal(NamedTuple):
-    """What a path through a via node should achieve; weights are in cost units.
-
-    Attributes:
-        tolerance_m: The deviation from `length_m` that costs nothing.
-        miss_cost: The cost of any larger deviation.
-        error_cost: The further cost per metre of deviation.
-        other_area_m2: The signed area that the rest of the route sweeps.
-        area_reward: The reward per square metre that the whole route encloses.
-    """
-
-    length_m: float
-    tolerance_m: float
-    miss_cost: float
-    error_cost: float
-    other_area_m2: float
-    area_reward: float
-
-
 @compile_kernel
-def score_via_nodes(
-    arcs: Records,
-    forward_labels: Records,
-    forward_generation: int,
-    backward_labels: Records,
-    backward_nodes: Integers,
-    model: CostModel,
-    goal: ViaGoal,
-) -> Floats:
-    """Score the path through each of `backward_nodes`; lower is better, infinite if none."""
-    scores = np.full(len(backward_nodes), math.inf)
-    for index, node in enumerate(backward_nodes):
-        forward, backward = forward_labels[node], backward_labels[node]
-        if forward["state"] != 2 * forward_generation + 1:
-            continue
-        length_m = forward["length_m"] + backward["length_m"]
-        cost = forward["cost"] + backward["cost"]
-        cost += compute_turn_cost(
-            arcs[forward["arc"]]["end_bearing"], arcs[backward["arc"]]["end_bearing"] + 128, model
-        )
-        excess_m = abs(length_m - goal.length_m) - goal.tolerance_m
-        area_m2 = goal.other_area_m2 + forward["area_m2"] - backward["area_m2"]
-        # Cost per metre, so that a shorter path has no advantage.
-        scores[index] = cost / max(length_m, 1.0) * goal.length_m - goal.area_reward * abs(area_m2)
-        if excess_m > 0:
-            scores[index] += goal.miss_cost + goal.error_cost * excess_m
-    return scores
-
-
-@compile_kernel
-def compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> float:
+def _compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> float:
     angle = abs(((np.int64(to_bearing) - np.int64(from_bearing) + 128) & 255) - 128)
     if angle >= 122:
         return model.reversal_cost
@@ -239,3 +205,28 @@ def _compute_arc_cost(arc: Records, is_used: int, familiarity: int, model: CostM
         * (1 + model.familiar_weight * familiarity / 255)
     ) + arc["length_m"] * model.retrace_cost * is_used
     return cost
+
+
+@compile_kernel
+def _push_entry(heap: Integers, size: int, entry: int) -> None:
+    """Add to a binary min-heap in an array, which Numba runs faster than `heapq` on a list."""
+    index = size
+    while index > 0 and heap[(index - 1) >> 1] > entry:
+        heap[index] = heap[(index - 1) >> 1]
+        index = (index - 1) >> 1
+    heap[index] = entry
+
+
+@compile_kernel
+def _pop_entry(heap: Integers, size: int) -> int:
+    smallest: int = heap[0]
+    last = heap[size - 1]
+    index, child = 0, 1
+    while child < size - 1:
+        child += heap[child + 1] < heap[child]
+        if heap[child] >= last:
+            break
+        heap[index] = heap[child]
+        index, child = child, 2 * child + 1
+    heap[index] = last
+    return smallest

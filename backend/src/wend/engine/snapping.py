@@ -25,6 +25,10 @@ class Snap:
     distance_m: float
     component_length_m: float
 
+    def get_remaining_m(self, arc: int) -> float:
+        """Return the length of `arc`, one of `arcs`, that lies after this point."""
+        return self.remaining_m[0] if arc == self.arcs[0] else self.remaining_m[1]
+
     def get_skipped_m(self, arc: int) -> float:
         """Return the length of `arc`, one of `arcs`, that lies before this point."""
         return self.remaining_m[1] if arc == self.arcs[0] else self.remaining_m[0]

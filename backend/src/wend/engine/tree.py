@@ -6,10 +6,12 @@ from queue import Empty, SimpleQueue
 
 import numpy as np
 
-from wend.engine.arrays import Floats, Integers
+from wend.engine.arrays import Booleans, Floats, Integers
 from wend.engine.graph import Graph
 from wend.engine.raster import Raster
 from wend.engine.search import LABEL_DTYPE, CostModel, SearchScope, grow_tree, trace_path
+
+MAX_ORIGIN_COUNT = 2
 
 
 class SearchTree:
@@ -18,21 +20,28 @@ class SearchTree:
     def __init__(self, graph: Graph) -> None:
         self._graph = graph
         self._node_buffer = np.empty(len(graph.nodes), np.int32)
+        self._heap = np.empty(len(graph.arcs) + MAX_ORIGIN_COUNT, np.int64)
         self.labels = np.zeros(len(graph.nodes), LABEL_DTYPE)
         self.generation = 0
         self.nodes: Integers = self._node_buffer[:0]
 
     def grow_from(
-        self, origins: Floats, start: Floats, raster: Raster, model: CostModel, scope: SearchScope
+        self,
+        origins: Floats,
+        start: Floats,
+        raster: Raster,
+        model: CostModel,
+        scope: SearchScope,
+        opposite: "SearchTree | None" = None,
     ) -> None:
         self.generation += 1
         node_count = grow_tree(
-            self._graph.nodes, self._graph.arcs, raster, self.labels, self.generation,
-            self._node_buffer, origins, start, model, scope,
+            self._graph.nodes, self._graph.arcs, raster, self.labels, (opposite or self).labels,
+            self.generation, self._node_buffer, self._heap, origins, start, model, scope,
         )  # fmt: skip
         self.nodes = self._node_buffer[:node_count]
 
-    def has_nodes(self, nodes: Integers | int) -> np.ndarray[tuple[int, ...], np.dtype[np.bool_]]:
+    def has_nodes(self, nodes: Integers | int) -> Booleans:
         return np.asarray(self.labels["state"][nodes] == 2 * self.generation + 1)
 
     def trace_path(self, node: int) -> Integers:

@@ -13,7 +13,7 @@ from wend.regions.errors import RegionError
 from wend.regions.extract import Extract
 from wend.regions.segments import Segments, build_segments
 from wend.regions.surroundings import analyse_surroundings
-from wend.regions.topology import compute_component_lengths_m, find_bridges
+from wend.regions.topology import compute_component_lengths_m, compute_depths_m, find_bridges
 from wend.regions.way_rules import WayProfile
 
 MIN_COMPONENT_LENGTH_M = 300.0
@@ -64,6 +64,7 @@ def build_graph(extract: Extract, report_progress: Callable[[str], None]) -> Gra
         nodes=edges.nodes,
         node_keys=node_keys,
         component_lengths_m=compute_component_lengths_m(segments)[edges.node_vertices],
+        dead_end_depths_m=compute_depths_m(segments, is_on_cycle)[edges.node_vertices],
         arcs=edges.arcs,
         shapes=edges.shapes,
         point_coordinates=segments.coordinates[edges.point_vertices],

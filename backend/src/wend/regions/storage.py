@@ -16,7 +16,7 @@ from wend.engine.graph import Graph
 from wend.regions.errors import RegionError
 from wend.regions.models import RegionSummary
 
-FORMAT_VERSION = 1
+FORMAT_VERSION = 2
 DATABASE_FILE_NAME = "places.sqlite"
 ARRAY_NAMES = [field.name for field in fields(Graph) if field.name != "projection"]
 
@@ -35,7 +35,9 @@ class Manifest(ManifestHeader):
 
 
 def list_manifest_paths(directory: Path) -> list[Path]:
-    return sorted(directory.glob("*.json"))
+    if not directory.is_dir():
+        return []
+    return sorted(path for path in directory.iterdir() if path.suffix == ".json")
 
 
 def read_manifest(path: Path) -> Manifest:

@@ -2,10 +2,12 @@
 
 import numpy as np
 from scipy.sparse import csr_array
-from scipy.sparse.csgraph import connected_components, depth_first_order
+from scipy.sparse.csgraph import connected_components, depth_first_order, dijkstra
 
 from wend.engine.arrays import Booleans, Floats, Integers
 from wend.regions.segments import Segments
+
+MAX_DEPTH_M = 10_000.0
 
 
 def compute_component_lengths_m(segments: Segments, is_included: Booleans | None = None) -> Floats:
@@ -50,6 +52,15 @@ def find_bridges(segments: Segments) -> Booleans:
     )
     _, blocks = connected_components(oriented, connection="strong")
     return np.asarray(blocks[tails] != blocks[heads])
+
+
+def compute_depths_m(segments: Segments, is_on_cycle: Booleans) -> Floats:
+    """Return, per vertex, the distance to the nearest vertex on a cycle, up to MAX_DEPTH_M."""
+    is_off_cycle = ~(is_on_cycle[segments.tails] & is_on_cycle[segments.heads])
+    ends = (segments.tails[is_off_cycle], segments.heads[is_off_cycle])
+    matrix = csr_array((segments.lengths_m[is_off_cycle], ends), shape=(len(is_on_cycle),) * 2)
+    depths_m = dijkstra(matrix, directed=False, indices=np.flatnonzero(is_on_cycle), min_only=True)
+    return np.minimum(depths_m, MAX_DEPTH_M).astype(np.float32)
 
 
 def _build_matrix(tails: Integers, heads: Integers, vertex_count: int) -> "csr_array[np.float64]":

@@ -1,0 +1,61 @@
+"""What makes one path of a request better than another."""
+
+from dataclasses import dataclass
+
+from wend.engine.path import Path
+
+# Just under the specified 10%, so that rounding the distance cannot move it outside.
+ACCEPTED_ERROR = 0.098
+ACCURATE_ERROR = 0.028
+# An out-and-back walk retraces half of its length; more means walking in circles.
+MAX_RETRACED_RATIO = 0.6
+POOR_RETRACED_RATIO = 0.097
+GOOD_RETRACED_RATIO = 0.04
+# The standard relaxes by this much with each step that fails to meet it.
+RELAXATION_PER_STEP = 0.01
+
+
+@dataclass(frozen=True, slots=True)
+class Objective:
+    """Ranks the paths of one request.
+
+    Attributes:
+        no_match_penalty: The penalty of a path that visits no POI.
+        stem_ratio: The fraction that any loop retraces to leave a dead end at the start.
+    """
+
+    requested_m: float
+    no_match_penalty: float
+    stem_ratio: float
+
+    def is_accepted(self, path: Path) -> bool:
+        return self._get_error(path) <= ACCEPTED_ERROR and path.retraced_ratio <= MAX_RETRACED_RATIO
+
+    def is_accurate(self, path: Path) -> bool:
+        return self._get_error(path) <= ACCURATE_ERROR
+
+    def is_good(self, path: Path, step_count: int) -> bool:
+        """Return whether to stop looking for a better path after `step_count` steps."""
+        max_ratio = self.stem_ratio + GOOD_RETRACED_RATIO + RELAXATION_PER_STEP * step_count
+        if self.stem_ratio < POOR_RETRACED_RATIO:
+            max_ratio = min(max_ratio, POOR_RETRACED_RATIO)
+        return self.is_accurate(path) and path.retraced_ratio <= max_ratio and not path.spur_indices
+
+    def compute_penalty(self, path: Path) -> float:
+        return (
+            1.5 * self._get_error(path)
+            + 0.1 * (not self.is_accurate(path))
+            + 3 * path.retraced_ratio
+            + 0.15 * (path.retraced_ratio > POOR_RETRACED_RATIO)
+            + 0.05 * len(path.spur_indices)
+            + self.no_match_penalty * (path.poi_count == 0)
+            + 0.1 * (path.poi_count < 2)
+            - 0.03 * path.poi_count
+        )
+
+    def rank_path(self, path: Path) -> tuple[bool, float]:
+        """Return a sort key that puts every accepted path before any other."""
+        return not self.is_accepted(path), self.compute_penalty(path)
+
+    def _get_error(self, path: Path) -> float:
+        return abs(path.length_m / self.requested_m - 1)

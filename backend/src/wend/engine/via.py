@@ -1,0 +1,122 @@
+"""Chooses the node at which two search trees join into a path of a given length."""
+
+import heapq
+import math
+from typing import NamedTuple
+
+import numpy as np
+
+from wend.engine.arrays import Integers, Records, compile_kernel
+
+MAX_OVERLAP_CHECKS = 100
+CELL_TABLE_BITS = 14
+# The cost per metre of a very short path says little, so it tends to the typical cost.
+PRIOR_LENGTH_M = 100.0
+
+
+class ViaGoal(NamedTuple):
+    """What a path through a via node should achieve; weights are in cost units.
+
+    Attributes:
+        miss_cost: The cost of deviating from `length_m` by more than `tolerance_m`.
+        error_cost: The cost per metre of deviation.
+        overlap_cost: The cost per metre on which the two halves run within `clearance_m`.
+        other_area_m2: The signed area that the rest of the route sweeps.
+        area_reward: The reward per square metre that the whole route encloses.
+    """
+
+    length_m: float
+    tolerance_m: float
+    typical_cost: float
+    miss_cost: float
+    error_cost: float
+    reversal_cost: float
+    overlap_cost: float
+    clearance_m: float
+    other_area_m2: float
+    area_reward: float
+
+
+@compile_kernel
+def choose_via_node(
+    nodes: Records,
+    forward_labels: Records,
+    backward_labels: Records,
+    shared_nodes: Integers,
+    goal: ViaGoal,
+) -> int:
+    """Return the best of `shared_nodes`, which both trees have settled, or -1 if it is empty."""
+    queue = [
+        (_score_node(forward_labels[node], backward_labels[node], goal), int(node))
+        for node in shared_nodes
+    ]
+    heapq.heapify(queue)
+    cell_marks = np.zeros(1 << CELL_TABLE_BITS, np.uint8)
+    best_node, best_score, checked_score, check_count = -1, math.inf, -math.inf, 0
+    # Overlap only adds to a score, so the search ends at the first score that cannot win.
+    while queue and queue[0][0] < best_score and check_count < MAX_OVERLAP_CHECKS:
+        score, node = heapq.heappop(queue)
+        if score - checked_score < 0.5:
+            continue  # Nodes with the same score lie on the same path.
+        checked_score, check_count = score, check_count + 1
+        _walk_cells(nodes, forward_labels, node, cell_marks, check_count, goal.clearance_m, True)
+        overlap_m = _walk_cells(
+            nodes, backward_labels, node, cell_marks, check_count, goal.clearance_m, False
+        )
+        score += goal.overlap_cost * max(overlap_m - 2 * goal.clearance_m, 0.0)
+        if score < best_score:
+            best_node, best_score = node, score
+    return best_node
+
+
+@compile_kernel
+def _score_node(forward: Records, backward: Records, goal: ViaGoal) -> float:
+    length_m = forward["length_m"] + backward["length_m"]
+    # Cost per metre, so that a shorter path has no advantage.
+    cost = forward["cost"] + backward["cost"] + goal.typical_cost * PRIOR_LENGTH_M
+    score: float = cost / (length_m + PRIOR_LENGTH_M) * goal.length_m
+    score -= goal.area_reward * abs(goal.other_area_m2 + forward["area_m2"] - backward["area_m2"])
+    if forward["arc"] == backward["arc"]:
+        score += goal.reversal_cost
+    error_m = abs(length_m - goal.length_m)
+    score += goal.error_cost * error_m + goal.miss_cost * (error_m > goal.tolerance_m)
+    return score
+
+
+@compile_kernel
+def _walk_cells(
+    nodes: Records,
+    labels: Records,
+    node: int,
+    cell_marks: Integers,
+    mark: int,
+    cell_size_m: float,
+    is_marking: bool,
+) -> float:
+    """Follow the tree from `node` to its origin through a hashed grid, arcs taken as straight.
+
+    Either marks the cells around the path, or returns the length that lies in marked cells.
+    """
+    marked_m = 0.0
+    while labels[node]["parent"] >= 0:
+        parent = labels[node]["parent"]
+        x, y = nodes[node]["x"] / cell_size_m, nodes[node]["y"] / cell_size_m
+        dx, dy = nodes[parent]["x"] / cell_size_m - x, nodes[parent]["y"] / cell_size_m - y
+        step_count = int(max(abs(dx), abs(dy))) + 1
+        step_m = (labels[node]["length_m"] - labels[parent]["length_m"]) / step_count
+        for step in range(step_count):
+            column, row = x + dx * (step + 0.5) / step_count, y + dy * (step + 0.5) / step_count
+            if is_marking:
+                for corner in range(4):
+                    cell_marks[_hash_cell(column + corner % 2 - 0.5, row + corner // 2 - 0.5)] = (
+                        mark
+                    )
+            elif cell_marks[_hash_cell(column, row)] == mark:
+                marked_m += step_m
+        node = parent
+    return marked_m
+
+
+@compile_kernel
+def _hash_cell(column: float, row: float) -> int:
+    return (math.floor(column) + math.floor(row) * 181) & ((1 << CELL_TABLE_BITS) - 1)
