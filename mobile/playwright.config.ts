@@ -29,8 +29,11 @@ export default defineConfig({
     actionTimeout: 20_000,
     colorScheme: 'light',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, software compositing costs less than an emulated one.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     locale: 'en-GB',
+    // A page that was launched offline counts as remote, and needs this to reach the backend.
+    permissions: ['local-network-access'],
     screenshot: 'only-on-failure',
     timezoneId: 'Europe/Helsinki',
   },

@@ -13,8 +13,8 @@ const VARIANTS = [
   { device: STANDARD_PHONE, colorScheme: 'light' },
 ] as const;
 
-const QUIET_PERIOD_MS = 300;
-const SETTLE_TIMEOUT_MS = 3000;
+/** `maxFrameCount` ends the wait on a screen that never stops changing. */
+const SETTLE_OPTIONS = { quietFrameCount: 12, maxFrameCount: 120 };
 
 /** Writes each variant into the directory `outputPath`, and all side by side to `outputPath`.png. */
 export async function captureScreen(
@@ -41,41 +41,34 @@ export async function captureScreen(
 }
 
 async function waitUntilSettled(page: Page): Promise<void> {
-  await page.evaluate(waitForQuietDocument, {
-    quietPeriodMs: QUIET_PERIOD_MS,
-    timeoutMs: SETTLE_TIMEOUT_MS,
-  });
+  await page.evaluate(waitForQuietDocument, SETTLE_OPTIONS);
   await expect(
     page.locator('[data-testid="map"][aria-busy="true"]:visible'),
   ).toHaveCount(0);
 }
 
-/** Runs in the page. Resolves when the DOM stops changing, or at the timeout if it never does. */
-function waitForQuietDocument(options: {
-  quietPeriodMs: number;
-  timeoutMs: number;
-}): Promise<void> {
-  return new Promise((resolve) => {
-    let quietTimer: ReturnType<typeof setTimeout>;
-    const observer = new MutationObserver(restartQuietTimer);
-
-    function finishWaiting(): void {
-      observer.disconnect();
-      resolve();
-    }
-
-    function restartQuietTimer(): void {
-      clearTimeout(quietTimer);
-      quietTimer = setTimeout(finishWaiting, options.quietPeriodMs);
-    }
-
-    observer.observe(document.body, {
-      attributes: true,
-      childList: true,
-      subtree: true,
-    });
-    // A resize reaches the page with its next frame.
-    requestAnimationFrame(restartQuietTimer);
-    setTimeout(finishWaiting, options.timeoutMs);
+/** Runs in the page. Counts frames rather than time, so that a slow machine waits longer. */
+async function waitForQuietDocument({
+  quietFrameCount,
+  maxFrameCount,
+}: typeof SETTLE_OPTIONS): Promise<void> {
+  let frameIndex = 0;
+  let lastMutationFrameIndex = 0;
+  const observer = new MutationObserver(() => {
+    lastMutationFrameIndex = frameIndex;
   });
+  observer.observe(document.body, {
+    attributes: true,
+    childList: true,
+    subtree: true,
+  });
+
+  while (
+    frameIndex - lastMutationFrameIndex < quietFrameCount &&
+    frameIndex < maxFrameCount
+  ) {
+    await new Promise(requestAnimationFrame);
+    frameIndex += 1;
+  }
+  observer.disconnect();
 }

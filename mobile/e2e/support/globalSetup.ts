@@ -34,7 +34,8 @@ export default async function startServers(): Promise<Teardown> {
   };
 }
 
-async function startBackend(dataDirectory: string): Promise<Teardown> {
+/** Sets WEND_API_URL once the backend is ready. */
+export async function startBackend(dataDirectory: string): Promise<Teardown> {
   const port = await getPort({ host: HOST });
   const apiUrl = `http://${HOST}:${port}`;
   const backend = execa({

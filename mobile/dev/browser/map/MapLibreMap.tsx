@@ -3,7 +3,6 @@ import {
   type GeoJSONSource,
   type MapMouseEvent,
 } from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import {
   useEffect,
   useEffectEvent,
@@ -123,7 +122,7 @@ export function MapLibreMap({
         data-testid='map'
         data-drawn-lines={drawnLineIds}
         aria-busy={isLoading || !isIdle}
-        style={{ flex: 1 }}
+        style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}
       />
       {map &&
         markers.map((marker) => (

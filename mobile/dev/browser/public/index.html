@@ -26,6 +26,14 @@
         display: flex;
         height: 100%;
       }
+      /* The part of MapLibre's stylesheet that the preview needs. */
+      .maplibregl-canvas,
+      .maplibregl-marker {
+        position: absolute;
+        top: 0;
+        left: 0;
+        touch-action: none;
+      }
       /* A phone draws neither focus rings nor permanent scroll bars. */
       * {
         outline: none;

@@ -15,38 +15,26 @@ import { WAY_WIDTHS, buildWayWidth } from '../mapAppearance';
 /** Layers and classes: https://docs.mapbox.com/data/tilesets/reference/mapbox-streets-v8/ */
 const TILESET_URL = 'mapbox://mapbox.mapbox-streets-v8';
 const GREEN_CLASSES = ['park', 'grass', 'wood', 'scrub', 'cemetery', 'pitch'];
-const PATH_CLASSES = ['path', 'track', 'service'];
-const MINOR_ROAD_CLASSES = ['street', 'street_limited', 'pedestrian'];
-const MIDDLE_ROAD_CLASSES = [
-  'secondary',
-  'secondary_link',
-  'tertiary',
-  'tertiary_link',
-];
-const MAJOR_ROAD_CLASSES = [
-  'motorway',
-  'motorway_link',
-  'trunk',
-  'trunk_link',
-  'primary',
-  'primary_link',
-];
-
-const ROAD_LAYERS = [
-  { id: 'path', classes: PATH_CLASSES, width: WAY_WIDTHS.path },
-  { id: 'minorRoad', classes: MINOR_ROAD_CLASSES, width: WAY_WIDTHS.minorRoad },
-  {
-    id: 'middleRoad',
-    classes: MIDDLE_ROAD_CLASSES,
-    width: WAY_WIDTHS.middleRoad,
-  },
-  { id: 'majorRoad', classes: MAJOR_ROAD_CLASSES, width: WAY_WIDTHS.majorRoad },
-];
+const ROAD_CLASSES = {
+  path: ['path', 'track'],
+  minorRoad: ['service', 'pedestrian', 'street_limited'],
+  middleRoad: ['street', 'tertiary', 'tertiary_link'],
+  majorRoad: [
+    'secondary',
+    'secondary_link',
+    'primary',
+    'primary_link',
+    'trunk',
+    'trunk_link',
+    'motorway',
+    'motorway_link',
+  ],
+};
 
 export const BASEMAP_GROUND_LAYER_IDS = [
   'green',
   'water',
-  ...ROAD_LAYERS.map(({ id }) => id),
+  ...Object.keys(ROAD_CLASSES),
 ];
 
 function buildWayStyle(lineColor: string, width: number): LineLayerStyle {
@@ -56,6 +44,25 @@ function buildWayStyle(lineColor: string, width: number): LineLayerStyle {
     lineJoin: 'round',
     lineWidth: buildWayWidth(width),
   };
+}
+
+/** Not a component, since a source passes its ID only to its direct children. */
+function renderRoadLayer(
+  id: keyof typeof ROAD_CLASSES,
+  colour: string,
+): ReactElement {
+  return (
+    <LineLayer
+      id={id}
+      sourceLayerID='road'
+      filter={[
+        'all',
+        ['==', ['geometry-type'], 'LineString'],
+        ['match', ['get', 'class'], ROAD_CLASSES[id], true, false],
+      ]}
+      style={buildWayStyle(colour, WAY_WIDTHS[id])}
+    />
+  );
 }
 
 /** Mapbox's street data in the palette's map colours. */
@@ -95,19 +102,10 @@ export const Basemap = memo(function Basemap(): ReactElement {
           minZoomLevel={15}
           style={{ fillColor: palette.divider, fillOpacity: 0.4 }}
         />
-        {ROAD_LAYERS.map(({ id, classes, width }) => (
-          <LineLayer
-            key={id}
-            id={id}
-            sourceLayerID='road'
-            filter={[
-              'all',
-              ['==', ['geometry-type'], 'LineString'],
-              ['match', ['get', 'class'], classes, true, false],
-            ]}
-            style={buildWayStyle(palette.mapRoad, width)}
-          />
-        ))}
+        {renderRoadLayer('path', palette.mapRoad)}
+        {renderRoadLayer('minorRoad', palette.mapRoad)}
+        {renderRoadLayer('middleRoad', palette.mapRoad)}
+        {renderRoadLayer('majorRoad', palette.mapRoad)}
         <SymbolLayer
           id='roadLabel'
           sourceLayerID='road'
