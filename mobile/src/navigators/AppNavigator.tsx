@@ -9,6 +9,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ReplaceWalkDialog } from 'components/walk/ReplaceWalkDialog';
 import { useAppSelector } from 'hooks/common/useStore';
+import { RecordingDetailScreen } from 'screens/library/RecordingDetailScreen';
 import { OnboardingScreen } from 'screens/onboarding/OnboardingScreen';
 import { RoutePreviewScreen } from 'screens/plan/RoutePreviewScreen';
 import { StartSearchScreen } from 'screens/plan/StartSearchScreen';
@@ -67,6 +68,10 @@ export function AppNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name='Tabs' component={MainTabs} />
             <Stack.Screen name='RoutePreview' component={RoutePreviewScreen} />
+            <Stack.Screen
+              name='RecordingDetail'
+              component={RecordingDetailScreen}
+            />
             <Stack.Screen name='Navigation' component={NavigationScreen} />
             <Stack.Screen name='WalkSummary' component={WalkSummaryScreen} />
             <Stack.Screen

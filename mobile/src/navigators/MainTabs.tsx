@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useUnseenSummary } from 'hooks/walk/useUnseenSummary';
 import { FavouritesScreen } from 'screens/library/FavouritesScreen';
+import { RecordingsScreen } from 'screens/library/RecordingsScreen';
 import { HomeScreen } from 'screens/plan/HomeScreen';
 import { SettingsScreen } from 'screens/settings/SettingsScreen';
 import { RecordingScreen } from 'screens/walk/RecordingScreen';
@@ -15,6 +16,7 @@ export function MainTabs(): ReactElement {
     <Tab.Navigator>
       <Tab.Screen name='Home' component={HomeScreen} />
       <Tab.Screen name='Favourites' component={FavouritesScreen} />
+      <Tab.Screen name='Recordings' component={RecordingsScreen} />
       <Tab.Screen name='Settings' component={SettingsScreen} />
       <Tab.Screen name='Recording' component={RecordingScreen} />
     </Tab.Navigator>

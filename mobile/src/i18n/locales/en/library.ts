@@ -62,16 +62,13 @@ export const recordings = {
   deleteMessage:
     'Its map and notes will be removed from all your phones. This can’t be undone.',
   dayDistance: '{{weekday}}: {{distance}}',
+  detailTitle: 'Walk',
   deleted: 'This walk has been deleted',
-  export: 'Share as GPX',
-  saveAsFavourite: 'Save as favourite route',
-  savedAsFavourite: 'Saved as a favourite route',
+  backToList: 'Back to Recordings',
   traceMissing: 'The map of this walk isn’t on this phone yet',
   traceMissingDetail:
     'It downloads as soon as Wend can connect. You can edit the notes then.',
-  addNote: 'Add note',
   editNote: 'Edit note',
-  noteLabel: 'Note',
   deleteNote: 'Delete note',
   deleteNoteTitle: 'Delete this note?',
 } as const;

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from 'components/ui/ActionButton';
+import { Notice } from 'components/ui/Notice';
+import { TextEntryDialog } from 'components/ui/TextEntryDialog';
+import { MAX_NOTE_LENGTH } from 'constants/limits';
+import { useAppDispatch } from 'hooks/common/useStore';
+import { changeNote } from 'store/library/libraryThunks';
+import type { Note } from 'types/domain';
+
+/** `text` is empty for a new note. */
+export type NoteDraft = Pick<Note, 'id' | 'recordingId' | 'text'>;
+
+interface Props {
+  note: NoteDraft;
+  onClose(): void;
+}
+
+/** Confirms a deletion inline, since iOS cannot reliably close two stacked modals at once. */
+export function NoteDialog({ note, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [deletionStatus, setDeletionStatus] = useState<'asking' | 'failed'>();
+  const isNew = note.text === '';
+
+  function writeText(text: string | null): Promise<void> {
+    return dispatch(
+      changeNote({ recordingId: note.recordingId, noteId: note.id, text }),
+    );
+  }
+
+  function deleteNote(): void {
+    writeText(null).then(onClose, () => setDeletionStatus('failed'));
+  }
+
+  return (
+    <TextEntryDialog
+      isMultiline
+      title={t(isNew ? 'walk.note.title' : 'recordings.editNote')}
+      fieldLabel={t('walk.note.field')}
+      initialText={note.text}
+      maxLength={MAX_NOTE_LENGTH}
+      submitLabel={t('common.save')}
+      onSubmit={writeText}
+      onClose={onClose}
+    >
+      {!isNew && !deletionStatus && (
+        <ActionButton
+          variant='destructiveLink'
+          label={t('recordings.deleteNote')}
+          onPress={() => setDeletionStatus('asking')}
+        />
+      )}
+      {deletionStatus && (
+        <Notice
+          tone='error'
+          icon='trash'
+          title={t(
+            deletionStatus === 'asking'
+              ? 'recordings.deleteNoteTitle'
+              : 'library.deleteFailed',
+          )}
+          action={{ label: t('common.delete'), onPress: deleteNote }}
+        />
+      )}
+    </TextEntryDialog>
+  );
+}

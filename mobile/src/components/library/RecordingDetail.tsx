@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from 'components/ui/IconButton';
+import { Notice } from 'components/ui/Notice';
+import { RecordingMapLayout } from 'components/walk/RecordingMapLayout';
+import { WalkReport } from 'components/walk/WalkReport';
+import type { LocalRecording } from 'database/library/recordingRepository';
+import { useGpxExport } from 'hooks/library/useGpxExport';
+import { useServices } from 'services/servicesContext';
+import type { RecordingPoint } from 'types/domain';
+import { formatWalkTitle } from 'utils/walk/recordingText';
+import { BackupNotice, findRefusal } from './BackupNotice';
+import { NoteDialog, type NoteDraft } from './NoteDialog';
+import { RecordingActions } from './RecordingActions';
+
+interface Props {
+  local: LocalRecording;
+  points: RecordingPoint[];
+}
+
+export function RecordingDetail({ local, points }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { generateId } = useServices();
+  const { exportRecording } = useGpxExport();
+  const [noteDraft, setNoteDraft] = useState<NoteDraft>();
+
+  const { hasTrace } = local;
+  const refusal = findRefusal([local]);
+  const notes = local.recording.notes.filter((note) => note.deletedAt === null);
+  const recording = { ...local.recording, notes, points };
+
+  return (
+    <>
+      <RecordingMapLayout
+        recording={recording}
+        corner={
+          hasTrace && (
+            <IconButton
+              variant='floating'
+              icon='share-outline'
+              label={t('routePreview.export')}
+              onPress={() =>
+                exportRecording(recording, formatWalkTitle(recording.startedAt))
+              }
+            />
+          )
+        }
+        footer={
+          <RecordingActions
+            recording={recording}
+            hasTrace={hasTrace}
+            onAddNote={() =>
+              setNoteDraft({
+                id: generateId(),
+                recordingId: recording.id,
+                text: '',
+              })
+            }
+          />
+        }
+      >
+        <WalkReport
+          recording={recording}
+          onNotePress={hasTrace ? setNoteDraft : undefined}
+        >
+          {refusal && <BackupNotice status={refusal} />}
+          {!hasTrace && (
+            <Notice
+              tone='info'
+              icon='cloud-download-outline'
+              title={t('recordings.traceMissing')}
+              detail={t('recordings.traceMissingDetail')}
+            />
+          )}
+        </WalkReport>
+      </RecordingMapLayout>
+      {noteDraft && (
+        <NoteDialog note={noteDraft} onClose={() => setNoteDraft(undefined)} />
+      )}
+    </>
+  );
+}

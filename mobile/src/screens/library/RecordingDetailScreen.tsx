@@ -1,0 +1,41 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SpotIllustration } from 'components/artwork/SpotIllustration';
+import { LoadFailureView } from 'components/library/LoadFailureView';
+import { RecordingDetail } from 'components/library/RecordingDetail';
+import { PageLayout } from 'components/ui/PageLayout';
+import { StatusView } from 'components/ui/StatusView';
+import { useGoBack } from 'hooks/common/useGoBack';
+import { useRecordingDetail } from 'hooks/library/useRecordingDetail';
+import type { StackParams } from 'types/navigation';
+
+export function RecordingDetailScreen({
+  route: { params },
+}: NativeStackScreenProps<StackParams, 'RecordingDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const detail = useRecordingDetail(params.recordingId);
+
+  if (detail.status === 'loaded') {
+    return <RecordingDetail local={detail.local} points={detail.points} />;
+  }
+  return (
+    <PageLayout title={t('recordings.detailTitle')} onBack={goBack}>
+      {detail.status === 'loading' && (
+        <StatusView isLoading title={t('common.loading')} />
+      )}
+      {detail.status === 'failed' && (
+        <LoadFailureView onRetry={detail.reloadRecording} />
+      )}
+      {detail.status === 'deleted' && (
+        <StatusView
+          illustration={<SpotIllustration subject='search' />}
+          title={t('recordings.deleted')}
+          action={{ label: t('recordings.backToList'), onPress: goBack }}
+        />
+      )}
+    </PageLayout>
+  );
+}
