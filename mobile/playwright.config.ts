@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import { STANDARD_PHONE } from './e2e/support/devices';
+
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
@@ -32,10 +34,9 @@ export default defineConfig({
     // Without a GPU, software compositing costs less than an emulated one.
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     locale: 'en-GB',
-    // A page that was launched offline counts as remote, and needs this to reach the backend.
-    permissions: ['local-network-access'],
     screenshot: 'only-on-failure',
     timezoneId: 'Europe/Helsinki',
+    viewport: STANDARD_PHONE.size,
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },

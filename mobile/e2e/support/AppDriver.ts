@@ -40,7 +40,7 @@ export class AppDriver {
 
   /** Starts the app, or restarts it with everything that it has stored. */
   async launch(): Promise<void> {
-    if (!this.cdpSession) await this.setDevice(STANDARD_PHONE);
+    await this.setSafeAreaInsets(STANDARD_PHONE.safeAreaInsets);
     const bundleResponse = this.page.waitForResponse(
       (response) => response.request().resourceType() === 'script',
       { timeout: 0 },
@@ -94,15 +94,11 @@ export class AppDriver {
 
   /** Airplane mode. The app's own files still load, as they do on a phone. */
   async goOffline(): Promise<void> {
-    const context = this.page.context();
-    await context.route(`${this.previewUrl}/**`, async (route) =>
-      route.fulfill({ response: await route.fetch({ timeout: 0 }) }),
-    );
-    await context.setOffline(true);
+    await this.emulateNetwork({ offline: true });
   }
 
   async goOnline(): Promise<void> {
-    await this.page.context().setOffline(false);
+    await this.emulateNetwork({ offline: false });
   }
 
   /** Skips `durationMs` and delivers the location fixes of that time. */
@@ -113,12 +109,9 @@ export class AppDriver {
     );
   }
 
-  async setDevice({ size, safeAreaInsets }: Device): Promise<void> {
-    this.cdpSession ??= await this.page.context().newCDPSession(this.page);
-    await this.page.setViewportSize(size);
-    await this.cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: safeAreaInsets,
-    });
+  async setSafeAreaInsets(insets: Device['safeAreaInsets']): Promise<void> {
+    const session = await this.getCdpSession();
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
 
   /** The topmost screen's map. */
@@ -131,5 +124,32 @@ export class AppDriver {
       'data-drawn-lines',
       new RegExp(`\\b${lineId}\\b`),
     );
+  }
+
+  /** Playwright's `setOffline` would also block the preview's own files. */
+  private async emulateNetwork({
+    offline,
+  }: {
+    offline: boolean;
+  }): Promise<void> {
+    const session = await this.getCdpSession();
+    const conditions = {
+      offline,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    };
+    const urlPattern = `*://${new URL(this.apiUrl).host}/*`;
+    await session.send('Network.enable');
+    await session.send('Network.emulateNetworkConditionsByRule', {
+      matchedNetworkConditions: offline ? [{ ...conditions, urlPattern }] : [],
+    });
+    await session.send('Network.overrideNetworkState', conditions);
+  }
+
+  private async getCdpSession(): Promise<CDPSession> {
+    return (this.cdpSession ??= await this.page
+      .context()
+      .newCDPSession(this.page));
   }
 }

@@ -23,7 +23,12 @@ export async function captureScreen(
 ): Promise<void> {
   const images: Buffer[] = [];
   for (const { device, colorScheme } of VARIANTS) {
-    await app.setDevice(device);
+    if (app.page.viewportSize()?.width !== device.size.width) {
+      // The web reports a new layout for a resize but not for new padding, so the insets go first.
+      await app.setSafeAreaInsets(device.safeAreaInsets);
+      await waitUntilSettled(app.page);
+      await app.page.setViewportSize(device.size);
+    }
     await app.page.emulateMedia({ colorScheme });
     await waitUntilSettled(app.page);
     const { width, height } = device.size;
