@@ -19,18 +19,13 @@ export function LocationSection({
 }: {
   controls: DevControls;
 }): ReactElement {
-  const { clock, locationSimulator, store } = controls;
+  const { locationSimulator, store } = controls;
   const { walker } = locationSimulator;
 
   function startWalking(): void {
     const route = selectActiveWalk(store.getState())?.route;
     if (route) walker.followPath(route.geometry, WALKING_SPEED_KMH);
     else walker.walkStraight(WALKING_SPEED_KMH);
-  }
-
-  function skipMinutes(minutes: number): void {
-    clock.advance(minutes * 60_000);
-    void locationSimulator.deliverFixes();
   }
 
   function changePermission(permission: SimulatedPermission): void {
@@ -51,7 +46,7 @@ export function LocationSection({
           <PanelButton
             key={minutes}
             label={`Skip ${minutes} min`}
-            onPress={() => skipMinutes(minutes)}
+            onPress={() => controls.advanceClock(minutes * 60_000)}
           />
         ))}
       </PanelSection>

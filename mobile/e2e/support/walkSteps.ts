@@ -1,0 +1,100 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { Route } from '../../src/types/domain';
+import type { AppDriver } from './AppDriver';
+import { dragSliderTo, tapToGenerate } from './planSteps';
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Reads the number of the metric whose label matches `label`. */
+export async function readMetric(page: Page, label: string): Promise<number> {
+  const metric = page
+    .getByLabel(new RegExp(`^${label}: `))
+    .filter({ visible: true });
+  return parseFloat((await metric.getAttribute('aria-label'))!.split(': ')[1]);
+}
+
+export async function openRecordingTab(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Record a walk' }).click();
+}
+
+/** Waits for the location updates, so that the simulator covers all of the time skipped next. */
+export async function waitForUpdates(page: Page): Promise<void> {
+  await page.waitForFunction(() => wendDev.locationSimulator.checkIsUpdating());
+}
+
+export async function startRecording(page: Page): Promise<void> {
+  await openRecordingTab(page);
+  await getButton(page, 'Start').click();
+  await waitForUpdates(page);
+}
+
+/** Generates a route from Home and starts it. */
+export async function startNavigation(
+  page: Page,
+  distanceKm = 3,
+): Promise<Route> {
+  await dragSliderTo(page, distanceKm);
+  const route = await tapToGenerate(page);
+  await getButton(page, 'Start').click();
+  await waitForUpdates(page);
+  return route;
+}
+
+export async function followRoute(
+  app: AppDriver,
+  seconds: number,
+  speedKmh = 5,
+): Promise<void> {
+  await app.page.evaluate((speed) => {
+    const { geometry } = wendDev.store.getState().walk.active!.route!;
+    wendDev.locationSimulator.walker.followPath(geometry, speed);
+  }, speedKmh);
+  await app.advanceClock(seconds * 1000);
+}
+
+export async function walkStraight(
+  app: AppDriver,
+  seconds: number,
+  { speedKmh = 5, bearingDegrees = 0 } = {},
+): Promise<void> {
+  await app.page.evaluate(
+    ([speed, bearing]) =>
+      wendDev.locationSimulator.walker.walkStraight(speed, bearing),
+    [speedKmh, bearingDegrees],
+  );
+  await app.advanceClock(seconds * 1000);
+}
+
+export async function leaveRoute(
+  app: AppDriver,
+  distanceM: number,
+  seconds: number,
+): Promise<void> {
+  await app.page.evaluate(
+    (distance) => wendDev.locationSimulator.walker.leavePath(distance),
+    distanceM,
+  );
+  await app.advanceClock(seconds * 1000);
+}
+
+export async function standStill(
+  app: AppDriver,
+  seconds: number,
+): Promise<void> {
+  await app.page.evaluate(() => wendDev.locationSimulator.walker.standStill());
+  await app.advanceClock(seconds * 1000);
+}
+
+export async function addNote(page: Page, text: string): Promise<void> {
+  await getButton(page, 'Add note').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill(text);
+  await getButton(page, 'Save note').click();
+  await expect(getButton(page, 'Save note')).toBeHidden();
+}
