@@ -2,14 +2,12 @@
 
 import logging
 import signal
-from logging.config import dictConfig
 
 import click
 from werkzeug.serving import make_server
 
 from dev.app import create_dev_app
 from dev.logins import FREE_EMAIL, SUBSCRIBER_EMAIL
-from wend.core.logs import LOGGING_CONFIG
 from wend.settings import DataSettings
 
 
@@ -20,9 +18,8 @@ def serve(host: str, port: int) -> None:
     """Serve the API with stand-ins, from WEND_DATA_DIRECTORY."""
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, signal.default_int_handler)
-    dictConfig(LOGGING_CONFIG)
-    for logger_name in ("werkzeug", "celery"):
-        logging.getLogger(logger_name).setLevel(logging.WARNING)
+    # A line for each request would bury the sign-in codes.
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
     server = make_server(host, port, create_dev_app(DataSettings()), threaded=True)
     click.echo(f"Wend dev backend: http://{host}:{server.port}")

@@ -23,9 +23,10 @@ class DevIdentityProvider:
     """Issues identity tokens for any address, signed with a key made for this process."""
 
     def __init__(self) -> None:
-        self._private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+        private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+        self._signing_key = jwt.Key.load(private_key, "RS256")
         self.public_jwk = {
-            **RSAAlgorithm.to_jwk(self._private_key.public_key(), as_dict=True),
+            **RSAAlgorithm.to_jwk(private_key.public_key(), as_dict=True),
             "kid": KEY_ID,
         }
 
@@ -51,7 +52,7 @@ class DevIdentityProvider:
             **overrides,
         }
         present_claims = {name: value for name, value in claims.items() if value is not None}
-        return jwt.encode(present_claims, self._private_key, "RS256", headers={"kid": KEY_ID})
+        return jwt.encode(present_claims, self._signing_key, headers={"kid": KEY_ID})
 
 
 class DevAppleTokenClient:

@@ -4,16 +4,15 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 
 from flask import Flask
-from flask_socketio import SocketIO
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from wend.api import create_api
 from wend.auth.sockets import authenticate_socket
 from wend.auth.tasks import revoke_apple_tokens
 from wend.core.database import init_database
+from wend.core.events import init_events
 from wend.core.logs import init_request_logging
 from wend.core.rate_limits import init_rate_limits
-from wend.core.request_bodies import DEFAULT_MAX_BODY_BYTES
 from wend.core.task_queue import init_task_queue
 from wend.files.tasks import purge_files
 from wend.retention.tasks import delete_expired_credentials, delete_unused_routes
@@ -56,20 +55,8 @@ def create_app(config: AppConfig, services: Services) -> Flask:
     init_database(app, config.database_url)
     init_rate_limits(app, is_enabled=config.has_rate_limits, redis_url=config.redis_url)
     init_task_queue(app, config.redis_url, TASK_INTERVALS)
-    _init_socket(app, config)
+    init_events(app, authenticate_socket, config.redis_url, config.socket_origins)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=config.proxy_count, x_proto=config.proxy_count
     )
     return app
-
-
-def _init_socket(app: Flask, config: AppConfig) -> None:
-    socketio = SocketIO()
-    socketio.on_event("connect", authenticate_socket)
-    socketio.init_app(
-        app,
-        async_mode="threading",
-        message_queue=config.redis_url,
-        cors_allowed_origins=config.socket_origins,
-        max_http_buffer_size=DEFAULT_MAX_BODY_BYTES,
-    )

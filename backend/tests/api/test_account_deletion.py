@@ -3,6 +3,7 @@ from dataclasses import replace
 import pytest
 from sqlalchemy import delete
 
+from benchmarks.api.processes import find_free_port
 from tests.api.support.factories import (
     create_favourite,
     create_generation_request,
@@ -13,7 +14,6 @@ from tests.api.support.factories import (
 )
 from tests.api.support.helpers import (
     count_rows,
-    find_free_port,
     get_error,
     run_concurrently,
     run_task,

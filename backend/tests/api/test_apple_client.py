@@ -57,8 +57,7 @@ def test_client_secret_is_signed_with_the_teams_key(apple):
 
     secret = jwt.decode_complete(
         apple.form["client_secret"],
-        PRIVATE_KEY.public_key(),
-        ["ES256"],
+        jwt.Key.load(PRIVATE_KEY.public_key(), "ES256"),
         audience="https://appleid.apple.com",
         issuer="TEAM",
     )

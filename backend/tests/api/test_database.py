@@ -1,15 +1,17 @@
-from flask_migrate import check, downgrade, upgrade
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from flask_migrate import downgrade, upgrade
 from sqlalchemy import inspect, text
 
 from wend.core.database import db
 from wend.migration import create_migration_app
 
 
-def test_migrations_match_the_models(database_url, capsys):
+def test_migrations_match_the_models(database_url):
     with create_migration_app(database_url).app_context():
-        check()
+        context = MigrationContext.configure(db.session.connection())
 
-    assert "No new upgrade operations detected" in capsys.readouterr().out
+        assert compare_metadata(context, db.metadata) == []
 
 
 def test_migrations_can_be_reversed(tmp_path):

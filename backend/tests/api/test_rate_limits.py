@@ -2,7 +2,8 @@ from dataclasses import replace
 
 import pytest
 
-from tests.api.support.helpers import find_free_port, get_error
+from benchmarks.api.processes import find_free_port
+from tests.api.support.helpers import get_error
 
 
 @pytest.fixture

@@ -6,8 +6,8 @@ import boto3
 import pytest
 from moto.server import ThreadedMotoServer
 
+from benchmarks.api.processes import find_free_port
 from tests.api.support.factories import create_recording
-from tests.api.support.helpers import find_free_port
 from wend.services.storage import S3FileStorage, S3Settings, StorageError
 
 

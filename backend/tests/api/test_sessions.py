@@ -62,7 +62,9 @@ def test_tokens_are_not_interchangeable(walker):
     assert swapped.refresh_tokens().status_code == 401
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("k" * 32, "HS256"), "HS256"), (None, "none")]
+)
 def test_token_without_the_servers_signature_is_refused(walker, key, algorithm):
     claims = jwt.decode(walker.tokens["accessToken"], options={"verify_signature": False})
     forged = replace(walker, tokens={"accessToken": jwt.encode(claims, key, algorithm)})

@@ -3,7 +3,7 @@ from email import message_from_bytes
 import pytest
 from aiosmtpd.controller import Controller
 
-from tests.api.support.helpers import find_free_port
+from benchmarks.api.processes import find_free_port
 from wend.services.email import EmailDeliveryError, SmtpEmailSender, SmtpSettings
 
 

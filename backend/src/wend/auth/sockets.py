@@ -1,6 +1,7 @@
 """Authentication of Socket.IO connections."""
 
-from flask_socketio import ConnectionRefusedError, join_room
+from flask_socketio import join_room
+from socketio.exceptions import ConnectionRefusedError
 
 from wend.auth.sessions import authenticate_access_token
 from wend.core.errors import ErrorCode

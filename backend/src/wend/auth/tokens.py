@@ -15,8 +15,6 @@ from wend.services.container import get_current_time
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 
-_ALGORITHM = "HS256"
-
 
 class TokenType(StrEnum):
     ACCESS = "access"
@@ -41,9 +39,7 @@ def decode_token(token: str, token_type: TokenType) -> TokenClaims | None:
     """Return the claims, or None unless `token` is an unexpired token of `token_type`."""
     try:
         # Expiry is checked below, against the injected clock.
-        claims = jwt.decode(
-            token, _derive_signing_key(token_type), [_ALGORITHM], options={"verify_exp": False}
-        )
+        claims = jwt.decode(token, _derive_signing_key(token_type), options={"verify_exp": False})
     except jwt.PyJWTError:
         return None
     if claims["exp"] <= get_current_time().timestamp():
@@ -58,8 +54,8 @@ def _encode_token(session: SessionRow, token_type: TokenType, lifetime: timedelt
         "gen": session.generation,
         "exp": get_current_time() + lifetime,
     }
-    return jwt.encode(claims, _derive_signing_key(token_type), _ALGORITHM)
+    return jwt.encode(claims, _derive_signing_key(token_type))
 
 
-def _derive_signing_key(token_type: TokenType) -> str:
-    return compute_keyed_hash("token signing key", token_type)
+def _derive_signing_key(token_type: TokenType) -> jwt.Key:
+    return jwt.Key.from_secret(compute_keyed_hash("token signing key", token_type), "HS256")

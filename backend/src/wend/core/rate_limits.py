@@ -6,13 +6,14 @@ from flask import Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
+from wend.core.redis_options import REDIS_OPTIONS
+
 CODES_PER_EMAIL = "5 per 15 minutes; 20 per day"
 CODES_PER_CLIENT = "20 per minute; 100 per hour"
 SIGN_INS_PER_CLIENT = "30 per minute; 300 per hour"
 ROUTES_PER_USER = "300 per minute"
 
 IPV6_CLIENT_PREFIX_LENGTH = 64
-REDIS_TIMEOUT_SECONDS = 0.5
 
 
 def get_client_key() -> str:
@@ -30,10 +31,7 @@ def init_rate_limits(app: Flask, *, is_enabled: bool, redis_url: str | None) -> 
     app.config.update(
         RATELIMIT_ENABLED=is_enabled,
         RATELIMIT_STORAGE_URI=redis_url or "memory://",
-        RATELIMIT_STORAGE_OPTIONS={
-            "socket_timeout": REDIS_TIMEOUT_SECONDS,
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-        },
+        RATELIMIT_STORAGE_OPTIONS=dict(REDIS_OPTIONS),
         # While Redis is down, each process counts for itself.
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
     )

@@ -9,7 +9,7 @@ from celery import Celery, Task
 from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 
-BROKER_TIMEOUT_SECONDS = 1
+from wend.core.redis_options import REDIS_OPTIONS
 
 BackgroundTask: TypeAlias = "Task[[], None]"
 
@@ -31,13 +31,9 @@ def init_task_queue(
 
     celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
-        broker_url=broker_url or "memory://",
+        broker_url=broker_url or "memory://localhost",
         broker_connection_max_retries=None,
-        broker_transport_options={
-            "max_retries": 0,
-            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
-            "socket_timeout": BROKER_TIMEOUT_SECONDS,
-        },
+        broker_transport_options={**REDIS_OPTIONS, "max_retries": 0},
         task_always_eager=broker_url is None,
         task_ignore_result=True,
         task_publish_retry=False,

@@ -5,7 +5,6 @@ from typing import Protocol
 
 import jwt
 import requests
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BaseModel, SecretStr, field_validator
 
 from wend.services.identity import InvalidIdentityTokenError, ProviderUnavailableError
@@ -33,7 +32,10 @@ class AppleSettings(BaseModel):
     @field_validator("private_key")
     @classmethod
     def check_private_key(cls, private_key: SecretStr) -> SecretStr:
-        load_pem_private_key(private_key.get_secret_value().encode(), password=None)
+        try:
+            jwt.Key.load(private_key.get_secret_value(), "ES256")
+        except jwt.InvalidKeyError as error:
+            raise ValueError("private_key must be the text of Apple's .p8 file") from error
         return private_key
 
 
@@ -72,5 +74,5 @@ class HttpAppleTokenClient:
             "iat": issued_at,
             "exp": issued_at + CLIENT_SECRET_LIFETIME_SECONDS,
         }
-        private_key = self._settings.private_key.get_secret_value()
-        return jwt.encode(claims, private_key, "ES256", headers={"kid": self._settings.key_id})
+        private_key = jwt.Key.load(self._settings.private_key.get_secret_value(), "ES256")
+        return jwt.encode(claims, private_key, headers={"kid": self._settings.key_id})

@@ -1,4 +1,3 @@
-import socket
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Barrier, Thread
@@ -52,8 +51,3 @@ def serve_app(app):
         yield f"http://127.0.0.1:{server.port}"
     finally:
         server.shutdown()
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]
