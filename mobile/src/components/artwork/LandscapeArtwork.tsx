@@ -10,7 +10,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Fills its box and crops the sky. Every scene but `paywall` ends in the page colour. */
+/** Fills its box by cropping. Every scene but `paywall` ends in the page colour. */
 export function LandscapeArtwork({ scene, style }: Props): ReactElement {
   const palette = usePalette();
   return (
@@ -20,7 +20,6 @@ export function LandscapeArtwork({ scene, style }: Props): ReactElement {
           xml={drawLandscape(scene, palette)}
           width='100%'
           height='100%'
-          preserveAspectRatio='xMidYMax slice'
         />
       </View>
     </View>

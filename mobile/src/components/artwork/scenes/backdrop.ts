@@ -10,9 +10,7 @@ import {
 import { drawGradient, type Markup, type Point } from '../drawing/svg';
 import { getSceneColours } from './sceneColours';
 
-// A shorter box crops the sky, so each subject stays in the lowest 260 units.
 export const SCENE_WIDTH = 390;
-export const SCENE_HEIGHT = 460;
 
 export function drawSky(
   palette: Palette,

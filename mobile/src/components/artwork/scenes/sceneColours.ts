@@ -43,7 +43,7 @@ const DAY_COLOURS: SceneColours = {
   highlight: '#FFF6E2',
   accent: ['#F07F45', '#DE6430'],
   building: {
-    wall: ['#FFF8E8', '#EBD9B6'],
+    wall: ['#FFF8E8', '#E2C79A'],
     roof: ['#E9703A', '#C9552A'],
     window: '#24483A',
   },

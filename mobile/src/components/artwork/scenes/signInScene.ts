@@ -19,7 +19,7 @@ export function drawSignInScene(palette: Palette): Markup[] {
   const colours = getSceneColours(palette.isDark);
   const { hills, trunk } = colours;
   return [
-    drawSky(palette, [268, 186], 42),
+    drawSky(palette, [268, 220], 39),
     drawMountains(
       [
         [372, 268, 76],
