@@ -174,7 +174,7 @@ test.describe('with location allowed', () => {
     await expect(getButton(page, 'Finish')).toBeVisible();
     expect(
       await page.evaluate(
-        () => wendDev.store.getState().library.recordings.itemCount,
+        () => wendDev.store.getState().library.summary?.recordings.itemCount,
       ),
     ).toBe(1);
   });

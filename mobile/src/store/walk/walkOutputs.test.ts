@@ -1,0 +1,104 @@
+import { appForegrounded } from 'store/lifecycle';
+import { buildRoute } from 'test/factories';
+import { createGuidedRoute } from 'test/simulatedWalks';
+import { parsePath } from 'test/trackerDriver';
+import { flushTasks, signInWalkApp } from 'test/walkApp';
+import type { Preferences } from 'types/domain';
+import { startWalk } from './walkCommands';
+
+const ROUTE = buildRoute(
+  createGuidedRoute(parsePath('0,0 200,0 200,1800'), {
+    instructions: [
+      {
+        type: 'left',
+        pointIndex: 1,
+        streetName: 'Meadow Path',
+        previousStreetName: null,
+      },
+    ],
+  }),
+);
+
+async function walkToTurn(preferences?: Partial<Preferences>) {
+  const app = await signInWalkApp(preferences);
+  await app.dispatch(startWalk(ROUTE));
+  await app.walk('0,0 195,0');
+  return app.services;
+}
+
+describe('cues', () => {
+  it.each([
+    ['km', 'In 40 metres: Turn left onto Meadow Path'],
+    ['mi', 'In 130 feet: Turn left onto Meadow Path'],
+  ] as const)(
+    'speaks a turn in the units of %s',
+    async (units, expectedText) => {
+      const { speech } = await walkToTurn({ units });
+      expect(speech.speakText.mock.calls).toEqual([[expectedText]]);
+    },
+  );
+
+  it('only vibrates while muted', async () => {
+    const { speech, haptics } = await walkToTurn({ voiceCuesEnabled: false });
+    expect(speech.speakText).not.toHaveBeenCalled();
+    expect(haptics.playPattern.mock.calls).toEqual([['turn']]);
+  });
+});
+
+describe('live activity', () => {
+  it('shows elapsed time, distance and remaining distance', async () => {
+    const { liveActivity } = await walkToTurn();
+    expect(liveActivity.update).toHaveBeenLastCalledWith({
+      title: 'Following your route',
+      subtitle: expect.stringMatching(/^02:20 · 0\.1[89] km · 1\.8 km left$/),
+      progress: expect.closeTo(0.09, 1),
+    });
+  });
+
+  it('is updated once every 5 s', async () => {
+    const { liveActivity } = await walkToTurn();
+    expect(liveActivity.update).toHaveBeenCalledTimes(140 / 5);
+  });
+
+  it('does not hold up the walk while its start waits for a prompt', async () => {
+    const app = await signInWalkApp();
+    app.services.liveActivity.start.mockReturnValue(
+      new Promise(() => undefined),
+    );
+    await app.dispatch(startWalk(null));
+    await app.walk('0,0 100,0');
+    expect(app.getWalk()!.status.distanceM).toBeGreaterThan(80);
+  });
+
+  it.each([
+    [10, 1],
+    [90, 2],
+  ])(
+    'on a return to the app after %i min has started %i times',
+    async (minutes, expectedCount) => {
+      const app = await signInWalkApp({ autoRecord: true });
+      app.services.clock.nowMs += minutes * 60_000;
+      app.dispatch(appForegrounded());
+      await flushTasks();
+      expect(app.services.liveActivity.start).toHaveBeenCalledTimes(
+        expectedCount,
+      );
+    },
+  );
+});
+
+describe('location updates that fail to start', () => {
+  it('are reported, and retried on return to the app', async () => {
+    const app = await signInWalkApp();
+    app.services.locationProvider.startUpdates.mockRejectedValueOnce(
+      new Error('Disabled'),
+    );
+    await app.dispatch(startWalk(null));
+    expect(app.store.getState().walk.hasUpdatesFailed).toBe(true);
+
+    app.dispatch(appForegrounded());
+    await flushTasks();
+
+    expect(app.store.getState().walk.hasUpdatesFailed).toBe(false);
+  });
+});

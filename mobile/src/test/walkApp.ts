@@ -1,0 +1,75 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { selectActiveWalk, selectUnsavedWalks } from 'store/walk/walkSlice';
+import type { Preferences } from 'types/domain';
+import type { LocationFix } from 'types/location';
+import type { TestServices } from './createTestServices';
+import {
+  createSignedInStore,
+  launchStore,
+  type TestApp,
+} from './createTestStore';
+import {
+  simulateStanding,
+  simulateWalk,
+  type GridPoint,
+} from './simulatedWalks';
+import { parsePath } from './trackerDriver';
+
+export function setAppState(appState: AppStateStatus) {
+  AppState.currentState = appState;
+}
+
+// Only the walk's tick is faked, so that a "killed" store stays silent.
+beforeEach(() => {
+  jest.spyOn(global, 'setInterval').mockReturnValue(0 as never);
+  setAppState('active');
+});
+
+/** Lets listeners and queued tasks run to their end. */
+export function flushTasks() {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
+function createWalkApp({ store, services }: TestApp) {
+  async function deliverEach(fixes: LocationFix[]) {
+    for (const fix of fixes) {
+      services.clock.nowMs = fix.timestampMs;
+      await services.locationProvider.emitFixes([fix]);
+    }
+    await flushTasks();
+  }
+
+  return {
+    store,
+    services,
+    dispatch: store.dispatch,
+    getWalk: () => selectActiveWalk(store.getState()),
+    getUnsavedWalks: () => selectUnsavedWalks(store.getState()),
+    walk: (path: string) =>
+      deliverEach(
+        simulateWalk(parsePath(path), { startMs: services.clock.nowMs }),
+      ),
+    stand: (point: GridPoint, seconds: number) =>
+      deliverEach(
+        simulateStanding(point, seconds, { startMs: services.clock.nowMs }),
+      ),
+  };
+}
+
+export async function signInWalkApp(
+  preferences?: Partial<Preferences>,
+  services?: TestServices,
+) {
+  const app = await createSignedInStore({ preferences, services });
+  await flushTasks();
+  return createWalkApp(app);
+}
+
+/** Starts a new process on the same phone, with the call counts of its services at zero. */
+export async function relaunchWalkApp(services: TestServices) {
+  jest.clearAllMocks();
+  const app = await launchStore(services);
+  await flushTasks();
+  return createWalkApp(app);
+}
