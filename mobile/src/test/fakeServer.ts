@@ -56,7 +56,7 @@ export function createFakeServer(): FakeServer {
     if (!server.isReachable || !handler) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const { status = 200, data } = await handler(request);
+    const { status = 200, data = '' } = await handler(request);
     const response = { status, data, config, statusText: '', headers: {} };
     if (status < 400) return response;
     throw new AxiosError(`Status ${status}`, undefined, config, null, response);

@@ -1,4 +1,4 @@
-import initSqlJs, { type Database } from 'sql.js/dist/sql-asm.js';
+import initSqlJs, { type Database } from 'sql.js/dist/sql-wasm-inline.js';
 
 import type {
   SqliteConnection,

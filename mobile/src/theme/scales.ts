@@ -21,6 +21,9 @@ export const CORNER = {
 
 export const SIZE = { touchTarget: 44, button: 54 } as const;
 
+/** On a narrower phone, dense rows take the next smaller text style. */
+export const MIN_FULL_SIZE_WIDTH = 390;
+
 export const FONT = {
   medium: 'PlusJakartaSans_500Medium',
   bold: 'PlusJakartaSans_700Bold',

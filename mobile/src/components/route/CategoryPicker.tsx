@@ -7,7 +7,13 @@ import { Icon } from 'components/ui/Icon';
 import { Touchable } from 'components/ui/Touchable';
 import { CATEGORIES, CATEGORY_ICONS } from 'constants/categories';
 import { useServices } from 'services/servicesContext';
-import { CORNER, SPACE, useStyles, type Palette } from 'theme';
+import {
+  CORNER,
+  MIN_FULL_SIZE_WIDTH,
+  SPACE,
+  useStyles,
+  type Palette,
+} from 'theme';
 import type { Category } from 'types/domain';
 
 const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
@@ -26,11 +32,14 @@ export function CategoryPicker({
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const { haptics } = useServices();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const flexBasis =
     columnCount === 2 || fontScale > MAX_THREE_COLUMN_FONT_SCALE
       ? '45%'
       : '30%';
+
+  const labelVariant =
+    width < MIN_FULL_SIZE_WIDTH ? 'footnoteBold' : 'detailBold';
 
   function toggleCategory(toggledCategory: Category): void {
     haptics.playPattern('selection');
@@ -55,8 +64,8 @@ export function CategoryPicker({
             onPress={() => toggleCategory(category)}
             style={[styles.chip, { flexBasis }, isSelected && styles.selected]}
           >
-            <Icon name={CATEGORY_ICONS[category]} size={15} colour={category} />
-            <AppText variant='detailBold' maxFontSizeMultiplier={1.6}>
+            <Icon name={CATEGORY_ICONS[category]} size={14} colour={category} />
+            <AppText variant={labelVariant} maxFontSizeMultiplier={1.6}>
               {label}
             </AppText>
           </Touchable>

@@ -5,11 +5,9 @@ import { useWindowDimensions } from 'react-native';
 import { Metric } from 'components/ui/Metric';
 import { MetricRow } from 'components/ui/MetricRow';
 import { useFormat } from 'hooks/common/useFormat';
+import { MIN_FULL_SIZE_WIDTH } from 'theme';
 import type { Route } from 'types/domain';
 import { formatDuration, formatPercentage } from 'utils/format';
-
-/** Four full-size figures need this many points to share one line. */
-const MIN_FULL_SIZE_WIDTH = 390;
 
 export function RouteMetrics({ route }: { route: Route }): ReactElement {
   const { t } = useTranslation();

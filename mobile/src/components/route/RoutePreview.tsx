@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FavouriteStar } from 'components/library/FavouriteStar';
 import { WalkMap } from 'components/map/WalkMap';
 import { GenerationNotice } from 'components/plan/GenerationNotice';
 import { ActionButton } from 'components/ui/ActionButton';
@@ -12,7 +13,6 @@ import { MapSheet } from 'components/ui/MapSheet';
 import { Notice } from 'components/ui/Notice';
 import { useGoBack } from 'hooks/common/useGoBack';
 import { useGpxExport } from 'hooks/library/useGpxExport';
-import { useRouteFavourite } from 'hooks/library/useRouteFavourite';
 import { useStartNavigation } from 'hooks/walk/useStartNavigation';
 import { SIZE, SPACE } from 'theme';
 import type { Route } from 'types/domain';
@@ -37,7 +37,6 @@ export function RoutePreview({
   const goBack = useGoBack();
   const startNavigation = useStartNavigation();
   const { exportRoute } = useGpxExport();
-  const { isSaved, toggleFavourite } = useRouteFavourite(route);
   const [sheetHeight, setSheetHeight] = useState(0);
   const controlsTop = insets.top + SPACE.x2;
 
@@ -73,13 +72,7 @@ export function RoutePreview({
           <>
             <GenerationNotice />
             <View style={styles.actions}>
-              <IconButton
-                variant='filled'
-                icon={isSaved ? 'star' : 'star-outline'}
-                colour={isSaved ? 'action' : 'text'}
-                label={t(isSaved ? 'routePreview.unsave' : 'routePreview.save')}
-                onPress={toggleFavourite}
-              />
+              <FavouriteStar route={route} />
               <ActionButton
                 variant='secondary'
                 icon='shuffle'

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { WendLogo } from 'components/artwork/WendLogo';
+import { LegalLink } from 'components/settings/LegalLink';
 import { ActionButton } from 'components/ui/ActionButton';
 import { AppText } from 'components/ui/AppText';
 import { ArtworkPage } from 'components/ui/ArtworkPage';
@@ -14,7 +14,8 @@ import type { EmailForm } from 'hooks/signIn/useEmailForm';
 import { useNativeSignIn } from 'hooks/signIn/useNativeSignIn';
 import { useServices } from 'services/servicesContext';
 import { selectHasSessionExpired } from 'store/session/sessionSlice';
-import { SIZE, SPACE, usePalette } from 'theme';
+import { SPACE, usePalette } from 'theme';
+import { Wordmark } from './Wordmark';
 
 export function EmailStep({ form }: { form: EmailForm }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function EmailStep({ form }: { form: EmailForm }): ReactElement {
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
 
   return (
-    <ArtworkPage scene='signIn' corner={<WendLogo size={SIZE.touchTarget} />}>
+    <ArtworkPage scene='signIn' corner={<Wordmark />}>
       <AppText role='heading' variant='hero'>
         {t('signIn.headline')}
       </AppText>
@@ -64,10 +65,20 @@ export function EmailStep({ form }: { form: EmailForm }): ReactElement {
       {native.errorMessage ? (
         <FieldError message={native.errorMessage} />
       ) : null}
+      <View style={styles.legalLinks}>
+        <LegalLink screenName='Terms' />
+        <LegalLink screenName='Privacy' />
+      </View>
     </ArtworkPage>
   );
 }
 
 const styles = StyleSheet.create({
+  legalLinks: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACE.x8,
+    marginVertical: -SPACE.x2,
+  },
   tagline: { marginTop: -SPACE.x1, marginBottom: SPACE.x2 },
 });

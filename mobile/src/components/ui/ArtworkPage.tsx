@@ -1,10 +1,13 @@
-import type {
-  ComponentProps,
-  PropsWithChildren,
-  ReactElement,
-  ReactNode,
+import {
+  useEffect,
+  useRef,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
 } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -25,10 +28,20 @@ interface Props extends PropsWithChildren {
 export function ArtworkPage({ scene, corner, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const cornerTop = insets.top + SPACE.x2;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The field and its button are at the end of the page.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.page}>
       <ScrollView
+        ref={scrollViewRef}
         bounces={false}
         keyboardShouldPersistTaps='handled'
         contentContainerStyle={styles.scrollContent}

@@ -14,6 +14,7 @@ interface Props extends PropsWithChildren {
   cancelLabel?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -26,6 +27,7 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive = false,
   isBusy = false,
+  isConfirmDisabled = false,
   onConfirm,
   onCancel,
   children,
@@ -41,6 +43,7 @@ export function ConfirmDialog({
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
           isBusy={isBusy}
+          isDisabled={isConfirmDisabled}
           onPress={onConfirm}
         />
         <ActionButton

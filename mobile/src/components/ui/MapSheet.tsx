@@ -100,7 +100,11 @@ export function MapSheet({
         </BottomSheet>
       </View>
       <View
-        style={[styles.footer, { paddingBottom: bottomPadding }]}
+        style={[
+          styles.footer,
+          isExpandable && styles.dividedFooter,
+          { paddingBottom: bottomPadding },
+        ]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         {footer}
@@ -154,6 +158,9 @@ const buildStyles = (palette: Palette) =>
       gap: SPACE.x2,
       paddingHorizontal: SPACE.side,
       paddingTop: SPACE.x3,
+      borderTopWidth: 1,
+      borderTopColor: palette.card,
       backgroundColor: palette.card,
     },
+    dividedFooter: { borderTopColor: palette.divider },
   });

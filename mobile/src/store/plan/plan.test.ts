@@ -95,7 +95,11 @@ it('regenerates a route made from a short recording at the minimum distance', as
 
 it('restores the manual start of a user who denies location', async () => {
   const { services } = await createPlanningStore();
-  services.locationProvider.permission.access = 'denied';
+  services.locationProvider.permission = {
+    access: 'denied',
+    isPrecise: false,
+    canAskAgain: false,
+  };
 
   const { store } = await launchStore(services);
 

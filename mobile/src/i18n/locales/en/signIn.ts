@@ -1,4 +1,5 @@
 export const signIn = {
+  appName: 'Wend',
   headline: 'A new walk,\nevery time.',
   tagline: 'Pick a distance. Wend finds the way past the places you like.',
   emailLabel: 'E-mail address',
