@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from wend.auth.hashing import compute_keyed_hash
 from wend.auth.models import DeletedAccountRow, SessionRow
@@ -11,6 +11,8 @@ from wend.auth.tokens import REFRESH_TOKEN_LIFETIME, TokenType, create_token_pai
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.services.container import get_current_time
+
+_SELECT_USER_ID = select(SessionRow.user_id).filter_by(id=bindparam("session_id"))
 
 
 def start_session(user_id: UUID) -> TokenPair:
@@ -26,7 +28,7 @@ def authenticate_access_token(access_token: str) -> UUID | None:
     claims = decode_token(access_token, TokenType.ACCESS)
     if claims is None:
         return None
-    return db.session.scalar(select(SessionRow.user_id).filter_by(id=claims.session_id))
+    return db.session.scalar(_SELECT_USER_ID, {"session_id": claims.session_id})
 
 
 def refresh_session(refresh_token: str) -> TokenPair:

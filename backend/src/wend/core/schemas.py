@@ -31,19 +31,18 @@ class Schema(BaseModel):
 
 
 def _convert_to_utc(value: datetime) -> datetime:
-    if not EPOCH <= value < MAX_TIMESTAMP:
-        raise ValueError(f"timestamp must be from {EPOCH.year} and before {MAX_TIMESTAMP.year}")
     return value.astimezone(UTC)
 
 
 def format_timestamp(value: datetime) -> str:
     """Format a UTC `value` as JavaScript's `toISOString` does, keeping any finer precision."""
     precision = "microseconds" if value.microsecond % 1000 else "milliseconds"
-    return value.isoformat(timespec=precision).replace("+00:00", "Z")
+    return value.isoformat("T", precision).replace("+00:00", "Z")
 
 
 Timestamp = Annotated[
     AwareDatetime,
+    Field(ge=EPOCH, lt=MAX_TIMESTAMP),
     AfterValidator(_convert_to_utc),
     PlainSerializer(format_timestamp, when_used="json"),
 ]

@@ -7,6 +7,7 @@ from contextlib import contextmanager
 from uuid import UUID
 
 from pydantic import TypeAdapter
+from pydantic_core import from_json
 
 from wend.core.errors import ErrorCode, RequestError
 from wend.files.service import write_provisional_file
@@ -28,10 +29,11 @@ def write_points(user_id: UUID, points: list[RecordingPoint]) -> str:
         return write_provisional_file(user_id, ".points.json.gz", content)
 
 
-def read_points(key: str) -> list[RecordingPoint]:
+def read_points(key: str) -> object:
+    """Return the points as plain JSON data. They were validated when they were written."""
     with _translate_storage_errors():
         content = get_services().file_storage.read_file(key)
-    return _points_adapter.validate_json(gzip.decompress(content))
+    return from_json(gzip.decompress(content))
 
 
 @contextmanager

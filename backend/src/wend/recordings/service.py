@@ -14,7 +14,6 @@ from wend.recordings.points import read_points, write_points
 from wend.recordings.schemas import (
     Note,
     Recording,
-    RecordingDetail,
     RecordingInput,
     RecordingPage,
 )
@@ -63,11 +62,13 @@ def list_recordings(user_id: UUID, cursor: str) -> RecordingPage:
     return RecordingPage.model_validate(_recordings.list_changes(user_id, cursor))
 
 
-def get_recording(user_id: UUID, recording_id: UUID) -> RecordingDetail:
+def get_recording(user_id: UUID, recording_id: UUID) -> dict[str, object]:
+    """Return a `RecordingDetail` as JSON data, to avoid building a model for each point."""
     row = db.session.get(RecordingRow, (user_id, recording_id))
     if row is None:
         raise RequestError(ErrorCode.NOT_FOUND, f"There is no recording {recording_id}.")
-    return RecordingDetail(**dict(_convert_row(row)), points=read_points(row.points_key))
+    fields = _convert_row(row).model_dump(mode="json", by_alias=True)
+    return {**fields, "points": read_points(row.points_key)}
 
 
 def delete_recording(

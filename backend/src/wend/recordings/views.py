@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response, jsonify
 
 from wend.auth.bearer import bearer_auth, get_current_user_id
 from wend.core.request_bodies import MAX_RECORDING_BODY_BYTES, limit_body_size
@@ -28,9 +29,9 @@ def list_recordings(query: PageQuery) -> RecordingPage:
 @blueprint.get("/<uuid:id>")
 @blueprint.auth_required(bearer_auth)
 @blueprint.output(RecordingDetail)
-def get_recording(id: UUID) -> RecordingDetail:
+def get_recording(id: UUID) -> Response:
     """Return a recording with its points."""
-    return service.get_recording(get_current_user_id(), id)
+    return jsonify(service.get_recording(get_current_user_id(), id))
 
 
 @blueprint.put("/<uuid:id>")

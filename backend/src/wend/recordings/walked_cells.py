@@ -5,7 +5,7 @@ from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from wend.core.database import db
 from wend.engine.cells import compute_cells, decode_cells, encode_cells
@@ -19,6 +19,14 @@ MAX_RECORDING_COUNT = 200
 MAX_TRACE_LENGTH_DEGREES = 3.0
 # A longer step is a jump, for which `compute_cells` does no work.
 MAX_STEP_DEGREES = 0.01
+
+_SELECT_CELLS = (
+    select(RecordingRow.walked_cells)
+    .filter_by(user_id=bindparam("user_id"))
+    .where(RecordingRow.started_at >= bindparam("earliest_start"))
+    .order_by(RecordingRow.started_at.desc())
+    .limit(MAX_RECORDING_COUNT)
+)
 
 
 def encode_walked_cells(points: list[RecordingPoint]) -> bytes:
@@ -35,9 +43,6 @@ def load_walked_cells(user_id: UUID) -> NDArray[np.int64]:
     """Return the cells of the user's recent recordings, unsorted and with repeats."""
     earliest_start = get_current_time() - WALKED_CELLS_LIFETIME
     encoded_cells = db.session.scalars(
-        select(RecordingRow.walked_cells)
-        .where(RecordingRow.user_id == user_id, RecordingRow.started_at >= earliest_start)
-        .order_by(RecordingRow.started_at.desc())
-        .limit(MAX_RECORDING_COUNT)
+        _SELECT_CELLS, {"user_id": user_id, "earliest_start": earliest_start}
     )
     return np.concatenate([np.empty(0, np.int64), *map(decode_cells, encoded_cells)])

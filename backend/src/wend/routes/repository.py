@@ -1,23 +1,29 @@
 """Storage of routes, and each user's history of generated routes."""
 
-from typing import TypeVar
 from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
 from pydantic_core import from_json
-from sqlalchemy import Select, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import bindparam, select
 
 from wend.core.database import db
 from wend.routes.models import RouteRow
 from wend.routes.schemas import Route
 
 HISTORY_LENGTH = 50
+# The number of latest routes whose streets a new route steers away from.
+AVOIDED_ROUTE_COUNT = 8
 
 _COORDINATE_DTYPE = "<f8"
 
-T = TypeVar("T")
+_SELECT_HISTORY = (
+    select(RouteRow)
+    .where(RouteRow.user_id == bindparam("user_id"), RouteRow.change_number.is_not(None))
+    .order_by(RouteRow.change_number.desc())
+)
+_SELECT_SIGNATURES = _SELECT_HISTORY.with_only_columns(RouteRow.signature).limit(HISTORY_LENGTH)
+_SELECT_GEOMETRIES = _SELECT_HISTORY.with_only_columns(RouteRow.geometry).limit(AVOIDED_ROUTE_COUNT)
 
 
 def create_route_row(user_id: UUID, route: Route) -> RouteRow:
@@ -40,24 +46,13 @@ def convert_route_row(row: RouteRow) -> Route:
     )
 
 
-def select_history(
-    user_id: UUID, column: InstrumentedAttribute[T], route_count: int = HISTORY_LENGTH
-) -> Select[T]:
-    """Select `column` of the user's last generated routes, newest first."""
-    return (
-        select(column)
-        .where(RouteRow.user_id == user_id, RouteRow.change_number.is_not(None))
-        .order_by(RouteRow.change_number.desc())
-        .limit(route_count)
-    )
-
-
 def list_recent_signatures(user_id: UUID) -> set[str]:
-    return set(db.session.scalars(select_history(user_id, RouteRow.signature)))
+    return set(db.session.scalars(_SELECT_SIGNATURES, {"user_id": user_id}))
 
 
-def list_recent_geometries(user_id: UUID, route_count: int) -> list[NDArray[np.float64]]:
-    geometries = db.session.scalars(select_history(user_id, RouteRow.geometry, route_count))
+def list_recent_geometries(user_id: UUID) -> list[NDArray[np.float64]]:
+    """Return the geometries of the routes to steer away from, newest first."""
+    geometries = db.session.scalars(_SELECT_GEOMETRIES, {"user_id": user_id})
     return [_decode_geometry(geometry) for geometry in geometries]
 
 

@@ -16,8 +16,6 @@ from wend.users.service import begin_user_write
 
 FREE_MAX_REQUESTED_KM = 5
 WALKING_SPEED_KMH = 4.8
-# The number of latest routes whose streets a new route steers away from.
-AVOIDED_ROUTE_COUNT = 8
 MAX_ATTEMPT_COUNT = 4
 
 _ERROR_CODE_BY_ROUTING_ERROR = {
@@ -56,7 +54,7 @@ def _compute_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
         categories=request.categories,
         seed=secrets.token_hex(8),
         excluded_signatures=repository.list_recent_signatures(user_id),
-        recent_geometries=repository.list_recent_geometries(user_id, AVOIDED_ROUTE_COUNT),
+        recent_geometries=repository.list_recent_geometries(user_id),
         walked_cells=load_walked_cells(user_id),
     )
     with _translate_routing_errors():

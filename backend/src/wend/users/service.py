@@ -1,11 +1,18 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from wend.core.database import create_insert, db
 from wend.core.errors import ErrorCode, RequestError
 from wend.services.container import get_current_time
 from wend.users.models import UserRow
+
+_INCREMENT_COUNTER = (
+    update(UserRow)
+    .filter_by(id=bindparam("user_id"))
+    .values(change_counter=UserRow.change_counter + 1)
+    .returning(UserRow.change_counter)
+)
 
 
 def find_or_create_user(verified_email: str) -> UUID:
@@ -43,12 +50,7 @@ def begin_user_write(user_id: UUID) -> int:
     Every write to a user's data starts here. One user's writes therefore run one at a time, and
     commit in the order of their change numbers.
     """
-    change_number = db.session.scalar(
-        update(UserRow)
-        .filter_by(id=user_id)
-        .values(change_counter=UserRow.change_counter + 1)
-        .returning(UserRow.change_counter)
-    )
+    change_number = db.session.connection().scalar(_INCREMENT_COUNTER, {"user_id": user_id})
     if change_number is None:
         raise _create_deleted_error()
     return change_number
