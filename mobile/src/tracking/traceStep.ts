@@ -33,3 +33,12 @@ export function measureStep(from: TracePoint, to: TracePoint): TraceTotals {
       : durationMs,
   };
 }
+
+/** Returns 0, which formats as an unknown pace, when there is no distance. */
+export function computePaceSecondsPerKm({
+  distanceM,
+  movingMs,
+}: TraceTotals): number {
+  // Milliseconds a metre equal seconds a kilometre.
+  return distanceM > 0 ? movingMs / distanceM : 0;
+}

@@ -13,7 +13,7 @@ import { SPACE, useStyles, type Palette } from 'theme';
 import type { IconName } from 'types/common';
 import { joinQuantity } from 'utils/format';
 import { formatWalkTitle } from 'utils/walk/recordingText';
-import { describeWalkFigures, describeWalkState } from 'utils/walk/statusText';
+import { describeWalkFigures, describeWalkState } from 'store/walk/statusText';
 
 interface BarProps {
   icon: IconName;

@@ -6,7 +6,7 @@ import { MetricRow } from 'components/ui/MetricRow';
 import { useFormat } from 'hooks/common/useFormat';
 import type { RouteStatus } from 'tracking/trackerStatus';
 import { formatDuration, joinQuantity } from 'utils/format';
-import { getRouteFraction } from 'utils/walk/statusText';
+import { getRouteFraction } from 'store/walk/statusText';
 import { ProgressBar } from './ProgressBar';
 
 interface Props {

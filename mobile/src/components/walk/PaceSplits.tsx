@@ -6,9 +6,8 @@ import { AppText } from 'components/ui/AppText';
 import { useFormat } from 'hooks/common/useFormat';
 import { CORNER, SPACE, useStyles, type Palette } from 'theme';
 import { computeSplits } from 'tracking/traceSplits';
-import type { TracePoint } from 'tracking/traceStep';
 import { joinQuantity, KM_PER_UNIT } from 'utils/format';
-import { computePaceSecondsPerKm } from 'utils/walk/pace';
+import { computePaceSecondsPerKm, type TracePoint } from 'tracking/traceStep';
 
 /** A bar's length is its speed relative to the fastest split. A single split has nothing to compare. */
 export function PaceSplits({

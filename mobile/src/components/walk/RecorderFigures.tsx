@@ -8,8 +8,8 @@ import { useFormat } from 'hooks/common/useFormat';
 import { SPACE } from 'theme';
 import type { TrackerStatus } from 'tracking/trackerStatus';
 import { formatStopwatch } from 'utils/format';
-import { computePaceSecondsPerKm } from 'utils/walk/pace';
-import { describeWalkState } from 'utils/walk/statusText';
+import { computePaceSecondsPerKm } from 'tracking/traceStep';
+import { describeWalkState } from 'store/walk/statusText';
 import { StateLabel } from './StateLabel';
 
 const IDLE_FIGURES = { elapsedMs: 0, distanceM: 0, movingMs: 0 };

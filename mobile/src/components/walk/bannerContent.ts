@@ -5,7 +5,7 @@ import type { IconName } from 'types/common';
 import type { Units } from 'types/domain';
 import type { MapReturnPath } from 'types/map';
 import { formatShortDistance, joinQuantity } from 'utils/format';
-import { describeTurn } from 'utils/walk/directionText';
+import { describeTurn } from 'store/walk/directionText';
 
 export interface BannerContent {
   tone: 'guiding' | 'alert' | 'idle';

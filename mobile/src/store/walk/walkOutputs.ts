@@ -10,8 +10,8 @@ import {
 import type { AppThunk } from 'store/types';
 import type { Cue } from 'tracking/guidance';
 import { getTrackerStatus } from 'tracking/trackerStatus';
-import { describeCue } from 'utils/walk/directionText';
-import { buildLiveActivityContent } from 'utils/walk/statusText';
+import { describeCue } from './directionText';
+import { buildLiveActivityContent } from './statusText';
 import type { LiveWalk } from './liveWalk';
 import {
   activeWalkChanged,
