@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
 
 import { Touchable } from 'components/ui/Touchable';
 import { useServices } from 'services/servicesContext';
-import { usePalette } from 'theme';
 import { RowContent, type RowContentProps } from './RowContent';
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface Props extends RowContentProps {
   isOn: boolean;
@@ -13,7 +12,6 @@ interface Props extends RowContentProps {
 
 /** The whole row is the control, for touch and for screen readers. */
 export function SwitchRow({ isOn, onChange, ...content }: Props): ReactElement {
-  const palette = usePalette();
   const { haptics } = useServices();
 
   return (
@@ -28,17 +26,8 @@ export function SwitchRow({ isOn, onChange, ...content }: Props): ReactElement {
       }}
     >
       <RowContent {...content}>
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            thumbColor={palette.card}
-            trackColor={{ false: palette.secondaryText, true: palette.action }}
-            ios_backgroundColor={palette.secondaryText}
-          />
-        </View>
+        <SwitchIndicator isOn={isOn} />
       </RowContent>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton } from 'components/ui/ActionButton';
+import { LegalLink } from 'components/settings/LegalLink';
 import { AppText } from 'components/ui/AppText';
-import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useBillingActions } from 'hooks/subscription/useBillingActions';
 import { useLockedActionText } from 'hooks/subscription/useLockedActionText';
 import { SPACE } from 'theme';
@@ -19,7 +18,6 @@ export function PaywallOffer({
   lockedAction: LockedAction | undefined;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const billing = useBillingActions();
   const reason = useLockedActionText(lockedAction, 'reason');
 
@@ -35,17 +33,9 @@ export function PaywallOffer({
       <View>
         <PlanCheckout billing={billing} />
         <View style={styles.links}>
-          <ActionButton
-            variant='link'
-            label={t('terms.title')}
-            onPress={() => navigation.navigate('Terms')}
-          />
+          <LegalLink screenName='Terms' />
           <RestoreButton billing={billing} />
-          <ActionButton
-            variant='link'
-            label={t('privacy.title')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
+          <LegalLink screenName='Privacy' />
         </View>
       </View>
     </>

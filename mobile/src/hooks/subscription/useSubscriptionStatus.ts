@@ -8,6 +8,8 @@ import {
   type SubscriptionPhase,
 } from 'store/subscription/subscriptionPhase';
 
+const UNBROKEN_DATE_FORMAT = 'D\u00a0MMM\u00a0YYYY';
+
 export interface SubscriptionStatusText {
   phase: SubscriptionPhase;
   planName: string;
@@ -27,7 +29,7 @@ export function useSubscriptionStatus(): SubscriptionStatusText {
       ? t(`subscription.planName.${period}`)
       : t('subscription.freePlan'),
     summary: t(`subscription.summary.${phase}`, {
-      date: dayjs(user?.currentPeriodEnd).format('D MMMM YYYY'),
+      date: dayjs(user?.currentPeriodEnd).format(UNBROKEN_DATE_FORMAT),
     }),
     hasPaymentFailed: user?.subscriptionStatus === 'past_due',
   };

@@ -19,12 +19,7 @@ export function WallpaperScreen(): ReactElement {
 
   return (
     <DetailPage title={t('wallpaperPicker.title')}>
-      <View style={styles.preview}>
-        <WidgetPreview content={content} />
-        <AppText variant='detail' colour='secondaryText' style={styles.hint}>
-          {t('wallpaperPicker.hint')}
-        </AppText>
-      </View>
+      <WidgetPreview content={content} />
       <View
         role='radiogroup'
         aria-label={t('wallpaperPicker.listLabel')}
@@ -40,12 +35,14 @@ export function WallpaperScreen(): ReactElement {
           />
         ))}
       </View>
+      <AppText variant='detail' colour='secondaryText' style={styles.hint}>
+        {t('wallpaperPicker.hint')}
+      </AppText>
     </DetailPage>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: SPACE.x3 },
   hint: { textAlign: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x3 },
 });

@@ -43,7 +43,7 @@ export function PaywallScreen({
         <View
           style={[
             styles.sheet,
-            { paddingBottom: Math.max(insets.bottom, SPACE.x3) },
+            { paddingBottom: Math.max(insets.bottom, SPACE.x4) },
           ]}
         >
           {isSubscriber ? (

@@ -15,11 +15,12 @@ import { STORE_SUBSCRIPTIONS_URL } from 'constants/links';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useBillingActions } from 'hooks/subscription/useBillingActions';
 import { useSubscriptionStatus } from 'hooks/subscription/useSubscriptionStatus';
-import { SPACE } from 'theme';
+import { SPACE, useStyles, type Palette } from 'theme';
 import { openLink } from 'utils/openLink';
 
 export function SubscriptionScreen(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const billing = useBillingActions();
   const { phase, planName, summary, hasPaymentFailed } =
@@ -35,7 +36,7 @@ export function SubscriptionScreen(): ReactElement {
       <RowGroup>
         <View>
           <LandscapeArtwork scene='paywall' style={styles.artwork} />
-          <View style={styles.section}>
+          <View style={[styles.section, styles.status]}>
             <AppText variant='sheetTitle'>{planName}</AppText>
             <AppText
               variant='rowTitle'
@@ -46,6 +47,11 @@ export function SubscriptionScreen(): ReactElement {
             <AppText colour='secondaryText'>
               {t(`subscription.explanation.${phase}`)}
             </AppText>
+            <ActionButton
+              label={t(`subscription.action.${phase}`)}
+              onPress={manageSubscription}
+              style={styles.manageButton}
+            />
           </View>
         </View>
       </RowGroup>
@@ -54,7 +60,7 @@ export function SubscriptionScreen(): ReactElement {
           <BenefitList />
         </View>
       </RowGroup>
-      <View style={styles.actions}>
+      <View style={styles.restore}>
         <BillingNotice outcome={billing.outcome} />
         {billing.outcome === 'subscribed' && (
           <Notice
@@ -63,18 +69,19 @@ export function SubscriptionScreen(): ReactElement {
             title={t('subscription.restored')}
           />
         )}
-        <ActionButton
-          label={t(`subscription.action.${phase}`)}
-          onPress={manageSubscription}
-        />
+
         <RestoreButton billing={billing} />
       </View>
     </DetailPage>
   );
 }
 
-const styles = StyleSheet.create({
-  artwork: { aspectRatio: 2 },
-  section: { gap: SPACE.x1, padding: SPACE.x4 },
-  actions: { gap: SPACE.x2, marginTop: 'auto' },
-});
+const buildStyles = (palette: Palette) =>
+  StyleSheet.create({
+    // The status covers the scene's foreground, as the Paywall's sheet does.
+    artwork: { aspectRatio: 1.7, marginBottom: -SPACE.x8 },
+    status: { backgroundColor: palette.card },
+    section: { gap: SPACE.x1, padding: SPACE.x4 },
+    manageButton: { marginTop: SPACE.x2 },
+    restore: { gap: SPACE.x2, marginTop: -SPACE.x2 },
+  });

@@ -10,7 +10,7 @@ export const settings = {
   preferredPlacesDetail: 'Pick none for a bit of everything',
   walking: 'Walking',
   autoRecord: 'Auto-record',
-  autoRecordDetail: 'Start recording when you set off',
+  autoRecordDetail: 'Starts when you set off',
   sensitivity: 'Auto-record sensitivity',
   sensitivityDetail: 'Starts once you keep up {{speed}}',
   sensitivities: { low: 'Low', medium: 'Medium', high: 'High' },
@@ -44,7 +44,8 @@ export const account = {
   delete: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteMessage:
-    'This erases {{email}} and all its walks, notes, favourites and settings, from this phone and from Wend’s server. It can’t be undone.',
+    'This erases {{email}} and all its walks, notes, favourites and settings, from this phone and Wend’s server.',
+  deleteAcknowledgement: 'I understand this can’t be undone',
   billingTitle: 'Store billing continues',
   billingDetail:
     'Deleting your account doesn’t cancel a Wend Plus subscription. Cancel it in your store account first.',
