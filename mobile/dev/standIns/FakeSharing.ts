@@ -8,4 +8,8 @@ export class FakeSharing implements Sharing {
     this.sharedFiles.push(file);
     console.info(`Shared ${file.fileName} (${file.content.length} characters)`);
   }
+
+  deleteSharedFiles(): void {
+    this.sharedFiles.length = 0;
+  }
 }

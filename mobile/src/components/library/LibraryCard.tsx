@@ -67,7 +67,8 @@ export function LibraryCard({
               .find(({ label }) => label === nativeEvent.actionName)
               ?.onPress()
           }
-          onPress={onPress}
+          // Releasing a swipe is not a tap, and a tap on an open row only closes it.
+          onPress={openRowProps.isOpen ? undefined : onPress}
           style={styles.body}
         >
           <View>

@@ -39,7 +39,7 @@ function BackupSummary({
       />
       <AppText variant='detail' colour='secondaryText' style={styles.text}>
         {isBackedUp
-          ? t('library.summaryBackedUp', { items })
+          ? t(`${collection}.summaryBackedUp`, { items })
           : t('library.summaryUnsynced', { items, unsyncedCount })}
       </AppText>
     </View>

@@ -8,6 +8,7 @@ import { MAX_NOTE_LENGTH } from 'constants/limits';
 import { useAppDispatch } from 'hooks/common/useStore';
 import { changeNote } from 'store/library/libraryThunks';
 import type { Note } from 'types/domain';
+import { showToast } from 'utils/toast';
 
 /** `text` is empty for a new note. */
 export type NoteDraft = Pick<Note, 'id' | 'recordingId' | 'text'>;
@@ -30,6 +31,11 @@ export function NoteDialog({ note, onClose }: Props): ReactElement {
     );
   }
 
+  async function saveNote(text: string): Promise<void> {
+    await writeText(text);
+    showToast('success', t('recordings.noteSaved'));
+  }
+
   function deleteNote(): void {
     writeText(null).then(onClose, () => setDeletionStatus('failed'));
   }
@@ -42,7 +48,7 @@ export function NoteDialog({ note, onClose }: Props): ReactElement {
       initialText={note.text}
       maxLength={MAX_NOTE_LENGTH}
       submitLabel={t('common.save')}
-      onSubmit={writeText}
+      onSubmit={saveNote}
       onClose={onClose}
     >
       {!isNew && !deletionStatus && (

@@ -10,6 +10,7 @@ import { SPACE } from 'theme';
 import type { RecordingWithPoints } from 'types/library';
 import { formatWalkTitle } from 'utils/walk/recordingText';
 import { DeleteRecordingDialog } from './DeleteRecordingDialog';
+import { FavouriteToggle } from './FavouriteToggle';
 
 interface Props {
   recording: RecordingWithPoints;
@@ -24,7 +25,7 @@ export function RecordingActions({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { isSaved, saveAsFavourite } = useTraceFavourite(
+  const { saveAsFavourite } = useTraceFavourite(
     recording,
     formatWalkTitle(recording.startedAt),
   );
@@ -32,17 +33,10 @@ export function RecordingActions({
 
   return (
     <View style={styles.actions}>
-      <IconButton
-        variant='filled'
-        icon={isSaved ? 'star' : 'star-outline'}
-        colour={isSaved ? 'action' : 'text'}
-        label={t(
-          isSaved
-            ? 'walkSummary.savedAsFavourite'
-            : 'walkSummary.saveAsFavourite',
-        )}
+      <FavouriteToggle
+        routeId={recording.id}
         isDisabled={!hasTrace}
-        onPress={saveAsFavourite}
+        onSave={saveAsFavourite}
       />
       <ActionButton
         icon='create-outline'

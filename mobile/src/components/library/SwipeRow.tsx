@@ -80,6 +80,7 @@ export function SwipeRow({
       ref={swipeableRef}
       overshootRight={false}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => reportSlide(true)}
       onSwipeableWillOpen={() => reportSlide(true)}
       onSwipeableWillClose={() => reportSlide(false)}
       renderRightActions={() => (

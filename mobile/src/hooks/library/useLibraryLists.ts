@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { libraryApi } from 'store/library/libraryApi';
 import type { FavouriteListItem, RecordingListItem } from 'types/library';
 
@@ -11,27 +13,37 @@ export interface PagedList<Item> {
 interface InfiniteQuery<Item> {
   data?: { pages: Item[][] };
   isError: boolean;
+  isFetching: boolean;
   hasNextPage: boolean;
   fetchNextPage(): unknown;
   refetch(): unknown;
 }
 
-function toPagedList<Item>(query: InfiniteQuery<Item>): PagedList<Item> {
-  const loadStatus = query.data ? 'loaded' : 'loading';
+function usePagedList<Item>(query: InfiniteQuery<Item>): PagedList<Item> {
+  const { data, isError, isFetching, hasNextPage, fetchNextPage } = query;
+  const [requestedPageCount, setRequestedPageCount] = useState(1);
+  const pageCount = data?.pages.length ?? 0;
+
+  // RTK Query drops a request for the next page during a refetch, and sync causes many.
+  const shouldFetch =
+    pageCount < requestedPageCount && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (shouldFetch) fetchNextPage();
+  }, [shouldFetch, pageCount, fetchNextPage]);
+
+  const loadStatus = data ? 'loaded' : 'loading';
   return {
-    status: query.isError ? 'failed' : loadStatus,
-    items: query.data?.pages.flat() ?? [],
-    loadNextPage() {
-      if (query.hasNextPage) query.fetchNextPage();
-    },
+    status: isError ? 'failed' : loadStatus,
+    items: data?.pages.flat() ?? [],
+    loadNextPage: () => setRequestedPageCount(pageCount + 1),
     reloadList: () => void query.refetch(),
   };
 }
 
 export function useFavouriteList(): PagedList<FavouriteListItem> {
-  return toPagedList(libraryApi.useListFavouritesInfiniteQuery());
+  return usePagedList(libraryApi.useListFavouritesInfiniteQuery());
 }
 
 export function useRecordingList(): PagedList<RecordingListItem> {
-  return toPagedList(libraryApi.useListRecordingsInfiniteQuery());
+  return usePagedList(libraryApi.useListRecordingsInfiniteQuery());
 }

@@ -6,9 +6,7 @@ import { libraryApi } from 'store/library/libraryApi';
 import { selectFavouriteCount } from 'store/library/librarySlice';
 import { deleteFavourite } from 'store/library/libraryThunks';
 import { selectIsSubscriber } from 'store/session/sessionSlice';
-import type { Route } from 'types/domain';
 import { showToast } from 'utils/toast';
-import { useSaveFavourite } from './useSaveFavourite';
 
 interface RouteFavourite {
   isSaved: boolean;
@@ -16,18 +14,15 @@ interface RouteFavourite {
   isRemovalFinal: boolean;
   /** Rejects if the deletion fails. */
   removeFavourite(): Promise<void>;
-  /** Shows its result, a failure included, as a toast. */
-  toggleFavourite(): Promise<unknown>;
 }
 
-export function useRouteFavourite(route: Route): RouteFavourite {
+export function useRouteFavourite(routeId: string): RouteFavourite {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const saveRoute = useSaveFavourite();
   const isSubscriber = useAppSelector(selectIsSubscriber);
   const favouriteCount = useAppSelector(selectFavouriteCount);
   const { currentData: favouriteIds = [] } =
-    libraryApi.useListRouteFavouriteIdsQuery(route.id);
+    libraryApi.useListRouteFavouriteIdsQuery(routeId);
   const isSaved = favouriteIds.length > 0;
 
   async function removeFavourite(): Promise<void> {
@@ -40,11 +35,5 @@ export function useRouteFavourite(route: Route): RouteFavourite {
     isRemovalFinal:
       isSaved && !isSubscriber && favouriteCount > FREE_MAX_FAVOURITE_COUNT,
     removeFavourite,
-    toggleFavourite: () =>
-      isSaved
-        ? removeFavourite().catch(() =>
-            showToast('error', t('library.deleteFailed')),
-          )
-        : saveRoute(route),
   };
 }

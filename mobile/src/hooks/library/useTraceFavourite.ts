@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from 'hooks/common/useStore';
 import { useServices } from 'services/servicesContext';
-import { libraryApi } from 'store/library/libraryApi';
 import { selectUserId } from 'store/session/sessionSlice';
 import type { RecordingWithPoints } from 'types/library';
 import { createRouteFromTrace } from 'utils/routeFromTrace';
 import { showToast } from 'utils/toast';
+import { useRouteFavourite } from './useRouteFavourite';
 import { useSaveFavourite } from './useSaveFavourite';
 
 interface TraceFavourite {
@@ -23,11 +23,10 @@ export function useTraceFavourite(
   const { computeSha256 } = useServices();
   const userId = useAppSelector(selectUserId);
   const saveRoute = useSaveFavourite();
-  const { currentData: favouriteIds = [] } =
-    libraryApi.useListRouteFavouriteIdsQuery(recording.id);
+  const { isSaved } = useRouteFavourite(recording.id);
 
   return {
-    isSaved: favouriteIds.length > 0,
+    isSaved,
     async saveAsFavourite() {
       if (!userId) return;
       const route = await createRouteFromTrace({

@@ -3,17 +3,22 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Sharing } from './sharing';
 
+const DIRECTORY_NAME = 'exports';
+
+function deleteSharedFiles(): void {
+  const directory = new Directory(Paths.cache, DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 export const deviceSharing: Sharing = {
   async shareFile({ fileName, content, mimeType }) {
     // The receiving app may read the file after shareAsync resolves, so each
     // export removes the previous one instead of its own.
-    const exportDirectory = new Directory(Paths.cache, 'exports');
-    if (exportDirectory.exists) exportDirectory.delete();
-    exportDirectory.create();
-
-    const file = new File(exportDirectory, fileName);
-    file.create();
+    deleteSharedFiles();
+    const file = new File(Paths.cache, DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
+  deleteSharedFiles,
 };

@@ -7,4 +7,6 @@ export interface SharedFile {
 export interface Sharing {
   /** Opens the system's share sheet. Resolves when it closes, with or without a choice. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Removes the copies that sharing left on the phone. */
+  deleteSharedFiles(): void;
 }

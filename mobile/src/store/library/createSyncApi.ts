@@ -5,7 +5,9 @@ import { createApiFailure } from 'store/api/apiFailure';
 import { SyncRequestError, type SyncApi } from 'sync/syncApi';
 
 /** A six-hour trace is over 2 MB of JSON, and no screen waits for it. */
-const TRANSFER_TIMEOUT_MS = 120_000;
+const TRACE_TIMEOUT_MS = 120_000;
+/** A page of favourites holds their routes, which is too much for the default on a slow link. */
+const PAGE_TIMEOUT_MS = 30_000;
 
 interface SyncApiOptions {
   apiClient: Pick<ApiClient, 'sendRequest'>;
@@ -35,7 +37,11 @@ export function createSyncApi({
 
   return {
     listChanges: (collection, cursor) =>
-      sendRequest({ url: `/${collection}`, params: { cursor } }),
+      sendRequest({
+        url: `/${collection}`,
+        params: { cursor },
+        timeout: PAGE_TIMEOUT_MS,
+      }),
     deleteItem: (collection, id, updatedAt) =>
       sendRequest({
         method: 'DELETE',
@@ -49,9 +55,9 @@ export function createSyncApi({
         method: 'PUT',
         url: `/recordings/${id}`,
         data,
-        timeout: data.points ? TRANSFER_TIMEOUT_MS : undefined,
+        timeout: data.points ? TRACE_TIMEOUT_MS : undefined,
       }),
     getRecording: (id) =>
-      sendRequest({ url: `/recordings/${id}`, timeout: TRANSFER_TIMEOUT_MS }),
+      sendRequest({ url: `/recordings/${id}`, timeout: TRACE_TIMEOUT_MS }),
   };
 }

@@ -232,3 +232,9 @@ describe('server events', () => {
     expect(services.serverEvents.subscribers.size).toBe(0);
   });
 });
+
+it('deletes exported GPX files at sign-out', async () => {
+  const { store, services } = await createSignedInStore();
+  await store.dispatch(signOut());
+  expect(services.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
+});

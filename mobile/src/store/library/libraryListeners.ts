@@ -27,9 +27,10 @@ export function addLibraryListeners(startListening: StartListening): void {
   startListening({
     actionCreator: sessionClosed,
     // Synchronous, so that no request of this user can start with the next user's token.
-    effect: (_action, { dispatch }) => {
+    effect: (_action, { dispatch, extra }) => {
       sessionController?.abort();
       dispatch(libraryApi.util.resetApiState());
+      extra.services.sharing.deleteSharedFiles();
     },
   });
 

@@ -5,7 +5,6 @@ export const library = {
   loadFailedDetail: 'Nothing has been deleted.',
   notBackedUp: 'Not backed up',
   options: 'Options for {{name}}',
-  summaryBackedUp: '{{items}}, backed up and on this phone',
   summaryUnsynced: '{{items}}, {{unsyncedCount}} not backed up',
   backupDetail: {
     needsSubscription:
@@ -19,6 +18,7 @@ export const favourites = {
   title: 'Favourites',
   count_one: '{{count}} route',
   count_other: '{{count}} routes',
+  summaryBackedUp: '{{items}}, backed up and on this phone',
   empty: 'No favourites yet — generate a route and tap the star.',
   emptyAction: 'Plan a walk',
   notWalked: 'Not walked yet',
@@ -47,9 +47,10 @@ export const recordings = {
   title: 'Recordings',
   count_one: '{{count}} walk',
   count_other: '{{count}} walks',
+  summaryBackedUp: '{{items}}, backed up',
   empty: 'No walks recorded.',
   emptyDetail: 'Walks that you save appear here, with their maps and notes.',
-  emptyAction: 'Start recording',
+  emptyAction: 'Record your first walk',
   thisWeek: 'This week',
   distance: 'Distance',
   movingTime: 'Moving time',
@@ -68,6 +69,7 @@ export const recordings = {
   traceMissing: 'The map of this walk isn’t on this phone yet',
   traceMissingDetail:
     'It downloads as soon as Wend can connect. You can edit the notes then.',
+  noteSaved: 'Note saved',
   editNote: 'Edit note',
   deleteNote: 'Delete note',
   deleteNoteTitle: 'Delete this note?',

@@ -1,0 +1,132 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { deleteRecording, saveRecording } from 'store/library/libraryThunks';
+import { requestSync } from 'store/library/syncThunks';
+import { createSignedInStore } from 'test/createTestStore';
+import { buildNote, buildRecording } from 'test/libraryFactories';
+import { renderWithApp } from 'test/renderWithApp';
+import type { RecordingWithPoints } from 'types/library';
+
+async function renderRecordings(recordings: RecordingWithPoints[]) {
+  const app = await createSignedInStore();
+  app.services.clock.nowMs = Date.parse('2026-06-04T12:00');
+  for (const recording of recordings)
+    await app.store.dispatch(saveRecording(recording));
+  await renderWithApp(app);
+  await userEvent.press(await screen.findByRole('tab', { name: 'Recordings' }));
+  return app;
+}
+
+async function tapButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderDetail() {
+  const app = await renderRecordings([
+    buildRecording({ notes: [buildNote()] }),
+  ]);
+  await tapButton(/1 note/);
+  return app;
+}
+
+function buildWalkAt(localTime: string, distanceKm: number) {
+  return buildRecording({
+    id: localTime,
+    startedAt: new Date(localTime).toISOString(),
+    distanceKm,
+  });
+}
+
+it('shows the empty state', async () => {
+  await renderRecordings([]);
+  expect(await screen.findByText('No walks recorded.')).toBeOnTheScreen();
+});
+
+it('totals the walks since Monday', async () => {
+  await renderRecordings([
+    buildWalkAt('2026-05-31T23:00', 10),
+    buildWalkAt('2026-06-01T00:30', 2),
+    buildWalkAt('2026-06-03T18:00', 3.5),
+  ]);
+  expect(await screen.findByLabelText('Distance: 5.5 km')).toBeOnTheScreen();
+});
+
+it('lists the months, newest first', async () => {
+  await renderRecordings([
+    buildWalkAt('2026-05-20T10:00', 1),
+    buildWalkAt('2026-06-02T10:00', 1),
+  ]);
+  const headings = await screen.findAllByRole('heading', { name: /2026/ });
+  expect(headings.map((heading) => heading.props.children)).toEqual([
+    'June 2026',
+    'May 2026',
+  ]);
+});
+
+describe('the detail', () => {
+  it('edits a note', async () => {
+    await renderDetail();
+    await tapButton('Edit note: Bench by pond');
+    fireEvent.changeText(screen.getByDisplayValue('Bench by pond'), 'Heron');
+    await tapButton('Save');
+    expect(
+      await screen.findByRole('button', { name: 'Edit note: Heron' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('deletes a note after a confirmation', async () => {
+    await renderDetail();
+    await tapButton('Edit note: Bench by pond');
+    await tapButton('Delete note');
+    await tapButton('Delete');
+    await waitFor(() => expect(screen.queryByText('Bench by pond')).toBeNull());
+  });
+
+  it('opens one share sheet after a double tap', async () => {
+    const { services } = await renderDetail();
+    services.sharing.shareFile.mockReturnValue(new Promise(() => undefined));
+    await tapButton('Export as GPX');
+    await tapButton('Export as GPX');
+    expect(services.sharing.shareFile.mock.calls).toMatchObject([
+      [
+        {
+          mimeType: 'application/gpx+xml',
+          content: expect.stringContaining('Bench by pond'),
+        },
+      ],
+    ]);
+  });
+
+  it('says when the open walk is deleted elsewhere', async () => {
+    const { store } = await renderDetail();
+    await act(() => store.dispatch(deleteRecording('walk-1')));
+    expect(
+      await screen.findByText('This walk has been deleted'),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps notes read-only until the trace has downloaded', async () => {
+    const { store, services } = await renderRecordings([]);
+    const { points: _points, ...recording } = buildRecording({
+      notes: [buildNote()],
+    });
+    services.server.setHandler('GET /recordings', () => ({
+      data: {
+        items: [{ ...recording, deleted: false }],
+        nextCursor: '1',
+        hasMore: false,
+      },
+    }));
+    await act(() => store.dispatch(requestSync()));
+    await tapButton(/1 note/);
+    expect(
+      await screen.findByRole('button', { name: 'Add note' }),
+    ).toBeDisabled();
+  });
+});
