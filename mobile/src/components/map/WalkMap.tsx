@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
 import { useServices } from 'services/servicesContext';
-import { CORNER, SPACE, useStyles, type Palette } from 'theme';
+import { SPACE, useStyles, type Palette } from 'theme';
 import type { MapViewProps } from 'types/map';
 import { CREDIT_HEIGHT } from './mapAppearance';
 
@@ -35,7 +35,7 @@ export function WalkMap({
           variant='footnote'
           colour='secondaryText'
           maxFontSizeMultiplier={1}
-          style={styles.credit}
+          style={styles.caption}
         >
           {t('map.credit')}
         </AppText>
@@ -43,11 +43,12 @@ export function WalkMap({
           <View style={styles.note}>
             <Icon
               name='cloud-offline-outline'
-              size={14}
+              size={12}
               colour='secondaryText'
             />
             <AppText
               variant='footnoteBold'
+              style={styles.caption}
               maxFontSizeMultiplier={1}
               colour='secondaryText'
             >
@@ -73,10 +74,10 @@ const buildStyles = (palette: Palette) =>
       right: SPACE.x4,
       flexDirection: 'row',
       alignItems: 'center',
-      justifyContent: 'space-between',
+      gap: SPACE.x3,
       pointerEvents: 'none',
     },
-    credit: {
+    caption: {
       fontSize: 10,
       lineHeight: CREDIT_HEIGHT,
     },
@@ -84,8 +85,5 @@ const buildStyles = (palette: Palette) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.x1,
-      paddingHorizontal: SPACE.x2,
-      borderRadius: CORNER.round,
-      backgroundColor: palette.card,
     },
   });
