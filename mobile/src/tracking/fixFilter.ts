@@ -1,8 +1,9 @@
 import type { LocationFix } from 'types/location';
 import { computeDistanceM } from 'utils/geo';
 
+export const ASSUMED_ACCURACY_M = 10;
+
 const MAX_ACCURACY_M = 50;
-const ASSUMED_ACCURACY_M = 10;
 const MAX_CLOCK_SKEW_MS = 10 * 60_000;
 const MAX_WALKING_SPEED_MPS = 3;
 const NOISE_ALLOWANCE_M = 20;

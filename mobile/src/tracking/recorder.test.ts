@@ -34,6 +34,17 @@ describe('distance', () => {
     });
   });
 
+  it.each([100, 103, 106, 109])(
+    'keeps the tip of a U-turn after %i m',
+    (lengthM) => {
+      const driver = createTrackerDriver();
+      driver.walk(parsePath(`0,0 ${lengthM},0 0,0`));
+      driver.stand([0, 0], 10);
+      driver.finish();
+      expectWithin(driver.getStatus().distanceM, 2 * lengthM, 10);
+    },
+  );
+
   it('T5: excludes the travel during a pause', () => {
     const driver = createTrackerDriver();
     driver.walk(parsePath('0,0 500,0'));

@@ -197,7 +197,7 @@ export function recordFix(
   for (const acceptedFix of fixes) {
     recorder.history = appendSample(recorder.history, acceptedFix);
     for (const sample of admitSamples(recorder)) {
-      points.push(...extendTrace(recorder.trace, sample));
+      points.push(...extendTrace(recorder.trace, sample, recorder.history));
       samples.push(sample);
     }
   }

@@ -1,4 +1,5 @@
 import { computeDistanceM } from 'utils/geo';
+import { ASSUMED_ACCURACY_M } from './fixFilter';
 import type { MotionSample, TimedPosition } from './motion';
 import {
   DEFAULT_WALKING_SPEED_MPS,
@@ -8,10 +9,13 @@ import {
 } from './traceStep';
 
 export const STATIONARY_RADIUS_M = 25;
-export const MIN_STEP_M = 10;
+export const MIN_STEP_M = 12;
 
 /** After this long inside the stationary radius, a shorter step than the radius is drift. */
 const DRIFT_DELAY_MS = 45_000;
+/** Noise makes detours of up to this factor times the squared accuracy over the sample count. */
+const NOISE_DETOUR_FACTOR = 2.5;
+const MIN_CORNER_DETOUR_M = 1;
 const AVERAGE_SPEED_WINDOW_MS = 10 * 60_000;
 const TOTALS_INTERVAL_MS = 30_000;
 const MIN_AVERAGE_SPEED_DISTANCE_M = 50;
@@ -60,12 +64,16 @@ function storeRecentTotals(trace: Trace, timestampMs: number): void {
   }
 }
 
+function checkIsSegmentOpen(trace: Trace, origin: TracePoint): boolean {
+  return trace.lastPoint?.segmentIndex === origin.segmentIndex;
+}
+
 function appendStep(
   trace: Trace,
   origin: TracePoint,
   point: TracePoint,
 ): TracePoint[] {
-  const isNewSegment = trace.lastPoint?.segmentIndex !== origin.segmentIndex;
+  const isNewSegment = !checkIsSegmentOpen(trace, origin);
   const step = measureStep(origin, point);
   storeRecentTotals(trace, origin.timestampMs);
   trace.distanceM += step.distanceM;
@@ -80,8 +88,42 @@ function checkIsDrifting(trace: Trace, point: TracePoint): boolean {
   return point.timestampMs - sinceMs > DRIFT_DELAY_MS;
 }
 
+/** Returns the sample that the straight step from `origin` to `end` would cut off most, if it is a corner. */
+function findCorner(
+  history: MotionSample[],
+  origin: TracePoint,
+  end: TracePoint,
+): MotionSample | null {
+  const stepM = computeDistanceM(origin, end);
+  let corner: MotionSample | null = null;
+  let maxDetourM = Math.max(
+    (NOISE_DETOUR_FACTOR * (end.accuracyM ?? ASSUMED_ACCURACY_M) ** 2) /
+      history.length,
+    MIN_CORNER_DETOUR_M,
+  );
+  for (const sample of history) {
+    const { smoothed } = sample;
+    const isWithinStep =
+      smoothed.timestampMs > origin.timestampMs &&
+      smoothed.timestampMs < end.timestampMs;
+    const detourM =
+      computeDistanceM(origin, smoothed) +
+      computeDistanceM(smoothed, end) -
+      stepM;
+    if (isWithinStep && detourM > maxDetourM) {
+      corner = sample;
+      maxDetourM = detourM;
+    }
+  }
+  return corner;
+}
+
 /** Returns the points that `sample` adds: none until the walker has moved a whole step. */
-export function extendTrace(trace: Trace, sample: MotionSample): TracePoint[] {
+export function extendTrace(
+  trace: Trace,
+  sample: MotionSample,
+  history: MotionSample[],
+): TracePoint[] {
   const point = createTracePoint(trace, sample);
   const { stepOrigin, stationaryCentre } = trace;
   if (!stepOrigin || !stationaryCentre) {
@@ -106,7 +148,16 @@ export function extendTrace(trace: Trace, sample: MotionSample): TracePoint[] {
       : Math.min(point.timestampMs, Math.round(arrivalMs));
     trace.stationaryCentre = { lat: point.lat, lon: point.lon, timestampMs };
   }
-  return appendStep(trace, stepOrigin, point);
+  const isWalking = checkIsSegmentOpen(trace, stepOrigin) && !isDrifting;
+  const corner = isWalking ? findCorner(history, stepOrigin, point) : null;
+  if (!corner) {
+    return appendStep(trace, stepOrigin, point);
+  }
+  const cornerPoint = createTracePoint(trace, corner);
+  return [
+    ...appendStep(trace, stepOrigin, cornerPoint),
+    ...appendStep(trace, cornerPoint, point),
+  ];
 }
 
 /** Ends the current segment, and returns the partial step up to `lastSample` if the walker was moving. */
@@ -119,7 +170,7 @@ export function closeSegment(
   const hasPartialStep =
     origin &&
     point &&
-    origin.segmentIndex === trace.lastPoint?.segmentIndex &&
+    checkIsSegmentOpen(trace, origin) &&
     point.timestampMs > origin.timestampMs &&
     !checkIsDrifting(trace, point);
   const points = hasPartialStep ? appendStep(trace, origin, point) : [];
