@@ -3,6 +3,7 @@
 import os
 
 from wend.core.logs import LOGGING_CONFIG
+from wend.settings import load_settings
 
 wsgi_app = "wend.wsgi:app"
 bind = "127.0.0.1:8000"
@@ -12,3 +13,10 @@ threads = 8
 # The first start after an upgrade compiles the route engine before it serves.
 timeout = 120
 logconfig_dict = LOGGING_CONFIG
+# The API and socket servers would both claim its default path.
+control_socket_disable = True
+
+
+def on_starting(_server: object) -> None:
+    """Exit on invalid settings. A worker that exited for them would be restarted for ever."""
+    load_settings()

@@ -10,7 +10,7 @@ from wend.regions.commands import regions_group
 # The application is imported inside each function, so that `wend regions` starts quickly.
 
 
-def _load_migration_app() -> Flask:
+def _load_database_app() -> Flask:
     from wend.migration import create_migration_app
     from wend.settings import DataSettings
 
@@ -19,7 +19,7 @@ def _load_migration_app() -> Flask:
     return create_migration_app(settings.get_database_url())
 
 
-@click.group(context_settings={"obj": ScriptInfo(create_app=_load_migration_app)})
+@click.group(context_settings={"obj": ScriptInfo(create_app=_load_database_app)})
 def cli() -> None:
     """Manage Wend's regions, database and API description."""
 
@@ -37,6 +37,15 @@ def write_openapi(check: bool) -> None:
         path.write_text(document, encoding="utf-8")
     elif path.read_text(encoding="utf-8") != document:
         raise click.ClickException(f"{path.name} is out of date; run `poetry run wend openapi`.")
+
+
+@cli.command("advance-cursors")
+def advance_cursors() -> None:
+    """After a restore from backup, move sync cursors past those that phones hold."""
+    from wend.users.service import advance_change_counters
+
+    with _load_database_app().app_context():
+        advance_change_counters()
 
 
 cli.add_command(regions_group, "regions")

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from wend.core.database import db
 from wend.core.schemas import Schema
+from wend.users.models import UserRow
 
 blueprint = APIBlueprint("health", __name__)
 
@@ -19,5 +20,5 @@ class Health(Schema):
 @blueprint.output(Health)
 def get_health() -> Health:
     """Report that the server and its database respond."""
-    db.session.execute(select(1))
+    db.session.execute(select(UserRow.id).limit(1))
     return Health(status="ok")

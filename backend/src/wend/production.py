@@ -1,11 +1,9 @@
 """Builds the production application from the environment."""
 
-import sys
 from logging.config import dictConfig
 
 from flask import Flask
 from jwt import PyJWKClient
-from pydantic import ValidationError
 
 from wend.app import AppConfig, create_app
 from wend.core.logs import LOGGING_CONFIG
@@ -16,7 +14,7 @@ from wend.services.email import SmtpEmailSender
 from wend.services.identity import KEY_SET_URLS, IdentityVerifier, NativeProvider, ProviderConfig
 from wend.services.purchases import NoStorePurchaseVerifier
 from wend.services.storage import S3FileStorage
-from wend.settings import Settings
+from wend.settings import Settings, load_settings
 
 KEY_SET_TIMEOUT_SECONDS = 4
 
@@ -31,18 +29,6 @@ def create_production_app() -> Flask:
         proxy_count=settings.proxy_count,
     )
     return create_app(config, create_production_services(settings))
-
-
-def load_settings() -> Settings:
-    """Return the settings, or exit with the name of each missing or invalid variable."""
-    try:
-        return Settings()
-    except ValidationError as error:
-        problems = [
-            f"  WEND_{'__'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
-            for problem in error.errors()
-        ]
-        sys.exit("\n".join(["Invalid configuration (see docs/operations.md):", *problems]))
 
 
 def create_production_services(settings: Settings) -> Services:

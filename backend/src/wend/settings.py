@@ -1,9 +1,10 @@
 """Production settings, read from environment variables."""
 
+import sys
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import BeforeValidator, Field, RedisDsn, SecretStr
+from pydantic import BeforeValidator, Field, RedisDsn, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from wend.services.apple import AppleSettings
@@ -55,3 +56,15 @@ class Settings(DataSettings):
     google_client_ids: Annotated[list[str], NoDecode, BeforeValidator(_split_on_commas)] = Field(
         default_factory=list, validate_default=False
     )
+
+
+def load_settings() -> Settings:
+    """Return the settings, or exit with the name of each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [
+            f"  WEND_{'__'.join(map(str, problem['loc'])).upper()}: {problem['msg']}"
+            for problem in error.errors()
+        ]
+        sys.exit("\n".join(["Invalid configuration (see docs/operations.md):", *problems]))

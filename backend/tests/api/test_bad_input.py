@@ -89,6 +89,17 @@ def test_body_over_its_limit_is_refused(walker, method, path, max_bytes):
     assert get_error(response) == (413, "payload_too_large")
 
 
+def test_chunked_body_over_the_limit_is_refused(guest):
+    response = guest.post(
+        "/auth/code",
+        {"email": "x" * 100_000},
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
 @pytest.mark.parametrize("cursor", ["-1", "abc", "9" * 19, "²", "1%0A"])
 def test_invalid_cursor_is_refused(walker, cursor):
     assert get_error(walker.get(f"/favourites?cursor={cursor}")) == (422, "validation_failed")

@@ -1,10 +1,14 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from click.testing import CliRunner
 from flask_migrate import downgrade, upgrade
-from sqlalchemy import inspect, text
+from sqlalchemy import inspect, text, update
 
+from tests.api.support.factories import create_favourite
+from wend.cli import cli
 from wend.core.database import db
 from wend.migration import create_migration_app
+from wend.users.models import UserRow
 
 
 def test_migrations_match_the_models(database_url):
@@ -20,6 +24,20 @@ def test_migrations_can_be_reversed(tmp_path):
         downgrade(revision="base")
 
         assert inspect(db.engine).get_table_names() == ["alembic_version"]
+
+
+def test_cursor_from_before_a_restore_sees_later_writes(app, walker, database_url, tmp_path):
+    walker.put_favourite(create_favourite())
+    cursor = walker.get("/favourites").json["nextCursor"]
+    with app.app_context():
+        db.session.execute(update(UserRow).values(change_counter=0))
+        db.session.commit()
+    environment = {"DATABASE_URL": database_url, "WEND_DATA_DIRECTORY": str(tmp_path)}
+
+    CliRunner().invoke(cli, ["advance-cursors"], env=environment, catch_exceptions=False)
+
+    favourite = walker.put_favourite(create_favourite()).json
+    assert walker.list_items("favourites", cursor) == [favourite]
 
 
 def test_sqlite_uses_a_write_ahead_log_and_foreign_keys(tmp_path):

@@ -1,8 +1,12 @@
+import subprocess
+import sys
+
 import pytest
 
 from tests.api.support.factories import create_receipt
-from wend.production import create_production_services, load_settings
+from wend.production import create_production_services
 from wend.services.identity import InvalidIdentityTokenError, NativeProvider
+from wend.settings import BACKEND_DIRECTORY, load_settings
 
 ENVIRONMENT = {
     "WEND_SECRET_KEY": "k" * 32,
@@ -30,6 +34,16 @@ def test_start_is_refused_without_a_required_variable(monkeypatch, name):
 
     with pytest.raises(SystemExit, match=name):
         load_settings()
+
+
+def test_gunicorn_exits_without_its_secret_key(monkeypatch):
+    monkeypatch.delenv("WEND_SECRET_KEY")
+    command = [sys.executable, "-m", "gunicorn", "--bind", "127.0.0.1:0", "--workers", "1"]
+
+    result = subprocess.run(command, cwd=BACKEND_DIRECTORY, capture_output=True, timeout=60)
+
+    assert result.returncode == 1
+    assert b"WEND_SECRET_KEY" in result.stderr
 
 
 def test_short_secret_key_is_refused_without_printing_it(monkeypatch):

@@ -7,6 +7,7 @@ from typing import Any, ParamSpec, TypeVar
 from flask import Request, request
 from flask.json.provider import JSONProvider
 from pydantic_core import from_json, to_json
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from wend.core.errors import ErrorCode, RequestError
 
@@ -30,6 +31,9 @@ class StrictJsonProvider(JSONProvider):
 
 class JsonRequest(Request):
     def on_json_loading_failed(self, e: ValueError | None) -> Any:
+        # A chunked body has no declared length, so it is cut off at the limit instead of refused.
+        if self.content_length is None and len(self.get_data()) == self.max_content_length:
+            raise RequestEntityTooLarge
         raise RequestError(ErrorCode.VALIDATION_FAILED, f"The body is not valid JSON: {e}.")
 
 

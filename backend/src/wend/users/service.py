@@ -1,3 +1,4 @@
+import time
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select, update
@@ -54,6 +55,14 @@ def begin_user_write(user_id: UUID) -> int:
     if change_number is None:
         raise _create_deleted_error()
     return change_number
+
+
+def advance_change_counters() -> None:
+    """Move every counter past any value that it can have reached, after earlier restores too."""
+    # No account makes a thousand writes a second.
+    now_ms = time.time_ns() // 1_000_000
+    db.session.execute(update(UserRow).values(change_counter=now_ms))
+    db.session.commit()
 
 
 def _create_deleted_error() -> RequestError:
