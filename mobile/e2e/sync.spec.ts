@@ -9,6 +9,9 @@ import {
   submitText,
   tapButton,
 } from './support/librarySteps';
+import { holdNextRequest } from './support/networkFaults';
+
+const SOCKET_CONNECT_PACKET = /^40/;
 
 async function launchOnTab(phones: AppDriver[], tabName: string) {
   for (const phone of phones) {
@@ -34,6 +37,28 @@ test('a rename and a deletion reach the other phone over the socket', async ({
   await tapButton(secondApp.page, 'Delete');
   await confirmDeletion(secondApp.page);
   await expect(app.page.getByText('No favourites yet')).toBeVisible();
+});
+
+test('the socket connects with a renewed token after the server refuses the stored one', async ({
+  app,
+  page,
+}) => {
+  await app.launchSignedIn();
+  await page.evaluate(() =>
+    wendDev.services.settingsStorage.setItem('accessToken', 'expired'),
+  );
+  const releaseRefresh = await holdNextRequest(page, '/auth/refresh');
+  const frames: string[] = [];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => frames.push(String(payload))),
+  );
+  await app.launch();
+  await expect.poll(() => frames.join()).toContain('unauthorized');
+  releaseRefresh();
+
+  await expect
+    .poll(() => frames)
+    .toContainEqual(expect.stringMatching(SOCKET_CONNECT_PACKET));
 });
 
 test.describe('a recording on two offline phones', () => {

@@ -162,8 +162,9 @@ test('recordings', async ({ app, page, capture }) => {
     .first()
     .click();
   await capture('recording-note');
+  await tapButton(page, 'Delete note');
+  await capture('recording-note-delete');
   await submitText(page, 'Bench by the duck pond');
-  await capture('recording-notes');
 
   await tapButton(page, 'Back');
   await page.evaluate(() =>
