@@ -51,6 +51,8 @@ test('navigation', async ({ app, page, capture }) => {
   await capture('navigation-arrived');
 
   await getButton(page, 'Finish').click();
+  await expect(getButton(page, 'Save recording')).toBeVisible();
+  await app.expectLineOnMap('trace');
   await capture('summary');
 
   await getButton(page, 'Discard').click();

@@ -32,6 +32,7 @@ export interface Recorder {
   endedAtMs: number;
   /** The time recorded before `stateSinceMs`. */
   previousElapsedMs: number;
+  /** Auto mode resumes on leaving it, and it stands in for the position just after a manual resume. */
   pausePosition: Coordinate | null;
   autoStart: AutoStart;
   filter: FixFilter;
@@ -99,6 +100,7 @@ export function pauseRecorder(recorder: Recorder, nowMs: number): TracePoint[] {
 
 export function resumeRecorder(recorder: Recorder, nowMs: number): void {
   if (recorder.state === 'paused') {
+    recorder.pausePosition = recorder.history.at(-1)?.smoothed ?? null;
     // Fixes from the pause stay out of the trace, even if they arrive late.
     recorder.filter = createFixFilter(nowMs);
     recorder.history = [];

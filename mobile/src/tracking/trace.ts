@@ -11,10 +11,11 @@ import {
 export const STATIONARY_RADIUS_M = 25;
 export const MIN_STEP_M = 12;
 
-/** After this long inside the stationary radius, a shorter step than the radius is drift. */
-const DRIFT_DELAY_MS = 45_000;
+/** After this long without a step, or inside the stationary radius, a shorter step than the radius is drift. */
+const MAX_STEP_DURATION_MS = 40_000;
+const MAX_RADIUS_DURATION_MS = 90_000;
 /** Noise makes detours of up to this factor times the squared accuracy over the sample count. */
-const NOISE_DETOUR_FACTOR = 2.5;
+const NOISE_DETOUR_FACTOR = 3;
 const MIN_CORNER_DETOUR_M = 1;
 const AVERAGE_SPEED_WINDOW_MS = 10 * 60_000;
 const TOTALS_INTERVAL_MS = 30_000;
@@ -84,8 +85,12 @@ function appendStep(
 }
 
 function checkIsDrifting(trace: Trace, point: TracePoint): boolean {
-  const sinceMs = trace.stationaryCentre?.timestampMs ?? point.timestampMs;
-  return point.timestampMs - sinceMs > DRIFT_DELAY_MS;
+  const getAgeMs = (position: TimedPosition | null): number =>
+    point.timestampMs - (position ?? point).timestampMs;
+  return (
+    getAgeMs(trace.stepOrigin) > MAX_STEP_DURATION_MS ||
+    getAgeMs(trace.stationaryCentre) > MAX_RADIUS_DURATION_MS
+  );
 }
 
 /** Returns the sample that the straight step from `origin` to `end` would cut off most, if it is a corner. */

@@ -76,7 +76,7 @@ export function getTrackerStatus(
 ): TrackerStatus {
   const { recorder } = tracker;
   const signal = getSignal(recorder, nowMs);
-  const position = recorder.filter.lastAcceptedFix ?? recorder.pausePosition;
+  const position = recorder.history.at(-1)?.smoothed ?? recorder.pausePosition;
   const isMeasuring = recorder.state === 'recording' && signal === 'good';
   return {
     mode: recorder.mode,
