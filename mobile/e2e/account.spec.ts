@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { openTab, tapButton } from './support/librarySteps';
 import { confirmDialog } from './support/settingsSteps';
+import { startRecording, walkStraight } from './support/walkSteps';
 
 function expectSignInScreen(page: Page) {
   return expect(
@@ -105,4 +106,46 @@ test('a setting reaches another phone', async ({ app, page, secondApp }) => {
   await expect(
     secondApp.page.getByRole('radio', { name: 'Miles' }),
   ).toBeChecked();
+});
+
+test('deleting the account during a walk stops the location updates', async ({
+  app,
+  page,
+}) => {
+  await app.launchSignedIn();
+  const userId = await readUserId(page);
+  await startRecording(page);
+  await walkStraight(app, 60);
+
+  await deleteAccount(page);
+
+  await expectSignInScreen(page);
+  await expectNoStoredTrace(page, userId);
+  await expect
+    .poll(() =>
+      page.evaluate(() => wendDev.locationSimulator.checkIsUpdating()),
+    )
+    .toBe(false);
+});
+
+test('a walk that was open at sign-out is there at the next sign-in', async ({
+  app,
+  page,
+}) => {
+  await app.launchSignedIn();
+  await startRecording(page);
+  await walkStraight(app, 300);
+  await openTab(page, 'Settings');
+  await tapButton(page, 'Sign out');
+  await expect(
+    page.getByText('You have a walk that isn’t saved'),
+  ).toBeVisible();
+  await confirmDialog(page, 'Sign out anyway');
+  await expectSignInScreen(page);
+
+  await app.launchSignedIn();
+
+  await expect(
+    page.getByRole('button', { name: /^Recording .* 0\.4\d km/ }),
+  ).toBeVisible();
 });

@@ -1,8 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { openTab, tapButton } from './support/librarySteps';
-import { dragSliderTo } from './support/planSteps';
+import {
+  createRemoteLibrary,
+  getCard,
+  openTab,
+  tapButton,
+} from './support/librarySteps';
+import { dragSliderTo, tapToGenerate } from './support/planSteps';
 import {
   buyMonthlyPlan,
   confirmDialog,
@@ -89,6 +94,28 @@ test('a purchase resumes the distance that opened the Paywall', async ({
   await tapButton(page, 'Continue');
 
   await expectDistance(page, '30.0 km');
+});
+
+test('a purchase saves the favourite that opened the Paywall', async ({
+  app,
+  page,
+}) => {
+  const library = await createRemoteLibrary(app);
+  for (const name of ['First', 'Second', 'Third'])
+    await library.saveFavourite(name);
+  await app.launchSignedIn();
+  await openTab(page, 'Favourites');
+  await expect(getCard(page, 'Third')).toBeVisible();
+  await openTab(page, 'Home');
+  await tapToGenerate(page);
+  await tapButton(page, 'Save to favourites');
+
+  await buyMonthlyPlan(page);
+  await tapButton(page, 'Continue');
+
+  await expect(
+    page.getByRole('button', { name: 'Remove from favourites' }),
+  ).toBeVisible();
 });
 
 test('a lapse reaches another open phone and reverts its wallpaper', async ({

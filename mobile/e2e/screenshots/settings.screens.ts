@@ -28,6 +28,14 @@ test('Settings of a free account', async ({ app, page, capture }) => {
   await capture('delete-confirmation');
   await tapButton(page, 'Cancel');
   await capture('account');
+
+  await app.setPermission('denied');
+  await page.getByRole('switch', { name: 'Auto-record' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Open settings' }),
+  ).toBeVisible();
+  await scrollToHeading(page, 'Walking');
+  await capture('auto-record-without-location');
 });
 
 test('About, Privacy and Terms', async ({ app, page, capture }) => {

@@ -29,7 +29,7 @@ export function DeleteAccountDialog({
     <ConfirmDialog
       isDestructive
       title={t('account.deleteTitle')}
-      message={t('account.deleteMessage', { email: user?.email })}
+      message={t('account.deleteMessage', { email: user?.email ?? '' })}
       confirmLabel={t('account.deleteConfirm')}
       isBusy={isDeleting}
       isConfirmDisabled={!isAcknowledged}

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { TrackingNotice } from 'components/walk/TrackingNotice';
 import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
 import { useFormat } from 'hooks/common/useFormat';
 import { usePreferenceEditor } from 'hooks/settings/usePreferenceEditor';
+import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
+import { SPACE } from 'theme';
 import { joinQuantity } from 'utils/format';
 import { ChoiceRow } from './ChoiceRow';
 import { RowGroup } from './RowGroup';
@@ -20,16 +24,24 @@ export function WalkingGroup(): ReactElement {
   const { t } = useTranslation();
   const { formatSpeed } = useFormat();
   const { preferences, changePreferences } = usePreferenceEditor();
+  const permission = useTrackingPermission();
 
   return (
     <RowGroup title={t('settings.walking')}>
-      <SwitchRow
-        icon='radio-button-on'
-        title={t('settings.autoRecord')}
-        detail={t('settings.autoRecordDetail')}
-        isOn={preferences.autoRecord}
-        onChange={(autoRecord) => changePreferences({ autoRecord })}
-      />
+      <View>
+        <SwitchRow
+          icon='radio-button-on'
+          title={t('settings.autoRecord')}
+          detail={t('settings.autoRecordDetail')}
+          isOn={preferences.autoRecord}
+          onChange={(autoRecord) => changePreferences({ autoRecord })}
+        />
+        {preferences.autoRecord && permission.issue && (
+          <View style={styles.notice}>
+            <TrackingNotice />
+          </View>
+        )}
+      </View>
       <ChoiceRow<number>
         icon='walk'
         title={t('settings.sensitivity')}
@@ -55,3 +67,7 @@ export function WalkingGroup(): ReactElement {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACE.x4, paddingBottom: SPACE.x3 },
+});

@@ -58,7 +58,10 @@ export function PlanPicker({
                 colour={isSelected ? 'action' : 'secondaryText'}
               />
             </View>
-            <AppText variant='sheetTitle'>{billedPrice}</AppText>
+            {/* Scales as far as the card's other text, so that it stays the largest. */}
+            <AppText variant='sheetTitle' maxFontSizeMultiplier={2}>
+              {billedPrice}
+            </AppText>
             <AppText variant='detail' colour='secondaryText'>
               {t(`paywall.planDetail.${period}`, { pricePerMonth })}
             </AppText>

@@ -37,7 +37,7 @@ export function AboutScreen(): ReactElement {
       <View style={styles.identity}>
         <WendLogo size={72} />
         <AppText variant='detail' colour='secondaryText'>
-          {t('about.version', { version: Constants.expoConfig?.version })}
+          {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
         </AppText>
       </View>
       <RowGroup title={t('about.credits')}>

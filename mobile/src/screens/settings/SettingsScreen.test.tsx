@@ -5,6 +5,7 @@ import { STORE_SUBSCRIPTIONS_URL } from 'constants/links';
 import { saveRecording } from 'store/library/libraryThunks';
 import { selectPreferences } from 'store/preferences/preferencesSlice';
 import { selectSessionStatus } from 'store/session/sessionSlice';
+import { createTestServices } from 'test/createTestServices';
 import { createSignedInStore, type SignInOptions } from 'test/createTestStore';
 import { buildSubscriber, buildUser } from 'test/factories';
 import { buildRecording } from 'test/libraryFactories';
@@ -124,4 +125,17 @@ it('shows a failed deletion in its dialog', async () => {
   await pressControl('button', 'Delete for good');
 
   expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+});
+
+it('says that auto-record needs a location permission that is missing', async () => {
+  const services = createTestServices();
+  services.locationProvider.permission = {
+    ...services.locationProvider.permission,
+    access: 'denied',
+  };
+  await openSettings({ services });
+
+  await pressControl('switch', 'Auto-record');
+
+  expect(screen.getByText('Location is off for Wend')).toBeOnTheScreen();
 });

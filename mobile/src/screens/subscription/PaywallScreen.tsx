@@ -40,6 +40,13 @@ export function PaywallScreen({
             { minHeight: insets.top + MIN_ARTWORK_HEIGHT },
           ]}
         />
+        <IconButton
+          variant='floating'
+          icon='close'
+          label={t('common.close')}
+          onPress={closePaywall}
+          style={[styles.closeButton, { top: insets.top + SPACE.x3 }]}
+        />
         <View
           style={[
             styles.sheet,
@@ -56,13 +63,6 @@ export function PaywallScreen({
           )}
         </View>
       </ScrollView>
-      <IconButton
-        variant='floating'
-        icon='close'
-        label={t('common.close')}
-        onPress={closePaywall}
-        style={[styles.closeButton, { top: insets.top + SPACE.x3 }]}
-      />
     </View>
   );
 }

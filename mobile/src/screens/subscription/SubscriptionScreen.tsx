@@ -15,12 +15,11 @@ import { STORE_SUBSCRIPTIONS_URL } from 'constants/links';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useBillingActions } from 'hooks/subscription/useBillingActions';
 import { useSubscriptionStatus } from 'hooks/subscription/useSubscriptionStatus';
-import { SPACE, useStyles, type Palette } from 'theme';
+import { SPACE } from 'theme';
 import { openLink } from 'utils/openLink';
 
 export function SubscriptionScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const billing = useBillingActions();
   const { phase, planName, summary, hasPaymentFailed } =
@@ -36,7 +35,7 @@ export function SubscriptionScreen(): ReactElement {
       <RowGroup>
         <View>
           <LandscapeArtwork scene='paywall' style={styles.artwork} />
-          <View style={[styles.section, styles.status]}>
+          <View style={styles.section}>
             <AppText variant='sheetTitle'>{planName}</AppText>
             <AppText
               variant='rowTitle'
@@ -76,12 +75,9 @@ export function SubscriptionScreen(): ReactElement {
   );
 }
 
-const buildStyles = (palette: Palette) =>
-  StyleSheet.create({
-    // The status covers the scene's foreground, as the Paywall's sheet does.
-    artwork: { aspectRatio: 1.7, marginBottom: -SPACE.x8 },
-    status: { backgroundColor: palette.card },
-    section: { gap: SPACE.x1, padding: SPACE.x4 },
-    manageButton: { marginTop: SPACE.x2 },
-    restore: { gap: SPACE.x2, marginTop: -SPACE.x2 },
-  });
+const styles = StyleSheet.create({
+  artwork: { aspectRatio: 1.8 },
+  section: { gap: SPACE.x1, padding: SPACE.x4 },
+  manageButton: { marginTop: SPACE.x2 },
+  restore: { gap: SPACE.x2, marginTop: -SPACE.x2 },
+});

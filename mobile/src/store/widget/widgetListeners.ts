@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { HomeWidgetContent } from 'services/homeWidget/homeWidget';
-import { selectLibrarySummary } from 'store/library/librarySlice';
+import { selectLastWalkDistanceM } from 'store/library/librarySlice';
 import { sessionClosed } from 'store/lifecycle';
 import { noSessionFound } from 'store/session/sessionSlice';
 import type { RootState, StartListening } from 'store/types';
@@ -11,7 +11,8 @@ import { selectWidgetContent } from './widgetSelectors';
 
 /** Null until the last walk has been read, so that a launch does not blank the widget. */
 function selectLoadedContent(state: RootState): HomeWidgetContent | null {
-  return selectLibrarySummary(state) && selectWidgetContent(state);
+  const isLoaded = selectLastWalkDistanceM(state) !== undefined;
+  return isLoaded ? selectWidgetContent(state) : null;
 }
 
 export function addWidgetListeners(startListening: StartListening): void {

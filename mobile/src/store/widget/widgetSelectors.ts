@@ -32,7 +32,7 @@ export function selectActiveWallpaperId(state: RootState): WallpaperId {
 export const selectWidgetContent = createSelector(
   [selectLastWalkDistanceM, selectUnits, selectActiveWallpaperId],
   (lastWalkDistanceM, units, wallpaperId): HomeWidgetContent => ({
-    lastWalkDistanceM,
+    lastWalkDistanceM: lastWalkDistanceM ?? null,
     units,
     wallpaperId,
   }),

@@ -56,7 +56,7 @@ export const privacy = {
     },
     {
       title: 'Your choices',
-      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. Delete account, in Settings, erases your data from the server and this phone. For 90 days the server keeps a scrambled account ID, so that your other signed-in phones erase their copies when they connect.',
+      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. A route you no longer keep is cleared once it isn’t among your last 50. Delete account, in Settings, erases your data from the server and this phone. For 90 days the server keeps a scrambled account ID, so that your other signed-in phones erase their copies when they connect.',
     },
   ],
 } as const;
