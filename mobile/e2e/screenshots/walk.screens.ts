@@ -68,12 +68,9 @@ test('navigation', async ({ app, page, capture }) => {
 
 test('navigation off route', async ({ app, page, capture }) => {
   await app.launchSignedIn();
-  await page.evaluate(() =>
-    wendDev.store.dispatch({
-      type: 'preferences/preferencesEdited',
-      payload: { units: 'mi' },
-    }),
-  );
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('radio', { name: 'Miles' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
   await startNavigation(page);
   await followRoute(app, 900);
   await app.getMap().dragTo(app.getMap(), {
@@ -93,6 +90,11 @@ test('navigation off route', async ({ app, page, capture }) => {
   await app.goOffline();
   await getButton(page, 'Return to route').click();
   await capture('navigation-return-direct');
+
+  await followRoute(app, 900);
+  await getButton(page, 'Finish').click();
+  await expect(getButton(page, 'Save recording')).toBeVisible();
+  await capture('summary-miles');
 });
 
 test('location unavailable', async ({ app, page, capture }) => {

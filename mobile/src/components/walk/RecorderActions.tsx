@@ -26,6 +26,8 @@ export function RecorderActions({ mode, status }: Props): ReactElement {
   const { canTrack, issue } = useTrackingPermission();
 
   async function startRecording(): Promise<void> {
+    // Start takes the place of Stop, so the second tap of a double tap can reach it.
+    if (!navigation.isFocused()) return;
     await dispatch(requestMissingPermission());
     await dispatch(startWalk(null));
   }

@@ -76,7 +76,6 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
         <>
           {isOffRoute && (
             <ActionButton
-              variant='destructive'
               icon='return-up-back'
               label={t('guidance.returnToRoute')}
               isBusy={isFindingPath}

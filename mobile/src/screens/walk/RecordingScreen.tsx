@@ -8,6 +8,7 @@ import { RecorderActions } from 'components/walk/RecorderActions';
 import { RecorderFigures } from 'components/walk/RecorderFigures';
 import { TrackingNotice } from 'components/walk/TrackingNotice';
 import { useAppSelector } from 'hooks/common/useStore';
+import { useCoveredAreas } from 'hooks/plan/useCoveredAreas';
 import { useIdlePosition } from 'hooks/walk/useIdlePosition';
 import { useRecorderMode } from 'hooks/walk/useRecorderMode';
 import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
@@ -21,13 +22,14 @@ export function RecordingScreen(): ReactElement {
   const { canTrack } = useTrackingPermission();
   const idlePosition = useIdlePosition();
   const plannedStart = useAppSelector(selectStart);
+  const firstRegion = useCoveredAreas().at(0);
   const { status, traceChunks, notes } = useAppSelector(selectActiveWalk) ?? {};
   const position = status?.position ?? idlePosition;
 
   return (
     <LiveMapLayout
       isAboveTabBar
-      centre={position ?? plannedStart}
+      centre={position ?? plannedStart ?? firstRegion?.centre ?? null}
       mapContent={{
         position: position ?? undefined,
         traceChunks,

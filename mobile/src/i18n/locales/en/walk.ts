@@ -69,7 +69,7 @@ export const walkNotices = {
   },
   weakSignal: {
     title: 'Weak GPS signal',
-    detail: 'Wend picks up your path again under open sky.',
+    detail: 'Your path continues when it returns.',
   },
   storageFailed: {
     title: 'This walk isn’t being stored',
@@ -135,7 +135,7 @@ export const recorder = {
   time: 'Time: {{time}}',
   pace: 'Pace',
   autoHint: 'Recording starts by itself once you’ve walked for 20 seconds.',
-  autoPausedHint: 'It resumes when you move, and ends after 20 minutes.',
+  autoPausedHint: 'Resumes when you move, ends after 20 min.',
   openNavigation: 'Open navigation',
 } as const;
 
