@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from 'components/ui/ActionButton';
-import { Notice } from 'components/ui/Notice';
+import { AppText } from 'components/ui/AppText';
 import { TextEntryDialog } from 'components/ui/TextEntryDialog';
 import { MAX_NOTE_LENGTH } from 'constants/limits';
 import { useAppDispatch } from 'hooks/common/useStore';
 import { changeNote } from 'store/library/libraryThunks';
+import { SPACE } from 'theme';
 import type { Note } from 'types/domain';
 import { showToast } from 'utils/toast';
 
@@ -59,17 +61,27 @@ export function NoteDialog({ note, onClose }: Props): ReactElement {
         />
       )}
       {deletionStatus && (
-        <Notice
-          tone='error'
-          icon='trash'
-          title={t(
-            deletionStatus === 'asking'
-              ? 'recordings.deleteNoteTitle'
-              : 'library.deleteFailed',
-          )}
-          action={{ label: t('common.delete'), onPress: deleteNote }}
-        />
+        <View style={styles.confirmation}>
+          <AppText role='alert' variant='rowTitle' style={styles.question}>
+            {t(
+              deletionStatus === 'asking'
+                ? 'recordings.deleteNoteTitle'
+                : 'library.deleteFailed',
+            )}
+          </AppText>
+          <ActionButton
+            variant='destructive'
+            icon='trash-outline'
+            label={t('common.delete')}
+            onPress={deleteNote}
+          />
+        </View>
       )}
     </TextEntryDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmation: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2 },
+  question: { flex: 1 },
+});
