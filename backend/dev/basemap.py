@@ -8,8 +8,8 @@ from typing import Any
 import numpy as np
 import shapely
 from shapely.geometry import mapping
+from shapely.geometry.base import BaseGeometry
 
-from wend.engine.arrays import expand_ranges
 from wend.engine.graph import NO_NAME
 from wend.regions.catalog import RegionCatalog
 from wend.regions.models import Bounds
@@ -36,7 +36,8 @@ def build_basemap(catalog: RegionCatalog, bounds: Bounds) -> GeoJson:
 def _list_scenery(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
     with closing(sqlite3.connect(region.database_uri, uri=True)) as connection:
         rows = connection.execute(
-            "SELECT kind, wkb FROM scenery WHERE north >= ? AND east >= ? AND south <= ? AND west <= ?",
+            "SELECT kind, wkb FROM scenery"
+            " WHERE north >= ? AND east >= ? AND south <= ? AND west <= ?",
             bounds,
         ).fetchall()
     for kind, wkb in rows:
@@ -53,8 +54,11 @@ def _list_ways(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
     lat, lon = graph.point_coordinates[first_points].T
     arcs = np.flatnonzero(
         (first_points < last_points)
-        & (lat >= bounds.south) & (lat <= bounds.north) & (lon >= bounds.west) & (lon <= bounds.east)
-    )  # fmt: skip
+        & (lat >= bounds.south)
+        & (lat <= bounds.north)
+        & (lon >= bounds.west)
+        & (lon <= bounds.east)
+    )
     is_named = graph.shapes["name"][arcs] != NO_NAME
     is_main = graph.arcs["cost"][arcs] >= MAIN_ROAD_COST_FACTOR * graph.arcs["length_m"][arcs]
     ranks = graph.shapes["is_road"][arcs] * (1 + is_named + (is_named & is_main))
@@ -63,15 +67,15 @@ def _list_ways(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
     for rank in (3, 2, 1, 0):
         selected = arcs[ranks == rank]
         edge_count += len(selected)
-        if edge_count > MAX_EDGE_COUNT and rank < 3:  # noqa: PLR2004
+        if edge_count > MAX_EDGE_COUNT and rank < 3:
             return
         if len(selected):
             starts, stops = first_points[selected], last_points[selected] + 1
-            lines = shapely.linestrings(
-                graph.point_coordinates[expand_ranges(starts, stops)],
-                indices=np.repeat(np.arange(len(selected)), stops - starts),
-            )
-            merged = shapely.line_merge(shapely.multilinestrings(lines)).simplify(SIMPLIFY_DEGREES)
+            lines = [
+                graph.point_coordinates[start:stop]
+                for start, stop in zip(starts, stops, strict=True)
+            ]
+            merged = shapely.line_merge(shapely.MultiLineString(lines)).simplify(SIMPLIFY_DEGREES)
             yield (
                 _build_feature(merged, layer="road", rank=rank)
                 if rank
@@ -79,7 +83,7 @@ def _list_ways(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
             )
 
 
-def _build_feature(geometry: shapely.Geometry, **properties: str | int) -> GeoJson:
+def _build_feature(geometry: BaseGeometry, **properties: str | int) -> GeoJson:
     lon_lat_geometry = shapely.transform(
         geometry, lambda coordinates: coordinates[:, ::-1].round(6)
     )

@@ -13,22 +13,15 @@ from wend.engine.router import Router
 
 MAX_CLEAN_STEPS = 6
 MAX_FORCED_STEPS = 2
-# Costs per metre of length error. The forced one outweighs the cost of retracing.
-CLEAN_ERROR_COST = 1.5
-FORCED_ERROR_COST = 8.0
 MAX_SECTION_LEGS = 3
 
 
 def fit_path(router: Router, objective: Objective, candidates: Records, path: Path) -> Path:
     """Reroute one section at a time; a spur is the last resort for reaching the length."""
-    path, best_path = _improve_path(
-        router, objective, candidates, path, CLEAN_ERROR_COST, MAX_CLEAN_STEPS
-    )
+    path, best_path = _improve_path(router, objective, candidates, path, is_forced=False)
     if objective.is_accurate(best_path):
         return best_path
-    _, forced_path = _improve_path(
-        router, objective, candidates, path, FORCED_ERROR_COST, MAX_FORCED_STEPS
-    )
+    _, forced_path = _improve_path(router, objective, candidates, path, is_forced=True)
     return min(best_path, forced_path, key=objective.rank_path)
 
 
@@ -37,20 +30,20 @@ def _improve_path(
     objective: Objective,
     candidates: Records,
     path: Path,
-    error_cost: float,
-    max_steps: int,
+    *,
+    is_forced: bool,
 ) -> tuple[Path, Path]:
     """Return the path that the search ended on, and the best accepted one that it passed."""
     best_path = path
     sections = None
-    for step in range(max_steps):
+    for step in range(MAX_FORCED_STEPS if is_forced else MAX_CLEAN_STEPS):
         if objective.is_good(best_path, step):
             break
         if sections is None:
             sections = _rank_sections(router, path)
         if not sections:
             break
-        rerouted = reroute_section(router, candidates, path, *sections.pop(), error_cost)
+        rerouted = reroute_section(router, candidates, path, *sections.pop(), is_forced=is_forced)
         if rerouted is None:
             continue
         best_path = min(best_path, rerouted, key=objective.rank_path)

@@ -13,7 +13,7 @@ from wend.engine.fitting import MAX_CLEAN_STEPS, fit_path
 from wend.engine.graph import Graph
 from wend.engine.legs import connect_targets
 from wend.engine.models import GeneratedRoute, GenerationRequest
-from wend.engine.objective import Objective
+from wend.engine.objective import POOR_RETRACED_RATIO, Objective
 from wend.engine.path import NEUTRAL, Path
 from wend.engine.router import Router
 from wend.engine.search import SearchScope
@@ -39,12 +39,12 @@ def generate_route(
     router = Router(graph, trees, start, request)
     rng = np.random.default_rng(int.from_bytes(hashlib.sha256(request.seed.encode()).digest()[:16]))
     radius_m = router.requested_m * (1 / math.tau if request.loop else ONE_WAY_RADIUS_RATIO)
-    candidates = find_candidates(router, request.categories, radius_m, rng)
+    candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=False)
     objective = _build_objective(router, request, candidates)
     accepted: list[tuple[Path, float]] = []
     for attempt in range(MAX_ATTEMPTS):
         if attempt:
-            candidates = find_candidates(router, request.categories, radius_m, rng)
+            candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=True)
         if not len(candidates):
             radius_m *= EXPAND_FACTOR
             continue
@@ -55,8 +55,10 @@ def generate_route(
             path = fit_path(router, objective, candidates, path)
             if objective.is_accepted(path):
                 accepted.append((path, radius_m))
-            if objective.is_good(path, MAX_CLEAN_STEPS):
-                break
+                if objective.is_good(path, MAX_CLEAN_STEPS):
+                    break
+                if path.retraced_ratio <= POOR_RETRACED_RATIO:
+                    continue  # The radius fits; another draw may only polish the route.
         radius_m *= SHRINK_FACTOR if is_too_long else EXPAND_FACTOR
 
     for path, radius_m in sorted(accepted, key=lambda result: objective.compute_penalty(result[0])):
@@ -67,10 +69,9 @@ def generate_route(
 
 
 def _build_objective(router: Router, request: GenerationRequest, candidates: Records) -> Objective:
-    has_match = bool(request.categories) and (candidates["poi"] != NEUTRAL).any()
     return Objective(
         requested_m=router.requested_m,
-        no_match_penalty=1.0 if has_match else 0.05,
+        requires_poi=bool(request.categories) and bool((candidates["poi"] != NEUTRAL).any()),
         stem_ratio=router.loop * get_stem_length_m(candidates) / router.requested_m,
     )
 
@@ -79,9 +80,10 @@ def _explain_failure(router: Router) -> RoutingError:
     """Blame the region if its network ends before the furthest point that the route needs."""
     needed_m = router.requested_m * (1 / math.pi if router.loop else ONE_WAY_RADIUS_RATIO)
     start = router.start.position
+    x, y = start.tolist()
     tree = router.grow_tree(
         router.get_start_origins(),
-        SearchScope(*start.tolist(), max_length_m=2 * router.requested_m),
+        SearchScope(x, y, 2 * router.requested_m),
     )
     reach_m = compute_norms(router.graph.get_positions(tree.nodes) - start).max()
     if reach_m < needed_m:

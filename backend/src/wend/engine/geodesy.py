@@ -4,6 +4,7 @@ import math
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 
 from wend.engine.arrays import Floats
 
@@ -35,7 +36,7 @@ class Projection:
     lat: float
     lon: float
 
-    def project_points(self, coordinates: Floats) -> Floats:
+    def project_points(self, coordinates: Floats) -> NDArray[np.float64]:
         """Convert (lat, lon) rows to (x, y) rows."""
         sin_centre, cos_centre = math.sin(math.radians(self.lat)), math.cos(math.radians(self.lat))
         lat = np.radians(coordinates[..., 0])

@@ -12,7 +12,9 @@ from wend.engine.search import NO_INDEX, SearchScope
 from wend.engine.selection import Target
 
 # Relative to the typical cost. Above the cheapest cost, it trades exactness for speed.
-HEURISTIC_FACTOR = 0.8
+HEURISTIC_FACTOR = 0.6
+# As a fraction of the requested length.
+MAX_LEG_LENGTH = 1.1
 
 
 def connect_targets(router: Router, targets: list[Target], radius_m: float) -> Path | None:
@@ -67,7 +69,7 @@ def _build_scope(
     return SearchScope(
         focus_x=float(record["x"]),
         focus_y=float(record["y"]),
-        max_length_m=router.requested_m * (0.85 if router.loop else 1.1),
+        max_length_m=router.requested_m * MAX_LEG_LENGTH,
         detour_factor=1.0,
         heuristic_weight=router.typical_cost * HEURISTIC_FACTOR,
         target=node,

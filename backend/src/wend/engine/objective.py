@@ -11,6 +11,9 @@ ACCURATE_ERROR = 0.028
 MAX_RETRACED_RATIO = 0.6
 POOR_RETRACED_RATIO = 0.097
 GOOD_RETRACED_RATIO = 0.04
+# Every loop runs alongside itself near the start and at crossings.
+ALONGSIDE_ALLOWANCE = 0.02
+ALONGSIDE_ALLOWANCE_M = 60.0
 # The standard relaxes by this much with each step that fails to meet it.
 RELAXATION_PER_STEP = 0.01
 
@@ -20,12 +23,12 @@ class Objective:
     """Ranks the paths of one request.
 
     Attributes:
-        no_match_penalty: The penalty of a path that visits no POI.
+        requires_poi: Whether a POI of the chosen categories is within reach.
         stem_ratio: The fraction that any loop retraces to leave a dead end at the start.
     """
 
     requested_m: float
-    no_match_penalty: float
+    requires_poi: bool
     stem_ratio: float
 
     def is_accepted(self, path: Path) -> bool:
@@ -37,20 +40,32 @@ class Objective:
     def is_good(self, path: Path, step_count: int) -> bool:
         """Return whether to stop looking for a better path after `step_count` steps."""
         max_ratio = self.stem_ratio + GOOD_RETRACED_RATIO + RELAXATION_PER_STEP * step_count
-        if self.stem_ratio < POOR_RETRACED_RATIO:
-            max_ratio = min(max_ratio, POOR_RETRACED_RATIO)
-        return self.is_accurate(path) and path.retraced_ratio <= max_ratio and not path.spur_indices
+        alongside_ratio = ALONGSIDE_ALLOWANCE + ALONGSIDE_ALLOWANCE_M / self.requested_m
+        return (
+            self.is_accurate(path)
+            and not path.spur_indices
+            and (path.poi_count > 0 or not self.requires_poi)
+            and path.retraced_ratio <= max_ratio
+            and path.repeated_ratio <= max_ratio + alongside_ratio
+            and not self.retraces_needlessly(path)
+        )
+
+    def retraces_needlessly(self, path: Path) -> bool:
+        return self.stem_ratio < POOR_RETRACED_RATIO < path.retraced_ratio
 
     def compute_penalty(self, path: Path) -> float:
         return (
             1.5 * self._get_error(path)
             + 0.1 * (not self.is_accurate(path))
-            + 3 * path.retraced_ratio
-            + 0.15 * (path.retraced_ratio > POOR_RETRACED_RATIO)
-            + 0.05 * len(path.spur_indices)
-            + self.no_match_penalty * (path.poi_count == 0)
+            + 2 * path.retraced_ratio
+            + 1 * path.repeated_ratio
+            + 0.3 * (path.retraced_ratio > POOR_RETRACED_RATIO)
+            + 1.2 * path.nuisance_m / self.requested_m
+            + 0.11 * len(path.spur_indices)
+            + (1.0 if self.requires_poi else 0.05) * (path.poi_count == 0)
             + 0.1 * (path.poi_count < 2)
-            - 0.03 * path.poi_count
+            - 0.02 * path.poi_count
+            - 0.12 * max(path.category_count - 1, 0)
         )
 
     def rank_path(self, path: Path) -> tuple[bool, float]:

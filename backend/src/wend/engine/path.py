@@ -11,6 +11,8 @@ from wend.engine.polyline import SAMPLE_SPACING_M, find_repeated_samples, list_p
 from wend.engine.snapping import Snap
 
 NEUTRAL = -1
+# Main roads, car parks and tunnels cost more than this per metre.
+UNPLEASANT_COST_FACTOR = 1.65
 
 
 class Stop(NamedTuple):
@@ -33,8 +35,11 @@ class Path:
         stop_samples: Per stop, the index of the sample at or just before it.
         offsets_m: The distance from the start to the beginning of each arc, then to the end.
         samples: A position every SAMPLE_SPACING_M.
-        is_repeated: Per sample, whether another part of the path covers the same ground.
+        is_repeated: Per sample, whether another part of the path covers or adjoins it.
         spur_indices: The arcs that begin by turning around, other than at a POI on a dead end.
+        retraced_ratio: The fraction that covers the ground of an earlier part.
+        repeated_ratio: The same, plus the fraction that runs alongside an earlier part.
+        nuisance_m: The cost of its ways in excess of UNPLEASANT_COST_FACTOR.
     """
 
     arcs: Integers
@@ -45,8 +50,11 @@ class Path:
     is_repeated: Booleans
     spur_indices: list[int]
     poi_count: int
+    category_count: int
     length_m: float
     retraced_ratio: float
+    repeated_ratio: float
+    nuisance_m: float
 
     def get_poi_stops(self) -> list[Stop]:
         return [stop for stop in self.stops if stop.access_point != NEUTRAL]
@@ -56,13 +64,14 @@ def measure_path(
     graph: Graph, start: Snap, arcs: Integers, stops: list[Stop], *, loop: bool
 ) -> Path:
     skipped_m = start.get_skipped_m(int(arcs[0]))
-    offsets_m, reversal_indices = _measure_arcs(graph.arcs, arcs, skipped_m)
+    offsets_m, reversal_indices, nuisance_m = _measure_arcs(graph.arcs, arcs, skipped_m)
     if loop:
         offsets_m[-1] -= start.get_remaining_m(int(arcs[-1]))
     length_m = float(offsets_m[-1])
     samples = sample_arcs(graph, arcs, skipped_m, length_m)
-    is_repeated, retraced_count = find_repeated_samples(samples)
+    is_repeated, retraced_count, repeated_count = find_repeated_samples(samples)
     poi_indices = [stop.arc_index for stop in stops if stop.access_point != NEUTRAL]
+    categories = graph.access_points["category"]
     return Path(
         arcs=arcs,
         stops=stops,
@@ -77,8 +86,13 @@ def measure_path(
             for index in reversal_indices
             if not (index in poi_indices and graph.arcs["is_bridge"][arcs[index]])
         ],
+        nuisance_m=nuisance_m,
         poi_count=len(poi_indices),
+        category_count=len(
+            {categories[stop.access_point] for stop in stops if stop.access_point != NEUTRAL}
+        ),
         length_m=length_m,
+        repeated_ratio=repeated_count / max(len(samples), 1),
         retraced_ratio=retraced_count / max(len(samples), 1),
     )
 
@@ -89,13 +103,19 @@ def sample_arcs(graph: Graph, arcs: Integers, start_m: float, length_m: float) -
 
 
 @compile_kernel
-def _measure_arcs(records: Records, arcs: Integers, skipped_m: float) -> tuple[Floats, list[int]]:
-    """Return the offsets of the arcs, and the indices of those that begin by turning around."""
+def _measure_arcs(
+    records: Records, arcs: Integers, skipped_m: float
+) -> tuple[Floats, list[int], float]:
+    """Return the arcs' offsets, the indices of those that turn around, and the excess cost."""
     offsets_m = np.zeros(len(arcs) + 1)
-    offset_m = -skipped_m
+    offset_m, nuisance_m = -skipped_m, 0.0
     for index, arc in enumerate(arcs):
         offset_m += records[arc]["length_m"]
         offsets_m[index + 1] = offset_m
-    return offsets_m, [
+        nuisance_m += max(
+            records[arc]["cost"] - UNPLEASANT_COST_FACTOR * records[arc]["length_m"], 0.0
+        )
+    reversal_indices = [
         index for index in range(1, len(arcs)) if arcs[index] == records[arcs[index - 1]]["twin"]
     ]
+    return offsets_m, reversal_indices, nuisance_m

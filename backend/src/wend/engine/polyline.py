@@ -10,6 +10,9 @@ SAMPLE_SPACING_M = 10.0
 RETRACE_RADIUS_M = 12.0
 # Samples closer than this along the line are neighbours, not a second pass.
 MIN_RETRACE_GAP = 6
+# The other side of a wide street or of a narrow block.
+ALONGSIDE_RADIUS_M = 32.0
+MIN_ALONGSIDE_GAP = 14
 
 
 @compile_kernel
@@ -49,8 +52,12 @@ def sample_line(line: Floats, start_m: float, length_m: float) -> Floats:
 
 
 @compile_kernel
-def find_repeated_samples(samples: Floats) -> tuple[Booleans, int]:
-    """Flag the samples of both passes over the same ground, and count those of the later one."""
+def find_repeated_samples(samples: Floats) -> tuple[Booleans, int, int]:
+    """Flag the samples of both passes over or alongside the same ground.
+
+    Also returns how many samples retrace an earlier pass, and how many retrace or run
+    alongside one.
+    """
     # A chained spatial hash. Cells are two radii wide, so a query touches at most four.
     bucket_mask = 15
     while bucket_mask < 4 * len(samples):
@@ -59,8 +66,8 @@ def find_repeated_samples(samples: Floats) -> tuple[Booleans, int]:
     bucket_heads[:] = -1
     next_in_bucket = np.empty(len(samples), np.int32)
     is_repeated = np.zeros(len(samples), np.bool_)
-    retraced_count = 0
-    cell_size_m = 2 * RETRACE_RADIUS_M
+    retraced_count = repeated_count = 0
+    cell_size_m = 2 * ALONGSIDE_RADIUS_M
     for index in range(MIN_RETRACE_GAP, len(samples)):
         earlier = index - MIN_RETRACE_GAP
         x, y = samples[earlier, 0], samples[earlier, 1]
@@ -69,16 +76,19 @@ def find_repeated_samples(samples: Floats) -> tuple[Booleans, int]:
 
         x, y = samples[index, 0], samples[index, 1]
         column, row = math.floor(x / cell_size_m - 0.5), math.floor(y / cell_size_m - 0.5)
+        is_retraced = False
         for corner in range(4):
             other = bucket_heads[_hash_cell(column + corner % 2, row + corner // 2) & bucket_mask]
             while other >= 0:
-                if (samples[other, 0] - x) ** 2 + (
-                    samples[other, 1] - y
-                ) ** 2 <= RETRACE_RADIUS_M**2:
+                squared_m2 = (samples[other, 0] - x) ** 2 + (samples[other, 1] - y) ** 2
+                is_retraced |= squared_m2 <= RETRACE_RADIUS_M**2
+                if squared_m2 <= ALONGSIDE_RADIUS_M**2 and index - other >= MIN_ALONGSIDE_GAP:
                     is_repeated[index] = is_repeated[other] = True
                 other = next_in_bucket[other]
-        retraced_count += is_repeated[index]
-    return is_repeated, retraced_count
+        is_repeated[index] |= is_retraced
+        retraced_count += is_retraced
+        repeated_count += is_repeated[index]
+    return is_repeated, retraced_count, repeated_count
 
 
 @compile_kernel

@@ -28,12 +28,12 @@ def create_raster(min_width_m: float) -> Raster:
 
 def compute_raster_cells(positions: Floats) -> Integers:
     """Return the (column, row) of each position, before wrapping to a raster's size."""
-    return np.floor(positions / CELL_SIZE_M).astype(np.int64)
+    return np.asarray(np.floor(positions / CELL_SIZE_M), np.int64)
 
 
 def read_raster(raster: Raster, layer: int, positions: Floats) -> Integers:
     cells = compute_raster_cells(positions) & (len(raster) - 1)
-    return raster[cells[:, 1], cells[:, 0], layer]
+    return np.asarray(raster[cells[:, 1], cells[:, 0], layer])
 
 
 @compile_kernel

@@ -17,13 +17,16 @@ from wend.engine.via import ViaGoal, choose_via_node
 MIN_DETOUR_FACTOR = 1.1
 MAX_DETOUR_FACTOR = 1.45
 DETOUR_FACTOR_PER_M = 0.00008
-MIN_CLEARANCE_M = 14.0
+MIN_CLEARANCE_M = 20.0
+# Costs per metre of length error, in typical metres. The forced one outweighs retracing.
+CLEAN_ERROR_COST = 1.5
+FORCED_ERROR_COST = 8.0
 # Fractions of the requested length.
 CLEARANCE = 0.006
 LENGTH_TOLERANCE = 0.027
 MAX_OVERSHOOT = 0.06
 MISS_COST = 0.12
-ROUNDNESS_REWARD = 0.6
+ROUNDNESS_REWARD = 0.5
 
 
 def reroute_section(
@@ -32,12 +35,12 @@ def reroute_section(
     path: Path,
     first_stop: int,
     last_stop: int,
-    error_cost: float,
+    *,
+    is_forced: bool,
 ) -> Path | None:
     """Reroute between two of `path.stops` so that the path has the requested length.
 
-    `error_cost` is the cost per metre of remaining length error, in typical metres: the
-    higher it is, the more retracing the result may contain. Stops in between are dropped.
+    Stops in between are dropped. With `is_forced`, the length matters more than retracing.
     """
     begin, end = path.stops[first_stop].arc_index, path.stops[last_stop].arc_index
     length_m = (
@@ -49,21 +52,27 @@ def reroute_section(
     begin_sample, end_sample = path.stop_samples[first_stop], path.stop_samples[last_stop]
     other_parts = (path.samples[:begin_sample], path.samples[end_sample + 1 :])
     max_length_m = length_m + router.requested_m * MAX_OVERSHOOT
+    is_open_end = end == len(path.arcs) and not router.loop
     forward_origins, backward_origins = _get_origins(router, path, begin, end)
     x, y = path.samples[end_sample].tolist()
-    detour_factor = _estimate_detour_factor(
-        max_length_m, math.dist((x, y), path.samples[begin_sample])
-    )
+    straight_m = math.dist((x, y), path.samples[begin_sample])
+    detour_factor = 1.0 if is_forced else _estimate_detour_factor(max_length_m, straight_m)
     with router.avoid_samples(np.concatenate(other_parts)):
         forward = router.grow_tree(forward_origins, SearchScope(x, y, max_length_m, detour_factor))
         backward = router.grow_tree(
             backward_origins,
             SearchScope(
-                x, y, max_length_m, is_backward=True, opposite_generation=forward.generation
+                x,
+                y,
+                max_length_m,
+                is_backward=True,
+                is_origin_an_end=is_open_end,
+                opposite_generation=forward.generation,
             ),
         )
 
     other_area_m2 = sum(compute_swept_area_m2(part, router.start.position) for part in other_parts)
+    error_cost = FORCED_ERROR_COST if is_forced else CLEAN_ERROR_COST
     goal = _build_goal(router, length_m, error_cost, other_area_m2)
     shared_nodes = backward.nodes[forward.has_nodes(backward.nodes)]
     via = choose_via_node(router.graph.nodes, forward.labels, backward.labels, shared_nodes, goal)
@@ -73,7 +82,7 @@ def reroute_section(
     # A traced path includes the arc that its search started from, which adjoins the section.
     head = np.concatenate((path.arcs[: max(begin - 1, 0)], forward.trace_path(via)))
     tail = router.graph.reverse_arcs(backward.trace_path(via))
-    if end == len(path.arcs) and not router.loop:
+    if is_open_end:
         tail = tail[:-1]
     arcs = np.concatenate((head, tail, path.arcs[end + 1 :]))
     shift = len(arcs) - len(path.arcs)
@@ -152,6 +161,7 @@ def _build_goal(
 ) -> ViaGoal:
     route_cost = router.requested_m * router.typical_cost
     # Roundness is the enclosed area relative to that of a circle of the same length.
+    # It bends a one-way walk into one arc instead of hooks and zigzags.
     circle_area_m2 = router.requested_m**2 / (4 * math.pi)
     return ViaGoal(
         length_m=length_m,
@@ -163,5 +173,5 @@ def _build_goal(
         overlap_cost=router.model.retrace_cost,
         clearance_m=max(MIN_CLEARANCE_M, CLEARANCE * router.requested_m),
         other_area_m2=other_area_m2,
-        area_reward=router.loop * ROUNDNESS_REWARD * route_cost / circle_area_m2,
+        area_reward=ROUNDNESS_REWARD * route_cost / circle_area_m2,
     )

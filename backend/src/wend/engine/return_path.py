@@ -1,16 +1,20 @@
 """The shortest walking path from a position back to a route's line."""
 
+import math
+from collections.abc import Iterator
+
 import numpy as np
 import shapely
 
 from wend.engine.arrays import Floats, Integers
 from wend.engine.errors import NoRouteFoundError
 from wend.engine.geodesy import compute_offsets_m
-from wend.engine.graph import Graph
-from wend.engine.line import COORDINATE_DECIMALS, build_line, to_geometry
+from wend.engine.graph import MAX_EDGE_LENGTH_M, Graph
+from wend.engine.line import COORDINATE_DECIMALS, MIN_STEP_M, build_line, to_geometry
 from wend.engine.models import Coordinate, GeometryLike, ReturnPath
+from wend.engine.polyline import list_points
 from wend.engine.raster import create_raster
-from wend.engine.search import CostModel, SearchScope
+from wend.engine.search import NO_INDEX, CostModel, SearchScope
 from wend.engine.snapping import Snap, snap_coordinate
 from wend.engine.tree import SearchTree
 
@@ -39,14 +43,14 @@ def find_return_path(
         GENERATED_TOLERANCE_M if _is_on_network(graph, coordinates) else RECORDED_TOLERANCE_M
     )
 
-    line = build_line(graph, start, _find_arcs(graph, tree, start, route, tolerance_m), loop=False)
-    is_on_route = shapely.dwithin(route, shapely.points(line.positions), GENERATED_TOLERANCE_M)
-    end = int(is_on_route.argmax()) if is_on_route.any() else len(is_on_route) - 1
+    arcs = _find_arcs(graph, tree, start, route, tolerance_m)
+    line = build_line(graph, start, arcs, loop=False)
+    end = int(_compute_arrival_costs(route, line.positions, line.offsets_m, tolerance_m).argmin())
     nearest = _find_nearest_coordinate(route, coordinates, line.positions[end])
 
     points = np.vstack((position, line.coordinates[: end + 1], nearest)).round(COORDINATE_DECIMALS)
     offsets_m = compute_offsets_m(points)
-    is_kept = np.diff(offsets_m, prepend=-1.0) > 0
+    is_kept = np.diff(offsets_m, prepend=-1.0) > MIN_STEP_M
     is_kept[-1] |= np.count_nonzero(is_kept) == 1
     return ReturnPath(to_geometry(points[is_kept]), round(float(offsets_m[-1]) / 1000, 3))
 
@@ -61,19 +65,60 @@ def _find_arcs(
             if graph.arcs["is_open"][arc] or length_m == 0
         ]
     )
+    x, y = start.position.tolist()
     raster = create_raster(0.0)
     for max_length_m in SEARCH_LENGTHS_M:
-        scope = SearchScope(*start.position.tolist(), max_length_m=max_length_m)
+        scope = SearchScope(x, y, max_length_m)
         tree.grow_from(origins, start.position, raster, CostModel(), scope)
-        points = np.asarray(shapely.points(graph.get_positions(tree.nodes)))
-        is_near = shapely.dwithin(route, points, tolerance_m)
-        if is_near.any():
-            nodes = tree.nodes[is_near]
-            costs = tree.labels["length_m"][nodes] + GAP_COST * shapely.distance(
-                route, points[is_near]
-            )
-            return tree.trace_path(int(nodes[costs.argmin()]))
+        arcs = _find_best_arrival(graph, tree, start, route, tolerance_m)
+        if arcs is not None:
+            return arcs
     raise NoRouteFoundError(f"No path of up to {SEARCH_LENGTHS_M[-1]:.0f} m reaches the line.")
+
+
+def _find_best_arrival(
+    graph: Graph, tree: SearchTree, start: Snap, route: shapely.LineString, tolerance_m: float
+) -> Integers | None:
+    """Return the cheapest path of `tree`, extended by one arc, that comes near `route`."""
+    best_cost, best_arcs = math.inf, None
+    for node, arc, length_m in _list_arcs_near(graph, tree, start, route, tolerance_m):
+        if length_m >= best_cost:
+            break
+        points = list_points(graph.shapes, np.array([arc], np.int32))
+        offsets_m = length_m + compute_offsets_m(graph.point_coordinates[points])
+        cost = _compute_arrival_costs(
+            route, graph.point_positions[points], offsets_m, tolerance_m
+        ).min()
+        if cost < best_cost:
+            earlier_arcs = [] if node == NO_INDEX else tree.trace_path(node).tolist()
+            best_cost, best_arcs = cost, np.array([*earlier_arcs, arc], np.int32)
+    return best_arcs
+
+
+def _list_arcs_near(
+    graph: Graph, tree: SearchTree, start: Snap, route: shapely.LineString, tolerance_m: float
+) -> Iterator[tuple[int, int, float]]:
+    """Yield (tail, arc, length of the path to the tail), shortest first, for arcs near `route`."""
+    for arc in start.arcs:
+        if graph.arcs["is_open"][arc]:
+            yield NO_INDEX, arc, -start.get_skipped_m(arc)
+    points = np.asarray(shapely.points(graph.get_positions(tree.nodes)))
+    is_near = shapely.dwithin(route, points, MAX_EDGE_LENGTH_M + tolerance_m)
+    for node, point in zip(tree.nodes[is_near].tolist(), points[is_near], strict=True):
+        gap_m = route.distance(point)
+        for arc in range(graph.nodes["first_arc"][node], graph.nodes["end_arc"][node]):
+            if graph.arcs["is_open"][arc] and gap_m <= graph.arcs["length_m"][arc] + tolerance_m:
+                yield node, arc, float(tree.labels["length_m"][node])
+
+
+def _compute_arrival_costs(
+    route: shapely.LineString, positions: Floats, offsets_m: Floats, tolerance_m: float
+) -> Floats:
+    """Return the cost of ending the walk at each position; infinite if that is not possible."""
+    gaps_m = shapely.distance(route, shapely.points(positions))
+    return np.where(
+        (gaps_m <= tolerance_m) & (offsets_m >= 0), offsets_m + GAP_COST * gaps_m, math.inf
+    )
 
 
 def _is_on_network(graph: Graph, coordinates: Floats) -> bool:

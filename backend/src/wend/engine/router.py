@@ -15,14 +15,14 @@ from wend.engine.search import CostModel, SearchScope
 from wend.engine.snapping import Snap
 from wend.engine.tree import SearchTree, TreePair
 
-CHOSEN_SCENERY_WEIGHT = 1.6
+CHOSEN_SCENERY_WEIGHT = 6.0
 DEFAULT_SCENERY_WEIGHT = 0.6
-FAMILIAR_WEIGHT = 1.3
+FAMILIAR_WEIGHT = 2.0
 # The remaining costs are in metres of a typical street.
 RETRACE_COST = 5.0
 TURN_COST = 12.0
 REVERSAL_COST = 200.0
-USED_MARGIN_M = 12.0
+USED_MARGIN_M = 20.0
 
 
 class Router:
@@ -86,7 +86,7 @@ def _build_cost_model(categories: Sequence[Category]) -> CostModel:
     scenery_weight *= prefers_green or prefers_water
     typical_cost = _get_typical_cost(scenery_weight)
     return CostModel(
-        way_weight=1.0,
+        way_weight=1 + scenery_weight,
         scenery_weight=scenery_weight,
         green_share=float(prefers_green),
         waterside_share=float(prefers_water),

@@ -32,7 +32,7 @@ class CostModel(NamedTuple):
     """The cost of an arc, in metres of an ideal path.
 
     Attributes:
-        way_weight: 1 applies the ways' cost factors; 0 measures plain length.
+        way_weight: Scales the ways' cost factors above 1; 0 ignores them.
         scenery_weight: The relative surcharge on an arc with none of the chosen scenery.
         green_share: 1 if green space counts as scenery, else 0.
         waterside_share: The same for water.
@@ -58,9 +58,11 @@ class SearchScope(NamedTuple):
     Attributes:
         max_length_m: The bound on a path's length plus `detour_factor` times its distance.
         heuristic_weight: The estimated cost per metre of distance; 0 gives Dijkstra.
+        max_node_count: The number of settled nodes at which to stop.
         target: The node at which to stop.
         reversal_arc: An arc that costs as much as turning around.
         is_backward: Whether the paths will be walked towards the origin.
+        is_origin_an_end: Whether the walk ends at the origin, so that no turn is made there.
         opposite_generation: If set, the search stays within that generation of the opposite
             tree, whose path lengths then count towards `max_length_m`.
     """
@@ -75,6 +77,7 @@ class SearchScope(NamedTuple):
     target: int = NO_INDEX
     reversal_arc: int = NO_INDEX
     is_backward: bool = False
+    is_origin_an_end: bool = False
     opposite_generation: int = NO_INDEX
 
 
@@ -127,6 +130,7 @@ def grow_tree(
             break
 
         bearing = arcs[label["arc"]]["end_bearing"]
+        has_turn = label["parent"] != NO_INDEX or not scope.is_origin_an_end
         node_x, node_y = nodes[node]["x"] - start[0], nodes[node]["y"] - start[1]
         for arc_index in range(nodes[node]["first_arc"], nodes[node]["end_arc"]):
             arc = arcs[arc_index]
@@ -154,10 +158,11 @@ def grow_tree(
                     continue
 
             row, column = arc["raster_row"] & raster_mask, arc["raster_column"] & raster_mask
+            is_used, familiarity = raster[row, column, 0], raster[row, column, 1]
             cost = (
                 label["cost"]
-                + _compute_arc_cost(arc, raster[row, column, 0], raster[row, column, 1], model)
-                + _compute_turn_cost(bearing, arc["start_bearing"], model)
+                + _compute_arc_cost(arc, is_used, familiarity, model)
+                + has_turn * _compute_turn_cost(bearing, arc["start_bearing"], model)
                 + (arc_index == scope.reversal_arc) * model.reversal_cost
             )
             if head_label["state"] == reached and head_label["cost"] <= cost:
@@ -199,12 +204,11 @@ def _compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> 
 @compile_kernel
 def _compute_arc_cost(arc: Records, is_used: int, familiarity: int, model: CostModel) -> float:
     scenery = max(arc["green"] * model.green_share, arc["waterside"] * model.waterside_share) / 255
-    cost: float = (
-        (arc["length_m"] + model.way_weight * (arc["cost"] - arc["length_m"]))
-        * (1 + model.scenery_weight * (1 - scenery))
-        * (1 + model.familiar_weight * familiarity / 255)
-    ) + arc["length_m"] * model.retrace_cost * is_used
-    return cost
+    # Scenery does not make up for traffic, so it never discounts a way's own surcharge.
+    way_cost = model.way_weight * (arc["cost"] - arc["length_m"])
+    cost = arc["length_m"] * (1 + model.scenery_weight * (1 - scenery)) + way_cost
+    cost *= 1 + model.familiar_weight * familiarity / 255
+    return float(cost + arc["length_m"] * model.retrace_cost * is_used)
 
 
 @compile_kernel

@@ -77,7 +77,7 @@ def _compute_probabilities(router: Router, candidates: Records) -> Floats:
         weights /= 1 + np.maximum(candidates["bridge_m"] - get_stem_length_m(candidates), 0) / 20
 
     totals = np.bincount(categories, weights, minlength=NEUTRAL_CATEGORY + 1)
-    shares = np.full(len(totals), 1 / max(np.count_nonzero(totals[:NEUTRAL_CATEGORY]), 1))
+    shares = np.full(len(totals), 1 / max(int(np.count_nonzero(totals[:NEUTRAL_CATEGORY])), 1))
     is_sparse = np.count_nonzero(pois != NEUTRAL) <= 2 * MAX_WAYPOINTS
     shares[NEUTRAL_CATEGORY] = SPARSE_NEUTRAL_SHARE if is_sparse else NEUTRAL_SHARE
     probabilities: Floats = weights * shares[categories] / totals[categories]
@@ -88,7 +88,7 @@ def _draw_indices(
     probabilities: Floats, shape: tuple[int, ...], rng: np.random.Generator
 ) -> Integers:
     cumulative = probabilities.cumsum()
-    return cumulative.searchsorted(rng.random(shape) * cumulative[-1])
+    return np.asarray(cumulative.searchsorted(rng.random(shape) * cumulative[-1]))
 
 
 def _draw_one_way_sets(

@@ -18,12 +18,16 @@ CANDIDATE_DTYPE = np.dtype(
         ("distance_m", "f8"),
         ("walk_m", "f8"),  # the length of the cheapest path from the start
         ("bridge_m", "f8"),  # the part of walk_m that a loop has to retrace
+        ("relative_cost", "f8"),  # the cost of that path per metre; 1 is typical
         ("familiarity", "f8"),  # 0 to 1
     ]
 )
 DETOUR_FACTOR = 1.35
-# Sets aim short, because lengthening a path is easier than shortening it.
-LENGTH_TARGET = 0.78
+# Sets aim short of the requested length, which leaves the length fit room to choose good
+# ground. That search grows with the square of the gap, so long routes leave less.
+MIN_LENGTH_TARGET = 0.6
+MAX_LENGTH_TARGET = 0.85
+LENGTH_TARGET_PER_M = 0.000015
 # Stops closer than this fraction of the requested length force a kink between them.
 MIN_STOP_SPACING = 0.04
 
@@ -82,20 +86,23 @@ def _score_shape(candidates: Records, members: Integers, requested_m: float, loo
         area_m2 += (x * candidate["y"] - y * candidate["x"]) / 2
         bridge_m = max(bridge_m, candidate["bridge_m"])
         score -= 0.15 * (step_m < MIN_STOP_SPACING * requested_m)
-        score -= 0.4 * candidate["familiarity"] / len(members)
+        score -= (
+            0.4 * candidate["familiarity"] + 1.6 * min(candidate["relative_cost"], 1.5)
+        ) / len(members)
         x, y, walk_m = candidate["x"], candidate["y"], candidate["walk_m"]
     if loop:
         length_m += walk_m
         score += 4 * math.pi * abs(area_m2) / (length_m / DETOUR_FACTOR + 1) ** 2
         score -= 8 * bridge_m / requested_m
-    error = length_m / requested_m - LENGTH_TARGET
+    target = min(MIN_LENGTH_TARGET + LENGTH_TARGET_PER_M * requested_m, MAX_LENGTH_TARGET)
+    error = length_m / requested_m - target
     return score - max(3 * error, -1.5 * error)
 
 
 @compile_kernel
 def _score_pois(candidates: Records, members: Integers) -> float:
     """Favour at least two different POIs, many categories and worthwhile places."""
-    poi_count = category_count = 0
+    poi_count = category_count = revisit_count = 0
     total_weight = 0.0
     for index, member in enumerate(members):
         candidate = candidates[member]
@@ -103,13 +110,20 @@ def _score_pois(candidates: Records, members: Integers) -> float:
         for earlier in members[:index]:
             is_new_poi &= candidates[earlier]["poi"] != candidate["poi"]
             is_new_category &= candidates[earlier]["category"] != candidate["category"]
+        if index and candidate["poi"] >= 0:
+            # Two points of one park or shore lead the route through or along it.
+            previous = candidates[members[index - 1]]
+            revisit_count += (
+                previous["poi"] == candidate["poi"] and previous["node"] != candidate["node"]
+            )
         poi_count += is_new_poi
         category_count += is_new_category
         total_weight += is_new_poi * candidate["weight"]
     return (
-        1.0 * (poi_count >= 1)
-        + 0.4 * (poi_count >= 2)
-        + 0.3 * category_count
+        10.0 * (poi_count >= 1)
+        + 0.6 * (poi_count >= 2)
+        + 0.6 * category_count
+        + 0.2 * min(revisit_count, 2)
         + 0.4 * total_weight / max(poi_count, 1)
         + 0.04 * total_weight
     )

@@ -74,13 +74,12 @@ def _score_node(forward: Records, backward: Records, goal: ViaGoal) -> float:
     length_m = forward["length_m"] + backward["length_m"]
     # Cost per metre, so that a shorter path has no advantage.
     cost = forward["cost"] + backward["cost"] + goal.typical_cost * PRIOR_LENGTH_M
-    score: float = cost / (length_m + PRIOR_LENGTH_M) * goal.length_m
+    score = cost / (length_m + PRIOR_LENGTH_M) * goal.length_m
     score -= goal.area_reward * abs(goal.other_area_m2 + forward["area_m2"] - backward["area_m2"])
     if forward["arc"] == backward["arc"]:
         score += goal.reversal_cost
     error_m = abs(length_m - goal.length_m)
-    score += goal.error_cost * error_m + goal.miss_cost * (error_m > goal.tolerance_m)
-    return score
+    return float(score + goal.error_cost * error_m + goal.miss_cost * (error_m > goal.tolerance_m))
 
 
 @compile_kernel

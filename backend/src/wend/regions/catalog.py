@@ -81,8 +81,8 @@ class RegionCatalog:
         return [region for region in current.values() if region is not None]
 
     def _locate_start(self, coordinate: Coordinate, min_component_m: float) -> tuple[Region, Snap]:
-        """Of the regions with a way near `coordinate`, choose the one extending furthest around it."""
-        regions = [region for region in self.load_regions() if region.covers_coordinate(coordinate)]
+        """Of the regions with a way at `coordinate`, choose the one that extends furthest."""
+        regions = [region for region in self.load_regions() if region.is_within_bounds(coordinate)]
         regions.sort(key=lambda region: -region.compute_depth_m(coordinate))
         snaps = [
             (region, snap)
@@ -90,7 +90,7 @@ class RegionCatalog:
             if (snap := snap_coordinate(region.graph, coordinate, min_component_m)) is not None
         ]
         if not snaps:
-            if regions and regions[0].compute_depth_m(coordinate) >= 0:
+            if any(region.has_ways_around(coordinate) for region in regions):
                 raise NoWalkableWayError("No walkable way is near the coordinate.")
             raise OutsideCoverageError("No region covers the coordinate.")
 

@@ -81,7 +81,7 @@ def _find_nodes(segments: Segments, access_vertices: Integers) -> Booleans:
     """Flag junctions, ends of ways, access points and the cuts of long edges."""
     tails, heads = segments.tails, segments.heads
     continues = (heads[:-1] == tails[1:]) & (segments.ways[:-1] == segments.ways[1:])
-    is_node = np.bincount(np.concatenate((tails, heads))) != 2  # noqa: PLR2004
+    is_node: Booleans = np.bincount(np.concatenate((tails, heads))) != 2
     is_node[tails[np.append(True, ~continues)]] = True
     is_node[heads[np.append(~continues, True)]] = True
     is_node[access_vertices] = True
@@ -107,7 +107,7 @@ def _build_arcs(
 
     def compute_share(fractions: Floats) -> Floats:
         covered_m = np.add.reduceat(segments.lengths_m * fractions, firsts)
-        return np.round(255 * covered_m / np.maximum(lengths_m, 1e-6))
+        return np.asarray(np.round(255 * covered_m / np.maximum(lengths_m, 1e-6)))
 
     def compute_bearings(indices: Integers) -> Integers:
         x, y = (positions[segments.heads[indices]] - positions[segments.tails[indices]]).T

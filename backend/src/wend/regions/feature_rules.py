@@ -30,7 +30,7 @@ def _define_water(weight: float) -> FeatureProfile:
 
 _GREEN = FeatureProfile(None, scenery=Scenery.GREEN)
 
-# The first matching key decides.
+# The first matching key decides. Verges (`landuse=grass`) and farmed plots are not green space.
 PROFILES = {
     "amenity": {
         "cafe": FeatureProfile(Category.CAFE, 1.0),
@@ -51,10 +51,9 @@ PROFILES = {
         "beach": _define_water(1.0),
         "water": _define_water(0.9),
         "coastline": _define_water(0.9),
-        "wood": _define_park(0.6),
+        "wood": _define_park(0.8),
         "heath": _GREEN,
         "grassland": _GREEN,
-        "scrub": _GREEN,
         "peak": FeatureProfile(Category.VIEWPOINT, 0.7),
     },
     "waterway": {
@@ -65,16 +64,12 @@ PROFILES = {
         "stream": _define_water(0.3),
     },
     "landuse": {
-        "forest": _define_park(0.6),
+        "forest": _define_park(0.8),
         "village_green": _define_park(0.6),
         "recreation_ground": _define_park(0.5),
         "reservoir": _define_water(0.7),
         "meadow": _GREEN,
-        "grass": _GREEN,
         "cemetery": _GREEN,
-        "allotments": _GREEN,
-        "orchard": _GREEN,
-        "vineyard": _GREEN,
     },
 }
 HISTORIC_WEIGHTS = {
@@ -87,6 +82,8 @@ DEFAULT_HISTORIC_WEIGHT = 0.6
 MINOR_MEMORIALS = {"plaque", "blue_plaque", "stolperstein", "bench", "ghost_bike"}
 UTILITY_WATER = {"wastewater", "basin", "reflecting_pool", "fountain", "ditch", "drain"}
 UNNAMED_FACTOR = 0.3
+# Woods and shores are rated by their size, and often have no name.
+UNNAMED_SCENERY_FACTOR = 0.55
 FEATURE_KEYS = (*PROFILES, "historic", "heritage")
 
 
@@ -104,7 +101,10 @@ def classify_feature(tags: Tags) -> FeatureProfile | None:
             if profile.scenery == Scenery.WATER
             else None
         )
-    return profile if "name" in tags else profile._replace(weight=profile.weight * UNNAMED_FACTOR)
+    if "name" in tags:
+        return profile
+    factor = UNNAMED_SCENERY_FACTOR if profile.scenery else UNNAMED_FACTOR
+    return profile._replace(weight=profile.weight * factor)
 
 
 def _classify_landmark(tags: Tags) -> FeatureProfile | None:

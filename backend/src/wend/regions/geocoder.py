@@ -6,7 +6,9 @@ import threading
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from wend.engine.geodesy import METERS_PER_DEGREE
+import numpy as np
+
+from wend.engine.geodesy import METERS_PER_DEGREE, compute_distances_m
 from wend.engine.models import Category, Coordinate
 from wend.regions.models import Place, PlaceKind
 from wend.regions.place_writer import INDEX_TABLES
@@ -18,12 +20,23 @@ ROWS_PER_TABLE = 40
 # Bounds the work for a short query that matches nothing nearby but much elsewhere.
 MAX_SCANNED_ROWS = 5_000
 DUPLICATE_DISTANCE_M = 250.0
+DUPLICATE_STREET_DISTANCE_M = 2_000.0
+# Results are ordered by distance times these factors, so that a place whose whole name was
+# typed comes before nearer places that only begin the same way.
+EXACT_NAME_FACTOR = 0.05
+EXACT_LOCALITY_FACTOR = 0.002
+BASE_DISTANCE_M = 200.0
+
+NEAREST_MATCHES_SQL = """
+    SELECT name, detail, kind, category, lat, lon,
+        (lat - :lat) * (lat - :lat) + (lon - :lon) * (lon - :lon) * :lon_weight AS squared_degrees
+    FROM places
+    WHERE id IN (SELECT rowid FROM {table}(:query) LIMIT :scan_limit)
+    ORDER BY squared_degrees LIMIT :limit
+"""
 
 
 class Match(NamedTuple):
-    """Sorts exact names first, then by distance."""
-
-    inexactness: int
     distance_m: float
     place: Place
 
@@ -38,18 +51,31 @@ class Geocoder:
         if any(term[0].isdigit() for term in terms):
             tables.append(INDEX_TABLES[PlaceKind.ADDRESS])
         # Terms hold only letters and digits, so quoting them is safe.
-        expression = " ".join(f'"{term}"*' for term in terms)
+        prefixes = " ".join(f'"{term}"*' for term in terms)
+        # "Main Street 1" must be found even when forty numbers that begin with 1 are nearer.
+        whole_words = " ".join(
+            f'"{term}"' if term.isdigit() or term == terms[-1] else f'"{term}"*' for term in terms
+        )
         return [
             Match(
-                _rate_inexactness(terms, name),
                 math.sqrt(squared_degrees) * METERS_PER_DEGREE,
                 Place(name, detail, PlaceKind(kind), category and Category(category), lat, lon),
             )
             for table in tables
-            for name, detail, kind, category, lat, lon, squared_degrees in self._find_rows(
-                table, expression, near
+            for name, detail, kind, category, lat, lon, squared_degrees in self._find_all_rows(
+                table, prefixes, whole_words, near
             )
         ]
+
+    def _find_all_rows(
+        self, table: str, prefixes: str, whole_words: str, near: Coordinate
+    ) -> list[sqlite3.Row]:
+        rows = self._find_rows(table, prefixes, near)
+        return (
+            rows + self._find_rows(table, whole_words, near)
+            if len(rows) == ROWS_PER_TABLE
+            else rows
+        )
 
     def _find_rows(self, table: str, expression: str, near: Coordinate) -> list[sqlite3.Row]:
         """Search ever larger areas around `near` until one has enough rows."""
@@ -59,10 +85,7 @@ class Geocoder:
         ]:
             with self._lock:
                 rows = self._connection.execute(
-                    "SELECT name, detail, kind, category, lat, lon,"  # noqa: S608
-                    " (lat - :lat) * (lat - :lat) + (lon - :lon) * (lon - :lon) * :lon_weight AS distance"
-                    f" FROM places WHERE id IN (SELECT rowid FROM {table}(:query) LIMIT :scan_limit)"
-                    " ORDER BY distance LIMIT :limit",
+                    NEAREST_MATCHES_SQL.format(table=table),
                     {
                         "lat": near.lat,
                         "lon": near.lon,
@@ -92,45 +115,45 @@ def search_places(geocoders: Iterable[tuple[Geocoder, Coordinate]], query: str) 
             for match in geocoder.find_matches(terms[:count], near)
         ]
         if matches:
-            return _select_places(matches, terms[count:])
+            return _select_places(matches, terms[:count], terms[count:])
     return []
 
 
-def _select_places(matches: list[Match], locality_terms: list[str]) -> list[Place]:
-    def rank_match(match: Match) -> tuple[bool, int, float]:
-        detail_terms = split_terms(match.place.detail or "") if locality_terms else []
+def _select_places(
+    matches: list[Match], terms: list[str], locality_terms: list[str]
+) -> list[Place]:
+    def rank_match(match: Match) -> tuple[bool, bool, float]:
+        place, words = match.place, split_terms(match.place.name)
+        detail_words = split_terms(place.detail or "") if locality_terms else []
         is_in_locality = any(
-            word.startswith(term) for term in locality_terms for word in detail_terms
+            word.startswith(term) for term in locality_terms for word in detail_words
         )
-        return not is_in_locality, match.inexactness, match.distance_m
+        has_numbers = all(term in words for term in terms if term.isdigit())
+        factor = 1.0
+        if sorted(words) == sorted(terms):
+            factor = (
+                EXACT_LOCALITY_FACTOR if place.kind == PlaceKind.LOCALITY else EXACT_NAME_FACTOR
+            )
+        return not has_numbers, not is_in_locality, (match.distance_m + BASE_DISTANCE_M) * factor
 
     places: list[Place] = []
-    for _, _, place in sorted(matches, key=rank_match):
+    for _, place in sorted(matches, key=rank_match):
         if len(places) < MAX_RESULTS and not any(_is_duplicate(place, other) for other in places):
             places.append(place)
     return places
 
 
-def _rate_inexactness(terms: list[str], name: str) -> int:
-    """Return 0 if the query is the whole name, 1 if it begins the name's words, 2 for an alias."""
-    words = split_terms(name)
-    if sorted(words) == sorted(terms):
-        return 0
-    return 1 if all(any(word.startswith(term) for word in words) for term in terms) else 2
-
-
 def _is_duplicate(place: Place, other: Place) -> bool:
     if place.name != other.name:
         return False
-    lon_scale = math.cos(math.radians(place.lat))
-    distance_m = (
-        math.hypot(place.lat - other.lat, (place.lon - other.lon) * lon_scale) * METERS_PER_DEGREE
+    distance_m = float(
+        compute_distances_m(np.array((place.lat, place.lon)), np.array((other.lat, other.lon)))
     )
-    both_streets = place.kind == other.kind == PlaceKind.STREET
-    return (place.kind, place.detail) == (
-        other.kind,
-        other.detail,
-    ) or distance_m < DUPLICATE_DISTANCE_M * (8 if both_streets else 1)
+    if place.kind == other.kind == PlaceKind.STREET:
+        return distance_m < DUPLICATE_STREET_DISTANCE_M or (
+            place.detail is not None and place.detail == other.detail
+        )
+    return distance_m < DUPLICATE_DISTANCE_M
 
 
 def _build_area_filter(level: int, near: Coordinate) -> str:

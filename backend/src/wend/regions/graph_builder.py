@@ -12,7 +12,7 @@ from wend.regions.edges import SegmentAttributes, build_edges
 from wend.regions.errors import RegionError
 from wend.regions.extract import Extract
 from wend.regions.segments import Segments, build_segments
-from wend.regions.surroundings import analyse_surroundings
+from wend.regions.surroundings import Vertices, analyse_surroundings
 from wend.regions.topology import compute_component_lengths_m, compute_depths_m, find_bridges
 from wend.regions.way_rules import WayProfile
 
@@ -40,9 +40,9 @@ def build_graph(extract: Extract, report_progress: Callable[[str], None]) -> Gra
     for ends in (segments.tails, segments.heads):
         np.minimum.at(vertex_cost_factors, ends, profiles["cost_factor"])
     is_on_cycle = compute_component_lengths_m(segments, ~is_bridge) >= MIN_CYCLE_LENGTH_M
-    surroundings = analyse_surroundings(
-        extract.features, projection, positions, vertex_cost_factors, is_on_cycle
-    )
+    is_junction = np.bincount(np.concatenate((segments.tails, segments.heads))) > 2
+    vertices = Vertices(positions, vertex_cost_factors, is_on_cycle, is_junction)
+    surroundings = analyse_surroundings(extract.features, projection, vertices)
 
     report_progress("Building the routing graph")
     names = _name_pavements(segments, positions, profiles, np.asarray(extract.way_names))
@@ -81,15 +81,13 @@ def _build_connected_segments(extract: Extract) -> Segments:
     is_kept = compute_component_lengths_m(segments)[segments.tails] >= MIN_COMPONENT_LENGTH_M
     if not is_kept.any():
         raise RegionError(
-            f"The extract has no connected walkable ways of at least {MIN_COMPONENT_LENGTH_M:.0f} m."
+            f"The extract has no connected walkable ways of {MIN_COMPONENT_LENGTH_M:.0f} m or more."
         )
     return segments.keep_segments(is_kept)
 
 
 def _average_ends(segments: Segments, vertex_flags: Booleans) -> Floats:
-    return np.mean(
-        (vertex_flags[segments.tails], vertex_flags[segments.heads]), axis=0, dtype=np.float32
-    )
+    return (vertex_flags[segments.tails].astype(np.float32) + vertex_flags[segments.heads]) / 2
 
 
 def _name_pavements(

@@ -131,7 +131,7 @@ class PlaceWriter:
         )
         cell_terms = [get_cell_term(level, lat, lon) for level in range(len(CELL_SIZES_DEGREES))]
         self._connection.execute(
-            f"INSERT INTO {INDEX_TABLES[kind]} (rowid, terms) VALUES (?, ?)",  # noqa: S608
+            f"INSERT INTO {INDEX_TABLES[kind]} (rowid, terms) VALUES (?, ?)",
             (place_id, " ".join([*split_terms(f"{name} {aliases}"), *cell_terms])),
         )
 

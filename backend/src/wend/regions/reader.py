@@ -1,14 +1,15 @@
 """Streams an OpenStreetMap file into an Extract and a place index."""
 
-from collections.abc import Callable, Iterable, Iterator
-from itertools import groupby
+from collections.abc import Callable, Iterable
+from itertools import groupby, islice
 from pathlib import Path
 
 import numpy as np
 import osmium
 import shapely
-from osmium.osm import Area, Node, NodeRef, Way
+from osmium.osm import Area, Node, NodeRef, TagList, Way
 
+from wend.engine.arrays import Floats
 from wend.regions.errors import RegionError
 from wend.regions.extract import UNITS_PER_DEGREE, Extract, Feature
 from wend.regions.feature_rules import FEATURE_KEYS, FeatureProfile, classify_feature
@@ -17,7 +18,7 @@ from wend.regions.way_rules import Tags, classify_way, is_blocking_node
 
 RELEVANT_KEYS = (*FEATURE_KEYS, *PLACE_KEYS, "highway", "barrier", "entrance")
 LINEAR_FEATURES = {"river", "canal", "stream", "coastline"}
-PROGRESS_INTERVAL = 250_000
+PROGRESS_INTERVAL = 100_000
 MIN_RING_SIZE = 4
 # What libosmium reports for a node that the file does not contain.
 MISSING_UNITS = 2**31 - 1
@@ -31,31 +32,28 @@ def read_extract(
 ) -> Extract:
     """Read the walkable ways and features of `path`, passing its named places to `places`."""
     extract = Extract()
-    for count, entity in enumerate(_read_entities(path), start=1):
-        if isinstance(entity, Node):
-            _read_node(entity, extract, places)
-        elif isinstance(entity, Way):
-            _read_way(entity, extract, places)
-        elif isinstance(entity, Area) and not entity.from_way():
-            _read_multipolygon(entity, extract, places)
-        if count % PROGRESS_INTERVAL == 0:
-            report_progress(f"Read {count:,} objects")
-    return extract
-
-
-def _read_entities(path: Path) -> Iterator[object]:
     key_filter = osmium.filter.KeyFilter(*RELEVANT_KEYS)
+    entities = osmium.FileProcessor(path).with_areas(key_filter).with_filter(key_filter)
     try:
-        yield from osmium.FileProcessor(path).with_areas(key_filter).with_filter(key_filter)
+        for count, entity in enumerate(entities, start=1):
+            if isinstance(entity, Node):
+                _read_node(entity, extract, places)
+            elif isinstance(entity, Way):
+                _read_way(entity, extract, places)
+            elif isinstance(entity, Area) and not entity.from_way():
+                _read_multipolygon(entity, extract, places)
+            if count % PROGRESS_INTERVAL == 0:
+                report_progress(f"Read {count:,} objects")
     except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
         raise RegionError(f"{path} is not a readable OpenStreetMap extract: {error}") from error
+    return extract
 
 
 def _read_node(node: Node, extract: Extract, places: PlaceWriter) -> None:
     location = node.location
     if not location.valid():
         return
-    tags = dict(node.tags)
+    tags = _read_tags(node.tags)
     if is_blocking_node(tags):
         extract.blocking_node_ids.append(node.id)
     profile = classify_feature(tags)
@@ -65,7 +63,7 @@ def _read_node(node: Node, extract: Extract, places: PlaceWriter) -> None:
 
 
 def _read_way(way: Way, extract: Extract, places: PlaceWriter) -> None:
-    tags = dict(way.tags)
+    tags = _read_tags(way.tags)
     way_profile, profile = classify_way(tags), classify_feature(tags)
     if way_profile is None and profile is None:
         if "highway" not in tags and places.is_searchable(tags):
@@ -80,13 +78,13 @@ def _read_way(way: Way, extract: Extract, places: PlaceWriter) -> None:
             places.add_street(tags, lat_units / UNITS_PER_DEGREE, lon_units / UNITS_PER_DEGREE)
     if profile is not None:
         geometry = _build_way_geometry(nodes, tags)
-        if not geometry.is_empty:
+        if not shapely.is_empty(geometry):
             _add_feature(extract, profile, tags, geometry)
             _add_geometry_place(geometry, tags, profile, places)
 
 
 def _read_multipolygon(area: Area, extract: Extract, places: PlaceWriter) -> None:
-    tags = dict(area.tags)
+    tags = _read_tags(area.tags)
     way_profile, profile = classify_way(tags | {"area": "yes"}), classify_feature(tags)
     polygons = [
         [_read_nodes(ring) for ring in (outer_ring, *area.inner_rings(outer_ring))]
@@ -109,6 +107,11 @@ def _read_multipolygon(area: Area, extract: Extract, places: PlaceWriter) -> Non
     _add_geometry_place(geometry, tags, profile, places)
 
 
+def _read_tags(tags: TagList) -> dict[str, str]:
+    # Iterating past the last tag raises a C++ exception, which costs more than all the tags.
+    return dict(islice(tags, len(tags)))
+
+
 def _read_nodes(references: Iterable[NodeRef]) -> list[WayNode]:
     return [(node.ref, node.y, node.x) for node in references]
 
@@ -122,15 +125,17 @@ def _split_at_missing_nodes(nodes: list[WayNode]) -> list[list[WayNode]]:
     return [run for run in runs if len(run) > 1]
 
 
-def _to_coordinates(nodes: list[WayNode]) -> np.ndarray:
-    return np.array(nodes)[:, 1:] / UNITS_PER_DEGREE
+def _to_coordinates(nodes: list[WayNode]) -> Floats:
+    return np.array(nodes, np.float64)[:, 1:] / UNITS_PER_DEGREE
 
 
 def _build_way_geometry(nodes: list[WayNode], tags: Tags) -> shapely.Geometry:
     known_nodes = [node for node in nodes if node[1] != MISSING_UNITS]
     is_linear = not LINEAR_FEATURES.isdisjoint((tags.get("waterway"), tags.get("natural")))
     if not is_linear and len(known_nodes) >= MIN_RING_SIZE and nodes[0][0] == nodes[-1][0]:
-        polygon = shapely.polygons(_to_coordinates(known_nodes))
+        polygon = shapely.Polygon(_to_coordinates(known_nodes))
+        if polygon.is_valid:
+            return polygon
         return shapely.make_valid(polygon, method="structure", keep_collapsed=False)
     return shapely.MultiLineString([_to_coordinates(run) for run in _split_at_missing_nodes(nodes)])
 

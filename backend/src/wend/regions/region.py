@@ -5,13 +5,19 @@ import sqlite3
 import weakref
 from pathlib import Path
 
+import numpy as np
+
 from wend.engine.geodesy import METERS_PER_DEGREE
+from wend.engine.graph import find_in_square
 from wend.engine.models import Coordinate
-from wend.engine.snapping import SEARCH_RADII_M
 from wend.engine.tree import TreePool
 from wend.regions.errors import RegionError
 from wend.regions.geocoder import Geocoder
 from wend.regions.storage import DATABASE_FILE_NAME, load_graph, read_manifest
+
+BOUNDS_MARGIN_M = 150.0
+# The bounds are a rectangle, and include land of other regions and countries.
+NEIGHBOURHOOD_RADIUS_M = 5_000.0
 
 
 class Region:
@@ -44,5 +50,9 @@ class Region:
             lat - south, north - lat, (lon - west) * lon_scale, (east - lon) * lon_scale
         )
 
-    def covers_coordinate(self, coordinate: Coordinate) -> bool:
-        return self.compute_depth_m(coordinate) >= -SEARCH_RADII_M[-1]
+    def is_within_bounds(self, coordinate: Coordinate) -> bool:
+        return self.compute_depth_m(coordinate) >= -BOUNDS_MARGIN_M
+
+    def has_ways_around(self, coordinate: Coordinate) -> bool:
+        position = self.graph.projection.project_points(np.array(coordinate, np.float64))
+        return len(find_in_square(self.graph.node_keys, position, NEIGHBOURHOOD_RADIUS_M)) > 0

@@ -3,6 +3,7 @@
 import math
 import re
 import unicodedata
+from functools import lru_cache
 
 # Letters that Unicode does not decompose into a base letter and an accent.
 _BASE_LETTERS = str.maketrans(
@@ -18,26 +19,29 @@ _BASE_LETTERS = str.maketrans(
         "þ": "th",
     }
 )
-_APOSTROPHES = re.compile("['\u2019\u02bc`]")
+_APOSTROPHES = "'\u2019\u02bc`"
 # Scripts that are written without spaces: each character is a term.
-_UNSPACED_CHARACTER = re.compile("([\u3040-\u30ff\u3400-\u9fff])")
-_ASCII_WORD = re.compile("[a-z0-9]+")
+_UNSPACED_CHARACTER = re.compile("[\u3040-\u30ff\u3400-\u9fff]")
 
 CELL_SIZES_DEGREES = (0.01, 0.1)
 
 
 def split_terms(text: str) -> list[str]:
     """Return the words of `text` without case, accents or punctuation."""
-    text = _APOSTROPHES.sub("", text)
-    if text.isascii():
-        return _ASCII_WORD.findall(text.lower())
-    folded = unicodedata.normalize("NFKD", text).casefold().translate(_BASE_LETTERS)
+    return "".join(map(_fold_character, text)).split()
+
+
+@lru_cache(maxsize=65_536)
+def _fold_character(character: str) -> str:
+    if character in _APOSTROPHES:
+        return ""
+    folded = unicodedata.normalize("NFKD", character).casefold().translate(_BASE_LETTERS)
     letters = "".join(
-        character if unicodedata.category(character)[0] in "LNM" else " "
-        for character in folded
-        if not unicodedata.combining(character)
+        part if unicodedata.category(part)[0] in "LNM" else " "
+        for part in folded
+        if not unicodedata.combining(part)
     )
-    return _UNSPACED_CHARACTER.sub(r" \1 ", letters).split()
+    return _UNSPACED_CHARACTER.sub(r" \g<0> ", letters)
 
 
 def get_cell_term(level: int, lat: float, lon: float) -> str:

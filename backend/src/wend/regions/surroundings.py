@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records
 from wend.engine.geodesy import Projection
@@ -14,17 +15,31 @@ from wend.regions.feature_rules import Scenery
 
 SCENERY_DISTANCES_M = {Scenery.GREEN: 12.0, Scenery.WATER: 40.0}
 POI_DISTANCE_M = 50.0
-PARK_ACCESS_DISTANCE_M = 25.0
+ACCESS_DISTANCES_M = {Scenery.GREEN: 25.0, Scenery.WATER: 40.0}
 # Smaller areas are flower beds and garden ponds.
 MIN_SCENERY_AREA_M2 = 800.0
 MIN_UNNAMED_POI_AREA_M2 = 2_000.0
-FULL_WEIGHT_AREA_M2 = 50_000.0
+FULL_WEIGHT_AREA_M2 = 100_000.0
 # A park or a shore gets one access point in each grid cell of this size.
 ACCESS_SPACING_M = 150.0
 # In the choice of an access vertex, each of these counts like metres of distance.
 DEAD_END_PENALTY_M = 60.0
 COST_FACTOR_PENALTY_M = 15.0
+# A waypoint between two junctions forces the route along that edge, such as over a river.
+MID_EDGE_PENALTY_M = 12.0
+# Anywhere on the bank is by the water, so the distance to it counts little.
+WATER_DISTANCE_WEIGHT = 0.2
 CHUNK_SIZE = 200_000
+
+
+@dataclass(frozen=True, slots=True)
+class Vertices:
+    """Arrays per vertex; `cost_factors` is that of the best way through it."""
+
+    positions: Floats
+    cost_factors: Floats
+    is_on_cycle: Booleans
+    is_junction: Booleans
 
 
 @dataclass(frozen=True, slots=True)
@@ -37,13 +52,9 @@ class Surroundings:
 
 
 def analyse_surroundings(
-    features: list[Feature],
-    projection: Projection,
-    positions: Floats,
-    cost_factors: Floats,
-    is_on_cycle: Booleans,
+    features: list[Feature], projection: Projection, network: Vertices
 ) -> Surroundings:
-    """`positions`, `cost_factors` and `is_on_cycle` are per vertex."""
+    positions, is_on_cycle = network.positions, network.is_on_cycle
     geometries = shapely.transform(
         np.array([feature.geometry for feature in features], object), projection.project_points
     )
@@ -61,10 +72,8 @@ def analyse_surroundings(
         is_green[vertices[is_scenic & rows["is_green"]]] = True
         is_waterside[vertices[is_scenic & ~rows["is_green"]]] = True
 
-        penalties_m = distances_m + COST_FACTOR_PENALTY_M * cost_factors[vertices]
-        penalties_m += DEAD_END_PENALTY_M * (~is_on_cycle[vertices] & ~rows["allows_dead_end"])
-        # A park or shore is entered elsewhere rather than by a dead end.
-        is_usable = (rows["weight"] > 0) & (is_on_cycle[vertices] | ~rows["is_extensive"])
+        penalties_m = _compute_penalties_m(network, vertices, rows, distances_m)
+        is_usable = rows["weight"] > 0
         pairs = (
             feature_indices[is_usable],
             vertices[is_usable],
@@ -78,6 +87,10 @@ def analyse_surroundings(
         np.concatenate, zip(*choices, strict=True)
     )
     best = _find_best_pairs(table, positions, feature_indices, vertices, penalties_m)
+    # A park or shore that can be passed on a cycle is not entered by its dead ends.
+    has_cycle_access = np.zeros(len(features), np.bool_)
+    has_cycle_access[feature_indices[best[is_on_cycle[vertices[best]]]]] = True
+    best = best[is_on_cycle[vertices[best]] | ~has_cycle_access[feature_indices[best]]]
     rows = table[feature_indices[best]]
     access_points = np.zeros(len(best), ACCESS_DTYPE)
     for field in ("poi", "name", "weight", "category"):
@@ -97,42 +110,40 @@ _FEATURE_DTYPE = np.dtype(
 
 
 def _build_feature_table(features: list[Feature], areas_m2: Floats) -> Records:
+    table = np.zeros(len(features), _FEATURE_DTYPE)
     poi_indices: dict[tuple[Category | None, int], int] = {}
-    rows = []
-    for index, ((profile, name_index, _), area_m2) in enumerate(
-        zip(features, areas_m2.tolist(), strict=True)
-    ):
-        category, weight, scenery = profile
-        search_distance_m, scenery_distance_m = POI_DISTANCE_M, -1.0
-        if scenery is not None:
-            is_green = scenery == Scenery.GREEN
-            if area_m2 >= MIN_SCENERY_AREA_M2 or (area_m2 == 0 and not is_green):
-                scenery_distance_m = SCENERY_DISTANCES_M[scenery]
-            if area_m2 > 0 or is_green:
-                weight *= min(max(area_m2 / FULL_WEIGHT_AREA_M2, 0.005), 1.0) ** 0.3
-                weight *= name_index != NO_NAME or area_m2 >= MIN_UNNAMED_POI_AREA_M2
-            search_distance_m = (
-                PARK_ACCESS_DISTANCE_M if is_green and weight else scenery_distance_m
-            )
+    for index, (profile, name_index, _) in enumerate(features):
+        row = table[index]
         # The parts of a river, like the branches of a chain, count as one POI.
-        poi = (
-            poi_indices.setdefault((category, name_index), index)
-            if name_index != NO_NAME
-            else index
+        is_named = name_index != NO_NAME
+        row["poi"] = (
+            poi_indices.setdefault((profile.category, name_index), index) if is_named else index
         )
-        rows.append(
-            (
-                poi, name_index, weight, CATEGORIES.index(category) if category else 0,
-                search_distance_m, scenery_distance_m,
-                scenery == Scenery.GREEN, scenery is not None and area_m2 > MIN_UNNAMED_POI_AREA_M2 or (scenery == Scenery.WATER and area_m2 == 0),
-                category == Category.VIEWPOINT,
-            )
-        )  # fmt: skip
-    return np.array(rows, _FEATURE_DTYPE)
+        row["name"], row["weight"] = name_index, profile.weight
+        row["category"] = CATEGORIES.index(profile.category) if profile.category else 0
+        row["allows_dead_end"] = profile.category == Category.VIEWPOINT
+        row["search_distance_m"], row["scenery_distance_m"] = POI_DISTANCE_M, -1.0
+        if profile.scenery is not None:
+            _describe_scenery(row, profile.scenery, float(areas_m2[index]), is_named=is_named)
+    return table
+
+
+def _describe_scenery(row: Records, scenery: Scenery, area_m2: float, *, is_named: bool) -> None:
+    is_shoreline = scenery == Scenery.WATER and area_m2 == 0
+    row["is_green"] = scenery == Scenery.GREEN
+    row["is_extensive"] = is_shoreline or area_m2 >= MIN_UNNAMED_POI_AREA_M2
+    if is_shoreline or area_m2 >= MIN_SCENERY_AREA_M2:
+        row["scenery_distance_m"] = SCENERY_DISTANCES_M[scenery]
+    if not is_shoreline:
+        row["weight"] *= min(max(area_m2 / FULL_WEIGHT_AREA_M2, 0.005), 1.0) ** 0.3
+        row["weight"] *= is_named or area_m2 >= MIN_UNNAMED_POI_AREA_M2
+    row["search_distance_m"] = (
+        ACCESS_DISTANCES_M[scenery] if row["weight"] else row["scenery_distance_m"]
+    )
 
 
 def _find_nearby(
-    geometries: np.ndarray, table: Records, positions: Floats
+    geometries: NDArray[np.object_], table: Records, positions: Floats
 ) -> tuple[Integers, Integers, Floats]:
     """Return (feature, position, distance) for each position within a feature's search distance."""
     points = np.asarray(shapely.points(positions))
@@ -150,6 +161,20 @@ def _find_nearby(
         )
     )
     return feature_indices, point_indices, distances_m
+
+
+def _compute_penalties_m(
+    network: Vertices, vertices: Integers, rows: Records, distances_m: Floats
+) -> Floats:
+    """Rate each vertex as the access point of the feature in the same entry of `rows`."""
+    is_water = rows["is_extensive"] & ~rows["is_green"]
+    penalties_m: Floats = (
+        distances_m * np.where(is_water, WATER_DISTANCE_WEIGHT, 1.0)
+        + COST_FACTOR_PENALTY_M * network.cost_factors[vertices]
+        + MID_EDGE_PENALTY_M * ~(network.is_junction[vertices] | rows["allows_dead_end"])
+        + DEAD_END_PENALTY_M * ~(network.is_on_cycle[vertices] | rows["allows_dead_end"])
+    )
+    return penalties_m
 
 
 def _find_best_pairs(

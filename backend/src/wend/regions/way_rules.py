@@ -66,12 +66,16 @@ def classify_way(tags: Tags) -> WayProfile | None:
         cost_factor *= 1.3
 
     direction = tags.get("oneway:foot")
+    allows_forward = direction != "-1" and tags.get("foot:forward") != "no"
+    allows_backward = direction not in {"yes", "true", "1"} and tags.get("foot:backward") != "no"
+    if not (allows_forward or allows_backward):
+        return None
     return WayProfile(
         cost_factor=cost_factor,
         is_road=is_road,
         is_pavement="sidewalk" in (tags.get("footway"), tags.get("cycleway"), tags.get("path")),
-        allows_forward=direction != "-1" and tags.get("foot:forward") != "no",
-        allows_backward=direction not in {"yes", "true", "1"} and tags.get("foot:backward") != "no",
+        allows_forward=allows_forward,
+        allows_backward=allows_backward,
     )
 
 

@@ -1,0 +1,45 @@
+import numpy as np
+import pytest
+
+from tests.regions.osm import to_coordinate
+from wend.engine.cells import (
+    compute_cells,
+    decode_cells,
+    encode_cells,
+    get_cell_centres,
+    get_cell_ids,
+)
+
+
+def is_covered(cells, position):
+    return get_cell_ids(*np.array([to_coordinate(*position)]).T)[0] in cells
+
+
+def test_cells_cover_the_ground_between_two_fixes():
+    assert is_covered(compute_cells([[to_coordinate(0, 0), to_coordinate(300, 0)]]), (150, 7))
+
+
+def test_cells_leave_out_the_next_street():
+    assert not is_covered(compute_cells([[to_coordinate(0, 0), to_coordinate(300, 0)]]), (150, 40))
+
+
+def test_cells_leave_out_a_gap_in_the_trace():
+    assert not is_covered(
+        compute_cells([[to_coordinate(0, 0), to_coordinate(5_000, 0)]]), (2_500, 0)
+    )
+
+
+@pytest.mark.parametrize(
+    "coordinate", [(60.17, 24.94), (-33.87, -70.65), (0.0, 0.0), (-16.8, 179.99)]
+)
+def test_cell_centres_lie_near_the_trace_in_every_hemisphere(coordinate):
+    assert np.abs(get_cell_centres(compute_cells([[coordinate]])) - coordinate).max() < 0.0005
+
+
+@pytest.mark.parametrize(
+    "polylines", [[], [[]], [[(-33.87, -70.65), (-33.871, -70.651)], [(60.17, 24.94)]]]
+)
+def test_decoding_restores_encoded_cells(polylines):
+    cells = compute_cells(polylines)
+
+    assert decode_cells(encode_cells(cells)).tolist() == cells.tolist()
