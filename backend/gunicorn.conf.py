@@ -12,6 +12,8 @@ worker_class = "gthread"
 threads = 8
 # The first start after an upgrade compiles the route engine before it serves.
 timeout = 120
+# Longer than the proxy's two minutes, so that it never reuses a connection that is being closed.
+keepalive = 130
 logconfig_dict = LOGGING_CONFIG
 # The API and socket servers would both claim its default path.
 control_socket_disable = True

@@ -50,5 +50,8 @@ def _complete_operation(operation: dict[str, Any]) -> None:
         "description": "Error",
         "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ApiError"}}},
     }
+    for parameter in operation["parameters"]:
+        if parameter["in"] == "path":
+            parameter["schema"]["format"] = "uuid"
     if "requestBody" in operation:
         operation["requestBody"]["required"] = True

@@ -89,6 +89,12 @@ def test_body_over_its_limit_is_refused(walker, method, path, max_bytes):
     assert get_error(response) == (413, "payload_too_large")
 
 
+def test_body_of_millions_of_tiny_values_is_refused_before_parsing(walker):
+    response = walker.put(f"/recordings/{uuid4()}", data=b"[" + b"[]," * 2_000_000 + b"[]]")
+
+    assert "over 2,000,000 values" in response.json["message"]
+
+
 def test_chunked_body_over_the_limit_is_refused(guest):
     response = guest.post(
         "/auth/code",

@@ -7,7 +7,7 @@ from wend.services.identity import NativeProvider
 
 
 class CodeRequest(Schema):
-    email: Annotated[str, Field(max_length=320)]
+    email: Annotated[str, Field(max_length=320, json_schema_extra={"format": "email"})]
 
 
 class CodeVerification(CodeRequest):

@@ -19,7 +19,7 @@ IPV6_CLIENT_PREFIX_LENGTH = 64
 def get_client_key() -> str:
     """Return the client's IPv4 address, or the IPv6 network that one subscriber controls."""
     address = get_remote_address()
-    if "." in address:
+    if "." in address or ":" not in address:
         return address
     return str(ip_network((address, IPV6_CLIENT_PREFIX_LENGTH), strict=False))
 

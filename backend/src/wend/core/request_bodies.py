@@ -14,6 +14,8 @@ from wend.core.errors import ErrorCode, RequestError
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 MAX_ROUTE_BODY_BYTES = 8 * 1024 * 1024
 MAX_RECORDING_BODY_BYTES = 32 * 1024 * 1024
+# The largest valid recording has about half as many.
+MAX_VALUE_COUNT = 2_000_000
 
 P = ParamSpec("P")
 R = TypeVar("R")
@@ -26,7 +28,11 @@ class StrictJsonProvider(JSONProvider):
         return to_json(obj).decode()
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        return from_json(s, allow_inf_nan=False)
+        data = s.encode() if isinstance(s, str) else s
+        # Each value follows one of these symbols, so their count bounds the parser's work.
+        if sum(map(data.count, b"[{,")) > MAX_VALUE_COUNT:
+            raise ValueError(f"it has over {MAX_VALUE_COUNT:,} values")
+        return from_json(data, allow_inf_nan=False)
 
 
 class JsonRequest(Request):
@@ -34,7 +40,7 @@ class JsonRequest(Request):
         # A chunked body has no declared length, so it is cut off at the limit instead of refused.
         if self.content_length is None and len(self.get_data()) == self.max_content_length:
             raise RequestEntityTooLarge
-        raise RequestError(ErrorCode.VALIDATION_FAILED, f"The body is not valid JSON: {e}.")
+        raise RequestError(ErrorCode.VALIDATION_FAILED, f"The body was refused as JSON: {e}.")
 
 
 def limit_body_size(max_bytes: int) -> Callable[[Callable[P, R]], Callable[P, R]]:

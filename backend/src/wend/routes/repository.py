@@ -23,6 +23,7 @@ _SELECT_HISTORY = (
     .order_by(RouteRow.change_number.desc())
 )
 _SELECT_SIGNATURES = _SELECT_HISTORY.with_only_columns(RouteRow.signature).limit(HISTORY_LENGTH)
+_SELECT_HAS_SIGNATURE = select(bindparam("signature").in_(_SELECT_SIGNATURES))
 _SELECT_GEOMETRIES = _SELECT_HISTORY.with_only_columns(RouteRow.geometry).limit(AVOIDED_ROUTE_COUNT)
 
 
@@ -48,6 +49,11 @@ def convert_route_row(row: RouteRow) -> Route:
 
 def list_recent_signatures(user_id: UUID) -> set[str]:
     return set(db.session.scalars(_SELECT_SIGNATURES, {"user_id": user_id}))
+
+
+def is_recent_signature(user_id: UUID, signature: str) -> bool:
+    parameters = {"user_id": user_id, "signature": signature}
+    return bool(db.session.scalar(_SELECT_HAS_SIGNATURE, parameters))
 
 
 def list_recent_geometries(user_id: UUID) -> list[NDArray[np.float64]]:
