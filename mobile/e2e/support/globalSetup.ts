@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
 
@@ -72,7 +72,7 @@ async function startPreview(outputDirectory: string): Promise<Teardown> {
     cwd: BROWSER_ENTRY_DIRECTORY,
     env: EXPO_OFFLINE_ENVIRONMENT,
     preferLocal: true,
-  })`expo export --platform web --no-minify --output-dir ${outputDirectory}`;
+  })`expo export --platform web --no-minify --max-workers ${availableParallelism()} --output-dir ${outputDirectory}`;
 
   const server = createServer(sirv(outputDirectory)).listen(0, HOST);
   await once(server, 'listening');
