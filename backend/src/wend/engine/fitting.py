@@ -60,6 +60,9 @@ def _rank_sections(router: Router, path: Path) -> list[tuple[int, int]]:
         for sample in path.stop_samples
     ]
     positions = path.samples.take(path.stop_samples, axis=0).tolist()
+    scenic_m = router.accumulate_scenery_m(path.arcs)[
+        [stop.arc_index for stop in path.stops]
+    ].tolist()
     surplus_m = path.length_m - router.requested_m
 
     ranked = []
@@ -74,6 +77,7 @@ def _rank_sections(router: Router, path: Path) -> list[tuple[int, int]]:
                 priority = (
                     min(section_m, 0.35 * router.requested_m)
                     + 0.5 * straight_m
+                    - (scenic_m[last] - scenic_m[first])
                     + 4 * (repeated_m[last] - repeated_m[first])
                     + (0.5 * spur_count - 0.3 * dropped_poi_count - 0.1 * (last - first))
                     * router.requested_m

@@ -48,7 +48,9 @@ def generate_route(
         if not len(candidates):
             radius_m *= EXPAND_FACTOR
             continue
-        targets = select_targets(router, candidates, request.excluded_signatures, rng)
+        targets = select_targets(
+            router, candidates, request.excluded_signatures, rng, is_retry=attempt > 0
+        )
         path = connect_targets(router, targets, radius_m)
         is_too_long = path is None or path.length_m > router.requested_m
         if path is not None and len(path.samples):

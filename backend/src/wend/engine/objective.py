@@ -12,10 +12,9 @@ MAX_RETRACED_RATIO = 0.6
 POOR_RETRACED_RATIO = 0.097
 GOOD_RETRACED_RATIO = 0.04
 # Every loop runs alongside itself near the start and at crossings.
-ALONGSIDE_ALLOWANCE = 0.02
-ALONGSIDE_ALLOWANCE_M = 60.0
+ALONGSIDE_ALLOWANCE_M = 100.0
 # The standard relaxes by this much with each step that fails to meet it.
-RELAXATION_PER_STEP = 0.01
+RELAXATION_PER_STEP = 0.006
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,7 +39,7 @@ class Objective:
     def is_good(self, path: Path, step_count: int) -> bool:
         """Return whether to stop looking for a better path after `step_count` steps."""
         max_ratio = self.stem_ratio + GOOD_RETRACED_RATIO + RELAXATION_PER_STEP * step_count
-        alongside_ratio = ALONGSIDE_ALLOWANCE + ALONGSIDE_ALLOWANCE_M / self.requested_m
+        alongside_ratio = ALONGSIDE_ALLOWANCE_M / self.requested_m
         return (
             self.is_accurate(path)
             and not path.spur_indices
@@ -57,10 +56,11 @@ class Objective:
         return (
             1.5 * self._get_error(path)
             + 0.1 * (not self.is_accurate(path))
-            + 2 * path.retraced_ratio
-            + 1 * path.repeated_ratio
+            + 1.2 * path.retraced_ratio
+            + 1.8 * path.repeated_ratio
             + 0.3 * (path.retraced_ratio > POOR_RETRACED_RATIO)
             + 1.2 * path.nuisance_m / self.requested_m
+            + 0.5 * path.familiarity
             + 0.11 * len(path.spur_indices)
             + (1.0 if self.requires_poi else 0.05) * (path.poi_count == 0)
             + 0.1 * (path.poi_count < 2)

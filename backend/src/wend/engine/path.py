@@ -8,6 +8,7 @@ import numpy as np
 from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel
 from wend.engine.graph import Graph
 from wend.engine.polyline import SAMPLE_SPACING_M, find_repeated_samples, list_points, sample_line
+from wend.engine.raster import FAMILIAR_LAYER, Raster, read_raster
 from wend.engine.snapping import Snap
 
 NEUTRAL = -1
@@ -40,6 +41,7 @@ class Path:
         retraced_ratio: The fraction that covers the ground of an earlier part.
         repeated_ratio: The same, plus the fraction that runs alongside an earlier part.
         nuisance_m: The cost of its ways in excess of UNPLEASANT_COST_FACTOR.
+        familiarity: 0 to 1, the mean over its length.
     """
 
     arcs: Integers
@@ -55,13 +57,14 @@ class Path:
     retraced_ratio: float
     repeated_ratio: float
     nuisance_m: float
+    familiarity: float
 
     def get_poi_stops(self) -> list[Stop]:
         return [stop for stop in self.stops if stop.access_point != NEUTRAL]
 
 
 def measure_path(
-    graph: Graph, start: Snap, arcs: Integers, stops: list[Stop], *, loop: bool
+    graph: Graph, raster: Raster, start: Snap, arcs: Integers, stops: list[Stop], *, loop: bool
 ) -> Path:
     skipped_m = start.get_skipped_m(int(arcs[0]))
     offsets_m, reversal_indices, nuisance_m = _measure_arcs(graph.arcs, arcs, skipped_m)
@@ -87,6 +90,8 @@ def measure_path(
             if not (index in poi_indices and graph.arcs["is_bridge"][arcs[index]])
         ],
         nuisance_m=nuisance_m,
+        familiarity=int(read_raster(raster, FAMILIAR_LAYER, samples).sum())
+        / (255 * max(len(samples), 1)),
         poi_count=len(poi_indices),
         category_count=len(
             {categories[stop.access_point] for stop in stops if stop.access_point != NEUTRAL}

@@ -31,9 +31,17 @@ def compute_raster_cells(positions: Floats) -> Integers:
     return np.asarray(np.floor(positions / CELL_SIZE_M), np.int64)
 
 
+@compile_kernel
 def read_raster(raster: Raster, layer: int, positions: Floats) -> Integers:
-    cells = compute_raster_cells(positions) & (len(raster) - 1)
-    return np.asarray(raster[cells[:, 1], cells[:, 0], layer])
+    mask = len(raster) - 1
+    values = np.empty(len(positions), np.uint8)
+    for index in range(len(positions)):
+        column, row = (
+            math.floor(positions[index, 0] / CELL_SIZE_M),
+            math.floor(positions[index, 1] / CELL_SIZE_M),
+        )
+        values[index] = raster[row & mask, column & mask, layer]
+    return values
 
 
 @compile_kernel

@@ -14,18 +14,19 @@ from wend.engine.via import ViaGoal, choose_via_node
 
 # The least ratio of walking distance to straight distance that the searches assume. A short
 # path can be nearly straight; a long one never is.
-MIN_DETOUR_FACTOR = 1.1
+MIN_DETOUR_FACTOR = 1.0
 MAX_DETOUR_FACTOR = 1.45
-DETOUR_FACTOR_PER_M = 0.00008
+DETOUR_FACTOR_PER_M = 0.0001
 MIN_CLEARANCE_M = 20.0
+MAX_OVERSHOOT_M = 700.0
 # Costs per metre of length error, in typical metres. The forced one outweighs retracing.
 CLEAN_ERROR_COST = 1.5
-FORCED_ERROR_COST = 8.0
+FORCED_ERROR_COST = 10.0
 # Fractions of the requested length.
 CLEARANCE = 0.006
 LENGTH_TOLERANCE = 0.027
-MAX_OVERSHOOT = 0.06
-MISS_COST = 0.12
+MAX_OVERSHOOT = 0.095
+MISS_COST = 0.2
 ROUNDNESS_REWARD = 0.5
 
 
@@ -51,7 +52,7 @@ def reroute_section(
 
     begin_sample, end_sample = path.stop_samples[first_stop], path.stop_samples[last_stop]
     other_parts = (path.samples[:begin_sample], path.samples[end_sample + 1 :])
-    max_length_m = length_m + router.requested_m * MAX_OVERSHOOT
+    max_length_m = length_m + min(router.requested_m * MAX_OVERSHOOT, MAX_OVERSHOOT_M)
     is_open_end = end == len(path.arcs) and not router.loop
     forward_origins, backward_origins = _get_origins(router, path, begin, end)
     x, y = path.samples[end_sample].tolist()

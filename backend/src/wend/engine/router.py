@@ -19,7 +19,7 @@ CHOSEN_SCENERY_WEIGHT = 6.0
 DEFAULT_SCENERY_WEIGHT = 0.6
 FAMILIAR_WEIGHT = 2.0
 # The remaining costs are in metres of a typical street.
-RETRACE_COST = 5.0
+RETRACE_COST = 7.0
 TURN_COST = 12.0
 REVERSAL_COST = 200.0
 USED_MARGIN_M = 20.0
@@ -69,7 +69,16 @@ class Router:
         return np.array([(arrival_arc, 0.0, 0.0)])
 
     def measure_path(self, arcs: Integers, stops: list[Stop]) -> Path:
-        return measure_path(self.graph, self.start, arcs, stops, loop=self.loop)
+        return measure_path(self.graph, self.raster, self.start, arcs, stops, loop=self.loop)
+
+    def accumulate_scenery_m(self, arcs: Integers) -> Floats:
+        """Return the length in the preferred scenery before each of `arcs`, then in all."""
+        records = self.graph.arcs.take(arcs)
+        shares = np.maximum(
+            records["green"] * self.model.green_share,
+            records["waterside"] * self.model.waterside_share,
+        )
+        return np.concatenate(([0.0], (shares * records["length_m"]).cumsum() / 255))
 
     @contextmanager
     def avoid_samples(self, samples: Floats) -> Iterator[None]:

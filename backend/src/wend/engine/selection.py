@@ -19,6 +19,12 @@ MAX_SIGNATURE_CHECKS = 8
 # Neutral draws round out a set whose POIs are few or lie in a cluster.
 NEUTRAL_SHARE = 0.25
 SPARSE_NEUTRAL_SHARE = 0.8
+# Sets aim short of the requested length, which leaves the length fit room to choose good
+# ground. That search grows with the square of the gap, so long routes leave less.
+MIN_LENGTH_TARGET = 0.6
+MAX_LENGTH_TARGET = 0.85
+LENGTH_TARGET_PER_M = 0.000015
+RETRY_LENGTH_TARGETS = (0.5, 1.05)
 # The least distance of a one-way walk's end, as a fraction of the requested length.
 MIN_DESTINATION_DISTANCE = 0.25
 
@@ -29,7 +35,12 @@ class Target(NamedTuple):
 
 
 def select_targets(
-    router: Router, candidates: Records, excluded_signatures: Set[str], rng: np.random.Generator
+    router: Router,
+    candidates: Records,
+    excluded_signatures: Set[str],
+    rng: np.random.Generator,
+    *,
+    is_retry: bool,
 ) -> list[Target]:
     """Return up to 5 targets in walking order, avoiding sets of POIs that the user has had."""
     probabilities = _compute_probabilities(router, candidates)
@@ -41,7 +52,12 @@ def select_targets(
     else:
         sets = _draw_one_way_sets(router, candidates, probabilities, rng)
         order_sets(candidates, sets, sizes, 0)
-    scores = score_sets(candidates, sets, sizes, router.requested_m, router.loop)
+    length_target = min(
+        MIN_LENGTH_TARGET + LENGTH_TARGET_PER_M * router.requested_m, MAX_LENGTH_TARGET
+    )
+    if is_retry:
+        length_target = rng.uniform(*RETRY_LENGTH_TARGETS)
+    scores = score_sets(candidates, sets, sizes, router.requested_m, length_target, router.loop)
 
     options = []
     for row in np.argsort(-scores)[:MAX_SIGNATURE_CHECKS].tolist():

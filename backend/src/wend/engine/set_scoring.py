@@ -23,11 +23,6 @@ CANDIDATE_DTYPE = np.dtype(
     ]
 )
 DETOUR_FACTOR = 1.35
-# Sets aim short of the requested length, which leaves the length fit room to choose good
-# ground. That search grows with the square of the gap, so long routes leave less.
-MIN_LENGTH_TARGET = 0.6
-MAX_LENGTH_TARGET = 0.85
-LENGTH_TARGET_PER_M = 0.000015
 # Stops closer than this fraction of the requested length force a kink between them.
 MIN_STOP_SPACING = 0.04
 
@@ -62,22 +57,30 @@ def order_sets(candidates: Records, sets: Integers, sizes: Integers, direction: 
 
 @compile_kernel
 def score_sets(
-    candidates: Records, sets: Integers, sizes: Integers, requested_m: float, loop: bool
+    candidates: Records,
+    sets: Integers,
+    sizes: Integers,
+    requested_m: float,
+    length_target: float,
+    loop: bool,
 ) -> Floats:
-    """Score each ordered set; higher is better."""
+    """Score each ordered set; higher is better. `length_target` is a fraction of the request."""
     scores = np.empty(len(sets))
     for row, size in enumerate(sizes):
         members = sets[row, :size]
-        scores[row] = _score_shape(candidates, members, requested_m, loop) + _score_pois(
-            candidates, members
-        )
+        scores[row] = _score_shape(
+            candidates, members, requested_m, length_target, loop
+        ) + _score_pois(candidates, members)
     return scores
 
 
 @compile_kernel
-def _score_shape(candidates: Records, members: Integers, requested_m: float, loop: bool) -> float:
+def _score_shape(
+    candidates: Records, members: Integers, requested_m: float, length_target: float, loop: bool
+) -> float:
     """Favour a round, unfamiliar set of the right length that needs no dead ends."""
     score = area_m2 = bridge_m = length_m = x = y = walk_m = 0.0
+    poi = -1
     for member in members:
         candidate = candidates[member]
         step_m = math.hypot(candidate["x"] - x, candidate["y"] - y)
@@ -87,22 +90,23 @@ def _score_shape(candidates: Records, members: Integers, requested_m: float, loo
         bridge_m = max(bridge_m, candidate["bridge_m"])
         score -= 0.15 * (step_m < MIN_STOP_SPACING * requested_m)
         score -= (
-            0.4 * candidate["familiarity"] + 1.6 * min(candidate["relative_cost"], 1.5)
+            2.0 * candidate["familiarity"] + 1.6 * min(candidate["relative_cost"], 1.5)
         ) / len(members)
-        x, y, walk_m = candidate["x"], candidate["y"], candidate["walk_m"]
+        # Two points of one park or shore lead the route through or along it.
+        score += 3 * step_m / requested_m * (poi >= 0 and candidate["poi"] == poi)
+        x, y, walk_m, poi = candidate["x"], candidate["y"], candidate["walk_m"], candidate["poi"]
     if loop:
         length_m += walk_m
         score += 4 * math.pi * abs(area_m2) / (length_m / DETOUR_FACTOR + 1) ** 2
         score -= 8 * bridge_m / requested_m
-    target = min(MIN_LENGTH_TARGET + LENGTH_TARGET_PER_M * requested_m, MAX_LENGTH_TARGET)
-    error = length_m / requested_m - target
+    error = length_m / requested_m - length_target
     return score - max(3 * error, -1.5 * error)
 
 
 @compile_kernel
 def _score_pois(candidates: Records, members: Integers) -> float:
     """Favour at least two different POIs, many categories and worthwhile places."""
-    poi_count = category_count = revisit_count = 0
+    poi_count = category_count = 0
     total_weight = 0.0
     for index, member in enumerate(members):
         candidate = candidates[member]
@@ -110,12 +114,6 @@ def _score_pois(candidates: Records, members: Integers) -> float:
         for earlier in members[:index]:
             is_new_poi &= candidates[earlier]["poi"] != candidate["poi"]
             is_new_category &= candidates[earlier]["category"] != candidate["category"]
-        if index and candidate["poi"] >= 0:
-            # Two points of one park or shore lead the route through or along it.
-            previous = candidates[members[index - 1]]
-            revisit_count += (
-                previous["poi"] == candidate["poi"] and previous["node"] != candidate["node"]
-            )
         poi_count += is_new_poi
         category_count += is_new_category
         total_weight += is_new_poi * candidate["weight"]
@@ -123,7 +121,6 @@ def _score_pois(candidates: Records, members: Integers) -> float:
         10.0 * (poi_count >= 1)
         + 0.6 * (poi_count >= 2)
         + 0.6 * category_count
-        + 0.2 * min(revisit_count, 2)
         + 0.4 * total_weight / max(poi_count, 1)
         + 0.04 * total_weight
     )

@@ -11,8 +11,10 @@ from wend.engine.graph import MAX_EDGE_LENGTH_M, Graph, find_in_square
 from wend.engine.models import Coordinate
 
 SEARCH_RADII_M = (40.0, 750.0)
-# A component that is too short for the walk ranks as if it were this much further away.
-SHORT_COMPONENT_PENALTY_M = 250.0
+# A component that is shorter than the walk ranks as if it were this much further away,
+SHORT_COMPONENT_PENALTY_M = 40.0
+# and one that is too short even for going out and back, this much.
+TINY_COMPONENT_PENALTY_M = 250.0
 
 
 @dataclass(frozen=True, slots=True)
@@ -35,14 +37,17 @@ class Snap:
         return self.remaining_m[1] if arc == self.arcs[0] else self.remaining_m[0]
 
 
-def snap_coordinate(graph: Graph, coordinate: Coordinate, min_component_m: float) -> Snap | None:
-    """Return the nearest point, preferring components of at least `min_component_m`."""
+def snap_coordinate(graph: Graph, coordinate: Coordinate, walk_m: float) -> Snap | None:
+    """Return the nearest point, preferring components that can hold a walk of `walk_m`."""
     position = graph.projection.project_points(np.array(coordinate, np.float64))
     for radius_m in SEARCH_RADII_M:
         nodes = find_in_square(graph.node_keys, position, radius_m + MAX_EDGE_LENGTH_M / 2)
-        penalties_m = (
-            graph.component_lengths_m[nodes] < min_component_m
-        ) * SHORT_COMPONENT_PENALTY_M
+        lengths_m = graph.component_lengths_m[nodes]
+        penalties_m = np.where(
+            lengths_m < walk_m / 2,
+            TINY_COMPONENT_PENALTY_M,
+            (lengths_m < walk_m) * SHORT_COMPONENT_PENALTY_M,
+        )
         arc, point, fraction, rank_m = _find_nearest_segment(
             graph.nodes, graph.arcs, graph.shapes, graph.point_positions,
             nodes, penalties_m, position, radius_m,

@@ -27,7 +27,7 @@ logger = logging.getLogger(__name__)
 
 # Overlapping regions whose nearest ways differ by less than this are equally near.
 SNAP_TOLERANCE_M = 25.0
-RETURN_COMPONENT_M = 2_000.0
+TYPICAL_RETURN_WALK_M = 2_000.0
 
 
 class RegionCatalog:
@@ -54,7 +54,7 @@ class RegionCatalog:
 
     def find_return_path(self, position: Coordinate, geometry: GeometryLike) -> ReturnPath:
         """Raises a RoutingError that names why there is no path."""
-        region, start = self._locate_start(position, RETURN_COMPONENT_M)
+        region, start = self._locate_start(position, TYPICAL_RETURN_WALK_M)
         with region.tree_pool.acquire_trees() as (tree, _):
             return find_return_path(region.graph, tree, position, start, geometry)
 
@@ -80,14 +80,14 @@ class RegionCatalog:
             self._regions_by_version = current
         return [region for region in current.values() if region is not None]
 
-    def _locate_start(self, coordinate: Coordinate, min_component_m: float) -> tuple[Region, Snap]:
+    def _locate_start(self, coordinate: Coordinate, walk_m: float) -> tuple[Region, Snap]:
         """Of the regions with a way at `coordinate`, choose the one that extends furthest."""
         regions = [region for region in self.load_regions() if region.is_within_bounds(coordinate)]
         regions.sort(key=lambda region: -region.compute_depth_m(coordinate))
         snaps = [
             (region, snap)
             for region in regions
-            if (snap := snap_coordinate(region.graph, coordinate, min_component_m)) is not None
+            if (snap := snap_coordinate(region.graph, coordinate, walk_m)) is not None
         ]
         if not snaps:
             if any(region.has_ways_around(coordinate) for region in regions):
