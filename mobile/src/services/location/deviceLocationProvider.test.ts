@@ -8,6 +8,7 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -63,6 +64,17 @@ describe('the background task', () => {
     await runTask({ data: { locations: [] }, error: null }, storeFixes);
     expect(isStored).toBe(true);
   });
+});
+
+it('reads one position without opening the system settings dialog', async () => {
+  location.getCurrentPositionAsync.mockResolvedValue({
+    coords: {},
+    timestamp: 0,
+  } as never);
+  await deviceLocationProvider.getCurrentFix();
+  expect(location.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
 });
 
 describe('updates', () => {

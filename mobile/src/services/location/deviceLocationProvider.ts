@@ -70,6 +70,8 @@ export const deviceLocationProvider: LocationProvider = {
     return toLocationFix(
       await Location.getCurrentPositionAsync({
         accuracy: Location.Accuracy.High,
+        // Declining Android's dialog foregrounds the app, which would locate and ask again.
+        mayShowUserSettingsDialog: false,
       }),
     );
   },
