@@ -28,9 +28,31 @@ def build_basemap(catalog: RegionCatalog, bounds: Bounds) -> GeoJson:
     features = [
         feature
         for region in catalog.load_regions()
-        for feature in (*_list_scenery(region, bounds), *_list_ways(region, bounds))
+        for feature in (
+            *_list_seas(region, bounds),
+            *_list_scenery(region, bounds),
+            *_list_ways(region, bounds),
+        )
     ]
     return {"type": "FeatureCollection", "features": features}
+
+
+def _list_seas(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
+    """Close the coastline along the region's bounds; the sea lies to its right."""
+    with closing(sqlite3.connect(region.database_uri, uri=True)) as connection:
+        rows = connection.execute("SELECT wkb FROM scenery WHERE kind = 'coastline'").fetchall()
+    parts = shapely.get_parts([shapely.from_wkb(wkb) for (wkb,) in rows]).tolist()
+    coasts = shapely.get_parts(shapely.line_merge(shapely.MultiLineString(parts), directed=True))
+    frame = shapely.box(*region.summary.bounds).exterior
+    links = [shapely.shortest_line(end, frame) for coast in coasts for end in coast.boundary.geoms]
+    # Coordinates are (lat, lon), a mirror image, so the sea is on the left.
+    probes = [
+        coast.offset_curve(SIMPLIFY_DEGREES).interpolate(0.5, normalized=True) for coast in coasts
+    ]
+    edges = shapely.get_parts(shapely.union_all([frame, *coasts, *links], grid_size=1e-7))
+    for face in shapely.get_parts(shapely.polygonize(edges.tolist())):
+        if any(map(face.contains, probes)) and face.intersects(shapely.box(*bounds)):
+            yield _build_feature(face, layer="water")
 
 
 def _list_scenery(region: Region, bounds: Bounds) -> Iterator[GeoJson]:

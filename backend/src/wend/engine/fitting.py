@@ -8,7 +8,7 @@ from wend.engine.arrays import Records
 from wend.engine.objective import Objective
 from wend.engine.path import NEUTRAL, Path
 from wend.engine.polyline import SAMPLE_SPACING_M
-from wend.engine.rerouting import MIN_DETOUR_FACTOR, reroute_section
+from wend.engine.rerouting import reroute_section
 from wend.engine.router import Router
 
 MAX_CLEAN_STEPS = 6
@@ -53,16 +53,19 @@ def _improve_path(
 
 
 def _rank_sections(router: Router, path: Path) -> list[tuple[int, int]]:
-    """Return (first stop, last stop) pairs, the most promising to reroute last."""
+    """Return (first stop, last stop) pairs, the most promising to reroute last.
+
+    A long section with distant ends has the most alternatives. One that repeats ground or
+    holds a spur needs rerouting most; one with scenery or POIs has the most to lose.
+    """
+    arc_indices = [stop.arc_index for stop in path.stops]
     offsets_m = [sample * SAMPLE_SPACING_M for sample in path.stop_samples]
     repeated_m = [
         np.count_nonzero(path.is_repeated[:sample]) * SAMPLE_SPACING_M
         for sample in path.stop_samples
     ]
     positions = path.samples.take(path.stop_samples, axis=0).tolist()
-    scenic_m = router.accumulate_scenery_m(path.arcs)[
-        [stop.arc_index for stop in path.stops]
-    ].tolist()
+    scenic_m = router.accumulate_scenery_m(path.arcs)[arc_indices].tolist()
     surplus_m = path.length_m - router.requested_m
 
     ranked = []
@@ -71,8 +74,8 @@ def _rank_sections(router: Router, path: Path) -> list[tuple[int, int]]:
         for last in range(first + 1, min(first + MAX_SECTION_LEGS + 1, len(path.stops))):
             section_m = offsets_m[last] - offsets_m[first]
             straight_m = math.dist(positions[first], positions[last])
-            if section_m - surplus_m >= MIN_DETOUR_FACTOR * straight_m:
-                begin, end = path.stops[first].arc_index, path.stops[last].arc_index
+            if section_m - surplus_m >= straight_m:
+                begin, end = arc_indices[first], arc_indices[last]
                 spur_count = sum(begin < index < end for index in path.spur_indices)
                 priority = (
                     min(section_m, 0.35 * router.requested_m)

@@ -83,10 +83,7 @@ def _explain_failure(router: Router) -> RoutingError:
     needed_m = router.requested_m * (1 / math.pi if router.loop else ONE_WAY_RADIUS_RATIO)
     start = router.start.position
     x, y = start.tolist()
-    tree = router.grow_tree(
-        router.get_start_origins(),
-        SearchScope(x, y, 2 * router.requested_m),
-    )
+    tree = router.grow_tree(router.get_start_origins(), SearchScope(x, y, 2 * router.requested_m))
     reach_m = compute_norms(router.graph.get_positions(tree.nodes) - start).max()
     if reach_m < needed_m:
         return RegionTooSmallError(

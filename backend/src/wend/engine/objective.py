@@ -46,13 +46,18 @@ class Objective:
             and (path.poi_count > 0 or not self.requires_poi)
             and path.retraced_ratio <= max_ratio
             and path.repeated_ratio <= max_ratio + alongside_ratio
-            and not self.retraces_needlessly(path)
+            and not self._has_avoidable_retrace(path)
         )
 
-    def retraces_needlessly(self, path: Path) -> bool:
+    def _has_avoidable_retrace(self, path: Path) -> bool:
         return self.stem_ratio < POOR_RETRACED_RATIO < path.retraced_ratio
 
     def compute_penalty(self, path: Path) -> float:
+        """Weigh the faults of `path`; lower is better.
+
+        By these weights a spur is worse than a clean route that is 5% off, and missing every
+        chosen place is worse than retracing a fifth of the route.
+        """
         return (
             1.5 * self._get_error(path)
             + 0.1 * (not self.is_accurate(path))

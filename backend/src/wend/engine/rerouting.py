@@ -1,10 +1,14 @@
-"""Replaces one section of a path with a path of a given length, through a via node."""
+"""Replaces one section of a path with a path of a given length, through a via node.
+
+Each `_RATIO` constant is a fraction of the requested length.
+"""
 
 import math
 
 import numpy as np
 
-from wend.engine.arrays import Floats, Integers, Records
+from wend.engine.arrays import Floats, Records
+from wend.engine.passed_pois import add_passed_pois
 from wend.engine.path import NEUTRAL, Path, Stop
 from wend.engine.polyline import compute_swept_area_m2
 from wend.engine.router import Router
@@ -14,18 +18,19 @@ from wend.engine.via import ViaGoal, choose_via_node
 
 # The least ratio of walking distance to straight distance that the searches assume. A short
 # path can be nearly straight; a long one never is.
-MIN_DETOUR_FACTOR = 1.0
 MAX_DETOUR_FACTOR = 1.45
 DETOUR_FACTOR_PER_M = 0.0001
-MIN_CLEARANCE_M = 20.0
-MAX_OVERSHOOT_M = 700.0
 # Costs per metre of length error, in typical metres. The forced one outweighs retracing.
 CLEAN_ERROR_COST = 1.5
 FORCED_ERROR_COST = 10.0
-# Fractions of the requested length.
-CLEARANCE = 0.006
-LENGTH_TOLERANCE = 0.027
-MAX_OVERSHOOT = 0.095
+# The two halves of a section count as overlapping within this distance of each other.
+MIN_CLEARANCE_M = 20.0
+CLEARANCE_RATIO = 0.006
+# A section may come out this much too long.
+MAX_OVERSHOOT_M = 700.0
+MAX_OVERSHOOT_RATIO = 0.095
+TOLERANCE_RATIO = 0.027
+# Fractions of the typical cost of the whole route.
 MISS_COST = 0.2
 ROUNDNESS_REWARD = 0.5
 
@@ -52,7 +57,7 @@ def reroute_section(
 
     begin_sample, end_sample = path.stop_samples[first_stop], path.stop_samples[last_stop]
     other_parts = (path.samples[:begin_sample], path.samples[end_sample + 1 :])
-    max_length_m = length_m + min(router.requested_m * MAX_OVERSHOOT, MAX_OVERSHOOT_M)
+    max_length_m = length_m + min(router.requested_m * MAX_OVERSHOOT_RATIO, MAX_OVERSHOOT_M)
     is_open_end = end == len(path.arcs) and not router.loop
     forward_origins, backward_origins = _get_origins(router, path, begin, end)
     x, y = path.samples[end_sample].tolist()
@@ -60,16 +65,9 @@ def reroute_section(
     detour_factor = 1.0 if is_forced else _estimate_detour_factor(max_length_m, straight_m)
     with router.avoid_samples(np.concatenate(other_parts)):
         forward = router.grow_tree(forward_origins, SearchScope(x, y, max_length_m, detour_factor))
+        scope = SearchScope(x, y, max_length_m, is_backward=True, is_origin_an_end=is_open_end)
         backward = router.grow_tree(
-            backward_origins,
-            SearchScope(
-                x,
-                y,
-                max_length_m,
-                is_backward=True,
-                is_origin_an_end=is_open_end,
-                opposite_generation=forward.generation,
-            ),
+            backward_origins, scope._replace(opposite_generation=forward.generation)
         )
 
     other_area_m2 = sum(compute_swept_area_m2(part, router.start.position) for part in other_parts)
@@ -92,46 +90,14 @@ def reroute_section(
         Stop(len(head), NEUTRAL),
         *(Stop(index + shift, access_point) for index, access_point in path.stops[last_stop:]),
     ]
+    poi_count = max(path.poi_count, MIN_WAYPOINTS)
     return router.measure_path(
-        arcs, _add_passed_pois(router, candidates, arcs, stops, path.poi_count)
+        arcs, add_passed_pois(router.graph, candidates, arcs, stops, poi_count)
     )
 
 
-def _add_passed_pois(
-    router: Router, candidates: Records, arcs: Integers, stops: list[Stop], previous_count: int
-) -> list[Stop]:
-    """Make up for dropped or missing POIs with candidates that the path passes anyway."""
-    graph = router.graph
-    pois = {
-        int(graph.access_points["poi"][stop.access_point])
-        for stop in stops
-        if stop.access_point != NEUTRAL
-    }
-    required_count = max(previous_count, MIN_WAYPOINTS)
-    if len(pois) >= required_count:
-        return stops
-    poi_candidates = {
-        node: (access_point, poi)
-        for node, access_point, poi in candidates[["node", "access_point", "poi"]].tolist()
-        if poi != NEUTRAL
-    }
-    stops_by_index = {stop.arc_index: stop for stop in stops[1:-1] if stop.access_point != NEUTRAL}
-    added_stops = []
-    for arc_index, node in enumerate(graph.arcs["head"][arcs[:-1]].tolist(), start=1):
-        access_point, poi = poi_candidates.get(node, (NEUTRAL, NEUTRAL))
-        if (
-            poi != NEUTRAL
-            and poi not in pois
-            and arc_index not in stops_by_index
-            and len(pois) < required_count
-        ):
-            pois.add(poi)
-            added_stops.append(Stop(arc_index, access_point))
-    return sorted(stops + added_stops, key=lambda stop: stop.arc_index)
-
-
 def _estimate_detour_factor(max_length_m: float, straight_m: float) -> float:
-    factor = min(MIN_DETOUR_FACTOR + DETOUR_FACTOR_PER_M * max_length_m, MAX_DETOUR_FACTOR)
+    factor = min(1 + DETOUR_FACTOR_PER_M * max_length_m, MAX_DETOUR_FACTOR)
     # It must leave the search room to move.
     return min(factor, (1 + max_length_m / max(straight_m, 1.0)) / 2)
 
@@ -166,13 +132,13 @@ def _build_goal(
     circle_area_m2 = router.requested_m**2 / (4 * math.pi)
     return ViaGoal(
         length_m=length_m,
-        tolerance_m=router.requested_m * LENGTH_TOLERANCE,
+        tolerance_m=router.requested_m * TOLERANCE_RATIO,
         typical_cost=router.typical_cost,
         miss_cost=MISS_COST * route_cost,
         error_cost=error_cost * router.typical_cost,
         reversal_cost=router.model.reversal_cost,
         overlap_cost=router.model.retrace_cost,
-        clearance_m=max(MIN_CLEARANCE_M, CLEARANCE * router.requested_m),
+        clearance_m=max(MIN_CLEARANCE_M, CLEARANCE_RATIO * router.requested_m),
         other_area_m2=other_area_m2,
         area_reward=ROUNDNESS_REWARD * route_cost / circle_area_m2,
     )

@@ -26,6 +26,8 @@ USED_MARGIN_M = 20.0
 
 
 class Router:
+    """`typical_cost` converts metres of an ordinary street to this request's cost units."""
+
     def __init__(
         self, graph: Graph, trees: TreePair, start: Snap, request: GenerationRequest
     ) -> None:

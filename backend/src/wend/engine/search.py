@@ -26,6 +26,9 @@ NO_INDEX = -1
 # A heap entry is one integer: the priority in quarters of a cost unit, then the node.
 PRIORITY_SCALE = 4.0
 NODE_BITS = 32
+# In 256ths of a turn, like the arcs' bearings.
+RIGHT_ANGLE = 64
+REVERSAL_ANGLE = 122
 
 
 class CostModel(NamedTuple):
@@ -158,6 +161,7 @@ def grow_tree(
                     continue
 
             row, column = arc["raster_row"] & raster_mask, arc["raster_column"] & raster_mask
+            # The raster's USED_LAYER and FAMILIAR_LAYER.
             is_used, familiarity = raster[row, column, 0], raster[row, column, 1]
             cost = (
                 label["cost"]
@@ -196,9 +200,9 @@ def trace_path(labels: Records, node: int) -> Integers:
 @compile_kernel
 def _compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> float:
     angle = abs(((np.int64(to_bearing) - np.int64(from_bearing) + 128) & 255) - 128)
-    if angle >= 122:
+    if angle >= REVERSAL_ANGLE:
         return model.reversal_cost
-    return model.turn_cost * (int(angle) / 64) ** 2
+    return model.turn_cost * (int(angle) / RIGHT_ANGLE) ** 2
 
 
 @compile_kernel

@@ -18,6 +18,7 @@ class FeatureProfile(NamedTuple):
     category: Category | None
     weight: float = 0.0
     scenery: Scenery | None = None
+    is_coastline: bool = False
 
 
 def _define_park(weight: float) -> FeatureProfile:
@@ -50,7 +51,7 @@ PROFILES = {
     "natural": {
         "beach": _define_water(1.0),
         "water": _define_water(0.9),
-        "coastline": _define_water(0.9),
+        "coastline": _define_water(0.9)._replace(is_coastline=True),
         "wood": _define_park(0.8),
         "heath": _GREEN,
         "grassland": _GREEN,

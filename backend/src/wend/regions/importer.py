@@ -102,7 +102,7 @@ def _write_scenery(connection: sqlite3.Connection, features: list[Feature]) -> N
     connection.executemany(
         "INSERT INTO scenery VALUES (?, ?, ?, ?, ?, ?)",
         (
-            (feature.profile.scenery, wkb, *bounds)
+            ("coastline" if feature.profile.is_coastline else feature.profile.scenery, wkb, *bounds)
             for feature, wkb, bounds in zip(
                 scenic_features,
                 shapely.to_wkb(geometries),

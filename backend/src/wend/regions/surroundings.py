@@ -31,6 +31,20 @@ MID_EDGE_PENALTY_M = 12.0
 WATER_DISTANCE_WEIGHT = 0.2
 CHUNK_SIZE = 200_000
 
+_FEATURE_DTYPE = np.dtype(
+    [
+        ("poi", "i4"),
+        ("name", "i4"),
+        ("weight", "f4"),
+        ("category", "u1"),
+        ("search_distance_m", "f4"),  # negative if the feature is ignored
+        ("scenery_distance_m", "f4"),  # negative if it is not scenery
+        ("is_green", "?"),
+        ("is_extensive", "?"),  # has several access points
+        ("allows_dead_end", "?"),
+    ]
+)
+
 
 @dataclass(frozen=True, slots=True)
 class Vertices:
@@ -96,17 +110,9 @@ def analyse_surroundings(
     for field in ("poi", "name", "weight", "category"):
         access_points[field] = rows[field]
     access_points["node"] = vertices[best]
+    # A path through a park is worth more than the street beside it.
     access_points["weight"] *= np.where(rows["is_green"] & (distances_m[best] > 0), 0.5, 1.0)
     return Surroundings(is_green, is_waterside, access_points)
-
-
-_FEATURE_DTYPE = np.dtype(
-    [
-        ("poi", "i4"), ("name", "i4"), ("weight", "f4"), ("category", "u1"),
-        ("search_distance_m", "f4"), ("scenery_distance_m", "f4"),
-        ("is_green", "?"), ("is_extensive", "?"), ("allows_dead_end", "?"),
-    ]
-)  # fmt: skip
 
 
 def _build_feature_table(features: list[Feature], areas_m2: Floats) -> Records:
