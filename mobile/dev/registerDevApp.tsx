@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import { createApp } from 'createApp';
+import { ServicesContext } from 'services/servicesContext';
 import type { DevServices } from './createDevServices';
 import { createDevControls } from './devControls';
 import { DevPanel } from './panel/DevPanel';
@@ -20,9 +21,11 @@ export function registerDevApp(
     return (
       <>
         <App />
-        <Provider store={store}>
-          <DevPanel controls={controls}>{entrySection}</DevPanel>
-        </Provider>
+        <ServicesContext value={devServices.services}>
+          <Provider store={store}>
+            <DevPanel controls={controls}>{entrySection}</DevPanel>
+          </Provider>
+        </ServicesContext>
       </>
     );
   }
