@@ -7,6 +7,7 @@ import { createBillingMock } from './fakeBilling';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createPushMock } from './fakePush';
 import { createFakeServer } from './fakeServer';
+import { FakeServerEvents } from './fakeServerEvents';
 import { createSqlJsDriver } from './sqlJsDriver';
 
 export const START_TIME_MS = Date.parse('2026-06-01T09:00:00.000Z');
@@ -63,9 +64,12 @@ export function createTestServices() {
     },
     push: createPushMock(),
     secureStorage: createMemoryStorage(),
+    serverEvents: new FakeServerEvents(),
     settingsStorage: createMemoryStorage(),
+    sharing: { shareFile: createAsyncMock(), deleteSharedFiles: jest.fn() },
     speech: { speakText: jest.fn(), stopSpeaking: jest.fn() },
     sqliteDriver: createSqlJsDriver(),
+    systemAppearance: { setThemeMode: jest.fn() },
   } satisfies Services;
   return { ...services, server };
 }
