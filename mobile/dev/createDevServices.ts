@@ -66,6 +66,7 @@ export function createDevServices(
       crashReporter: consoleCrashReporter,
       locationProvider: standIns.locationSimulator,
       secureStorage: AsyncStorage,
+      systemAppearance: { setThemeMode: () => undefined },
     },
   };
 }

@@ -41,6 +41,7 @@ registerDevApp(
       secureStorage: deviceServices.secureStorage,
       sharing: deviceServices.sharing,
       speech: deviceServices.speech,
+      systemAppearance: deviceServices.systemAppearance,
     },
   },
   createElement(LocationSourceSection),

@@ -1,5 +1,6 @@
 import { createMapboxMap } from 'components/map/mapbox/createMapboxMap';
 import type { BuildSettings } from 'types/buildSettings';
+import { deviceAppearance } from './appearance/deviceAppearance';
 import { noVendorBilling } from './billing/noVendorBilling';
 import { createPlatformServices } from './createPlatformServices';
 import { createSharedServices } from './createSharedServices';
@@ -27,5 +28,6 @@ export function createDeviceServices(
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
     speech: deviceSpeech,
+    systemAppearance: deviceAppearance,
   };
 }

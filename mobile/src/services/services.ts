@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { MapViewProps } from 'types/map';
+import type { SystemAppearance } from './appearance/systemAppearance';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
@@ -44,4 +45,5 @@ export interface Services extends SharedServices {
   secureStorage: KeyValueStorage;
   sharing: Sharing;
   speech: Speech;
+  systemAppearance: SystemAppearance;
 }

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
@@ -10,6 +11,8 @@ export async function renderWithApp(
   { store, services }: TestApp,
   element: ReactElement = <AppRoot />,
 ): Promise<void> {
+  // As behind the splash screen. Otherwise each icon loads it, and updates outside act().
+  await Ionicons.loadFont();
   await renderAsync(
     <AppProviders store={store} services={services}>
       {element}
