@@ -3,7 +3,12 @@ import { waitFor } from '@testing-library/react-native';
 import { selectPreferences } from 'store/preferences/preferencesSlice';
 import { updatePreferences } from 'store/preferences/preferencesThunks';
 import { createSignedInStore, launchStore } from 'test/createTestStore';
-import { buildSubscriber, buildUser, USER_ID } from 'test/factories';
+import {
+  buildSubscriber,
+  buildTokens,
+  buildUser,
+  USER_ID,
+} from 'test/factories';
 import { createErrorResponse } from 'test/fakeServer';
 import {
   selectIsSubscriber,
@@ -11,7 +16,12 @@ import {
   selectUser,
   userUpdated,
 } from './sessionSlice';
-import { eraseLocalAccount, refreshUser, signOut } from './sessionThunks';
+import {
+  completeSignIn,
+  eraseLocalAccount,
+  refreshUser,
+  signOut,
+} from './sessionThunks';
 
 it('launches signed out on a new phone', async () => {
   const { store } = await launchStore();
@@ -58,6 +68,43 @@ it('revokes the refresh token on sign-out', async () => {
       { body: { refreshToken: 'refresh-1' } },
     ]),
   );
+});
+
+it('revokes the refresh token of an offline sign-out at the next launch', async () => {
+  const { store, services } = await createSignedInStore();
+  const { server } = services;
+  await store.dispatch(signOut());
+  await waitFor(() =>
+    expect(server.getRequests('POST /auth/sign-out')).toHaveLength(1),
+  );
+  const revokeToken = jest.fn(() => ({ status: 204 }));
+  server.setHandler('POST /auth/sign-out', revokeToken);
+
+  await launchStore(services);
+
+  await waitFor(() => expect(services.secureStorage.values.size).toBe(0));
+  expect(revokeToken).toHaveBeenCalledWith(
+    expect.objectContaining({ body: { refreshToken: 'refresh-1' } }),
+  );
+});
+
+it('keeps nothing of a user whose sign-in failed halfway', async () => {
+  const { store, services } = await createSignedInStore();
+  await store.dispatch(updatePreferences({ units: 'mi' }));
+  await store.dispatch(signOut());
+  services.server.setHandler('PUT /me/preferences', () =>
+    createErrorResponse(500, 'internal_error'),
+  );
+  services.server.setHandler('GET /me/preferences', () =>
+    createErrorResponse(500, 'internal_error'),
+  );
+
+  await expect(
+    store.dispatch(completeSignIn(buildTokens())),
+  ).rejects.toMatchObject({ code: 'internal_error' });
+
+  expect(selectUser(store.getState())).toBeNull();
+  expect(selectPreferences(store.getState()).units).toBe('km');
 });
 
 it('keeps the database after sign-out', async () => {

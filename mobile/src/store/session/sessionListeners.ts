@@ -17,6 +17,7 @@ import {
 } from './sessionSlice';
 import { closeSession, eraseLocalAccount, refreshUser } from './sessionThunks';
 import { writeStoredUser } from './storedUser';
+import { revokePendingTokens } from './tokenRevocation';
 
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
@@ -36,9 +37,10 @@ export function addSessionListeners(startListening: StartListening): void {
     matcher: isAnyOf(appLaunched, appForegrounded, connectivityChanged),
     effect: async (_action, { dispatch, getState }) => {
       const state = getState();
-      if (selectSessionStatus(state) === 'signedIn' && selectIsOnline(state)) {
+      if (!selectIsOnline(state)) return;
+      if (selectSessionStatus(state) === 'signedIn')
         await dispatch(refreshUser());
-      }
+      await dispatch(revokePendingTokens());
     },
   });
 

@@ -1,5 +1,5 @@
 import type { Database } from 'database/database';
-import { baseApi, FRESH_QUERY, UNTRACKED_MUTATION } from 'store/api/baseApi';
+import { baseApi, FRESH_QUERY } from 'store/api/baseApi';
 import { wendApi } from 'store/api/generatedApi';
 import { appLaunched, sessionClosed, sessionOpened } from 'store/lifecycle';
 import { restorePlan } from 'store/plan/planThunks';
@@ -21,6 +21,7 @@ import {
   removeStoredUser,
   writeStoredUser,
 } from './storedUser';
+import { queueRevocation, revokePendingTokens } from './tokenRevocation';
 
 type CloseReason = Parameters<typeof sessionClosed>[0]['reason'];
 
@@ -67,7 +68,8 @@ export function completeSignIn(tokens: TokenPair): AppThunk {
       await writeStoredUser(services.settingsStorage, user);
       dispatch(sessionOpened({ userId: user.id }));
     } catch (error) {
-      await apiClient.clearTokens();
+      // The store can already hold this user's preferences.
+      await dispatch(closeSession('signedOut'));
       throw error;
     }
   };
@@ -103,12 +105,8 @@ export function signOut(): AppThunk {
     const tokens = apiClient.getTokens();
     await dispatch(closeSession('signedOut'));
     if (!tokens) return;
-    void dispatch(
-      wendApi.endpoints.signOut.initiate(
-        { refreshToken: tokens.refreshToken },
-        UNTRACKED_MUTATION,
-      ),
-    );
+    await dispatch(queueRevocation(tokens.refreshToken));
+    void dispatch(revokePendingTokens());
   };
 }
 

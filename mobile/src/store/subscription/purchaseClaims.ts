@@ -9,6 +9,11 @@ interface StoredClaims {
   claimantIdsByTransactionId: Partial<Record<string, string[]>>;
 }
 
+const NO_CLAIMS: StoredClaims = {
+  buyerIds: [],
+  claimantIdsByTransactionId: {},
+};
+
 /**
  * Records which users bought or restored each purchase on this phone. The store reports
  * a purchase to whoever is signed in, and the server binds it to the first who submits it.
@@ -36,13 +41,12 @@ export function createPurchaseClaims(storage: KeyValueStorage): PurchaseClaims {
     mutateClaims: (claims: StoredClaims) => Result,
   ): Promise<Result> {
     return enqueueTask(async () => {
-      const json = await storage.getItem(STORAGE_KEY);
-      const claims: StoredClaims =
-        json === null
-          ? { buyerIds: [], claimantIdsByTransactionId: {} }
-          : JSON.parse(json);
+      const json =
+        (await storage.getItem(STORAGE_KEY)) ?? JSON.stringify(NO_CLAIMS);
+      const claims: StoredClaims = JSON.parse(json);
       const result = mutateClaims(claims);
-      await storage.setItem(STORAGE_KEY, JSON.stringify(claims));
+      const newJson = JSON.stringify(claims);
+      if (newJson !== json) await storage.setItem(STORAGE_KEY, newJson);
       return result;
     });
   }
