@@ -34,6 +34,10 @@
         left: 0;
         touch-action: none;
       }
+      /* Without a filter, Chromium's software compositor crops the wrong edge of a partly covered canvas. */
+      .maplibregl-canvas {
+        filter: blur(0);
+      }
       /* A phone draws neither focus rings nor permanent scroll bars. */
       * {
         outline: none;
