@@ -37,6 +37,16 @@ export default function createAppConfig({
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.security.application-groups': [APP_GROUP_ID] },
+      // The widget's storage. CocoaPods adds the reasons that the pods declare.
+      privacyManifests: {
+        NSPrivacyAccessedAPITypes: [
+          {
+            NSPrivacyAccessedAPIType:
+              'NSPrivacyAccessedAPICategoryUserDefaults',
+            NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+          },
+        ],
+      },
       infoPlist: {
         NSSupportsLiveActivities: true,
         // `audio` speaks directions while the phone is locked.

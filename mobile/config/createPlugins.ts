@@ -27,7 +27,9 @@ const PLUGINS: Plugins = [
       locationWhenInUsePermission: permissions.locationWhenInUse,
       locationAlwaysAndWhenInUsePermission: permissions.locationAlways,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // Never shown. The module links CMMotionActivityManager, and App Store
+      // Connect refuses such a binary without this string (ITMS-90683).
+      motionUsagePermission: permissions.motion,
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,

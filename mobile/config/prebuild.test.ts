@@ -80,7 +80,7 @@ it('links no Firebase package without the service files', () => {
 });
 
 describe('iOS', () => {
-  it('asks only for the permissions in use', () => {
+  it('has the usage strings of the linked APIs and no others', () => {
     const usageKeys = Object.keys(readPlist('ios/Wend/Info.plist')).filter(
       (key) => key.endsWith('UsageDescription'),
     );
@@ -90,8 +90,21 @@ describe('iOS', () => {
       'NSLocalNetworkUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
   });
+
+  it.each(['ios/Wend', 'targets/widget'])(
+    "declares the use of the app group's UserDefaults in %s",
+    (directory) => {
+      const manifest = readPlist(`${directory}/PrivacyInfo.xcprivacy`);
+
+      expect(manifest.NSPrivacyAccessedAPITypes).toContainEqual({
+        NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+        NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+      });
+    },
+  );
 
   it('runs in the background for spoken directions and location only', () => {
     expect(readPlist('ios/Wend/Info.plist').UIBackgroundModes).toEqual([

@@ -26,9 +26,9 @@ test('a new user goes from sign-in through onboarding to Home', async ({
 
   await requestCode(app, ` ${app.email.toUpperCase()} `);
   await enterCode(app, () => app.readInboxCode());
-  await page.getByRole('button', { name: 'Allow location' }).click();
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
   await page.getByRole('checkbox', { name: 'Parks' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Plan a walk' }).click();
 
   await expect(page.getByText('Current location')).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Parks' })).toBeChecked();
@@ -63,7 +63,7 @@ test('the native account signs in', async ({ app, page }) => {
   await page.getByRole('button', { name: /Continue with/ }).click();
 
   await expect(
-    page.getByRole('button', { name: 'Allow location' }),
+    page.getByRole('heading', { name: 'Start from your door' }),
   ).toBeVisible();
 });
 
@@ -76,7 +76,7 @@ test('a user who denies location sets the start by search', async ({
   await page.getByRole('button', { name: 'Set start point manually' }).click();
   await page.getByLabel('Place, street or address').fill('KAISANIEMEN puis');
   await page.getByRole('button', { name: /^Kaisaniemen puisto Park/ }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Plan a walk' }).click();
 
   await expect(
     page.getByRole('button', { name: 'Start point: Kaisaniemen puisto' }),

@@ -13,7 +13,7 @@ import { onboardingCompleted } from 'store/session/sessionSlice';
 
 export interface Onboarding {
   step: 'locationReason' | 'locationDenied' | 'preferences';
-  allowLocation: () => void;
+  requestLocation: () => void;
   openSystemSettings: () => void;
   openStartSearch: () => void;
   skipLocation: () => void;
@@ -25,20 +25,25 @@ export function useOnboarding(): Onboarding {
   const navigation = useAppNavigation();
   const { locationProvider } = useServices();
   const [isLocationSkipped, setIsLocationSkipped] = useState(false);
+  // The user moves on however the prompt ends, with an answer or without.
+  const [hasPrompted, setHasPrompted] = useState(false);
   const isGranted = useAppSelector(selectIsLocationGranted);
   const permission = useAppSelector(selectLocationPermission);
   const { manualStart } = useAppSelector(selectPlanOptions);
 
   function getStep(): Onboarding['step'] {
     if (isGranted || manualStart || isLocationSkipped) return 'preferences';
-    return permission?.access === 'denied'
+    return hasPrompted || permission?.access === 'denied'
       ? 'locationDenied'
       : 'locationReason';
   }
 
   return {
     step: getStep(),
-    allowLocation: () => void dispatch(requestForegroundPermission()),
+    requestLocation: () =>
+      void dispatch(requestForegroundPermission()).finally(() =>
+        setHasPrompted(true),
+      ),
     openSystemSettings: () => void locationProvider.openSystemSettings(),
     openStartSearch: () => navigation.navigate('StartSearch'),
     skipLocation: () => setIsLocationSkipped(true),

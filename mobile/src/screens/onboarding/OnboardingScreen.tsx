@@ -22,15 +22,10 @@ export function OnboardingScreen(): ReactElement {
             title={t('onboarding.locationTitle')}
             detail={t('onboarding.locationReason')}
           />
+          {/* App Review guideline 5.1.1: one neutral button, which opens the system's prompt. */}
           <ActionButton
-            icon='navigate'
-            label={t('onboarding.allowLocation')}
-            onPress={onboarding.allowLocation}
-          />
-          <ActionButton
-            variant='link'
-            label={t('onboarding.notNow')}
-            onPress={onboarding.skipLocation}
+            label={t('onboarding.requestLocation')}
+            onPress={onboarding.requestLocation}
           />
         </ArtworkPage>
       );

@@ -25,4 +25,6 @@ export const permissions = {
     'Wend uses your location to start routes where you are, guide you along them and record your walks.',
   locationAlways:
     'Wend keeps guiding you and recording your walk while your phone is locked or in your pocket.',
+  motion:
+    'Wend measures your walks by location, and doesn’t read your motion activity.',
 } as const;

@@ -29,7 +29,7 @@ export const onboarding = {
   locationTitle: 'Start from your door',
   locationReason:
     'Wend uses your location to start walks where you are, guide you along them and record where you went.',
-  allowLocation: 'Allow location',
+  requestLocation: 'Continue',
   notNow: 'Not now',
   deniedTitle: 'Location is off',
   deniedDetail:
@@ -38,5 +38,5 @@ export const onboarding = {
   openSettings: 'Open system settings',
   preferencesTitle: 'What do you like to walk past?',
   preferencesDetail: 'Pick any, or none for a bit of everything.',
-  finish: 'Continue',
+  finish: 'Plan a walk',
 } as const;
