@@ -12,7 +12,10 @@ interface Props {
   onChangeText: (text: string) => void;
 }
 
-/** One input, so that paste and autofill work, laid invisibly over a box per digit. */
+/**
+ * One input, so that paste and autofill work, laid invisibly over a box per digit.
+ * It keeps its caret: `caretHidden` also removes the Paste menu.
+ */
 export function CodeField({
   label,
   code,
@@ -40,7 +43,6 @@ export function CodeField({
       </View>
       <TextInput
         autoFocus
-        caretHidden
         aria-label={label}
         autoComplete='one-time-code'
         inputMode='numeric'

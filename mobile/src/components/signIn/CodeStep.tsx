@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionButton } from 'components/ui/ActionButton';
 import { AppText } from 'components/ui/AppText';
-import { ArtworkPage } from 'components/ui/ArtworkPage';
 import { FieldError } from 'components/ui/FieldError';
-import { IconButton } from 'components/ui/IconButton';
 import { useHardwareBack } from 'hooks/common/useHardwareBack';
 import { useCodeForm } from 'hooks/signIn/useCodeForm';
 import { SPACE } from 'theme';
@@ -25,17 +23,7 @@ export function CodeStep({ email, onBack }: Props): ReactElement {
   useHardwareBack(onBack);
 
   return (
-    <ArtworkPage
-      scene='signIn'
-      corner={
-        <IconButton
-          variant='floating'
-          icon='chevron-back'
-          label={t('signIn.changeEmail')}
-          onPress={onBack}
-        />
-      }
-    >
+    <>
       <AppText role='heading' variant='pageTitle'>
         {t('signIn.codeTitle')}
       </AppText>
@@ -67,7 +55,7 @@ export function CodeStep({ email, onBack }: Props): ReactElement {
           onPress={form.resendCode}
         />
       )}
-    </ArtworkPage>
+    </>
   );
 }
 

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { LegalLink } from 'components/settings/LegalLink';
 import { ActionButton } from 'components/ui/ActionButton';
 import { AppText } from 'components/ui/AppText';
-import { ArtworkPage } from 'components/ui/ArtworkPage';
 import { FieldError } from 'components/ui/FieldError';
 import { Notice } from 'components/ui/Notice';
 import { TextField } from 'components/ui/TextField';
@@ -15,7 +14,6 @@ import { useNativeSignIn } from 'hooks/signIn/useNativeSignIn';
 import { useServices } from 'services/servicesContext';
 import { selectHasSessionExpired } from 'store/session/sessionSlice';
 import { SPACE, usePalette } from 'theme';
-import { Wordmark } from './Wordmark';
 
 export function EmailStep({ form }: { form: EmailForm }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +23,7 @@ export function EmailStep({ form }: { form: EmailForm }): ReactElement {
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
 
   return (
-    <ArtworkPage scene='signIn' corner={<Wordmark />}>
+    <>
       <AppText role='heading' variant='hero'>
         {t('signIn.headline')}
       </AppText>
@@ -69,7 +67,7 @@ export function EmailStep({ form }: { form: EmailForm }): ReactElement {
         <LegalLink screenName='Terms' />
         <LegalLink screenName='Privacy' />
       </View>
-    </ArtworkPage>
+    </>
   );
 }
 

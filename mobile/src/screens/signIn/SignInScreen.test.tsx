@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { KeyboardAvoidingView } from 'react-native';
 
 import { launchStore, serveAccount } from 'test/createTestStore';
 import { buildTokens } from 'test/factories';
@@ -70,4 +71,25 @@ it('does not spend the code again when the connection drops after it was accepte
 
   await screen.findByText('Step 2 of 2');
   expect(server.getRequests('POST /auth/verify')).toHaveLength(1);
+});
+
+it('keeps the view that avoids the keyboard from one step to the next', async () => {
+  await submitAddress();
+  await screen.findByLabelText('Six-digit code');
+  const codeStepView = screen.UNSAFE_getByType(KeyboardAvoidingView).instance;
+
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Use another e-mail address' }),
+  );
+
+  const emailStepView = screen.UNSAFE_getByType(KeyboardAvoidingView).instance;
+  expect(emailStepView === codeStepView).toBe(true);
+});
+
+it("keeps the code field's caret, which carries the Paste menu", async () => {
+  await submitAddress();
+
+  expect(await screen.findByLabelText('Six-digit code')).not.toHaveProp(
+    'caretHidden',
+  );
 });
