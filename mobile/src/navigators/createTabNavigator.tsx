@@ -6,12 +6,18 @@ import {
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Screen, ScreenContainer } from 'react-native-screens';
 
 import { ActiveWalkBar } from 'components/walk/ActiveWalkBar';
 import type { TabParams } from 'types/navigation';
 import { TabBar } from './TabBar';
 
-/** Mounts a tab on its first visit and keeps it mounted, so that it keeps its scroll position. */
+const ACTIVITY_STATE = { detached: 0, active: 2 } as const;
+
+/**
+ * Mounts a tab on its first visit and detaches it while another shows, so that it keeps its
+ * map and scroll position. On iOS, `display: 'none'` would destroy its native views.
+ */
 function TabNavigator({ children }: PropsWithChildren): ReactElement {
   const { state, descriptors, navigation, render } = useNavigationBuilder(
     TabRouter,
@@ -25,18 +31,23 @@ function TabNavigator({ children }: PropsWithChildren): ReactElement {
 
   return render(
     <View style={styles.fill}>
-      <View style={styles.fill}>
+      <ScreenContainer style={styles.fill}>
         {state.routes
           .filter(({ key }) => visitedKeys.includes(key))
           .map(({ key }) => (
-            <View
+            <Screen
               key={key}
-              style={[styles.fill, key !== activeRoute.key && styles.hidden]}
+              enabled
+              activityState={
+                ACTIVITY_STATE[key === activeRoute.key ? 'active' : 'detached']
+              }
+              aria-hidden={key !== activeRoute.key}
+              style={StyleSheet.absoluteFill}
             >
               {descriptors[key].render()}
-            </View>
+            </Screen>
           ))}
-      </View>
+      </ScreenContainer>
       <ActiveWalkBar isRecordingTab={activeRoute.name === 'Recording'} />
       <TabBar
         activeTab={activeRoute.name as keyof TabParams}
@@ -50,5 +61,4 @@ export const createTabNavigator = createNavigatorFactory(TabNavigator);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
 });
