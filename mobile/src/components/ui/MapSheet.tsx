@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER, FLOATING_SHADOW, SPACE, useStyles, type Palette } from 'theme';
+import { ExpandingHandle, HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
 interface Props extends PropsWithChildren {
   /** Stays pinned below the scrolling content. */
@@ -22,7 +23,6 @@ interface Props extends PropsWithChildren {
   isAboveTabBar?: boolean;
 }
 
-const HANDLE_HEIGHT = 20;
 /** Leaves the controls at the top of the map uncovered when the sheet is expanded. */
 const TOP_CLEARANCE = 72;
 
@@ -85,7 +85,7 @@ export function MapSheet({
             isExpandable ? [restingHeight, expandedHeight] : [restingHeight]
           }
           backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
+          handleComponent={isExpandable ? ExpandingHandle : SheetHandle}
         >
           <BottomSheetScrollView showsVerticalScrollIndicator={isExpandable}>
             <View
@@ -118,15 +118,6 @@ function SheetBackground(): ReactElement {
   return <View style={styles.background} />;
 }
 
-function SheetHandle(): ReactElement {
-  const styles = useStyles(buildStyles);
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleBar} />
-    </View>
-  );
-}
-
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
@@ -137,17 +128,6 @@ const buildStyles = (palette: Palette) =>
       borderTopLeftRadius: CORNER.sheet,
       borderTopRightRadius: CORNER.sheet,
       backgroundColor: palette.card,
-    },
-    handle: {
-      height: HANDLE_HEIGHT,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-    handleBar: {
-      width: 38,
-      height: 4,
-      borderRadius: CORNER.round,
-      backgroundColor: palette.divider,
     },
     content: {
       gap: SPACE.x3,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE, usePalette } from 'theme';
@@ -14,6 +14,9 @@ interface Props {
   action?: { label: string; onPress: () => void };
 }
 
+/** In less room, such as above the keyboard, the illustration would push the text out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 320;
+
 /** Fills a screen's body while it is loading, empty or in error. */
 export function StatusView({
   title,
@@ -23,16 +26,18 @@ export function StatusView({
   action,
 }: Props): ReactElement {
   const palette = usePalette();
+  const [height, setHeight] = useState(Infinity);
 
   return (
     <ScrollView
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={styles.content}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden size='large' color={palette.action} />
       ) : (
-        illustration
+        height >= MIN_ILLUSTRATED_HEIGHT && illustration
       )}
       <AppText
         variant={isLoading ? 'paragraph' : 'button'}

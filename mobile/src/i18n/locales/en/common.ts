@@ -7,6 +7,7 @@ export const common = {
   discard: 'Discard',
   loading: 'Loading…',
   save: 'Save',
+  toggleSheet: 'Show more or less',
   tooLong: 'Keep it to {{maxLength}} characters',
   tryAgain: 'Try again',
   unsavedText: 'What you typed isn’t saved yet.',
