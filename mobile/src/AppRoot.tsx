@@ -9,6 +9,7 @@ import { ToastHost } from 'components/feedback/ToastHost';
 import { useActivePalette } from 'hooks/common/useActivePalette';
 import { useSplashScreen } from 'hooks/common/useSplashScreen';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
+import { useShortcutLink } from 'hooks/plan/useShortcutLink';
 import { AppNavigator } from 'navigators/AppNavigator';
 import { useServices } from 'services/servicesContext';
 import { selectSessionStatus } from 'store/session/sessionSlice';
@@ -21,6 +22,7 @@ export function AppRoot(): ReactElement | null {
   const palette = useActivePalette();
   const { isReady } = useSplashScreen();
   const hasLaunchFailed = useAppSelector(selectSessionStatus) === 'failed';
+  useShortcutLink();
 
   if (!isReady) return null;
 

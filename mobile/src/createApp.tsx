@@ -1,12 +1,10 @@
 import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 
-import { GENERATE_URL } from 'constants/appIdentity';
 import type { Services } from 'services/services';
 import { createAppStore, type AppStore } from 'store/createAppStore';
 import { appForegrounded, connectivityChanged } from 'store/lifecycle';
-import { shortcutOpened } from 'store/plan/planSlice';
 import { launchApp } from 'store/session/sessionThunks';
 import { AppProviders } from './AppProviders';
 import { AppRoot } from './AppRoot';
@@ -30,15 +28,6 @@ function forwardDeviceEvents(
   });
 }
 
-function forwardShortcut(store: AppStore): void {
-  function openUrl(url: string | null): void {
-    if (url?.startsWith(GENERATE_URL)) store.dispatch(shortcutOpened());
-  }
-
-  void Linking.getInitialURL().then(openUrl);
-  Linking.addEventListener('url', ({ url }) => openUrl(url));
-}
-
 /**
  * Builds the store and launches it before anything renders, since the system can
  * start the process for the location task alone, with no screen.
@@ -50,7 +39,6 @@ export function createApp(services: Services): {
   void SplashScreen.preventAutoHideAsync();
   const store = createAppStore(services);
   forwardDeviceEvents(store, services);
-  forwardShortcut(store);
   void store.dispatch(launchApp());
 
   function App(): ReactElement {

@@ -3,7 +3,10 @@ import type { Route } from 'types/domain';
 import type { MapMarker } from 'types/map';
 import { toCoordinate } from './geo';
 
-/** The start, the places, and the finish of a one-way route that does not end at a place. */
+/**
+ * The places, the finish of a one-way route that does not end at a place, and the start.
+ * A later marker draws over an earlier one.
+ */
 export function buildRouteMarkers({
   geometry,
   loop,
@@ -29,5 +32,5 @@ export function buildRouteMarkers({
   const endsAtPlace = places.some(
     ({ lat, lon }) => lat === finish.lat && lon === finish.lon,
   );
-  return loop || endsAtPlace ? [start, ...places] : [start, ...places, finish];
+  return loop || endsAtPlace ? [...places, start] : [...places, finish, start];
 }

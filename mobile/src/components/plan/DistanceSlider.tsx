@@ -48,7 +48,8 @@ export function DistanceSlider({
     <View style={styles.control}>
       <View
         accessible
-        role='slider'
+        // iOS derives no adjustable trait from role='slider'.
+        accessibilityRole='adjustable'
         aria-label={t('home.distance')}
         aria-valuetext={joinQuantity(format.formatDistance(choice.displayedKm))}
         accessibilityActions={ADJUST_ACTIONS}

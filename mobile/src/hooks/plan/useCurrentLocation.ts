@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from 'hooks/common/useStore';
 import { useServices } from 'services/servicesContext';
@@ -8,6 +9,7 @@ import {
   requestForegroundPermission,
 } from 'store/location/locationThunks';
 import { planOptionsChanged } from 'store/plan/planSlice';
+import { showToast } from 'utils/toast';
 
 export interface CurrentLocationChoice {
   /** The system refused the permission, so only its settings can grant it. */
@@ -19,6 +21,7 @@ export interface CurrentLocationChoice {
 }
 
 export function useCurrentLocation(): CurrentLocationChoice {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { locationProvider } = useServices();
   const [isRefusalShown, setIsRefusalShown] = useState(false);
@@ -30,7 +33,9 @@ export function useCurrentLocation(): CurrentLocationChoice {
       return false;
     }
     dispatch(planOptionsChanged({ manualStart: null }));
-    void dispatch(locateDevice());
+    void dispatch(locateDevice()).then((isLocated) => {
+      if (!isLocated) showToast('error', t('home.noPosition'));
+    });
     return true;
   }
 

@@ -6,9 +6,9 @@ import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import {
   selectIsLocating,
   selectLocationPermission,
+  selectPosition,
 } from 'store/location/locationSlice';
 import { locateDevice } from 'store/location/locationThunks';
-import { selectStart } from 'store/plan/planSelectors';
 import { selectPlanOptions } from 'store/plan/planSlice';
 
 export interface StartPoint {
@@ -23,7 +23,7 @@ export function useStartPoint(): StartPoint {
   const isFocused = useIsFocused();
   const permission = useAppSelector(selectLocationPermission);
   const isLocating = useAppSelector(selectIsLocating);
-  const start = useAppSelector(selectStart);
+  const position = useAppSelector(selectPosition);
   const { manualStart } = useAppSelector(selectPlanOptions);
 
   // `permission` is a new object after each return to the foreground.
@@ -31,12 +31,10 @@ export function useStartPoint(): StartPoint {
     if (isFocused && permission) void dispatch(locateDevice());
   }, [dispatch, isFocused, permission]);
 
-  if (start) {
-    const name = manualStart?.name ?? t('home.currentLocation');
-    return { status: 'ready', name };
-  }
+  if (manualStart) return { status: 'ready', name: manualStart.name };
   if (isLocating || !permission) {
     return { status: 'locating', name: t('home.locating') };
   }
+  if (position) return { status: 'ready', name: t('home.currentLocation') };
   return { status: 'missing', name: t('home.noStart') };
 }

@@ -4,8 +4,10 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
-import { shortcutOpened } from 'store/plan/planSlice';
+import { GENERATE_URL } from 'constants/appIdentity';
+import { appForegrounded } from 'store/lifecycle';
 import { createSignedInStore, type SignInOptions } from 'test/createTestStore';
 import { buildRoute, buildSubscriber } from 'test/factories';
 import { createErrorResponse } from 'test/fakeServer';
@@ -34,7 +36,7 @@ it('steps the distance by half a kilometre for a screen reader', async () => {
   await renderHome();
 
   fireEvent(
-    screen.getByRole('slider', { name: 'Distance' }),
+    screen.getByRole('adjustable', { name: 'Distance' }),
     'accessibilityAction',
     {
       nativeEvent: { actionName: 'increment' },
@@ -93,9 +95,9 @@ it('lists no neutral waypoint in the preview', async () => {
   expect(screen.queryByText('Waypoint')).toBeNull();
 });
 
-it('generates a route when the widget shortcut starts the app', async () => {
+it('generates a route when the widget shortcut opens a new screen in a running process', async () => {
   const app = await createGeneratingApp();
-  app.store.dispatch(shortcutOpened());
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(GENERATE_URL);
 
   await renderWithApp(app);
 
@@ -103,10 +105,47 @@ it('generates a route when the widget shortcut starts the app', async () => {
 });
 
 it('generates a route when the widget shortcut arrives on another screen', async () => {
-  const { store } = await renderHome();
+  await renderHome();
   await tapButton('Start point: Current location. Change');
+  const [, notifyUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
 
-  act(() => void store.dispatch(shortcutOpened()));
+  act(() => notifyUrl({ url: GENERATE_URL }));
 
   expect(await screen.findByText('Esplanadi loop')).toBeOnTheScreen();
+});
+
+it.each([
+  [60_000, 'Current location'],
+  [3_600_000, 'Finding your location…'],
+])(
+  'while it re-reads a position %d ms old shows "%s"',
+  async (ageMs, expectedText) => {
+    const { store, services } = await renderHome();
+    services.locationProvider.permission = {
+      ...services.locationProvider.permission,
+    };
+    services.locationProvider.getCurrentFix.mockReturnValue(
+      new Promise(() => undefined),
+    );
+    services.clock.nowMs += ageMs;
+
+    await act(async () => void store.dispatch(appForegrounded()));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
+it('says when the phone finds no position', async () => {
+  const { services } = await renderHome();
+  services.locationProvider.getCurrentFix.mockRejectedValue(
+    new Error('Location services are disabled'),
+  );
+
+  await tapButton('Use my location');
+
+  expect(
+    await screen.findByText(
+      'Couldn’t find you. Check that your phone’s location is on.',
+    ),
+  ).toBeOnTheScreen();
 });

@@ -3,17 +3,24 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Coordinate } from 'types/geo';
 import type { LocationPermission } from 'types/location';
 
+/** An older position can be far from the user, so no route starts from it. */
+const MAX_POSITION_AGE_MS = 120_000;
+
 interface LocationState {
   /** Null until the first reading. */
   permission: LocationPermission | null;
   /** The last one-off position. A walk in progress has its own fixes. */
   position: Coordinate | null;
+  /** When the reading of `position` ended. */
+  locatedAtMs: number;
+  /** A reading is under way, and there is no recent position to use meanwhile. */
   isLocating: boolean;
 }
 
 const initialState: LocationState = {
   permission: null,
   position: null,
+  locatedAtMs: 0,
   isLocating: false,
 };
 
@@ -31,13 +38,20 @@ export const locationSlice = createSlice({
       state.permission = payload;
       if (!isLocationGranted(payload)) state.position = null;
     },
-    locatingStarted(state) {
-      state.isLocating = true;
+    locatingStarted(state, { payload }: PayloadAction<{ nowMs: number }>) {
+      const ageMs = payload.nowMs - state.locatedAtMs;
+      state.isLocating = !state.position || ageMs > MAX_POSITION_AGE_MS;
     },
-    /** A null payload means that the device found no position. */
-    locatingEnded(state, { payload }: PayloadAction<Coordinate | null>) {
+    /** A null `position` means that the device found no position. */
+    locatingEnded(
+      state,
+      {
+        payload,
+      }: PayloadAction<{ position: Coordinate | null; nowMs: number }>,
+    ) {
       state.isLocating = false;
-      state.position = payload;
+      state.position = payload.position;
+      state.locatedAtMs = payload.nowMs;
     },
   },
   selectors: {

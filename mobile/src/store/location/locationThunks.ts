@@ -32,15 +32,16 @@ export function requestBackgroundPermission(): PermissionThunk {
   };
 }
 
-/** Reads the position once. Does nothing without permission. */
-export function locateDevice(): AppThunk {
+/** Reads the position once. Resolves to false without permission or without a position. */
+export function locateDevice(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
-    if (!selectIsLocationGranted(getState())) return;
-    dispatch(locatingStarted());
+    if (!selectIsLocationGranted(getState())) return false;
+    dispatch(locatingStarted({ nowMs: services.clock.getNowMs() }));
     const position = await services.locationProvider.getCurrentFix().then(
       ({ lat, lon }) => ({ lat, lon }),
       () => null,
     );
-    dispatch(locatingEnded(position));
+    dispatch(locatingEnded({ position, nowMs: services.clock.getNowMs() }));
+    return position !== null;
   };
 }

@@ -9,6 +9,7 @@ export const home = {
   locationOff: 'Location is off for Wend',
   locationOffDetail:
     'Turn it on in system settings to start walks where you are.',
+  noPosition: 'Couldn’t find you. Check that your phone’s location is on.',
   openSettings: 'Open system settings',
   setStartManually: 'Set start point manually',
   estimate: 'About {{duration}}',
