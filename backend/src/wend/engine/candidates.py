@@ -17,7 +17,7 @@ NEUTRAL_SAMPLE_SIZE = 64
 NEUTRAL_CATEGORY = len(CATEGORIES)
 # A network that fills this many nodes is usually dense enough to estimate the walks beyond
 # them. A retry measures every walk, in case a river or a motorway made the estimates wrong.
-MAX_SEARCHED_NODES = 2_500
+MAX_SEARCHED_NODES = 1_500
 # The walk to a candidate may leave the radius by this distance.
 SEARCH_MARGIN_M = 200.0
 # The longest walk to a candidate, as a fraction of the requested length.

@@ -35,7 +35,8 @@ def _improve_path(
 ) -> tuple[Path, Path]:
     """Return the path that the search ended on, and the best accepted one that it passed."""
     best_path = path
-    sections = None
+    best_rank = objective.rank_path(path)
+    penalty, sections = best_rank[1], None
     for step in range(MAX_FORCED_STEPS if is_forced else MAX_CLEAN_STEPS):
         if objective.is_good(best_path, step):
             break
@@ -46,9 +47,11 @@ def _improve_path(
         rerouted = reroute_section(router, candidates, path, *sections.pop(), is_forced=is_forced)
         if rerouted is None:
             continue
-        best_path = min(best_path, rerouted, key=objective.rank_path)
-        if objective.compute_penalty(rerouted) < objective.compute_penalty(path):
-            path, sections = rerouted, None
+        rank = objective.rank_path(rerouted)
+        if rank < best_rank:
+            best_path, best_rank = rerouted, rank
+        if rank[1] < penalty:
+            path, penalty, sections = rerouted, rank[1], None
     return path, best_path
 
 

@@ -57,7 +57,7 @@ def generate_route(
             path = fit_path(router, objective, candidates, path)
             if objective.is_accepted(path):
                 accepted.append((path, radius_m))
-                if objective.is_good(path, MAX_CLEAN_STEPS):
+                if objective.is_good(path, MAX_CLEAN_STEPS * (attempt + 1)):
                     break
                 if path.retraced_ratio <= POOR_RETRACED_RATIO:
                     continue  # The radius fits; another draw may only polish the route.

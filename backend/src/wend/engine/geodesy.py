@@ -15,9 +15,11 @@ EARTH_RADIUS_M = math.degrees(METERS_PER_DEGREE)
 def compute_distances_m(origins: Floats, destinations: Floats) -> Floats:
     """Return the distances between nearby (lat, lon) points, pair by pair."""
     lat_deltas = destinations[..., 0] - origins[..., 0]
-    lon_deltas = (destinations[..., 1] - origins[..., 1] + 180) % 360 - 180
+    lon_deltas = destinations[..., 1] - origins[..., 1]
     lon_scales = np.cos(np.radians(origins[..., 0] + lat_deltas / 2))
-    distances_m: Floats = np.hypot(lat_deltas, lon_deltas * lon_scales) * METERS_PER_DEGREE
+    distances_m: Floats = (
+        np.sqrt(lat_deltas**2 + (lon_deltas * lon_scales) ** 2) * METERS_PER_DEGREE
+    )
     return distances_m
 
 

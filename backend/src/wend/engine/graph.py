@@ -43,6 +43,7 @@ ARC_DTYPE = np.dtype(
         ("is_open", "?"),  # False against a one-way restriction for pedestrians
         ("is_twin_open", "?"),
         ("is_bridge", "?"),  # in the graph sense: on no cycle
+        ("enters_dead_end", "?"),  # every way beyond it ends without a cycle
     ],
     align=True,
 )

@@ -73,6 +73,7 @@ def _build_scope(
         detour_factor=1.0,
         heuristic_weight=router.typical_cost * HEURISTIC_FACTOR,
         target=node,
+        skips_dead_ends=bool(router.graph.dead_end_depths_m[node] == 0),
         reversal_arc=reversal_arc,
         is_backward=is_backward,
     )

@@ -64,7 +64,8 @@ def reroute_section(
     straight_m = math.dist((x, y), path.samples[begin_sample])
     detour_factor = 1.0 if is_forced else _estimate_detour_factor(max_length_m, straight_m)
     with router.avoid_samples(np.concatenate(other_parts)):
-        forward = router.grow_tree(forward_origins, SearchScope(x, y, max_length_m, detour_factor))
+        scope = SearchScope(x, y, max_length_m, detour_factor, skips_dead_ends=not is_forced)
+        forward = router.grow_tree(forward_origins, scope)
         scope = SearchScope(x, y, max_length_m, is_backward=True, is_origin_an_end=is_open_end)
         backward = router.grow_tree(
             backward_origins, scope._replace(opposite_generation=forward.generation)

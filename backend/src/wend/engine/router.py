@@ -38,7 +38,7 @@ class Router:
         self.forward_tree, self.backward_tree = trees
         self.model = _build_cost_model(request.categories)
         self.typical_cost = _get_typical_cost(self.model.scenery_weight)
-        self.raster = create_raster(self.requested_m * (0.7 if request.loop else 1.5))
+        self.raster = create_raster(self.requested_m * (0.6 if request.loop else 1.5))
         paint_history(self.raster, graph.projection, start.position, request)
 
     def grow_tree(self, origins: Floats, scope: SearchScope) -> SearchTree:

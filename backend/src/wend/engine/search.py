@@ -79,6 +79,7 @@ class SearchScope(NamedTuple):
     max_node_count: int = 1 << 31
     target: int = NO_INDEX
     reversal_arc: int = NO_INDEX
+    skips_dead_ends: bool = False
     is_backward: bool = False
     is_origin_an_end: bool = False
     opposite_generation: int = NO_INDEX
@@ -137,9 +138,11 @@ def grow_tree(
         node_x, node_y = nodes[node]["x"] - start[0], nodes[node]["y"] - start[1]
         for arc_index in range(nodes[node]["first_arc"], nodes[node]["end_arc"]):
             arc = arcs[arc_index]
-            head_label = labels[arc["head"]]
             is_open = arc["is_twin_open"] if scope.is_backward else arc["is_open"]
-            if head_label["state"] == settled or not is_open:
+            if not is_open or (scope.skips_dead_ends and arc["enters_dead_end"]):
+                continue
+            head_label = labels[arc["head"]]
+            if head_label["state"] == settled:
                 continue
             head = nodes[arc["head"]]
             distance_m = math.sqrt(

@@ -18,6 +18,8 @@ from wend.regions.segments import Segments
 # Long edges are cut into pieces of about this length, so that a route can turn around,
 # or be steered away, part of the way along them.
 PIECE_LENGTH_M = 70.0
+# Only this many edges at the tip of a longer dead end are flagged.
+MAX_DEAD_END_EDGES = 8
 
 
 @dataclass(frozen=True, slots=True)
@@ -67,6 +69,7 @@ def build_edges(
     shapes["is_road"] = np.tile(attributes.profiles["is_road"][firsts], 2)
 
     tails = np.roll(arcs["head"], len(firsts))
+    arcs["enters_dead_end"] = _find_dead_end_arcs(tails, arcs["head"])
     order = np.argsort(tails, kind="stable")
     arcs["twin"] = np.roll(np.argsort(order), len(firsts))
     nodes = np.zeros(len(node_vertices), NODE_DTYPE)
@@ -75,6 +78,19 @@ def build_edges(
     nodes["end_arc"] = degrees.cumsum()
     nodes["first_arc"] = nodes["end_arc"] - degrees
     return Edges(nodes, arcs[order], shapes[order], node_vertices, vertex_nodes, point_vertices)
+
+
+def _find_dead_end_arcs(tails: Integers, heads: Integers) -> Booleans:
+    """Peel leaves off the graph, and flag the arcs that lead towards them."""
+    degrees = np.bincount(tails)
+    is_flagged = np.zeros(len(heads), np.bool_)
+    for _ in range(MAX_DEAD_END_EDGES):
+        # The twin of a flagged arc has been peeled with it.
+        is_peeled = is_flagged | np.roll(is_flagged, len(heads) // 2)
+        leaf_arcs = np.flatnonzero(~is_peeled & (degrees[heads] == 1) & (degrees[tails] > 1))
+        is_flagged[leaf_arcs] = True
+        degrees -= np.bincount(tails[leaf_arcs], minlength=len(degrees))
+    return is_flagged
 
 
 def _find_nodes(segments: Segments, access_vertices: Integers) -> Booleans:

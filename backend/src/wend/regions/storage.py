@@ -16,7 +16,7 @@ from wend.engine.graph import Graph
 from wend.regions.errors import RegionError
 from wend.regions.models import RegionSummary
 
-FORMAT_VERSION = 1
+FORMAT_VERSION = 6
 DATABASE_FILE_NAME = "places.sqlite"
 ARRAY_NAMES = [field.name for field in fields(Graph) if field.name != "projection"]
 
