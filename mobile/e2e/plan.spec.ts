@@ -75,6 +75,15 @@ test('after an offline launch, Generate points to the favourites', async ({
   ).toBeVisible();
 });
 
+test("the distance is Home's only slider for a screen reader", async ({
+  app,
+  page,
+}) => {
+  await app.launchSignedIn();
+
+  await expect(page.getByRole('slider')).toHaveAccessibleName('Distance');
+});
+
 test('outside every region, a covered area can be the start', async ({
   app,
   page,

@@ -73,7 +73,10 @@ export function MapSheet({
     >
       <View style={styles.sheetArea}>
         <BottomSheet
+          // By default the library presents the sheet as one slider named "Bottom Sheet".
           accessible={false}
+          accessibilityLabel={null}
+          accessibilityRole={null}
           animateOnMount={false}
           enableDynamicSizing={false}
           enableOverDrag={false}
