@@ -143,9 +143,8 @@ test('a walk that was open at sign-out is there at the next sign-in', async ({
   await confirmDialog(page, 'Sign out anyway');
   await expectSignInScreen(page);
 
-  await app.launchSignedIn();
+  await page.evaluate((email) => wendDev.signIn(email), app.email);
 
-  await expect(
-    page.getByRole('button', { name: /^Recording .* 0\.4\d km/ }),
-  ).toBeVisible();
+  await expect(page.getByText('Walk recovered')).toBeVisible();
+  await expect(page.getByLabel(/^Distance: 0\.4\d km/)).toBeVisible();
 });
