@@ -11,7 +11,7 @@ import { computeSignature } from './routeSignature';
 import { simplifyLine } from './simplifyLine';
 import { splitIntoSegments } from './traceSegments';
 
-export const MIN_ROUTE_LENGTH_M = 100;
+const MIN_ROUTE_LENGTH_M = 100;
 const WAYPOINT_COUNT = 5;
 const SIMPLIFY_TOLERANCE_M = 5;
 /** A longer gap at a pause was probably not walked, so a straight line over it is no route. */
