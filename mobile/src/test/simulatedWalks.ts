@@ -27,7 +27,7 @@ export function toGridCoordinate([x, y]: GridPoint): Coordinate {
   return offsetCoordinate(ORIGIN, { x, y });
 }
 
-export function createGeometry(points: GridPoint[]): Geometry {
+function createGeometry(points: GridPoint[]): Geometry {
   return points.map((point) => toLatLon(toGridCoordinate(point)));
 }
 

@@ -39,7 +39,7 @@ export function enqueueThunk<Result>(
     walkRuntime.enqueueTask(() => dispatch(thunk));
 }
 
-export function setLiveWalk(walk: LiveWalk | null): AppThunk<void> {
+function setLiveWalk(walk: LiveWalk | null): AppThunk<void> {
   return (dispatch, _getState, { walkRuntime }) => {
     walkRuntime.walk = walk;
     clearInterval(walkRuntime.tickTimer);
