@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { Category, Route } from '../../src/types/domain';
+import type { Category, RecordingPoint, Route } from '../../src/types/domain';
 import { computeCumulativeDistancesM } from '../../src/utils/geo';
 import type { AppDriver } from './AppDriver';
 
@@ -82,8 +82,44 @@ export async function createRemoteLibrary(app: AppDriver) {
     });
   }
 
+  async function saveTrace(
+    points: RecordingPoint[],
+    distanceKm: number,
+    noteTexts: string[],
+  ): Promise<void> {
+    const id = randomUUID();
+    const notes = noteTexts.map((text, index) => {
+      const { lat, lon, t } =
+        points[
+          Math.floor((points.length * (index + 1)) / (noteTexts.length + 1))
+        ];
+      return {
+        id: randomUUID(),
+        recordingId: id,
+        text,
+        lat,
+        lon,
+        createdAt: t,
+        updatedAt: t,
+        deletedAt: null,
+      };
+    });
+    await callApi('PUT', `/recordings/${id}`, {
+      routeId: null,
+      mode: 'manual',
+      startedAt: points[0].t,
+      endedAt: points.at(-1)!.t,
+      distanceKm,
+      movingSeconds: Math.round((distanceKm * 1000) / WALKING_SPEED_MPS),
+      updatedAt: new Date().toISOString(),
+      notes,
+      points,
+    });
+  }
+
   return {
     generateRoute,
+    saveTrace,
 
     setPeriodEnd(timeMs: number) {
       const currentPeriodEnd = new Date(timeMs).toISOString();
@@ -123,7 +159,6 @@ export async function createRemoteLibrary(app: AppDriver) {
       startMs: number,
       noteTexts: string[] = [],
     ) {
-      const id = randomUUID();
       const distancesM = computeCumulativeDistancesM(route.geometry);
       const points = route.geometry.map(([lat, lon], index) => ({
         lat,
@@ -135,33 +170,7 @@ export async function createRemoteLibrary(app: AppDriver) {
         accuracyM: 5,
         segmentIndex: 0,
       }));
-      const notes = noteTexts.map((text, index) => {
-        const { lat, lon, t } =
-          points[
-            Math.floor((points.length * (index + 1)) / (noteTexts.length + 1))
-          ];
-        return {
-          id: randomUUID(),
-          recordingId: id,
-          text,
-          lat,
-          lon,
-          createdAt: t,
-          updatedAt: t,
-          deletedAt: null,
-        };
-      });
-      await callApi('PUT', `/recordings/${id}`, {
-        routeId: null,
-        mode: 'manual',
-        startedAt: points[0].t,
-        endedAt: points.at(-1)!.t,
-        distanceKm: route.actualKm,
-        movingSeconds: Math.round((route.actualKm * 1000) / WALKING_SPEED_MPS),
-        updatedAt: new Date().toISOString(),
-        notes,
-        points,
-      });
+      await saveTrace(points, route.actualKm, noteTexts);
     },
   };
 }

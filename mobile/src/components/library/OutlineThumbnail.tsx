@@ -26,7 +26,12 @@ export function OutlineThumbnail({ outline, colour }: Props): ReactElement {
       style={[styles.tile, { backgroundColor: palette.control }]}
     >
       {outline && start ? (
-        <Svg width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} viewBox={VIEW_BOX}>
+        <Svg
+          testID='outline'
+          width={THUMBNAIL_SIZE}
+          height={THUMBNAIL_SIZE}
+          viewBox={VIEW_BOX}
+        >
           <Path
             d={outline.map((line) => `M${line.join(' ')}`).join('')}
             fill='none'
