@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PageLayout } from 'components/ui/PageLayout';
-import { useAppNavigation } from 'hooks/common/useAppNavigation';
+import { useGoBack } from 'hooks/common/useGoBack';
 import { SPACE } from 'theme';
 
 /** A scrolling page with a back button and no tab bar. */
@@ -11,11 +11,11 @@ export function DetailPage({
   title,
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
 
   return (
-    <PageLayout title={title} onBack={() => navigation.goBack()}>
+    <PageLayout title={title} onBack={goBack}>
       <ScrollView
         contentContainerStyle={[
           styles.content,

@@ -1,4 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { STORE_SUBSCRIPTIONS_URL } from 'constants/links';
@@ -138,4 +143,18 @@ it('says that auto-record needs a location permission that is missing', async ()
   await pressControl('switch', 'Auto-record');
 
   expect(screen.getByText('Location is off for Wend')).toBeOnTheScreen();
+});
+
+it('leaves one page when Back is tapped twice', async () => {
+  await openSettings();
+  await pressControl('button', /^About Wend/);
+  await pressControl('button', 'Privacy');
+  const backButton = screen.getByRole('button', { name: 'Back' });
+
+  act(() => {
+    fireEvent.press(backButton);
+    fireEvent.press(backButton);
+  });
+
+  expect(await screen.findByText('Map credits')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { LandscapeArtwork } from 'components/artwork/LandscapeArtwork';
 import { PaywallConfirmation } from 'components/subscription/PaywallConfirmation';
 import { PaywallOffer } from 'components/subscription/PaywallOffer';
 import { IconButton } from 'components/ui/IconButton';
+import { useGoBack } from 'hooks/common/useGoBack';
 import { useAppSelector } from 'hooks/common/useStore';
 import { selectIsSubscriber } from 'store/session/sessionSlice';
 import { CORNER, SIZE, SPACE, useStyles, type Palette } from 'theme';
@@ -17,7 +18,6 @@ import type { StackParams } from 'types/navigation';
 const MIN_ARTWORK_HEIGHT = SIZE.touchTarget + 2 * SPACE.x3 + CORNER.sheet;
 
 export function PaywallScreen({
-  navigation,
   route,
 }: NativeStackScreenProps<StackParams, 'Paywall'>): ReactElement {
   const { t } = useTranslation();
@@ -25,10 +25,7 @@ export function PaywallScreen({
   const insets = useSafeAreaInsets();
   const isSubscriber = useAppSelector(selectIsSubscriber);
   const lockedAction = route.params?.lockedAction;
-
-  function closePaywall(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const closePaywall = useGoBack();
 
   return (
     <View style={styles.page} onAccessibilityEscape={closePaywall}>
