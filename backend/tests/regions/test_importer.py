@@ -100,6 +100,19 @@ def test_unusable_file_is_refused_and_changes_nothing(
     assert read_files(tmp_path / "regions") == files
 
 
+def test_file_with_ways_before_their_nodes_is_refused_with_the_remedy(tmp_path):
+    path = tmp_path / "town.osm"
+    path.write_text(
+        """<osm version="0.6">
+          <way id="1"><nd ref="1"/><nd ref="2"/><tag k="highway" v="path"/></way>
+          <node id="1" lat="48" lon="11"/><node id="2" lat="48.1" lon="11"/>
+        </osm>"""
+    )
+
+    with pytest.raises(RegionError, match="osmium sort"):
+        import_region(path, tmp_path / "regions")
+
+
 def test_extract_of_motorways_only_is_refused(tmp_path):
     town = OsmMap()
     town.add_way([(0, 0), (5_000, 0)], highway="motorway")

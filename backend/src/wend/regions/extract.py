@@ -36,6 +36,7 @@ class Extract:
     name_indices: dict[str, int] = field(default_factory=lambda: {"": NO_NAME})
     blocking_node_ids: "array[int]" = field(default_factory=lambda: array("q"))
     features: list[Feature] = field(default_factory=list)
+    unlocated_way_count: int = 0
 
     def intern_name(self, name: str) -> int:
         return self.name_indices.setdefault(" ".join(name.split()), len(self.name_indices))

@@ -46,6 +46,11 @@ def read_extract(
                 report_progress(f"Read {count:,} objects")
     except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
         raise RegionError(f"{path} is not a readable OpenStreetMap extract: {error}") from error
+    if extract.unlocated_way_count and not extract.way_sizes:
+        raise RegionError(
+            f"The ways in {path} refer to nodes that do not precede them in the file. "
+            "It must include the nodes, with positive ids, and be sorted (`osmium sort`)."
+        )
     return extract
 
 
@@ -72,6 +77,7 @@ def _read_way(way: Way, extract: Extract, places: PlaceWriter) -> None:
 
     nodes = _read_nodes(way.nodes)
     if way_profile is not None:
+        extract.unlocated_way_count += all(node[1] == MISSING_UNITS for node in nodes)
         for run in _split_at_missing_nodes(nodes):
             extract.add_way(run, way_profile, tags.get("name", ""))
             _, lat_units, lon_units = run[len(run) // 2]
