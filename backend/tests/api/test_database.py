@@ -26,15 +26,27 @@ def test_migrations_can_be_reversed(tmp_path):
         assert inspect(db.engine).get_table_names() == ["alembic_version"]
 
 
+def advance_cursors(database_url, data_directory):
+    environment = {"DATABASE_URL": database_url, "WEND_DATA_DIRECTORY": str(data_directory)}
+    CliRunner().invoke(cli, ["advance-cursors"], env=environment, catch_exceptions=False)
+
+
+def test_restore_starts_a_new_epoch(walker, database_url, tmp_path):
+    epoch = walker.get("/recordings").json["epoch"]
+
+    advance_cursors(database_url, tmp_path)
+
+    assert walker.get("/recordings").json["epoch"] != epoch
+
+
 def test_cursor_from_before_a_restore_sees_later_writes(app, walker, database_url, tmp_path):
     walker.put_favourite(create_favourite())
     cursor = walker.get("/favourites").json["nextCursor"]
     with app.app_context():
         db.session.execute(update(UserRow).values(change_counter=0))
         db.session.commit()
-    environment = {"DATABASE_URL": database_url, "WEND_DATA_DIRECTORY": str(tmp_path)}
 
-    CliRunner().invoke(cli, ["advance-cursors"], env=environment, catch_exceptions=False)
+    advance_cursors(database_url, tmp_path)
 
     favourite = walker.put_favourite(create_favourite()).json
     assert walker.list_items("favourites", cursor) == [favourite]

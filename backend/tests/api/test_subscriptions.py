@@ -21,6 +21,19 @@ def test_receipt_can_be_submitted_again(subscriber):
     assert subscriber.submit_receipt(create_receipt()).json["tier"] == "subscriber"
 
 
+def test_renewal_updates_the_accounts_own_purchase(subscriber):
+    body = {"receipt": create_receipt(status="canceled"), "isRenewal": True}
+
+    assert subscriber.post("/me/subscription", body).json["subscriptionStatus"] == "canceled"
+
+
+def test_renewal_does_not_claim_a_purchase(walker):
+    response = walker.post("/me/subscription", {"receipt": create_receipt(), "isRenewal": True})
+
+    assert get_error(response) == (409, "receipt_in_use")
+    assert walker.get("/me").json["tier"] == "free"
+
+
 def test_unverified_receipt_changes_nothing(walker):
     assert get_error(walker.submit_receipt("forged")) == (400, "receipt_invalid")
     assert walker.get("/me").json["tier"] == "free"

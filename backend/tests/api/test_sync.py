@@ -149,7 +149,12 @@ def test_page_without_changes_keeps_the_cursor(collection):
     collection.store_item()
     cursor = collection.get_page()["nextCursor"]
 
-    assert collection.get_page(cursor) == {"items": [], "nextCursor": cursor, "hasMore": False}
+    assert collection.get_page(cursor) == {
+        "items": [],
+        "nextCursor": cursor,
+        "hasMore": False,
+        "epoch": 0,
+    }
 
 
 def test_pages_hold_every_item_and_tombstone_once_in_order(collection):

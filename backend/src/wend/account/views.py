@@ -51,5 +51,7 @@ def put_preferences(body: PreferencesInput) -> Preferences:
 @blueprint.output(User)
 def submit_receipt(body: ReceiptSubmission) -> User:
     """Apply a store receipt to the account."""
-    subscription_service.apply_receipt(get_current_user_id(), body.receipt)
+    subscription_service.apply_receipt(
+        get_current_user_id(), body.receipt, is_renewal=body.is_renewal
+    )
     return service.get_user(get_current_user_id())

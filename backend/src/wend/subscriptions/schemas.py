@@ -1,7 +1,7 @@
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import Field, StrictBool
 
 from wend.core.schemas import Schema, Text
 
@@ -13,3 +13,6 @@ class Tier(StrEnum):
 
 class ReceiptSubmission(Schema):
     receipt: Annotated[Text, Field(min_length=1, max_length=60_000)]
+    is_renewal: StrictBool = Field(
+        default=False, description="Only update a purchase that this account already holds."
+    )

@@ -7,6 +7,7 @@ from wend.core.database import create_insert, db
 from wend.core.errors import ErrorCode, RequestError
 from wend.core.events import Event, publish_event
 from wend.services.container import get_current_time, get_services
+from wend.services.purchases import VerifiedPurchase
 from wend.subscriptions.models import SubscriptionRow
 from wend.subscriptions.schemas import Tier
 from wend.users.service import begin_user_write
@@ -33,21 +34,17 @@ def is_subscriber(user_id: UUID) -> bool:
     return compute_tier(find_subscription(user_id)) is Tier.SUBSCRIBER
 
 
-def apply_receipt(user_id: UUID, receipt: str) -> None:
+def apply_receipt(user_id: UUID, receipt: str, *, is_renewal: bool = False) -> None:
+    """Store the receipt's purchase. A renewal never binds a new purchase to the account."""
     purchase = get_services().purchase_verifier.verify_receipt(receipt)
     if purchase is None:
         raise RequestError(ErrorCode.RECEIPT_INVALID, "The receipt could not be verified.")
 
     begin_user_write(user_id)
-    inserted_row = db.session.scalar(
-        create_insert(SubscriptionRow)
-        .values(user_id=user_id, **asdict(purchase))
-        .on_conflict_do_nothing()
-        .returning(SubscriptionRow)
-    )
+    inserted_row = None if is_renewal else _insert_if_unclaimed(user_id, purchase)
     row = inserted_row or db.session.get(SubscriptionRow, purchase.transaction_id)
     if row is None or row.user_id != user_id:
-        raise RequestError(ErrorCode.RECEIPT_IN_USE, "The receipt belongs to another account.")
+        raise RequestError(ErrorCode.RECEIPT_IN_USE, "The receipt is not this account's.")
     row.status = purchase.status
     row.period = purchase.period
     row.current_period_end = purchase.current_period_end
@@ -55,3 +52,12 @@ def apply_receipt(user_id: UUID, receipt: str) -> None:
     db.session.commit()
     if has_changed:
         publish_event(user_id, Event.USER)
+
+
+def _insert_if_unclaimed(user_id: UUID, purchase: VerifiedPurchase) -> SubscriptionRow | None:
+    return db.session.scalar(
+        create_insert(SubscriptionRow)
+        .values(user_id=user_id, **asdict(purchase))
+        .on_conflict_do_nothing()
+        .returning(SubscriptionRow)
+    )

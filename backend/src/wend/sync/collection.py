@@ -25,6 +25,7 @@ class ChangePage(Generic[ItemT]):
     items: list[ItemT | Tombstone]
     next_cursor: str
     has_more: bool
+    epoch: int
 
 
 @dataclass(frozen=True)
@@ -93,8 +94,9 @@ class SyncedCollection(Generic[RowT, ItemT]):
 
     def list_changes(self, user_id: UUID, cursor: str) -> ChangePage[ItemT]:
         previous_number = int(cursor or 0)
+        user = get_user_row(user_id)
         # Both queries share this bound, so a write that commits between them is not skipped.
-        numbers = (previous_number + 1, get_user_row(user_id).change_counter)
+        numbers = (previous_number + 1, user.change_counter)
         row_query = _select_changes(self.model, user_id, numbers)
         tombstone_query = _select_changes(TombstoneRow, user_id, numbers).filter_by(
             collection=self.model.__tablename__
@@ -108,6 +110,7 @@ class SyncedCollection(Generic[RowT, ItemT]):
             items=[self.convert_version(version) for version in page],
             next_cursor=str(page[-1].change_number if page else previous_number),
             has_more=len(versions) > self.page_size,
+            epoch=user.sync_epoch,
         )
 
 

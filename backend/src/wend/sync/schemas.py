@@ -28,3 +28,4 @@ class DeletionQuery(Schema):
 class Page(Schema):
     next_cursor: str = Field(description="The cursor to store, also when `hasMore` is false.")
     has_more: bool
+    epoch: int = Field(description="Changes when a restore from backup may have lost writes.")

@@ -19,6 +19,7 @@ class UserRow(Base):
         verified_email: The address that signs in to this account. It is None when a provider
             gave `email` without being authoritative for it.
         change_counter: The source of sync cursors; see `begin_user_write`.
+        sync_epoch: Changes with each restore from backup.
     """
 
     __tablename__ = "users"
@@ -28,6 +29,7 @@ class UserRow(Base):
     verified_email: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[datetime]
     change_counter: Mapped[int] = mapped_column(BigInteger, default=0)
+    sync_epoch: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 
 class PreferencesRow(Base):

@@ -58,10 +58,10 @@ def begin_user_write(user_id: UUID) -> int:
 
 
 def advance_change_counters() -> None:
-    """Move every counter past any value that it can have reached, after earlier restores too."""
+    """Start a new sync epoch, with every counter past any value that it can have reached."""
     # No account makes a thousand writes a second.
     now_ms = time.time_ns() // 1_000_000
-    db.session.execute(update(UserRow).values(change_counter=now_ms))
+    db.session.execute(update(UserRow).values(change_counter=now_ms, sync_epoch=now_ms))
     db.session.commit()
 
 
