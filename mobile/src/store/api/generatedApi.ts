@@ -409,6 +409,8 @@ export type FavouritePage = {
   /** The cursor to store, also when `hasMore` is false. */
   nextCursor: string;
   hasMore: boolean;
+  /** Changes when a restore from backup may have lost writes. */
+  epoch: number;
   items: (Favourite | Tombstone)[];
 };
 export type RecordingMode = 'auto' | 'manual';
@@ -439,6 +441,8 @@ export type RecordingPage = {
   /** The cursor to store, also when `hasMore` is false. */
   nextCursor: string;
   hasMore: boolean;
+  /** Changes when a restore from backup may have lost writes. */
+  epoch: number;
   items: (Recording | Tombstone)[];
 };
 export type TokenPair = {
@@ -486,6 +490,8 @@ export type PreferencesInput = {
 };
 export type ReceiptSubmission = {
   receipt: string;
+  /** Only update a purchase that this account already holds. */
+  isRenewal?: boolean;
 };
 export type GenerateRouteRequest = {
   start: Coordinate;
