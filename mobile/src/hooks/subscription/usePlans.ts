@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Plan } from 'services/billing/billing';
 import { useServices } from 'services/servicesContext';
 
-export interface PlanList {
+interface PlanList {
   /** Annual first. Null while loading; empty when the store fails or offers none. */
   plans: Plan[] | null;
   reloadPlans(): void;

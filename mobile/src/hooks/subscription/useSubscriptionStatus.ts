@@ -10,7 +10,7 @@ import {
 
 const UNBROKEN_DATE_FORMAT = 'D\u00a0MMM\u00a0YYYY';
 
-export interface SubscriptionStatusText {
+interface SubscriptionStatusText {
   phase: SubscriptionPhase;
   planName: string;
   summary: string;

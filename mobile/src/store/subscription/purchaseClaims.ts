@@ -23,10 +23,10 @@ export interface PurchaseClaims {
   removeBuyer(userId: string): Promise<void>;
   addClaimant(transactionId: string, userId: string): Promise<void>;
   /**
-   * Assigns a new `transactionId` to the sole buyer, or to nobody when there are several.
-   * Resolves to null for a purchase that was not made on this phone.
+   * Assigns a new `transactionId` to the sole buyer, and otherwise to nobody. The assignment
+   * is stored, so a later buyer cannot inherit a purchase that was made on another phone.
    */
-  resolveClaimantIds(transactionId: string): Promise<string[] | null>;
+  resolveClaimantIds(transactionId: string): Promise<string[]>;
   removeUser(userId: string): Promise<void>;
 }
 
@@ -72,11 +72,9 @@ export function createPurchaseClaims(storage: KeyValueStorage): PurchaseClaims {
     resolveClaimantIds: (transactionId) =>
       updateClaims((claims) => {
         const { buyerIds, claimantIdsByTransactionId: claimantIds } = claims;
-        if (!claimantIds[transactionId] && buyerIds.length > 0) {
-          claimantIds[transactionId] = buyerIds.length === 1 ? buyerIds : [];
-          claims.buyerIds = [];
-        }
-        return claimantIds[transactionId] ?? null;
+        if (!claimantIds[transactionId]) claims.buyerIds = [];
+        return (claimantIds[transactionId] ??=
+          buyerIds.length === 1 ? buyerIds : []);
       }),
     removeUser: (userId) =>
       updateClaims((claims) => {

@@ -48,11 +48,13 @@ async function switchAccount({ store, services }: TestApp, user: User) {
   await flushPromises();
 }
 
+/** Counts the submissions that would bind a purchase to `user`. */
 function countSubmissionsBy({ services }: TestApp, user: User) {
   return services.server
     .getRequests(RECEIPT_ENDPOINT)
     .filter(
-      ({ accessToken }) => accessToken === buildTokens(user.id).accessToken,
+      ({ accessToken, body }) =>
+        accessToken === buildTokens(user.id).accessToken && !body.isRenewal,
     ).length;
 }
 
@@ -175,6 +177,28 @@ describe('a status change', () => {
     await flushPromises();
 
     expect(selectIsSubscriber(store.getState())).toBe(true);
+  });
+
+  it('does not bind a purchase from another phone to a former subscriber', async () => {
+    const app = await createSignedInStore({ user: LAPSED_USER });
+
+    app.services.billing.emitStatusChange(PURCHASE);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(countSubmissionsBy(app, LAPSED_USER)).toBe(0);
+  });
+
+  it('does not give a purchase from another phone to a later buyer', async () => {
+    const { store, services } = await createSignedInStore();
+    services.billing.emitStatusChange(PURCHASE);
+    await flushPromises();
+    services.billing.purchase.mockRejectedValue(new Error('Already owned'));
+    await store.dispatch(purchasePlan('monthly'));
+
+    services.billing.emitStatusChange(PURCHASE);
+    await flushPromises();
+
+    expect(listSubmittedReceipts(services)).toEqual([]);
   });
 
   it('does not pass the purchase of a deleted account to a former subscriber', async () => {

@@ -1,8 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+import type { ReceiptSubmission } from 'store/api/generatedApi';
 
 interface SubscriptionState {
   /** A receipt of the signed-in user that the server has neither accepted nor refused. */
-  unconfirmedReceipt: string | null;
+  unconfirmedReceipt: ReceiptSubmission | null;
 }
 
 const initialState: SubscriptionState = { unconfirmedReceipt: null };
@@ -11,11 +14,13 @@ export const subscriptionSlice = createSlice({
   name: 'subscription',
   initialState,
   reducers: {
-    receiptReceived(state, { payload: receipt }: PayloadAction<string>) {
-      state.unconfirmedReceipt = receipt;
+    receiptReceived(state, { payload }: PayloadAction<ReceiptSubmission>) {
+      state.unconfirmedReceipt = payload;
     },
-    receiptSettled(state, { payload: receipt }: PayloadAction<string>) {
-      if (state.unconfirmedReceipt === receipt) state.unconfirmedReceipt = null;
+    receiptSettled(state, { payload }: PayloadAction<ReceiptSubmission>) {
+      if (shallowEqual(state.unconfirmedReceipt, payload)) {
+        state.unconfirmedReceipt = null;
+      }
     },
   },
   selectors: {

@@ -1,7 +1,7 @@
 import type { Purchase } from 'services/billing/billing';
 import { getFailureCode, type FailureCode } from 'store/api/apiFailure';
 import { UNTRACKED_MUTATION } from 'store/api/baseApi';
-import { wendApi } from 'store/api/generatedApi';
+import { wendApi, type ReceiptSubmission } from 'store/api/generatedApi';
 import { selectIsOnline } from 'store/device/deviceSlice';
 import { saveFavourite } from 'store/library/libraryThunks';
 import { planOptionsChanged } from 'store/plan/planSlice';
@@ -39,42 +39,50 @@ const OUTCOMES_BY_REFUSAL: Partial<Record<FailureCode, BillingOutcome>> = {
   receipt_invalid: 'receiptInvalid',
 };
 
-/** Marks `receipt` as settled once the server has accepted or refused it. */
-function submitReceipt(receipt: string, userId: string): BillingThunk {
+/** Marks `submission` as settled once the server has accepted or refused it. */
+function submitReceipt(
+  submission: ReceiptSubmission,
+  userId: string,
+): BillingThunk {
   return (dispatch, getState, { enqueueUserRequest }) =>
     enqueueUserRequest(async () => {
       if (userId !== selectUserId(getState())) return 'unconfirmed';
       const { data: user, error } = await dispatch(
         wendApi.endpoints.submitReceipt.initiate(
-          { receipt },
+          submission,
           UNTRACKED_MUTATION,
         ),
       );
       if (user) {
-        dispatch(receiptSettled(receipt));
+        dispatch(receiptSettled(submission));
         dispatch(userUpdated(user));
         return user.tier === 'subscriber' ? 'subscribed' : 'expired';
       }
       const refusal = OUTCOMES_BY_REFUSAL[getFailureCode(error)];
-      if (refusal) dispatch(receiptSettled(receipt));
+      if (refusal) dispatch(receiptSettled(submission));
       return refusal ?? 'unconfirmed';
     });
 }
 
-function submitPurchase({ receipt }: Purchase, userId: string): BillingThunk {
+function submitPurchase(
+  { receipt }: Purchase,
+  userId: string,
+  { isRenewal = false } = {},
+): BillingThunk {
   return async (dispatch, getState) => {
     if (userId !== selectUserId(getState())) return 'unconfirmed';
-    dispatch(receiptReceived(receipt));
-    return dispatch(submitReceipt(receipt, userId));
+    const submission = { receipt, isRenewal };
+    dispatch(receiptReceived(submission));
+    return dispatch(submitReceipt(submission, userId));
   };
 }
 
 export function retryConfirmation(): BillingThunk {
   return async (dispatch, getState) => {
     const userId = selectUserId(getState());
-    const receipt = selectUnconfirmedReceipt(getState());
-    if (!userId || receipt === null) return 'cancelled';
-    return dispatch(submitReceipt(receipt, userId));
+    const submission = selectUnconfirmedReceipt(getState());
+    if (!userId || submission === null) return 'cancelled';
+    return dispatch(submitReceipt(submission, userId));
   };
 }
 
@@ -115,7 +123,7 @@ export function restorePurchase(): BillingThunk {
   };
 }
 
-/** Submits a purchase that the store reported unasked, if it is the signed-in user's. */
+/** Submits a purchase that the store reported unasked. Only its claimant can start a subscription with it. */
 export function handleStatusChange(purchase: Purchase): AppThunk {
   return async (dispatch, getState, { purchaseClaims }) => {
     const user = selectUser(getState());
@@ -123,11 +131,9 @@ export function handleStatusChange(purchase: Purchase): AppThunk {
     const claimantIds = await purchaseClaims.resolveClaimantIds(
       purchase.transactionId,
     );
-    // A purchase from another phone renews an existing subscription and never starts one.
-    const isUsersPurchase = claimantIds
-      ? claimantIds.includes(user.id)
-      : user.subscriptionStatus !== 'none';
-    if (isUsersPurchase) await dispatch(submitPurchase(purchase, user.id));
+    const isRenewal = !claimantIds.includes(user.id);
+    if (isRenewal && user.subscriptionStatus === 'none') return;
+    await dispatch(submitPurchase(purchase, user.id, { isRenewal }));
   };
 }
 
