@@ -8,7 +8,7 @@ import type {
   Tombstone,
 } from 'types/domain';
 
-export interface ItemByCollection {
+interface ItemByCollection {
   favourites: Favourite;
   recordings: Recording;
 }
@@ -17,10 +17,11 @@ export interface ItemByCollection {
 export type ServerVersion<Name extends Collection> =
   ItemByCollection[Name] | Tombstone;
 
-export interface ChangePage<Name extends Collection> {
+interface ChangePage<Name extends Collection> {
   items: ServerVersion<Name>[];
   nextCursor: string;
   hasMore: boolean;
+  epoch: number;
 }
 
 /** The server, on behalf of one user. A failed call rejects with `SyncRequestError`. */

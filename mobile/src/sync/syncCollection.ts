@@ -1,8 +1,11 @@
 import {
+  readPullPosition,
+  resetSyncState,
+  writePullPosition,
+} from 'database/library/pullPositions';
+import {
   listPendingChanges,
   markRefused,
-  readCursor,
-  writeCursor,
   type Collection,
   type SyncColumns,
 } from 'database/library/syncRows';
@@ -18,15 +21,22 @@ async function pullChanges<Name extends Collection>(
 ): Promise<void> {
   let hasMore = true;
   while (hasMore && !signal.aborted) {
-    const cursor = await readCursor(database, collection);
-    const page = await api.listChanges(collection, cursor);
-    hasMore = page.hasMore;
-    if (page.nextCursor === cursor) return;
+    const position = await readPullPosition(database, collection);
+    const page = await api.listChanges(collection, position?.cursor);
+    const { items, nextCursor: cursor, epoch } = page;
+    if (position && position.epoch !== epoch) {
+      await database.runTransaction((executor) =>
+        resetSyncState(executor, collection),
+      );
+      continue;
+    }
+    if (cursor === position?.cursor) return;
     await database.runTransaction(async (executor) => {
-      for (const version of page.items) await mergeVersion(executor, version);
-      await writeCursor(executor, collection, page.nextCursor);
+      for (const version of items) await mergeVersion(executor, version);
+      await writePullPosition(executor, collection, { cursor, epoch });
     });
-    if (page.items.length > 0) onChange(collection);
+    onChange(collection);
+    hasMore = page.hasMore;
   }
 }
 

@@ -6,11 +6,12 @@ import {
 import type { Clock } from 'services/clock/clock';
 import { favouriteHandler, recordingHandler } from './collectionHandlers';
 import { processItems } from './processItems';
+import { getRefusalCode } from './syncApi';
 import { syncCollection } from './syncCollection';
 import type { SyncContext } from './syncContext';
 import { createSyncScheduler } from './syncScheduler';
 
-export interface SyncEngineOptions extends SyncContext {
+interface SyncEngineOptions extends SyncContext {
   clock: Clock;
   /** Rejects if a retry is needed. */
   syncPreferences(): Promise<unknown>;
@@ -43,6 +44,15 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     onChange('recordings');
   }
 
+  /** A refusal means that the server lacks the recording, which a retry cannot change. */
+  async function downloadAvailableTrace(recordingId: string): Promise<void> {
+    try {
+      await downloadTrace(recordingId);
+    } catch (error) {
+      if (getRefusalCode(error) === null) throw error;
+    }
+  }
+
   async function runSync(
     checkIsNextRunRequested: () => boolean,
   ): Promise<boolean> {
@@ -55,7 +65,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     // A new phone may lack a thousand traces, so downloads yield to the next run.
     const hasAllTraces = await processItems(
       await listIdsWithoutTrace(database),
-      downloadTrace,
+      downloadAvailableTrace,
       () => signal.aborted || checkIsNextRunRequested(),
     );
     return (

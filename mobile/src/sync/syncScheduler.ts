@@ -1,6 +1,6 @@
 import { computeBackoffMs } from 'utils/backoff';
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Resolves, and never rejects, once a run that started after this call has ended. */
   requestRun(): Promise<void>;
 }

@@ -29,6 +29,7 @@ export function createSyncServerModel() {
   const tracesById = new Map<string, RecordingPoint[]>();
   const settings = { maxFavouriteCount: Infinity };
   let changeNumber = 0;
+  let epoch = 0;
 
   function findVersion<Name extends Collection>(
     collection: Name,
@@ -63,6 +64,7 @@ export function createSyncServerModel() {
         items: page.map((entry) => entry.version),
         nextCursor: String(page.at(-1)?.changeNumber ?? cursor),
         hasMore: changes.length > PAGE_SIZE,
+        epoch,
       };
     },
 
@@ -119,7 +121,20 @@ export function createSyncServerModel() {
     },
   };
 
-  return { api, settings, tracesById, findVersion, listLiveIds };
+  /** Returns a function that restores the current state. */
+  function createBackup() {
+    const favourites = new Map(entries.favourites);
+    const recordings = new Map(entries.recordings);
+    const traces = [...tracesById];
+    return () => {
+      Object.assign(entries, { favourites, recordings });
+      tracesById.clear();
+      for (const [id, points] of traces) tracesById.set(id, points);
+      epoch += 1;
+    };
+  }
+
+  return { api, settings, tracesById, findVersion, listLiveIds, createBackup };
 }
 
 export type SyncServerModel = ReturnType<typeof createSyncServerModel>;

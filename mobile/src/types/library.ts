@@ -47,14 +47,16 @@ export interface WalkTotals {
   movingSeconds: number;
 }
 
-export interface CollectionCounts {
+export interface CollectionSummary {
+  /** False until the server has sent a first page, so an empty list may be incomplete. */
+  hasPulled: boolean;
   itemCount: number;
   /** Items that the server lacks in their current version; deletions are left out. */
   unsyncedCount: number;
 }
 
 export interface LibrarySummary {
-  favourites: CollectionCounts;
-  recordings: CollectionCounts;
+  favourites: CollectionSummary;
+  recordings: CollectionSummary;
   lastWalkDistanceKm: number | null;
 }

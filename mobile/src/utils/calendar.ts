@@ -5,12 +5,12 @@ import type { WalkTotals } from 'types/library';
 
 const DAYS_PER_WEEK = 7;
 
-export interface Period {
+interface Period {
   startMs: number;
   endMs: number;
 }
 
-export interface MonthSection<Item> {
+interface MonthSection<Item> {
   key: string;
   title: string;
   data: Item[];

@@ -90,7 +90,11 @@ export function LibraryCard({
               {visibleTags.map(({ label, icon, colour }) => (
                 <View key={label} style={styles.tag}>
                   <Icon name={icon} size={13} colour={colour} />
-                  <AppText variant='footnoteBold' colour={colour}>
+                  <AppText
+                    variant='footnoteBold'
+                    colour={colour}
+                    style={styles.tagLabel}
+                  >
                     {label}
                   </AppText>
                 </View>
@@ -147,5 +151,11 @@ const buildStyles = (palette: Palette) =>
       columnGap: SPACE.x3,
       rowGap: 2,
     },
-    tag: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x1 },
+    tag: {
+      flexDirection: 'row',
+      flexShrink: 1,
+      alignItems: 'center',
+      gap: SPACE.x1,
+    },
+    tagLabel: { flexShrink: 1 },
   });

@@ -9,9 +9,13 @@ import { PageLayout } from 'components/ui/PageLayout';
 import { StatusView } from 'components/ui/StatusView';
 import { useAppSelector } from 'hooks/common/useStore';
 import type { PagedList } from 'hooks/library/useLibraryLists';
+import { selectIsOnline } from 'store/device/deviceSlice';
 import { selectLibrarySummary } from 'store/library/librarySlice';
 import { SPACE } from 'theme';
 import { LoadFailureView } from './LoadFailureView';
+
+/** In screen heights. The default of 21 mounts over a hundred swipeable rows. */
+export const LIST_WINDOW_SIZE = 5;
 
 interface Props extends PropsWithChildren {
   collection: 'favourites' | 'recordings';
@@ -57,6 +61,10 @@ export function LibraryPage({
   const { t } = useTranslation();
   const isLoaded = list.status === 'loaded';
   const isEmpty = list.items.length === 0;
+  const isOnline = useAppSelector(selectIsOnline);
+  const hasPulled = useAppSelector(
+    (state) => selectLibrarySummary(state)?.[collection].hasPulled,
+  );
   return (
     <PageLayout
       title={t(`${collection}.title`)}
@@ -68,7 +76,15 @@ export function LibraryPage({
       {list.status === 'failed' && (
         <LoadFailureView onRetry={list.reloadList} />
       )}
-      {isLoaded && isEmpty && (
+      {isLoaded && isEmpty && !hasPulled && (
+        <StatusView
+          isLoading={isOnline}
+          illustration={<SpotIllustration subject={collection} />}
+          title={t(`${collection}.firstSync`)}
+          detail={t('library.firstSyncDetail')}
+        />
+      )}
+      {isLoaded && isEmpty && hasPulled && (
         <StatusView
           illustration={<SpotIllustration subject={collection} />}
           title={t(`${collection}.empty`)}

@@ -1,6 +1,6 @@
 import { FREE_MAX_FAVOURITE_COUNT } from 'constants/limits';
 import type {
-  CollectionCounts,
+  CollectionSummary,
   FavouriteListItem,
   LibrarySummary,
   PageKey,
@@ -9,6 +9,7 @@ import type {
 } from 'types/library';
 import type { SqlExecutor } from '../database';
 import type { FavouriteRow } from './favouriteRepository';
+import { readPullPosition } from './pullPositions';
 import type { RecordingRow } from './recordingRepository';
 import { getBackupStatus, IS_LIVE, type Collection } from './syncRows';
 
@@ -82,15 +83,18 @@ export function listWalkTotals(
   );
 }
 
-async function countItems(
+async function readCollectionSummary(
   executor: SqlExecutor,
   collection: Collection,
-): Promise<CollectionCounts> {
-  const [counts] = await executor.selectRows<CollectionCounts>(
+): Promise<CollectionSummary> {
+  const [counts] = await executor.selectRows<
+    Omit<CollectionSummary, 'hasPulled'>
+  >(
     `SELECT COUNT(*) AS itemCount, COUNT(*) FILTER (WHERE sync_state = 'local') AS unsyncedCount
      FROM ${collection} WHERE ${IS_LIVE}`,
   );
-  return counts;
+  const position = await readPullPosition(executor, collection);
+  return { ...counts, hasPulled: position !== undefined };
 }
 
 export async function readLibrarySummary(
@@ -100,8 +104,8 @@ export async function readLibrarySummary(
     `SELECT distance_km FROM recordings WHERE ${IS_LIVE} ORDER BY started_at_ms DESC LIMIT 1`,
   );
   return {
-    favourites: await countItems(executor, 'favourites'),
-    recordings: await countItems(executor, 'recordings'),
+    favourites: await readCollectionSummary(executor, 'favourites'),
+    recordings: await readCollectionSummary(executor, 'recordings'),
     lastWalkDistanceKm: lastWalk?.distance_km ?? null,
   };
 }

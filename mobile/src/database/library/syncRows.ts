@@ -3,7 +3,6 @@ import type { BackupStatus, SyncState } from 'types/library';
 import { computeUpdatedAt } from 'utils/updatedAt';
 import type { SqlExecutor } from '../database';
 import { toIsoTime, toTimeMs } from './timestamps';
-import { upsertRow } from './upsertRow';
 
 /** The name of a table, and of the API collection that it mirrors. */
 export type Collection = 'favourites' | 'recordings';
@@ -124,23 +123,4 @@ export function applyTombstone(
     `DELETE FROM ${collection} WHERE id = ? AND updated_at_ms <= ?`,
     [tombstone.id, toTimeMs(tombstone.updatedAt)],
   );
-}
-
-export async function readCursor(
-  executor: SqlExecutor,
-  collection: Collection,
-): Promise<string | undefined> {
-  const [row] = await executor.selectRows<{ cursor: string }>(
-    'SELECT cursor FROM sync_cursors WHERE collection = ?',
-    [collection],
-  );
-  return row?.cursor;
-}
-
-export function writeCursor(
-  executor: SqlExecutor,
-  collection: Collection,
-  cursor: string,
-): Promise<void> {
-  return upsertRow(executor, 'sync_cursors', { collection, cursor });
 }

@@ -59,8 +59,9 @@ export const CREATE_LIBRARY = `
     PRIMARY KEY (recording_id, id)
   );
 
-  CREATE TABLE sync_cursors (
+  CREATE TABLE pull_positions (
     collection TEXT PRIMARY KEY NOT NULL,
-    cursor TEXT NOT NULL
+    cursor TEXT NOT NULL,
+    epoch INTEGER NOT NULL
   );
 `;

@@ -7,7 +7,7 @@ import { libraryApi } from 'store/library/libraryApi';
 import { downloadTrace } from 'store/library/syncThunks';
 import type { RecordingPoint } from 'types/domain';
 
-export type RecordingDetailState =
+type RecordingDetailState =
   | { status: 'loading' | 'deleted' }
   | { status: 'failed'; reloadRecording(): void }
   | { status: 'loaded'; local: LocalRecording; points: RecordingPoint[] };

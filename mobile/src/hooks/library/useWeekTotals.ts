@@ -1,7 +1,7 @@
 import { libraryApi } from 'store/library/libraryApi';
 import { getWeekPeriod, sumDistanceByDay } from 'utils/calendar';
 
-export interface WeekTotals {
+interface WeekTotals {
   walkCount: number;
   distanceKm: number;
   movingSeconds: number;

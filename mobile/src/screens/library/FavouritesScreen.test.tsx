@@ -14,10 +14,12 @@ import {
   type TestApp,
 } from 'test/createTestStore';
 import { buildRoute, buildSubscriber, buildUser } from 'test/factories';
+import { pullEmptyLibrary } from 'test/libraryServer';
 import { renderWithApp } from 'test/renderWithApp';
 
 async function renderFavourites(names: string[], options?: SignInOptions) {
   const app = await createSignedInStore(options);
+  await pullEmptyLibrary(app);
   for (const name of names) {
     app.services.clock.nowMs += 1000;
     await app.store.dispatch(

@@ -10,11 +10,13 @@ import { deleteRecording, saveRecording } from 'store/library/libraryThunks';
 import { requestSync } from 'store/library/syncThunks';
 import { createSignedInStore } from 'test/createTestStore';
 import { buildNote, buildRecording } from 'test/libraryFactories';
+import { buildPageResponse, pullEmptyLibrary } from 'test/libraryServer';
 import { renderWithApp } from 'test/renderWithApp';
 import type { RecordingWithPoints } from 'types/library';
 
 async function renderRecordings(recordings: RecordingWithPoints[]) {
   const app = await createSignedInStore();
+  await pullEmptyLibrary(app);
   app.services.clock.nowMs = Date.parse('2026-06-04T12:00');
   for (const recording of recordings)
     await app.store.dispatch(saveRecording(recording));
@@ -46,6 +48,14 @@ function buildWalkAt(localTime: string, distanceKm: number) {
 it('shows the empty state', async () => {
   await renderRecordings([]);
   expect(await screen.findByText('No walks recorded.')).toBeOnTheScreen();
+});
+
+it('does not show the empty state before the first sync', async () => {
+  await renderWithApp(await createSignedInStore());
+  await userEvent.press(await screen.findByRole('tab', { name: 'Recordings' }));
+
+  await screen.findByText('Looking for your walks');
+  expect(screen.queryByText('No walks recorded.')).toBeNull();
 });
 
 it('totals the walks since Monday', async () => {
@@ -116,13 +126,9 @@ describe('the detail', () => {
     const { points: _points, ...recording } = buildRecording({
       notes: [buildNote()],
     });
-    services.server.setHandler('GET /recordings', () => ({
-      data: {
-        items: [{ ...recording, deleted: false }],
-        nextCursor: '1',
-        hasMore: false,
-      },
-    }));
+    services.server.setHandler('GET /recordings', () =>
+      buildPageResponse([{ ...recording, deleted: false }]),
+    );
     await act(() => store.dispatch(requestSync()));
     await tapButton(/1 note/);
     expect(

@@ -4,7 +4,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { BackupNotice, findRefusal } from 'components/library/BackupNotice';
 import { DeleteRecordingDialog } from 'components/library/DeleteRecordingDialog';
-import { LibraryPage } from 'components/library/LibraryPage';
+import { LibraryPage, LIST_WINDOW_SIZE } from 'components/library/LibraryPage';
 import { RecordingCard } from 'components/library/RecordingCard';
 import { WeekSummary } from 'components/library/WeekSummary';
 import { AppText } from 'components/ui/AppText';
@@ -36,6 +36,7 @@ export function RecordingsScreen(): ReactElement {
           sections={groupByMonth(list.items)}
           stickySectionHeadersEnabled={false}
           contentContainerStyle={styles.list}
+          windowSize={LIST_WINDOW_SIZE}
           onEndReached={list.loadNextPage}
           ListHeaderComponent={
             <View style={styles.header}>

@@ -23,26 +23,20 @@ import {
 } from 'test/factories';
 import { createErrorResponse, type FakeResponse } from 'test/fakeServer';
 import { buildRecording } from 'test/libraryFactories';
+import { pullEmptyLibrary } from 'test/libraryServer';
 import {
   selectFavouriteCount,
   selectLastWalkDistanceM,
-  selectLibrarySummary,
   selectUnsyncedCount,
 } from './librarySlice';
 import { saveFavourite, saveRecording } from './libraryThunks';
 import { requestSync } from './syncThunks';
 
-const EMPTY_PAGE = { data: { items: [], nextCursor: '0', hasMore: false } };
 const OTHER_USER = buildUser({ id: '00000000-0000-4000-8000-000000000002' });
 
 async function createSyncedApp(options?: SignInOptions): Promise<TestApp> {
   const app = await createSignedInStore(options);
-  app.services.server.setHandler('GET /favourites', () => EMPTY_PAGE);
-  app.services.server.setHandler('GET /recordings', () => EMPTY_PAGE);
-  await waitFor(() =>
-    expect(selectLibrarySummary(app.store.getState())).not.toBeNull(),
-  );
-  await app.store.dispatch(requestSync());
+  await pullEmptyLibrary(app);
   return app;
 }
 

@@ -1,6 +1,8 @@
 export const library = {
   deleteFailed: 'Couldn’t delete that. Please try again.',
   exportFailed: 'Couldn’t share the GPX file. Please try again.',
+  firstSyncDetail:
+    'Any that you’ve backed up appear as soon as Wend can connect.',
   loadFailed: 'Couldn’t open this',
   loadFailedDetail: 'Nothing has been deleted.',
   notBackedUp: 'Not backed up',
@@ -21,6 +23,7 @@ export const favourites = {
   summaryBackedUp: '{{items}}, backed up and on this phone',
   empty: 'No favourites yet — generate a route and tap the star.',
   emptyAction: 'Plan a walk',
+  firstSync: 'Looking for your favourites',
   notWalked: 'Not walked yet',
   walkedToday: 'Walked today',
   walkedYesterday: 'Walked yesterday',
@@ -51,6 +54,7 @@ export const recordings = {
   empty: 'No walks recorded.',
   emptyDetail: 'Walks that you save appear here, with their maps and notes.',
   emptyAction: 'Record your first walk',
+  firstSync: 'Looking for your walks',
   thisWeek: 'This week',
   distance: 'Distance',
   movingTime: 'Moving time',
