@@ -5,6 +5,7 @@ import pytest
 from tests.engine.support import find_path, generate_routes, import_map, list_pois, to_line
 from tests.regions.osm import OsmMap, get_rectangle
 from wend.engine.models import Category
+from wend.regions.way_rules import classify_way
 
 SHORTCUT_KM = 0.4
 DETOUR_KM = 1.4
@@ -44,7 +45,13 @@ def measure_crossing_km(town, directory):
         {"highway": "path", "sac_scale": "mountain_hiking"},
         {"highway": "corridor"},
         {"highway": "footway", "indoor": "yes"},
+        {"highway": "footway", "location": "indoor"},
         {"highway": "construction"},
+        {"highway": "service", "route": "ferry"},
+        {"highway": "footway", "access": "private", "foot": "unknown"},
+        {"highway": "path", "hazard": "minefield"},
+        {"highway": "path", "ladder": "yes"},
+        {"highway": "path", "abandoned": "yes"},
         {"highway": "footway", "oneway__foot": "-1"},
     ],
     ids=str,
@@ -61,6 +68,8 @@ def test_path_avoids_forbidden_shortcut(tmp_path, tags):
     [
         {"highway": "service", "access": "no", "foot": "yes"},
         {"highway": "track", "access": "agricultural;permissive"},
+        {"highway": "track", "access": "forestry; yes"},
+        {"highway": "footway", "foot": "Yes"},
         {"highway": "trunk", "sidewalk": "left"},
         {"highway": "path", "sac_scale": "hiking"},
         {"highway": "residential", "oneway": "-1"},
@@ -78,6 +87,9 @@ def test_path_takes_allowed_shortcut(tmp_path, tags):
 @pytest.mark.parametrize(
     ("tags", "expected_km"),
     [
+        ({"barrier": "fence", "entrance": "no"}, DETOUR_KM),
+        ({"entrance": "emergency"}, DETOUR_KM),
+        ({"barrier": "gate", "access": "private", "foot": "unknown"}, DETOUR_KM),
         ({"barrier": "gate", "locked": "yes"}, DETOUR_KM),
         ({"barrier": "gate", "access": "private"}, DETOUR_KM),
         ({"barrier": "gate", "foot": "no"}, DETOUR_KM),
@@ -149,3 +161,11 @@ def test_viewpoint_behind_dangerous_path_is_not_selected(tmp_path, tags):
     routes = generate_routes(import_map(town, tmp_path), categories=[Category.VIEWPOINT])
 
     assert not any(list_pois(route) for route in routes)
+
+
+def test_shopping_corridor_costs_more_than_a_public_underpass():
+    underpass = {"highway": "footway", "tunnel": "yes"}
+
+    corridor = classify_way(underpass | {"foot": "permissive"})
+
+    assert corridor.cost_factor > 2 * classify_way(underpass).cost_factor

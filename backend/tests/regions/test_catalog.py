@@ -16,6 +16,7 @@ COMPILATION_SCRIPT = """
 import sys
 from pathlib import Path
 from numba.core.dispatcher import Dispatcher
+from wend.engine.cells import compute_cells
 from wend.engine.models import Category, GenerationRequest
 from wend.regions.catalog import RegionCatalog
 
@@ -33,6 +34,8 @@ for requested_km in (1, 2.5, 4):
         request = GenerationRequest(start, requested_km, loop, [Category.CAFE], "", set(), history)
         history.append(catalog.generate_route(request).geometry)
 catalog.find_return_path(start, history[0])
+catalog.generate_route(GenerationRequest(start, 2, True, [], "", set(), [], compute_cells(history)))
+catalog.search_places("street")
 print(count_signatures() - count)
 """
 

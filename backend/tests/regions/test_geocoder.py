@@ -115,3 +115,8 @@ def test_place_has_its_category_and_locality(catalog):
 )
 def test_query_syntax_is_plain_text(catalog, query):
     assert search_names(catalog, query) == []
+
+
+@pytest.mark.parametrize("query", ["Mill Lane1", "mill lane1, oldtown"])
+def test_house_number_is_found_without_a_space_before_it(catalog, query):
+    assert search_names(catalog, query)[0] == "Mill Lane 1"

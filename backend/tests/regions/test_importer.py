@@ -22,7 +22,7 @@ def read_files(directory):
 
 @pytest.mark.parametrize(
     ("suffix", "compress"),
-    [(".osm", bytes), (".osm.gz", gzip.compress), (".osm.bz2", bz2.compress)],
+    [(".osm", bytes), (".OSM", bytes), (".osm.gz", gzip.compress), (".osm.bz2", bz2.compress)],
 )
 def test_import_reads_xml_with_any_compression(tmp_path, suffix, compress):
     path = tmp_path / f"extract{suffix}"

@@ -8,7 +8,7 @@ from wend.engine.history import compute_novelty_ratio
 from wend.engine.instructions import build_instructions
 from wend.engine.line import Line, build_line, to_geometry
 from wend.engine.models import GeneratedRoute, GenerationRequest, Waypoint, WaypointCategory
-from wend.engine.naming import NEUTRAL_NAME, build_route_name, get_waypoint_name
+from wend.engine.naming import NEUTRAL_NAME, build_route_name, build_waypoint_name
 from wend.engine.path import Path
 from wend.engine.selection import MAX_WAYPOINTS, MIN_WAYPOINTS
 from wend.engine.signature import compute_signature
@@ -29,11 +29,10 @@ def assemble_route(
     line = build_line(graph, start, path.arcs, loop=request.loop)
     waypoints_by_point = {}
     for stop in path.get_poi_stops():
-        _, _, name_index, _, category_index = graph.access_points[stop.access_point].tolist()
-        name, category = graph.get_name(name_index), CATEGORIES[category_index]
+        category = CATEGORIES[graph.access_points["category"].item(stop.access_point)]
         point = int(line.arc_starts[stop.arc_index])
         waypoints_by_point[point] = Waypoint(
-            get_waypoint_name(name, category),
+            build_waypoint_name(graph, path, stop),
             WaypointCategory(category),
             *line.coordinates[point].tolist(),
         )
@@ -45,7 +44,6 @@ def assemble_route(
     if waypoints is None:
         return None
     length_m = float(line.offsets_m[-1])
-    green_m = float(np.diff(path.offsets_m) @ graph.arcs["green"][path.arcs]) / 255
     return GeneratedRoute(
         geometry=to_geometry(line.coordinates),
         actual_km=round(length_m / 1000, 3),
@@ -55,7 +53,7 @@ def assemble_route(
         name=build_route_name(graph, path, loop=request.loop),
         has_preference_match=not request.categories
         or any(waypoint.category != WaypointCategory.NEUTRAL for waypoint in waypoints),
-        green_ratio=round(min(green_m / length_m, 1.0), 3),
+        green_ratio=round(min(path.green_m / length_m, 1.0), 3),
         novelty_ratio=round(compute_novelty_ratio(line.coordinates, line.offsets_m, request), 3),
     )
 

@@ -1,18 +1,35 @@
 """Finds the POIs and neutral points that an attempt may choose from."""
 
+import math
 from collections.abc import Sequence
 
 import numpy as np
 
-from wend.engine.arrays import Integers, Records
-from wend.engine.graph import CATEGORIES, Graph, find_in_square
+from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel
+from wend.engine.graph import CATEGORIES, find_in_square
 from wend.engine.models import Category
-from wend.engine.path import NEUTRAL, UNPLEASANT_COST_FACTOR
+from wend.engine.path import UNPLEASANT_COST_FACTOR
 from wend.engine.raster import FAMILIAR_LAYER, read_raster
 from wend.engine.router import Router
 from wend.engine.search import SearchScope
-from wend.engine.set_scoring import CANDIDATE_DTYPE, DETOUR_FACTOR
+from wend.engine.set_scoring import DETOUR_FACTOR
 
+CANDIDATE_DTYPE = np.dtype(
+    [
+        ("node", "i4"),
+        ("access_point", "i4"),  # negative, like poi, for a neutral point
+        ("poi", "i4"),
+        ("category", "i4"),
+        ("weight", "f8"),
+        ("x", "f8"),  # relative to the start
+        ("y", "f8"),
+        ("distance_m", "f8"),
+        ("walk_m", "f8"),  # the length of the cheapest path from the start
+        ("bridge_m", "f8"),  # the part of walk_m that a loop has to retrace
+        ("relative_cost", "f8"),  # the cost of that path per metre; 1 is typical
+        ("familiarity", "f8"),  # 0 to 1
+    ]
+)
 NEUTRAL_SAMPLE_SIZE = 64
 NEUTRAL_CATEGORY = len(CATEGORIES)
 # A network that fills this many nodes is usually dense enough to estimate the walks beyond
@@ -48,45 +65,117 @@ def find_candidates(
     tree = router.grow_tree(router.get_start_origins(), scope)
     is_exhaustive = len(tree.nodes) < max_node_count
 
-    indices = find_in_square(graph.access_keys, start, radius_m)
-    is_chosen = np.array([not categories or category in categories for category in CATEGORIES])
-    indices = indices[is_chosen[graph.access_points["category"][indices]]]
-    access_points = graph.access_points.take(indices)
-
-    candidates = np.empty(len(indices) + NEUTRAL_SAMPLE_SIZE, CANDIDATE_DTYPE)
-    pois, neutrals = candidates[: len(indices)], candidates[len(indices) :]
-    pois["access_point"] = indices
-    for field in ("node", "poi", "category", "weight"):
-        pois[field] = access_points[field]
-    nearby_nodes = tree.nodes if is_exhaustive else find_in_square(graph.node_keys, start, radius_m)
-    neutrals["node"] = _draw_neutral_nodes(graph, nearby_nodes, rng)
-    neutrals["access_point"] = neutrals["poi"] = NEUTRAL
-    neutrals["category"], neutrals["weight"] = NEUTRAL_CATEGORY, 1.0
-
-    nodes = candidates["node"].astype(np.intp)
-    positions, labels = graph.get_positions(nodes), tree.labels.take(nodes)
-    candidates["x"], candidates["y"] = (positions - start).T
-    candidates["distance_m"] = np.hypot(candidates["x"], candidates["y"])
-    candidates["walk_m"], candidates["bridge_m"] = labels["length_m"], labels["bridge_m"]
-    candidates["relative_cost"] = labels["cost"] / (router.typical_cost * (labels["length_m"] + 1))
+    nearby_nodes = (
+        tree.nodes
+        if is_exhaustive
+        else find_in_square(graph.node_keys, start, radius_m).astype(np.int32)
+    )
+    neutral_nodes = _draw_neutral_nodes(
+        graph.nodes,
+        graph.arcs,
+        nearby_nodes,
+        rng.random(NEUTRAL_SAMPLE_SIZE),
+        UNPLEASANT_COST_FACTOR,
+    )
+    candidates, positions = _list_candidates(
+        graph.nodes, graph.access_points, find_in_square(graph.access_keys, start, radius_m),
+        np.array([not categories or category in categories for category in CATEGORIES]),
+        neutral_nodes, start, radius_m,
+    )  # fmt: skip
     candidates["familiarity"] = read_raster(router.raster, FAMILIAR_LAYER, positions) / 255
-    is_reachable = tree.has_nodes(nodes)
-    if not is_exhaustive:
-        is_beyond = ~is_reachable
-        candidates["walk_m"][is_beyond] = candidates["distance_m"][is_beyond] * DETOUR_FACTOR
-        candidates["relative_cost"][is_beyond] = 1.0
-        stem_m = tree.labels["bridge_m"][tree.nodes[-NEUTRAL_SAMPLE_SIZE:]].min()
-        candidates["bridge_m"][is_beyond] = stem_m + graph.dead_end_depths_m[nodes[is_beyond]]
-        is_reachable = graph.component_lengths_m[nodes] == router.start.component_length_m
-    return candidates.compress(is_reachable & (candidates["distance_m"] <= radius_m))
+    reachable_count = _keep_reachable(
+        candidates, tree.labels, tree.nodes, is_exhaustive, graph.component_lengths_m,
+        graph.dead_end_depths_m, router.typical_cost, DETOUR_FACTOR,
+    )  # fmt: skip
+    return candidates[:reachable_count]
 
 
-def _draw_neutral_nodes(graph: Graph, nodes: Integers, rng: np.random.Generator) -> Integers:
-    """Draw from `nodes`, leaving out those on main roads and in car parks if there are others."""
-    drawn = nodes[rng.integers(len(nodes), size=NEUTRAL_SAMPLE_SIZE)]
-    arcs = graph.arcs.take(graph.nodes["first_arc"][drawn])
-    pleasant = drawn[arcs["cost"] <= UNPLEASANT_COST_FACTOR * arcs["length_m"]]
-    return pleasant.take(np.arange(NEUTRAL_SAMPLE_SIZE), mode="wrap") if len(pleasant) else drawn
+@compile_kernel
+def _draw_neutral_nodes(
+    nodes: Records, arcs: Records, nearby_nodes: Integers, uniforms: Floats, max_cost_factor: float
+) -> Integers:
+    """Draw a node per uniform number, avoiding main roads and car parks if there are others."""
+    drawn = [nearby_nodes[int(uniform * len(nearby_nodes))] for uniform in uniforms]
+    pleasant = [
+        node
+        for node in drawn
+        if arcs[nodes[node]["first_arc"]]["cost"]
+        <= max_cost_factor * arcs[nodes[node]["first_arc"]]["length_m"]
+    ]
+    options = pleasant if pleasant else drawn
+    return np.array([options[index % len(options)] for index in range(len(drawn))])
+
+
+@compile_kernel
+def _list_candidates(
+    nodes: Records,
+    access_points: Records,
+    nearby_indices: Integers,
+    is_chosen: Booleans,
+    neutral_nodes: Integers,
+    start: Floats,
+    radius_m: float,
+) -> tuple[Records, Floats]:
+    """Return the candidates within `radius_m`, sorted by category, and their positions.
+
+    Neutral points come last, with the category `len(is_chosen)`.
+    """
+    rows = [
+        (access_points[index]["node"], index, access_points[index]["poi"], category)
+        for category in range(len(is_chosen))
+        if is_chosen[category]
+        for index in nearby_indices
+        if access_points[index]["category"] == category
+    ]
+    for node in neutral_nodes:
+        rows.append((node, -1, np.int32(-1), len(is_chosen)))
+    candidates, positions = np.empty(len(rows), CANDIDATE_DTYPE), np.empty((len(rows), 2))
+    count = 0
+    for node, access_point, poi, category in rows:
+        candidate = candidates[count]
+        candidate["node"], candidate["access_point"] = node, access_point
+        candidate["poi"], candidate["category"] = poi, category
+        candidate["weight"] = access_points[access_point]["weight"] if poi >= 0 else 1.0
+        positions[count, 0], positions[count, 1] = nodes[node]["x"], nodes[node]["y"]
+        candidate["x"], candidate["y"] = nodes[node]["x"] - start[0], nodes[node]["y"] - start[1]
+        candidate["distance_m"] = math.sqrt(candidate["x"] ** 2 + candidate["y"] ** 2)
+        count += candidate["distance_m"] <= radius_m
+    return candidates[:count], positions[:count]
+
+
+@compile_kernel
+def _keep_reachable(
+    candidates: Records,
+    labels: Records,
+    settled_nodes: Integers,
+    is_exhaustive: bool,
+    component_lengths_m: Floats,
+    dead_end_depths_m: Floats,
+    typical_cost: float,
+    detour_factor: float,
+) -> int:
+    """Fill in the walk to each candidate, move the reachable ones to the front and count them.
+
+    A walk beyond a search that is not exhaustive is estimated.
+    """
+    origin = settled_nodes[0]
+    stem_m = min([labels[node]["bridge_m"] for node in settled_nodes[-NEUTRAL_SAMPLE_SIZE:]])
+    count = 0
+    for candidate in candidates:
+        node = candidate["node"]
+        label = labels[node]
+        if label["state"] == labels[origin]["state"]:
+            candidate["walk_m"], candidate["bridge_m"] = label["length_m"], label["bridge_m"]
+            candidate["relative_cost"] = label["cost"] / (typical_cost * (label["length_m"] + 1))
+        elif not is_exhaustive and component_lengths_m[node] == component_lengths_m[origin]:
+            candidate["walk_m"] = candidate["distance_m"] * detour_factor
+            candidate["bridge_m"] = stem_m + dead_end_depths_m[node]
+            candidate["relative_cost"] = 1.0
+        else:
+            continue
+        candidates[count] = candidate
+        count += 1
+    return count
 
 
 def get_stem_length_m(candidates: Records) -> float:

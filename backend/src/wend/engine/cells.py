@@ -7,7 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from wend.engine.arrays import expand_ranges
-from wend.engine.geodesy import METERS_PER_DEGREE, compute_distances_m
+from wend.engine.geodesy import METERS_PER_DEGREE, compute_offsets_m
 from wend.engine.models import GeometryLike
 
 CELL_SIZE_M = 20.0
@@ -66,9 +66,9 @@ def _get_cell_width_degrees(rows: NDArray[np.float64]) -> NDArray[np.float64]:
 
 
 def _sample_polyline(polyline: GeometryLike) -> NDArray[np.float64]:
-    points = np.asarray(polyline, np.float64).reshape(-1, 2)
+    points = np.array(polyline, np.float64, order="C").reshape(-1, 2)
     steps = np.diff(points, axis=0)
-    lengths_m = compute_distances_m(points[:-1], points[1:])
+    lengths_m = np.diff(compute_offsets_m(points))
     counts = np.where(lengths_m > MAX_STEP_M, 0, lengths_m // SAMPLE_SPACING_M).astype(np.int64)
     step_indices = np.repeat(np.arange(len(steps)), counts)
     fractions = expand_ranges(np.ones_like(counts), counts + 1) / (counts[step_indices] + 1)

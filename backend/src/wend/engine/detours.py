@@ -4,7 +4,7 @@ import math
 
 import numpy as np
 
-from wend.engine.arrays import Integers
+from wend.engine.arrays import Integers, Records, compile_kernel
 from wend.engine.graph import CATEGORIES
 from wend.engine.models import Category
 from wend.engine.path import NEUTRAL, Stop
@@ -28,13 +28,8 @@ def remove_detours(
         low = max(stops[stop_index - 1].arc_index, 1)
         high = min(stops[stop_index + 1].arc_index, len(arcs) - 1)
         middle, access_point = stops[stop_index]
-        nodes = router.graph.arcs["head"][arcs[low - 1 : high]].tolist()
-        later_indices = dict(
-            zip(nodes[middle - low + 1 :], range(middle + 1, high + 1), strict=False)
-        )
-        for first, node in enumerate(nodes[: max(middle - low, 0)], start=low):
-            last = later_indices.get(node)
-            if last is not None and _is_removable(router, arcs[first:last], access_point, radius_m):
+        for first, last in _find_cycles(router.graph.arcs, arcs, low, middle, high):
+            if _is_removable(router, arcs[first:last], access_point, radius_m):
                 arcs = np.concatenate((arcs[:first], arcs[last:]))
                 later_stops = [
                     Stop(index - (last - first), other) for index, other in stops[stop_index + 1 :]
@@ -44,18 +39,36 @@ def remove_detours(
     return arcs, stops
 
 
+@compile_kernel
+def _find_cycles(
+    records: Records, arcs: Integers, low: int, middle: int, high: int
+) -> list[tuple[int, int]]:
+    """Return the cycles around `middle` in `arcs[low:high]` as (first, last), longest first."""
+    later_nodes = [records[arc]["head"] for arc in arcs[middle:high]]
+    cycles = []
+    for first in range(low, middle):
+        node = records[arcs[first - 1]]["head"]
+        for offset in range(len(later_nodes) - 1, -1, -1):
+            if later_nodes[offset] == node:
+                cycles.append((first, middle + offset + 1))
+                break
+    return cycles
+
+
 def _is_removable(router: Router, detour: Integers, access_point: int, radius_m: float) -> bool:
     graph = router.graph
     records = graph.arcs.take(detour)
-    length_m = float(records["length_m"].sum())
+    length_m: float = sum(records["length_m"].tolist())
     if access_point == NEUTRAL:
         return length_m <= MAX_NEUTRAL_DETOUR * router.requested_m
     category = CATEGORIES[graph.access_points["category"][access_point]]
-    base = graph.nodes[records["head"][-1]]
+    x, y, *_ = graph.nodes.item(records["head"].item(-1))
     if (
         category == Category.VIEWPOINT
-        or math.dist((base["x"], base["y"]), router.start.position) > radius_m
+        or math.dist((x, y), router.start.position.tolist()) > radius_m
     ):
         return False
-    is_scenic = category in SCENERY_FIELDS and records[SCENERY_FIELDS[category]].min() == 255
+    is_scenic = (
+        category in SCENERY_FIELDS and min(records[SCENERY_FIELDS[category]].tolist()) == 255
+    )
     return length_m <= (MAX_SCENIC_DETOUR_M if is_scenic else MAX_POI_DETOUR_M)

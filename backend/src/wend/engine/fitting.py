@@ -10,6 +10,7 @@ from wend.engine.path import NEUTRAL, Path
 from wend.engine.polyline import SAMPLE_SPACING_M
 from wend.engine.rerouting import reroute_section
 from wend.engine.router import Router
+from wend.engine.search import accumulate_scenery_m
 
 MAX_CLEAN_STEPS = 6
 MAX_FORCED_STEPS = 2
@@ -37,6 +38,7 @@ def _improve_path(
     best_path = path
     best_rank = objective.rank_path(path)
     penalty, sections = best_rank[1], None
+    tried_remainders: set[tuple[bytes, bytes]] = set()
     for step in range(MAX_FORCED_STEPS if is_forced else MAX_CLEAN_STEPS):
         if objective.is_good(best_path, step):
             break
@@ -44,7 +46,16 @@ def _improve_path(
             sections = _rank_sections(router, path)
         if not sections:
             break
-        rerouted = reroute_section(router, candidates, path, *sections.pop(), is_forced=is_forced)
+        first, last = sections.pop()
+        # The arcs that stay decide a section's replacement, so a second try gains nothing.
+        remainder = (
+            path.arcs[: path.stops[first].arc_index].tobytes(),
+            path.arcs[path.stops[last].arc_index :].tobytes(),
+        )
+        if remainder in tried_remainders:
+            continue
+        tried_remainders.add(remainder)
+        rerouted = reroute_section(router, candidates, path, first, last, is_forced=is_forced)
         if rerouted is None:
             continue
         rank = objective.rank_path(rerouted)
@@ -64,11 +75,13 @@ def _rank_sections(router: Router, path: Path) -> list[tuple[int, int]]:
     arc_indices = [stop.arc_index for stop in path.stops]
     offsets_m = [sample * SAMPLE_SPACING_M for sample in path.stop_samples]
     repeated_m = [
-        np.count_nonzero(path.is_repeated[:sample]) * SAMPLE_SPACING_M
+        int(np.count_nonzero(path.is_repeated[:sample])) * SAMPLE_SPACING_M
         for sample in path.stop_samples
     ]
     positions = path.samples.take(path.stop_samples, axis=0).tolist()
-    scenic_m = router.accumulate_scenery_m(path.arcs)[arc_indices].tolist()
+    scenic_m = (
+        accumulate_scenery_m(router.graph.arcs, path.arcs, router.model).take(arc_indices).tolist()
+    )
     surplus_m = path.length_m - router.requested_m
 
     ranked = []

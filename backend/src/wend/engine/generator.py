@@ -42,6 +42,7 @@ def generate_route(
     candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=False)
     objective = _build_objective(router, request, candidates)
     accepted: list[tuple[Path, float]] = []
+    tried_paths: set[bytes] = set()
     for attempt in range(MAX_ATTEMPTS):
         if attempt:
             candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=True)
@@ -53,7 +54,8 @@ def generate_route(
         )
         path = connect_targets(router, targets, radius_m)
         is_too_long = path is None or path.length_m > router.requested_m
-        if path is not None and len(path.samples):
+        if path is not None and len(path.samples) and path.arcs.tobytes() not in tried_paths:
+            tried_paths.add(path.arcs.tobytes())
             path = fit_path(router, objective, candidates, path)
             if objective.is_accepted(path):
                 accepted.append((path, radius_m))

@@ -4,11 +4,12 @@ An edge joins two nodes and is stored as two opposite arcs, in compressed sparse
 Nodes and access points are sorted by grid key, so that a search touches nearby memory only.
 """
 
+import math
 from dataclasses import dataclass
 
 import numpy as np
 
-from wend.engine.arrays import Floats, Integers, Records, expand_ranges
+from wend.engine.arrays import Floats, Integers, Records, compile_kernel
 from wend.engine.geodesy import Projection
 from wend.engine.models import Category
 
@@ -117,15 +118,19 @@ def compute_grid_keys(positions: Floats) -> Integers:
     return keys
 
 
+@compile_kernel
 def find_in_square(sorted_keys: Integers, centre: Floats, radius_m: float) -> Integers:
     """Return the indices of the keys in all grid cells within `radius_m` of `centre`."""
-    x, y = centre.tolist()
-    first_row, last_row, first_column, last_column = (
-        int(value // GRID_CELL_SIZE_M)
-        for value in (y - radius_m, y + radius_m, x - radius_m, x + radius_m)
+    x, y, radius = (
+        centre[0] / GRID_CELL_SIZE_M,
+        centre[1] / GRID_CELL_SIZE_M,
+        radius_m / GRID_CELL_SIZE_M,
     )
-    row_keys = np.arange(first_row, last_row + 1) << 32
-    return expand_ranges(
-        sorted_keys.searchsorted(row_keys + first_column),
-        sorted_keys.searchsorted(row_keys + last_column, side="right"),
-    )
+    ranges = [
+        (
+            np.searchsorted(sorted_keys, (row << 32) + math.floor(x - radius)),
+            np.searchsorted(sorted_keys, (row << 32) + math.floor(x + radius) + 1),
+        )
+        for row in range(math.floor(y - radius), math.floor(y + radius) + 1)
+    ]
+    return np.array([index for start, stop in ranges for index in range(start, stop)])

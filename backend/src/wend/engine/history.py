@@ -2,11 +2,11 @@
 
 import numpy as np
 
-from wend.engine.arrays import Floats, compute_norms
+from wend.engine.arrays import Floats
 from wend.engine.cells import get_cell_centres, get_cell_ids
 from wend.engine.geodesy import Projection
 from wend.engine.models import GenerationRequest
-from wend.engine.polyline import sample_line
+from wend.engine.polyline import sample_line, select_nearby
 from wend.engine.raster import CELL_SIZE_M, FAMILIAR_LAYER, Raster, paint_raster
 
 MAX_RECENT_ROUTES = 8
@@ -23,8 +23,8 @@ def paint_history(
 ) -> None:
     def paint_nearby(positions: Floats, margin_m: float, familiarity: int) -> None:
         # Anything further away would wrap around onto unrelated ground.
-        is_nearby = compute_norms(positions - start) < len(raster) * CELL_SIZE_M / 2
-        paint_raster(raster, FAMILIAR_LAYER, positions[is_nearby], margin_m, familiarity)
+        nearby = select_nearby(positions, start, len(raster) * CELL_SIZE_M / 2)
+        paint_raster(raster, FAMILIAR_LAYER, nearby, margin_m, familiarity)
 
     recent_geometries = request.recent_geometries[:MAX_RECENT_ROUTES]
     for age, geometry in reversed(list(enumerate(recent_geometries))):
@@ -34,7 +34,9 @@ def paint_history(
             samples, ROUTE_MARGIN_M, round(NEWEST_ROUTE_FAMILIARITY * FAMILIARITY_DECAY**age)
         )
     if len(request.walked_cells):
-        centres = projection.project_points(get_cell_centres(request.walked_cells))
+        cell_ids = np.sort(request.walked_cells)
+        is_first = np.concatenate(([True], cell_ids[1:] != cell_ids[:-1]))
+        centres = projection.project_points(get_cell_centres(cell_ids.compress(is_first)))
         paint_nearby(centres, CELL_MARGIN_M, WALKED_FAMILIARITY)
 
 

@@ -22,6 +22,8 @@ MERGE_DISTANCE_M = 22.0
 MIN_TURN_DEGREES = 40.0
 # Another branch this close to the path's in straightness makes a junction ambiguous.
 FORK_MARGIN_DEGREES = 12.0
+# An unnamed way shorter than this is a link to the street beyond it.
+NAME_LOOKAHEAD_M = 35.0
 
 
 @compile_kernel
@@ -68,6 +70,23 @@ def find_manoeuvres(
             positions, offsets_m, arc_starts[manoeuvre["first_arc_index"]], point
         )
     return manoeuvres[:count]
+
+
+@compile_kernel
+def find_street_names(
+    names: Integers, arc_starts: Integers, offsets_m: Floats, step: int
+) -> list[int]:
+    """Return, per arc, the name of the street from there on in the direction `step`, 1 or -1."""
+    street_names = [0] * len(names)
+    name, distance_m = 0, 0.0
+    for index in range(len(names) - 1, -1, -1) if step == 1 else range(0, len(names), 1):
+        length_m = offsets_m[arc_starts[index + 1]] - offsets_m[arc_starts[index]]
+        if names[index] != 0 and length_m > 0:
+            name, distance_m = names[index], 0.0
+        else:
+            distance_m += length_m
+        street_names[index] = name if distance_m < NAME_LOOKAHEAD_M else 0
+    return street_names
 
 
 @compile_kernel

@@ -48,7 +48,7 @@ def _find_leg(router: Router, earlier_legs: list[Integers], node: int) -> Intege
     else:
         origins = router.get_start_origins()
     tree = router.grow_tree(origins, _build_scope(router, node))
-    if not tree.has_nodes(node):
+    if not tree.has_node(node):
         return None
     return tree.trace_path(node)[1:] if earlier_legs else tree.trace_path(node)
 
@@ -59,21 +59,21 @@ def _find_closing_leg(router: Router, first_arc: int, arrival_arc: int) -> Integ
         router.get_start_origins(first_arc, is_backward=True),
         _build_scope(router, node, arrival_arc, is_backward=True),
     )
-    return router.graph.reverse_arcs(tree.trace_path(node)) if tree.has_nodes(node) else None
+    return router.graph.reverse_arcs(tree.trace_path(node)) if tree.has_node(node) else None
 
 
 def _build_scope(
     router: Router, node: int, reversal_arc: int = NO_INDEX, *, is_backward: bool = False
 ) -> SearchScope:
-    record = router.graph.nodes[node]
+    x, y, *_ = router.graph.nodes.item(node)
     return SearchScope(
-        focus_x=float(record["x"]),
-        focus_y=float(record["y"]),
+        focus_x=x,
+        focus_y=y,
         max_length_m=router.requested_m * MAX_LEG_LENGTH,
         detour_factor=1.0,
         heuristic_weight=router.typical_cost * HEURISTIC_FACTOR,
         target=node,
-        skips_dead_ends=bool(router.graph.dead_end_depths_m[node] == 0),
+        skips_dead_ends=router.graph.dead_end_depths_m.item(node) == 0,
         reversal_arc=reversal_arc,
         is_backward=is_backward,
     )

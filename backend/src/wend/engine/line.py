@@ -8,7 +8,7 @@ from wend.engine.arrays import Floats, Integers
 from wend.engine.geodesy import compute_offsets_m
 from wend.engine.graph import Graph
 from wend.engine.models import Geometry
-from wend.engine.polyline import list_points
+from wend.engine.polyline import list_points, locate_arcs
 from wend.engine.snapping import Snap
 
 COORDINATE_DECIMALS = 7
@@ -44,14 +44,11 @@ def build_line(graph: Graph, start: Snap, arcs: Integers, *, loop: bool) -> Line
 
     coordinates = coordinates[first : last + 1]
     positions = graph.point_positions.take(points[first : last + 1], axis=0).astype(np.float64)
-    ends = [0, -1] if loop else [0]
-    coordinates[ends] = start.coordinate.round(COORDINATE_DECIMALS)
-    positions[ends] = start.position
-    point_counts = np.abs(graph.shapes["last_point"][arcs] - graph.shapes["first_point"][arcs])
-    arc_starts = np.concatenate(([0], point_counts.cumsum())) - first
-    return Line(
-        coordinates, positions, compute_offsets_m(coordinates), np.clip(arc_starts, 0, last - first)
-    )
+    for end in (0, -1) if loop else (0,):
+        coordinates[end] = [round(degrees, COORDINATE_DECIMALS) for degrees in start.coordinate]
+        positions[end] = start.position
+    arc_starts = locate_arcs(graph.shapes, arcs, first, last)
+    return Line(coordinates, positions, compute_offsets_m(coordinates), arc_starts)
 
 
 def to_geometry(coordinates: Floats) -> Geometry:

@@ -1,13 +1,15 @@
 """Default names of routes and of unnamed waypoints."""
 
-import numpy as np
+from collections import defaultdict
 
-from wend.engine.graph import NO_NAME, Graph
+from wend.engine.graph import CATEGORIES, NO_NAME, Graph
 from wend.engine.models import Category
-from wend.engine.path import NEUTRAL, Path
+from wend.engine.path import NEUTRAL, Path, Stop
 
 MAX_NAME_LENGTH = 60
 NEUTRAL_NAME = "Waypoint"
+BUSINESSES = {Category.CAFE, Category.RESTAURANT}
+BUSINESS_WEIGHT = 0.1
 GENERIC_NAMES = {
     Category.PARK: "Green space",
     Category.HISTORIC: "Landmark",
@@ -18,8 +20,15 @@ GENERIC_NAMES = {
 }
 
 
-def get_waypoint_name(name: str | None, category: Category) -> str:
-    return name or GENERIC_NAMES[category]
+def build_waypoint_name(graph: Graph, path: Path, stop: Stop) -> str:
+    """Return the POI's name, or else its kind and the street at `stop`."""
+    _, _, name_index, _, category_index = graph.access_points.item(stop.access_point)
+    if name := graph.get_name(name_index):
+        return name
+    generic_name = GENERIC_NAMES[CATEGORIES[category_index]]
+    nearby_arcs = path.arcs[max(stop.arc_index - 1, 0) : stop.arc_index + 1]
+    street_name = graph.get_name(max(graph.shapes["name"][nearby_arcs].tolist()))
+    return f"{generic_name} near {street_name}" if street_name else generic_name
 
 
 def build_route_name(graph: Graph, path: Path, *, loop: bool) -> str:
@@ -36,17 +45,23 @@ def build_route_name(graph: Graph, path: Path, *, loop: bool) -> str:
 
 
 def _find_best_poi_name(graph: Graph, path: Path) -> str | None:
-    records = [graph.access_points[stop.access_point] for stop in path.get_poi_stops()]
-    named_records = [record for record in records if record["name"] != NO_NAME]
-    if not named_records:
-        return None
-    return graph.get_name(int(max(named_records, key=lambda record: record["weight"])["name"]))
+    """Prefer a park, shore or landmark, which says more about a walk than a business does."""
+    records = [graph.access_points.item(stop.access_point) for stop in path.get_poi_stops()]
+    ranked_names = [
+        (weight * (BUSINESS_WEIGHT if CATEGORIES[category] in BUSINESSES else 1.0), name)
+        for _, _, name, weight, category in records
+        if name != NO_NAME
+    ]
+    return graph.get_name(max(ranked_names)[1]) if ranked_names else None
 
 
 def _find_longest_street_name(graph: Graph, path: Path) -> str | None:
-    names, name_indices = np.unique(graph.shapes["name"][path.arcs], return_inverse=True)
-    lengths_m = np.bincount(name_indices, np.diff(path.offsets_m)) * (names != NO_NAME)
-    return graph.get_name(int(names[lengths_m.argmax()]))
+    lengths_m: defaultdict[int, float] = defaultdict(float)
+    names = graph.shapes["name"][path.arcs].tolist()
+    for name, length_m in zip(names, graph.arcs["length_m"][path.arcs].tolist(), strict=True):
+        lengths_m[name] += length_m
+    lengths_m[NO_NAME] = 0.0
+    return graph.get_name(max(lengths_m, key=lengths_m.__getitem__))
 
 
 def _format_name(template: str, subject: str) -> str:

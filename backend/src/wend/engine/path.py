@@ -8,7 +8,7 @@ import numpy as np
 from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel
 from wend.engine.graph import Graph
 from wend.engine.polyline import SAMPLE_SPACING_M, find_repeated_samples, list_points, sample_line
-from wend.engine.raster import FAMILIAR_LAYER, Raster, read_raster
+from wend.engine.raster import FAMILIAR_LAYER, Raster, average_raster
 from wend.engine.snapping import Snap
 
 NEUTRAL = -1
@@ -57,6 +57,7 @@ class Path:
     retraced_ratio: float
     repeated_ratio: float
     nuisance_m: float
+    green_m: float
     familiarity: float
 
     def get_poi_stops(self) -> list[Stop]:
@@ -67,9 +68,10 @@ def measure_path(
     graph: Graph, raster: Raster, start: Snap, arcs: Integers, stops: list[Stop], *, loop: bool
 ) -> Path:
     skipped_m = start.get_skipped_m(int(arcs[0]))
-    offsets_m, reversal_indices, nuisance_m = _measure_arcs(graph.arcs, arcs, skipped_m)
-    if loop:
-        offsets_m[-1] -= start.get_remaining_m(int(arcs[-1]))
+    unused_m = start.get_remaining_m(int(arcs[-1])) if loop else 0.0
+    offsets_m, nuisance_m, green_m, reversal_indices = _measure_arcs(
+        graph.arcs, arcs, skipped_m, unused_m
+    )
     length_m = float(offsets_m[-1])
     samples = sample_arcs(graph, arcs, skipped_m, length_m)
     is_repeated, retraced_count, repeated_count = find_repeated_samples(samples)
@@ -79,7 +81,8 @@ def measure_path(
         arcs=arcs,
         stops=stops,
         stop_samples=[
-            min(int(offsets_m[index] / SAMPLE_SPACING_M), len(samples) - 1) for index, _ in stops
+            min(int(offsets_m.item(index) / SAMPLE_SPACING_M), len(samples) - 1)
+            for index, _ in stops
         ],
         offsets_m=offsets_m,
         samples=samples,
@@ -90,11 +93,11 @@ def measure_path(
             if not (index in poi_indices and graph.arcs["is_bridge"][arcs[index]])
         ],
         nuisance_m=nuisance_m,
-        familiarity=int(read_raster(raster, FAMILIAR_LAYER, samples).sum())
-        / (255 * max(len(samples), 1)),
+        green_m=green_m,
+        familiarity=average_raster(raster, FAMILIAR_LAYER, samples),
         poi_count=len(poi_indices),
         category_count=len(
-            {categories[stop.access_point] for stop in stops if stop.access_point != NEUTRAL}
+            {categories.item(stop.access_point) for stop in stops if stop.access_point != NEUTRAL}
         ),
         length_m=length_m,
         repeated_ratio=repeated_count / max(len(samples), 1),
@@ -109,18 +112,26 @@ def sample_arcs(graph: Graph, arcs: Integers, start_m: float, length_m: float) -
 
 @compile_kernel
 def _measure_arcs(
-    records: Records, arcs: Integers, skipped_m: float
-) -> tuple[Floats, list[int], float]:
-    """Return the arcs' offsets, the indices of those that turn around, and the excess cost."""
+    records: Records, arcs: Integers, skipped_m: float, unused_m: float
+) -> tuple[Floats, float, float, list[int]]:
+    """Return the fields `offsets_m`, `nuisance_m` and `green_m`, and the arcs that turn around.
+
+    The path leaves out `skipped_m` of its first arc and `unused_m` of its last.
+    """
     offsets_m = np.zeros(len(arcs) + 1)
-    offset_m, nuisance_m = -skipped_m, 0.0
+    nuisance_m = green_m = 0.0
     for index, arc in enumerate(arcs):
-        offset_m += records[arc]["length_m"]
-        offsets_m[index + 1] = offset_m
+        walked_m = (
+            records[arc]["length_m"]
+            - skipped_m * (index == 0)
+            - unused_m * (index == len(arcs) - 1)
+        )
+        offsets_m[index + 1] = offsets_m[index] + walked_m
+        green_m += walked_m * records[arc]["green"] / 255
         nuisance_m += max(
             records[arc]["cost"] - UNPLEASANT_COST_FACTOR * records[arc]["length_m"], 0.0
         )
     reversal_indices = [
         index for index in range(1, len(arcs)) if arcs[index] == records[arcs[index - 1]]["twin"]
     ]
-    return offsets_m, reversal_indices, nuisance_m
+    return offsets_m, nuisance_m, green_m, reversal_indices

@@ -45,6 +45,15 @@ def read_raster(raster: Raster, layer: int, positions: Floats) -> Integers:
 
 
 @compile_kernel
+def average_raster(raster: Raster, layer: int, positions: Floats) -> float:
+    """Return the mean value at `positions`, scaled from 0 to 1."""
+    total = 0
+    for value in read_raster(raster, layer, positions):
+        total += value
+    return total / (255 * max(len(positions), 1))
+
+
+@compile_kernel
 def paint_raster(
     raster: Raster, layer: int, positions: Floats, margin_m: float, value: int
 ) -> None:

@@ -61,7 +61,7 @@ def reroute_section(
     is_open_end = end == len(path.arcs) and not router.loop
     forward_origins, backward_origins = _get_origins(router, path, begin, end)
     x, y = path.samples[end_sample].tolist()
-    straight_m = math.dist((x, y), path.samples[begin_sample])
+    straight_m = math.dist((x, y), path.samples[begin_sample].tolist())
     detour_factor = 1.0 if is_forced else _estimate_detour_factor(max_length_m, straight_m)
     with router.avoid_samples(np.concatenate(other_parts)):
         scope = SearchScope(x, y, max_length_m, detour_factor, skips_dead_ends=not is_forced)
@@ -74,8 +74,14 @@ def reroute_section(
     other_area_m2 = sum(compute_swept_area_m2(part, router.start.position) for part in other_parts)
     error_cost = FORCED_ERROR_COST if is_forced else CLEAN_ERROR_COST
     goal = _build_goal(router, length_m, error_cost, other_area_m2)
-    shared_nodes = backward.nodes[forward.has_nodes(backward.nodes)]
-    via = choose_via_node(router.graph.nodes, forward.labels, backward.labels, shared_nodes, goal)
+    via = choose_via_node(
+        router.graph.nodes,
+        forward.labels,
+        backward.labels,
+        backward.nodes,
+        forward.settled_state,
+        goal,
+    )
     if via == NO_INDEX:
         return None
 
@@ -92,9 +98,7 @@ def reroute_section(
         *(Stop(index + shift, access_point) for index, access_point in path.stops[last_stop:]),
     ]
     poi_count = max(path.poi_count, MIN_WAYPOINTS)
-    return router.measure_path(
-        arcs, add_passed_pois(router.graph, candidates, arcs, stops, poi_count)
-    )
+    return router.measure_path(arcs, add_passed_pois(router, candidates, arcs, stops, poi_count))
 
 
 def _estimate_detour_factor(max_length_m: float, straight_m: float) -> float:

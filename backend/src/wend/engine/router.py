@@ -35,6 +35,7 @@ class Router:
         self.start = start
         self.loop = request.loop
         self.requested_m = float(request.requested_km) * 1000
+        self.has_several_categories = len(set(request.categories)) != 1
         self.forward_tree, self.backward_tree = trees
         self.model = _build_cost_model(request.categories)
         self.typical_cost = _get_typical_cost(self.model.scenery_weight)
@@ -72,15 +73,6 @@ class Router:
 
     def measure_path(self, arcs: Integers, stops: list[Stop]) -> Path:
         return measure_path(self.graph, self.raster, self.start, arcs, stops, loop=self.loop)
-
-    def accumulate_scenery_m(self, arcs: Integers) -> Floats:
-        """Return the length in the preferred scenery before each of `arcs`, then in all."""
-        records = self.graph.arcs.take(arcs)
-        shares = np.maximum(
-            records["green"] * self.model.green_share,
-            records["waterside"] * self.model.waterside_share,
-        )
-        return np.concatenate(([0.0], (shares * records["length_m"]).cumsum() / 255))
 
     @contextmanager
     def avoid_samples(self, samples: Floats) -> Iterator[None]:

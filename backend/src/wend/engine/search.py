@@ -201,6 +201,22 @@ def trace_path(labels: Records, node: int) -> Integers:
 
 
 @compile_kernel
+def accumulate_scenery_m(arcs: Records, path: Integers, model: CostModel) -> Floats:
+    """Return the length in the model's scenery before each arc of `path`, then in all."""
+    totals_m = np.zeros(len(path) + 1)
+    for index, arc in enumerate(path):
+        scenic_m = arcs[arc]["length_m"] * _get_scenery_share(arcs[arc], model)
+        totals_m[index + 1] = totals_m[index] + scenic_m
+    return totals_m
+
+
+@compile_kernel
+def _get_scenery_share(arc: Records, model: CostModel) -> float:
+    share = max(arc["green"] * model.green_share, arc["waterside"] * model.waterside_share)
+    return float(share / 255)
+
+
+@compile_kernel
 def _compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> float:
     angle = abs(((np.int64(to_bearing) - np.int64(from_bearing) + 128) & 255) - 128)
     if angle >= REVERSAL_ANGLE:
@@ -210,7 +226,7 @@ def _compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> 
 
 @compile_kernel
 def _compute_arc_cost(arc: Records, is_used: int, familiarity: int, model: CostModel) -> float:
-    scenery = max(arc["green"] * model.green_share, arc["waterside"] * model.waterside_share) / 255
+    scenery = _get_scenery_share(arc, model)
     # Scenery does not make up for traffic, so it never discounts a way's own surcharge.
     way_cost = model.way_weight * (arc["cost"] - arc["length_m"])
     cost = arc["length_m"] * (1 + model.scenery_weight * (1 - scenery)) + way_cost

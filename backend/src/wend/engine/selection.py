@@ -1,14 +1,16 @@
 """Draws random sets of candidates and picks the one that promises the best walk."""
 
+import math
 from collections.abc import Set
 from typing import NamedTuple
 
 import numpy as np
 
-from wend.engine.arrays import Floats, Integers, Records
+from wend.engine.arrays import Floats, Records
 from wend.engine.candidates import NEUTRAL_CATEGORY, get_stem_length_m
 from wend.engine.path import NEUTRAL
 from wend.engine.router import Router
+from wend.engine.set_sampling import compute_probabilities, draw_sets
 from wend.engine.set_scoring import order_sets, score_sets
 from wend.engine.signature import compute_signature
 
@@ -16,9 +18,6 @@ MIN_WAYPOINTS = 2
 MAX_WAYPOINTS = 5
 SET_COUNT = 160
 MAX_SIGNATURE_CHECKS = 8
-# Neutral draws round out a set whose POIs are few or lie in a cluster.
-NEUTRAL_SHARE = 0.25
-SPARSE_NEUTRAL_SHARE = 0.8
 # Sets aim short of the requested length, which leaves the length fit room to choose good
 # ground. That search grows with the square of the gap, so long routes leave less.
 MIN_LENGTH_TARGET = 0.6
@@ -27,6 +26,8 @@ LENGTH_TARGET_PER_M = 0.000015
 RETRY_LENGTH_TARGETS = (0.5, 1.05)
 # The least distance of a one-way walk's end, as a fraction of the requested length.
 MIN_DESTINATION_DISTANCE = 0.25
+# In a small network, this fraction of the distance to the furthest candidate is enough.
+MIN_DESTINATION_REACH = 0.8
 
 
 class Target(NamedTuple):
@@ -43,14 +44,19 @@ def select_targets(
     is_retry: bool,
 ) -> list[Target]:
     """Return up to 5 targets in walking order, avoiding sets of POIs that the user has had."""
-    probabilities = _compute_probabilities(router, candidates)
+    stem_m = get_stem_length_m(candidates) if router.loop else math.inf
+    sorted_pois = np.sort(candidates["poi"])
+    probabilities = compute_probabilities(candidates, sorted_pois, stem_m, NEUTRAL_CATEGORY)
     max_size = min(3 + int(router.requested_m // 1500), MAX_WAYPOINTS)
-    sizes = rng.integers(MIN_WAYPOINTS, max_size + 1, SET_COUNT)
+    uniforms = rng.random((SET_COUNT, MAX_WAYPOINTS + 2))
     if router.loop:
-        sets = _draw_indices(probabilities, (SET_COUNT, MAX_WAYPOINTS), rng)
+        sets, sizes = draw_sets(probabilities, uniforms, MIN_WAYPOINTS, max_size)
         order_sets(candidates, sets, sizes, 1 if rng.random() < 0.5 else -1)
     else:
-        sets = _draw_one_way_sets(router, candidates, probabilities, rng)
+        destination = _draw_destination(router, candidates, probabilities, rng)
+        probabilities *= _rate_progress(candidates, destination)
+        sets, sizes = draw_sets(probabilities, uniforms, MIN_WAYPOINTS, max_size)
+        sets[:, 0] = destination
         order_sets(candidates, sets, sizes, 0)
     length_target = min(
         MIN_LENGTH_TARGET + LENGTH_TARGET_PER_M * router.requested_m, MAX_LENGTH_TARGET
@@ -60,7 +66,9 @@ def select_targets(
     scores = score_sets(candidates, sets, sizes, router.requested_m, length_target, router.loop)
 
     options = []
-    for row in np.argsort(-scores)[:MAX_SIGNATURE_CHECKS].tolist():
+    for _ in range(MAX_SIGNATURE_CHECKS):
+        row = scores.argmax()
+        scores[row] = -math.inf
         targets = _list_targets(candidates.take(sets[row, : sizes[row]]))
         poi_nodes = [target.node for target in targets if target.access_point != NEUTRAL]
         if not excluded_signatures or (
@@ -83,52 +91,30 @@ def _list_targets(members: Records) -> list[Target]:
     return [Target(*pair) for pair in reversed(access_points_by_node.items())]
 
 
-def _compute_probabilities(router: Router, candidates: Records) -> Floats:
-    """Give each category an equal share, and within it favour worthwhile, unfamiliar POIs."""
-    categories, pois = candidates["category"], candidates["poi"]
-    sorted_pois = np.sort(pois)
-    access_counts = sorted_pois.searchsorted(pois, side="right") - sorted_pois.searchsorted(pois)
-    weights = candidates["weight"] * (1 - 0.7 * candidates["familiarity"]) / np.sqrt(access_counts)
-    if router.loop:
-        weights /= 1 + np.maximum(candidates["bridge_m"] - get_stem_length_m(candidates), 0) / 20
-
-    totals = np.bincount(categories, weights, minlength=NEUTRAL_CATEGORY + 1)
-    shares = np.full(len(totals), 1 / max(int(np.count_nonzero(totals[:NEUTRAL_CATEGORY])), 1))
-    is_sparse = np.count_nonzero(pois != NEUTRAL) <= 2 * MAX_WAYPOINTS
-    shares[NEUTRAL_CATEGORY] = SPARSE_NEUTRAL_SHARE if is_sparse else NEUTRAL_SHARE
-    probabilities: Floats = weights * shares[categories] / totals[categories]
-    return probabilities
-
-
-def _draw_indices(
-    probabilities: Floats, shape: tuple[int, ...], rng: np.random.Generator
-) -> Integers:
-    cumulative = probabilities.cumsum()
-    return np.asarray(cumulative.searchsorted(rng.random(shape) * cumulative[-1]))
-
-
-def _draw_one_way_sets(
+def _draw_destination(
     router: Router, candidates: Records, probabilities: Floats, rng: np.random.Generator
-) -> Integers:
-    """Draw a distant destination, then sets of it and of candidates that lie on the way."""
+) -> int:
+    """Return the index of a distant, worthwhile candidate at which a one-way walk ends."""
     distances_m = candidates["distance_m"]
-    appeal = probabilities * (distances_m / router.requested_m + 0.01) ** 4
-    appeal /= 1 + 100 * (candidates["walk_m"] > 0.9 * router.requested_m)
-    is_distant_poi = (candidates["poi"] != NEUTRAL) & (
-        distances_m >= MIN_DESTINATION_DISTANCE * router.requested_m
+    appeal = probabilities * candidates["weight"] * (distances_m / router.requested_m + 0.01) ** 4
+    appeal /= 1 + 1000 * (candidates["walk_m"] > 0.9 * router.requested_m)
+    min_distance_m = min(
+        MIN_DESTINATION_DISTANCE * router.requested_m, MIN_DESTINATION_REACH * distances_m.max()
     )
+    is_distant_poi = (candidates["poi"] != NEUTRAL) & (distances_m >= min_distance_m)
     if is_distant_poi.any():
         appeal *= is_distant_poi
-    index = int(_draw_indices(appeal, (1,), rng)[0])
-    destination = candidates[index]
+    cumulative = appeal.cumsum()
+    return int(cumulative.searchsorted(rng.random() * cumulative[-1]))
 
+
+def _rate_progress(candidates: Records, index: int) -> Floats:
+    """Return a factor per candidate that favours those on the way to `candidates[index]`."""
+    destination = candidates[index]
     remaining_m = np.hypot(candidates["x"] - destination["x"], candidates["y"] - destination["y"])
-    is_nearer = distances_m < destination["distance_m"]
+    is_nearer = candidates["distance_m"] < destination["distance_m"]
     is_nearer[index] = True
     # A place behind the start is drawn only when there is hardly any other.
     is_ahead = remaining_m < destination["distance_m"]
-    sets = _draw_indices(
-        probabilities * is_nearer * (is_ahead + 0.02), (SET_COUNT, MAX_WAYPOINTS), rng
-    )
-    sets[:, 0] = index
-    return sets
+    factors: Floats = is_nearer * (is_ahead + 0.02)
+    return factors

@@ -6,25 +6,10 @@ import numpy as np
 
 from wend.engine.arrays import Floats, Integers, Records, compile_kernel
 
-CANDIDATE_DTYPE = np.dtype(
-    [
-        ("node", "i4"),
-        ("access_point", "i4"),  # negative, like poi, for a neutral point
-        ("poi", "i4"),
-        ("category", "i4"),
-        ("weight", "f8"),
-        ("x", "f8"),  # relative to the start
-        ("y", "f8"),
-        ("distance_m", "f8"),
-        ("walk_m", "f8"),  # the length of the cheapest path from the start
-        ("bridge_m", "f8"),  # the part of walk_m that a loop has to retrace
-        ("relative_cost", "f8"),  # the cost of that path per metre; 1 is typical
-        ("familiarity", "f8"),  # 0 to 1
-    ]
-)
 DETOUR_FACTOR = 1.35
 # Stops closer than this fraction of the requested length force a kink between them.
 MIN_STOP_SPACING = 0.04
+CROWDING_PENALTY = 0.4
 
 
 @compile_kernel
@@ -88,15 +73,16 @@ def _score_shape(
         length_m += max(step_m * DETOUR_FACTOR, abs(candidate["walk_m"] - walk_m))
         area_m2 += (x * candidate["y"] - y * candidate["x"]) / 2
         bridge_m = max(bridge_m, candidate["bridge_m"])
-        score -= 0.15 * (step_m < MIN_STOP_SPACING * requested_m)
+        score -= CROWDING_PENALTY * (step_m < MIN_STOP_SPACING * requested_m)
         score -= (
-            2.0 * candidate["familiarity"] + 1.6 * min(candidate["relative_cost"], 1.5)
+            3.0 * candidate["familiarity"] + 1.6 * min(candidate["relative_cost"], 1.5)
         ) / len(members)
         # Two points of one park or shore lead the route through or along it.
         score += 3 * step_m / requested_m * (poi >= 0 and candidate["poi"] == poi)
         x, y, walk_m, poi = candidate["x"], candidate["y"], candidate["walk_m"], candidate["poi"]
     if loop:
         length_m += walk_m
+        score -= CROWDING_PENALTY * (math.hypot(x, y) < MIN_STOP_SPACING * requested_m)
         score += 4 * math.pi * abs(area_m2) / (length_m / DETOUR_FACTOR + 1) ** 2
         score -= 8 * bridge_m / requested_m
     error = length_m / requested_m - length_target

@@ -23,7 +23,7 @@ class Snap:
 
     arcs: tuple[int, int]
     remaining_m: tuple[float, float]
-    coordinate: Floats
+    coordinate: Coordinate
     position: Floats
     distance_m: float
     component_length_m: float
@@ -42,37 +42,35 @@ def snap_coordinate(graph: Graph, coordinate: Coordinate, walk_m: float) -> Snap
     position = graph.projection.project_points(np.array(coordinate, np.float64))
     for radius_m in SEARCH_RADII_M:
         nodes = find_in_square(graph.node_keys, position, radius_m + MAX_EDGE_LENGTH_M / 2)
-        lengths_m = graph.component_lengths_m[nodes]
-        penalties_m = np.where(
-            lengths_m < walk_m / 2,
-            TINY_COMPONENT_PENALTY_M,
-            (lengths_m < walk_m) * SHORT_COMPONENT_PENALTY_M,
-        )
         arc, point, fraction, rank_m = _find_nearest_segment(
             graph.nodes, graph.arcs, graph.shapes, graph.point_positions,
-            nodes, penalties_m, position, radius_m,
+            graph.component_lengths_m, nodes, position, radius_m, float(walk_m),
         )  # fmt: skip
         if rank_m <= radius_m:
             break
     if arc < 0:
         return None
 
-    weights = np.array([1 - fraction, fraction])
-    snapped_position = weights @ graph.point_positions[point : point + 2]
-    offsets_m = compute_offsets_m(
+    x, y = _interpolate_point(graph.point_positions, point, fraction)
+    lat, lon = _interpolate_point(graph.point_coordinates, point, fraction)
+    before_m, after_m = compute_offsets_m(
         graph.point_coordinates[graph.shapes["first_point"][arc] : point + 2]
-    )
-    record = graph.arcs[arc]
-    length_m = float(record["length_m"])
-    offset_m = min(float(weights @ offsets_m[-2:]), length_m)
+    )[-2:].tolist()
+    head, twin, length_m, *_ = graph.arcs.item(arc)
+    offset_m = min(before_m + fraction * (after_m - before_m), length_m)
     return Snap(
-        arcs=(arc, int(record["twin"])),
+        arcs=(arc, twin),
         remaining_m=(length_m - offset_m, offset_m),
-        coordinate=weights @ graph.point_coordinates[point : point + 2],
-        position=snapped_position,
-        distance_m=math.dist(position, snapped_position),
-        component_length_m=float(graph.component_lengths_m[record["head"]]),
+        coordinate=Coordinate(lat, lon),
+        position=np.array((x, y)),
+        distance_m=math.dist(position.tolist(), (x, y)),
+        component_length_m=graph.component_lengths_m.item(head),
     )
+
+
+def _interpolate_point(points: Floats, index: int, fraction: float) -> list[float]:
+    first, second = points[index : index + 2].tolist()
+    return [begin + fraction * (end - begin) for begin, end in zip(first, second, strict=True)]
 
 
 @compile_kernel
@@ -81,14 +79,18 @@ def _find_nearest_segment(
     arcs: Records,
     shapes: Records,
     points: Floats,
+    component_lengths_m: Floats,
     nearby_nodes: Integers,
-    penalties_m: Floats,
     position: Floats,
     radius_m: float,
+    walk_m: float,
 ) -> tuple[int, int, float, float]:
     """Return (arc, segment's first point, fraction of the segment, rank)."""
     best = (-1, -1, 0.0, math.inf)
-    for index, node in enumerate(nearby_nodes):
+    for node in nearby_nodes:
+        penalty_m = SHORT_COMPONENT_PENALTY_M * (component_lengths_m[node] < walk_m)
+        if component_lengths_m[node] < walk_m / 2:
+            penalty_m = TINY_COMPONENT_PENALTY_M
         node_distance_m = math.hypot(nodes[node]["x"] - position[0], nodes[node]["y"] - position[1])
         for arc in range(nodes[node]["first_arc"], nodes[node]["end_arc"]):
             if node_distance_m - arcs[arc]["length_m"] > min(best[3], radius_m):
@@ -105,7 +107,7 @@ def _find_nearest_segment(
                 )
                 fraction = min(max((x * dx + y * dy) / max(dx * dx + dy * dy, 1e-9), 0.0), 1.0)
                 distance_m = math.sqrt((x - fraction * dx) ** 2 + (y - fraction * dy) ** 2)
-                rank_m = distance_m + penalties_m[index]
+                rank_m = distance_m + penalty_m
                 if distance_m <= radius_m and rank_m < best[3]:
                     best = (forward_arc, point, fraction, rank_m)
     return best

@@ -6,7 +6,7 @@ from queue import Empty, SimpleQueue
 
 import numpy as np
 
-from wend.engine.arrays import Booleans, Floats, Integers
+from wend.engine.arrays import Floats, Integers
 from wend.engine.graph import Graph
 from wend.engine.raster import Raster
 from wend.engine.search import LABEL_DTYPE, CostModel, SearchScope, grow_tree, trace_path
@@ -41,8 +41,13 @@ class SearchTree:
         )  # fmt: skip
         self.nodes = self._node_buffer[:node_count]
 
-    def has_nodes(self, nodes: Integers | int) -> Booleans:
-        return np.asarray(self.labels["state"][nodes] == 2 * self.generation + 1)
+    @property
+    def settled_state(self) -> int:
+        """The `state` of the labels of `nodes`."""
+        return 2 * self.generation + 1
+
+    def has_node(self, node: int) -> bool:
+        return bool(self.labels["state"].item(node) == self.settled_state)
 
     def trace_path(self, node: int) -> Integers:
         return trace_path(self.labels, node)

@@ -42,13 +42,15 @@ def choose_via_node(
     nodes: Records,
     forward_labels: Records,
     backward_labels: Records,
-    shared_nodes: Integers,
+    backward_nodes: Integers,
+    forward_settled_state: int,
     goal: ViaGoal,
 ) -> int:
-    """Return the best of `shared_nodes`, which both trees have settled, or -1 if it is empty."""
+    """Return the best of the nodes that both trees have settled, or -1 if there is none."""
     queue = [
         (_score_node(forward_labels[node], backward_labels[node], goal), int(node))
-        for node in shared_nodes
+        for node in backward_nodes
+        if forward_labels[node]["state"] == forward_settled_state
     ]
     heapq.heapify(queue)
     cell_marks = np.zeros(1 << CELL_TABLE_BITS, np.uint8)

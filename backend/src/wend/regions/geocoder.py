@@ -1,14 +1,13 @@
 """Finds places by the beginnings of their words, nearer ones first."""
 
 import math
+import re
 import sqlite3
 import threading
 from collections.abc import Iterable
 from typing import NamedTuple
 
-import numpy as np
-
-from wend.engine.geodesy import METERS_PER_DEGREE, compute_distances_m
+from wend.engine.geodesy import METERS_PER_DEGREE, compute_distance_m
 from wend.engine.models import Category, Coordinate
 from wend.regions.models import Place, PlaceKind
 from wend.regions.place_writer import INDEX_TABLES
@@ -26,6 +25,7 @@ DUPLICATE_STREET_DISTANCE_M = 2_000.0
 EXACT_NAME_FACTOR = 0.05
 EXACT_LOCALITY_FACTOR = 0.002
 BASE_DISTANCE_M = 200.0
+ATTACHED_NUMBER = re.compile(r"(?<=[^\W\d_]{3})(?=\d)")
 
 NEAREST_MATCHES_SQL = """
     SELECT name, detail, kind, category, lat, lon,
@@ -103,19 +103,25 @@ class Geocoder:
 def search_places(geocoders: Iterable[tuple[Geocoder, Coordinate]], query: str) -> list[Place]:
     """Merge the matches of each geocoder around its coordinate.
 
-    A query such as "Main Street 5, Springfield" that matches nothing is repeated without its
-    last words, which usually name the town.
+    A query such as "Main Street5, Springfield" that matches nothing is repeated with a space
+    before its number, then without its last words, which usually name the town.
     """
     searches = list(geocoders)
     terms = split_terms(query)[:MAX_QUERY_TERMS]
-    for count in range(len(terms), 0, -1):
+    spaced_terms = split_terms(ATTACHED_NUMBER.sub(" ", query))[:MAX_QUERY_TERMS]
+    variants = [
+        (spaced_terms[:count], spaced_terms[count:]) for count in range(len(spaced_terms), 0, -1)
+    ]
+    if terms != spaced_terms:
+        variants.insert(0, (terms, []))
+    for name_terms, locality_terms in variants:
         matches = [
             match
             for geocoder, near in searches
-            for match in geocoder.find_matches(terms[:count], near)
+            for match in geocoder.find_matches(name_terms, near)
         ]
         if matches:
-            return _select_places(matches, terms[:count], terms[count:])
+            return _select_places(matches, name_terms, locality_terms)
     return []
 
 
@@ -146,9 +152,7 @@ def _select_places(
 def _is_duplicate(place: Place, other: Place) -> bool:
     if place.name != other.name:
         return False
-    distance_m = float(
-        compute_distances_m(np.array((place.lat, place.lon)), np.array((other.lat, other.lon)))
-    )
+    distance_m = compute_distance_m(place.lat, place.lon, other.lat, other.lon)
     if place.kind == other.kind == PlaceKind.STREET:
         return distance_m < DUPLICATE_STREET_DISTANCE_M or (
             place.detail is not None and place.detail == other.detail

@@ -19,7 +19,7 @@ from wend.regions.extract import Feature
 from wend.regions.graph_builder import build_graph
 from wend.regions.models import Bounds, RegionSummary
 from wend.regions.place_writer import PlaceWriter
-from wend.regions.reader import read_extract
+from wend.regions.reader import FILE_EXTENSIONS, read_extract
 from wend.regions.search_terms import split_terms
 from wend.regions.storage import (
     DATABASE_FILE_NAME,
@@ -32,7 +32,7 @@ from wend.regions.storage import (
 MAX_NAME_LENGTH = 60
 CENTRE_CELL_SIZE_M = 1_500.0
 # The extensions, and the "-latest" or date that download sites append.
-FILE_NAME_SUFFIX = re.compile(r"(-latest|-\d{6})?(\.(osm|pbf|gz|bz2|xml))*$", re.IGNORECASE)
+FILE_NAME_SUFFIX = re.compile(rf"(-latest|-\d{{6}})?({FILE_EXTENSIONS.pattern}|$)", re.IGNORECASE)
 
 
 def import_region(

@@ -1,5 +1,6 @@
 """Streams an OpenStreetMap file into an Extract and a place index."""
 
+import re
 from collections.abc import Callable, Iterable
 from itertools import groupby, islice
 from pathlib import Path
@@ -18,6 +19,7 @@ from wend.regions.way_rules import Tags, classify_way, is_blocking_node
 
 RELEVANT_KEYS = (*FEATURE_KEYS, *PLACE_KEYS, "highway", "barrier", "entrance")
 LINEAR_FEATURES = {"river", "canal", "stream", "coastline"}
+FILE_EXTENSIONS = re.compile(r"(\.(osm|pbf|gz|bz2|xml))+$")
 PROGRESS_INTERVAL = 100_000
 MIN_RING_SIZE = 4
 # What libosmium reports for a node that the file does not contain.
@@ -33,7 +35,9 @@ def read_extract(
     """Read the walkable ways and features of `path`, passing its named places to `places`."""
     extract = Extract()
     key_filter = osmium.filter.KeyFilter(*RELEVANT_KEYS)
-    entities = osmium.FileProcessor(path).with_areas(key_filter).with_filter(key_filter)
+    extensions = FILE_EXTENSIONS.search(path.name.lower())
+    file = osmium.io.File(path, extensions[0][1:] if extensions else "")
+    entities = osmium.FileProcessor(file).with_areas(key_filter).with_filter(key_filter)
     try:
         for count, entity in enumerate(entities, start=1):
             if isinstance(entity, Node):
@@ -149,7 +153,9 @@ def _build_way_geometry(nodes: list[WayNode], tags: Tags) -> shapely.Geometry:
 def _add_feature(
     extract: Extract, profile: FeatureProfile, tags: Tags, geometry: shapely.Geometry
 ) -> None:
-    extract.features.append(Feature(profile, extract.intern_name(tags.get("name", "")), geometry))
+    # A coastline carries the name of its island or country, not of the shore.
+    name = "" if profile.is_coastline else tags.get("name", "")
+    extract.features.append(Feature(profile, extract.intern_name(name), geometry))
 
 
 def _add_geometry_place(

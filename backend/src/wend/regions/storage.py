@@ -4,6 +4,7 @@ A region is a manifest, `<id>.json`, and the data directory that it names. Repla
 manifest is the single atomic step that publishes an import.
 """
 
+import os
 import shutil
 from dataclasses import fields
 from pathlib import Path
@@ -35,9 +36,11 @@ class Manifest(ManifestHeader):
 
 
 def list_manifest_paths(directory: Path) -> list[Path]:
-    if not directory.is_dir():
+    try:
+        file_names = os.listdir(directory)  # noqa: PTH208  Every request calls this; iterdir is slower.
+    except (FileNotFoundError, NotADirectoryError):
         return []
-    return sorted(path for path in directory.iterdir() if path.suffix == ".json")
+    return [directory / name for name in sorted(file_names) if name.endswith(".json")]
 
 
 def read_manifest(path: Path) -> Manifest:

@@ -36,7 +36,14 @@ def compile_kernels() -> None:
         getattr(graph, name).setflags(write=False)
 
     start = Coordinate(0.0035, 0.003)
-    request = GenerationRequest(start, requested_km=2.0, loop=True, categories=(), seed="")
+    request = GenerationRequest(
+        start,
+        requested_km=2.0,
+        loop=True,
+        categories=(),
+        seed="",
+        recent_geometries=[[start, (0.0, 0.0)]],
+    )
     snap = snap_coordinate(graph, start, 0.0)
     if snap is not None:
         generate_route(graph, (SearchTree(graph), SearchTree(graph)), snap, request)

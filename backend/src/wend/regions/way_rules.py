@@ -31,10 +31,12 @@ MAIN_ROADS = {"tertiary", "secondary", "primary", "trunk"}
 FAST_ROAD_KMH = 80
 
 ALLOWED_ACCESS = {"yes", "designated", "permissive", "official", "public", "destination"}
-NEUTRAL_ACCESS = {"unknown"}
+CLOSED_ENTRANCES = {"no", "emergency"}
 PAVEMENT_VALUES = {"yes", "both", "left", "right"}
 PAVEMENT_KEYS = ("sidewalk", "sidewalk:both", "sidewalk:left", "sidewalk:right")
 EASY_SAC_SCALES = {"strolling", "hiking"}
+HAZARD_KEYS = ("motorroad", "impassable", "tidal", "ice_road", "ladder", "abandoned")
+SEVERE_HAZARDS = {"minefield", "unexploded_ordnance", "shooting_range", "quicksand"}
 SOLID_BARRIERS = {
     "wall", "fence", "hedge", "retaining_wall", "city_wall", "ditch", "guard_rail", "handrail",
     "wire_fence", "debris", "full-height_turnstile",
@@ -53,7 +55,11 @@ def classify_way(tags: Tags) -> WayProfile | None:
     """Return how a way with `tags` is walked, or None if it is private, unsafe or indoors."""
     highway = tags.get("highway", "").removesuffix("_link")
     is_road = highway in ROAD_COST_FACTORS
-    if not (is_road or highway in PATH_COST_FACTORS) or not _has_access(tags) or _is_indoors(tags):
+    if (
+        not (is_road or highway in PATH_COST_FACTORS)
+        or _get_access(tags) is False
+        or _is_indoors(tags)
+    ):
         return None
     cost_factor = (
         _get_road_cost_factor(highway, tags) if is_road else _get_path_cost_factor(highway, tags)
@@ -61,7 +67,9 @@ def classify_way(tags: Tags) -> WayProfile | None:
     if cost_factor is None or _is_hazardous(tags):
         return None
     if _is_tunnel(tags):
-        cost_factor *= 2
+        # A tunnel that its owner merely permits is a shopping or station corridor.
+        is_corridor = "permissive" in (tags.get("foot"), tags.get("access"))
+        cost_factor *= 8 if is_corridor else 2
     if tags.get("area") == "yes":
         cost_factor *= 1.3
 
@@ -83,24 +91,38 @@ def is_blocking_node(tags: Tags) -> bool:
     """Return whether a node with `tags` stops a walker on the ways through it."""
     if "barrier" not in tags and "entrance" not in tags:
         return False
-    if tags.get("locked") == "yes" or not _has_access(tags):
+    if tags.get("locked") == "yes":
         return True
-    is_open = tags.get("foot", tags.get("access")) in ALLOWED_ACCESS or "entrance" in tags
-    return tags.get("barrier") in SOLID_BARRIERS and not is_open
+    if (is_allowed := _get_access(tags)) is not None:
+        return not is_allowed
+    if "entrance" in tags:
+        return tags["entrance"] in CLOSED_ENTRANCES
+    return tags["barrier"] in SOLID_BARRIERS
 
 
-def _has_access(tags: Tags) -> bool:
-    """Apply the most specific access tag; a list such as `agricultural;yes` needs one match."""
-    value = tags.get("foot") or tags.get("access")
-    return value is None or not (ALLOWED_ACCESS | NEUTRAL_ACCESS).isdisjoint(value.split(";"))
+def _get_access(tags: Tags) -> bool | None:
+    """Apply the most specific known access tag; a list such as `forestry;yes` needs one match."""
+    for key in ("foot", "access"):
+        value = tags.get(key, "").lower().replace(" ", "")
+        if value not in {"", "unknown"}:
+            return not ALLOWED_ACCESS.isdisjoint(value.split(";"))
+    return None
 
 
 def _is_indoors(tags: Tags) -> bool:
-    return tags.get("indoor", "no") != "no" or tags.get("conveying", "no") != "no"
+    return (
+        tags.get("indoor", "no") != "no"
+        or tags.get("conveying", "no") != "no"
+        or tags.get("location") == "indoor"
+    )
 
 
 def _is_tunnel(tags: Tags) -> bool:
-    return tags.get("tunnel", "no") not in {"no", "building_passage", "avalanche_protector"}
+    return tags.get("location") == "underground" or tags.get("tunnel", "no") not in {
+        "no",
+        "building_passage",
+        "avalanche_protector",
+    }
 
 
 def _is_hazardous(tags: Tags) -> bool:
@@ -108,8 +130,9 @@ def _is_hazardous(tags: Tags) -> bool:
         tags.get("sac_scale", "hiking") not in EASY_SAC_SCALES
         or "via_ferrata_scale" in tags
         or tags.get("trail_visibility") in {"no", "horrible"}
-        or "yes"
-        in (tags.get("motorroad"), tags.get("impassable"), tags.get("tidal"), tags.get("ice_road"))
+        or tags.get("route") == "ferry"
+        or tags.get("hazard") in SEVERE_HAZARDS
+        or any(tags.get(key) == "yes" for key in HAZARD_KEYS)
     )
 
 
