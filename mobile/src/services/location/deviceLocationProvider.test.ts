@@ -9,6 +9,7 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -78,12 +79,21 @@ it('reads one position without opening the system settings dialog', async () => 
 });
 
 describe('updates', () => {
+  const options = {
+    deliveryIntervalMs: 10_000,
+    notificationTitle: 'Title',
+    notificationBody: 'Body',
+  };
+
+  it('fail to start while location services are off', async () => {
+    location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+    await expect(deviceLocationProvider.startUpdates(options)).rejects.toThrow(
+      'location services',
+    );
+  });
+
   it('start on the defined task, at high accuracy, unpaused, in a foreground service', async () => {
-    await deviceLocationProvider.startUpdates({
-      deliveryIntervalMs: 10_000,
-      notificationTitle: 'Title',
-      notificationBody: 'Body',
-    });
+    await deviceLocationProvider.startUpdates(options);
 
     expect(location.startLocationUpdatesAsync.mock.calls[0]).toMatchObject([
       taskName,

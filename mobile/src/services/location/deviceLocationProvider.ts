@@ -75,8 +75,12 @@ export const deviceLocationProvider: LocationProvider = {
       }),
     );
   },
-  startUpdates: (options) =>
-    Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+  async startUpdates(options) {
+    // With location off, Android reports success and never requests the updates.
+    if (!(await Location.hasServicesEnabledAsync())) {
+      throw new Error('startUpdates requires enabled location services');
+    }
+    await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
       accuracy: Location.Accuracy.Highest,
       activityType: Location.ActivityType.Fitness,
       timeInterval: FIX_INTERVAL_MS,
@@ -92,7 +96,8 @@ export const deviceLocationProvider: LocationProvider = {
         notificationColor: LIGHT_PALETTE.action,
         killServiceOnDestroy: false,
       },
-    }),
+    });
+  },
   async stopUpdates() {
     // stopLocationUpdatesAsync rejects for a task that is not registered.
     if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {

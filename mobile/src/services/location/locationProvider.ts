@@ -19,7 +19,7 @@ export interface LocationProvider {
   openSystemSettings(): Promise<void>;
   /** Rejects when the device cannot determine its position. */
   getCurrentFix(): Promise<LocationFix>;
-  /** Works only in the foreground. Updates continue in the background and outlive the process. */
+  /** Works only in the foreground, with location services on. Updates continue in the background and outlive the process. */
   startUpdates(options: LocationUpdateOptions): Promise<void>;
   /** Also stops updates that an earlier process started. */
   stopUpdates(): Promise<void>;
