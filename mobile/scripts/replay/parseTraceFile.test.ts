@@ -22,6 +22,16 @@ it('reads a file as a spreadsheet saves it', () => {
 });
 
 it.each([
+  ['tabs', `${HEADER}\n1.5,60.1,24.9,,`.replaceAll(',', '\t')],
+  ['semicolons', `${HEADER}\n1.5,60.1,24.9,,`.replaceAll(',', ';')],
+  ['decimal commas', `${HEADER.replaceAll(',', ';')}\n1,5;60,1;24,9;;`],
+  ['a title', `Sunday walk,,,,\n\n${HEADER}\n1.5,60.1,24.9,,`],
+  ['rows of empty cells', `${HEADER}\n,,,,\n1.5,60.1,24.9,,\n,,,,`],
+])('reads a file with %s', (_, text) => {
+  expect(parseTraceFile(text)).toEqual([EXPECTED_FIX]);
+});
+
+it.each([
   ['', 'line 1: the header lacks elapsed_s, lat'],
   [HEADER, 'no fixes'],
   [`${HEADER}\n0,60,24`, 'line 2: expected 5 cells, found 3'],
