@@ -23,8 +23,24 @@ export interface FixOptions {
   overrides?: Partial<LocationFix>;
 }
 
+export const T6_DRIFT: FixOptions = {
+  noiseM: 5,
+  overrides: { accuracyM: 15, speedMps: null },
+};
+
 export function toGridCoordinate([x, y]: GridPoint): Coordinate {
   return offsetCoordinate(ORIGIN, { x, y });
+}
+
+/** Right-angle turns, alternately left and right. */
+export function createStaircase(
+  lengthM: number,
+  legLengthM: number,
+): GridPoint[] {
+  return Array.from({ length: lengthM / legLengthM + 1 }, (_, index) => [
+    Math.ceil(index / 2) * legLengthM,
+    Math.floor(index / 2) * legLengthM,
+  ]);
 }
 
 function createGeometry(points: GridPoint[]): Geometry {

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
 import { createCourses, type GuidedRoute } from 'tracking/course';
 import type { Cue } from 'tracking/guidance';
@@ -76,6 +78,13 @@ export function parsePath(text: string): GridPoint[] {
   return text
     .split(' ')
     .map((pair) => pair.split(',').map(Number) as GridPoint);
+}
+
+export function assertForSeeds(check: (seed: number) => void) {
+  fc.assert(fc.property(fc.integer({ min: 1, max: 1e6 }), check), {
+    seed: 4,
+    numRuns: 25,
+  });
 }
 
 export function expectWithin(

@@ -46,6 +46,10 @@ function createWalkApp({ store, services }: TestApp) {
     dispatch: store.dispatch,
     getWalk: () => selectActiveWalk(store.getState()),
     getUnsavedWalks: () => selectUnsavedWalks(store.getState()),
+    async runTick() {
+      const [handleTick] = jest.mocked(setInterval).mock.lastCall!;
+      await handleTick();
+    },
     walk: (path: string) =>
       deliverEach(
         simulateWalk(parsePath(path), { startMs: services.clock.nowMs }),

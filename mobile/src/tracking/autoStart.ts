@@ -1,10 +1,12 @@
 import { computeDistanceM } from 'utils/geo';
 import {
   computeSmoothedSpeedMps,
+  getMaxDriftM,
   getReportedSpeedMps,
   type MotionSample,
 } from './motion';
-import { MIN_STEP_M, STATIONARY_RADIUS_M } from './trace';
+import { MIN_STEP_M } from './stepLength';
+import { STATIONARY_RADIUS_M } from './stopDetection';
 
 const SUSTAINED_DURATION_MS = 20_000;
 /** Covers the first paces, before the mean speed reaches the threshold. */
@@ -43,6 +45,7 @@ export function detectMovementStartMs(
   const onsetMs = autoStart.onset.fix.timestampMs;
   const isSustained =
     timestampMs - onsetMs >= SUSTAINED_DURATION_MS &&
-    computeDistanceM(autoStart.onset.smoothed, sample.fix) >= minDisplacementM;
+    computeDistanceM(autoStart.onset.smoothed, sample.fix) >=
+      Math.max(minDisplacementM, getMaxDriftM(sample));
   return isSustained ? onsetMs - LEAD_IN_MS : null;
 }

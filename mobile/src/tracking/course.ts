@@ -28,7 +28,7 @@ export interface Turn {
   offsetM: number;
 }
 
-export interface CourseWaypoint extends Waypoint {
+interface CourseWaypoint extends Waypoint {
   offsetM: number;
 }
 

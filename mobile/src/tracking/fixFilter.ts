@@ -1,8 +1,7 @@
 import type { LocationFix } from 'types/location';
 import { computeDistanceM } from 'utils/geo';
 
-export const ASSUMED_ACCURACY_M = 10;
-
+const ASSUMED_ACCURACY_M = 10;
 const MAX_ACCURACY_M = 50;
 const MAX_CLOCK_SKEW_MS = 10 * 60_000;
 const MAX_WALKING_SPEED_MPS = 3;
@@ -19,7 +18,7 @@ export interface FixFilter {
   outliers: LocationFix[];
 }
 
-export interface FilterResult {
+interface FilterResult {
   fixes: LocationFix[];
   /** True when nobody could have walked from the previous accepted fix to these. */
   isJump: boolean;

@@ -2,8 +2,12 @@ import type { Coordinate } from 'types/geo';
 import type { LocationFix } from 'types/location';
 import { projectToMetres } from 'utils/geo';
 import { computeMeanCoordinate, type Vector } from './coordinates';
+import type { NoiseEstimate } from './noise';
 
-const SMOOTHING_WINDOW_MS = 10_000;
+const SMOOTHING_WINDOW_MS = 9000;
+const END_SMOOTHING_WINDOW_MS = 3000;
+/** Noise alone almost never puts two positions this many standard deviations apart. */
+const DRIFT_DEVIATION_COUNT = 7;
 const SPEED_FIX_COUNT = 5;
 const HISTORY_DURATION_MS = 30_000;
 const BASELINE_DURATION_MS = 10_000;
@@ -20,6 +24,8 @@ export interface MotionSample {
   fix: LocationFix;
   /** The mean position and time of the fixes in the smoothing window. */
   smoothed: TimedPosition;
+  /** The standard deviation of `smoothed` on each axis. */
+  noiseM: number;
   speedMps: number;
   /** Null while the direction of travel is unknown. */
   heading: Vector | null;
@@ -34,10 +40,15 @@ function computeMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-function smoothFix(history: MotionSample[], fix: LocationFix): TimedPosition {
-  const fixes = [...history.map((sample) => sample.fix), fix].filter(
-    ({ timestampMs }) => fix.timestampMs - timestampMs < SMOOTHING_WINDOW_MS,
-  );
+function selectNewestFixes(
+  fixes: LocationFix[],
+  windowMs: number,
+): LocationFix[] {
+  const newestMs = fixes[fixes.length - 1].timestampMs;
+  return fixes.filter(({ timestampMs }) => newestMs - timestampMs < windowMs);
+}
+
+function computeMeanPosition(fixes: LocationFix[]): TimedPosition {
   return {
     ...computeMeanCoordinate(fixes),
     timestampMs: Math.round(computeMean(fixes.map((item) => item.timestampMs))),
@@ -70,17 +81,42 @@ function computeVelocity(
 export function appendSample(
   history: MotionSample[],
   fix: LocationFix,
+  noise: NoiseEstimate,
 ): MotionSample[] {
-  const smoothed = smoothFix(history, fix);
+  const fixes = selectNewestFixes(
+    [...history.map((sample) => sample.fix), fix],
+    SMOOTHING_WINDOW_MS,
+  );
+  const smoothed = computeMeanPosition(fixes);
+  const noiseM = Math.sqrt(noise.varianceM2 / fixes.length);
   const velocity = computeVelocity(history, smoothed);
   const speedMps =
     getReportedSpeedMps(fix) ??
     (velocity ? Math.hypot(velocity.x, velocity.y) : 0);
-  return [...history, { fix, smoothed, speedMps, heading: velocity }].filter(
+  return [
+    ...history,
+    { fix, smoothed, noiseM, speedMps, heading: velocity },
+  ].filter(
     (sample, index, samples) =>
       samples.length - index <= SPEED_FIX_COUNT ||
       fix.timestampMs - sample.fix.timestampMs <= HISTORY_DURATION_MS,
   );
+}
+
+/** Returns the newest sample with less smoothing, since the full window lags a walker by several metres. */
+export function createEndSample(history: MotionSample[]): MotionSample {
+  const fixes = history.map((sample) => sample.fix);
+  return {
+    ...history[history.length - 1],
+    smoothed: computeMeanPosition(
+      selectNewestFixes(fixes, END_SMOOTHING_WINDOW_MS),
+    ),
+  };
+}
+
+/** A shorter displacement may be noise. */
+export function getMaxDriftM({ noiseM }: MotionSample): number {
+  return DRIFT_DEVIATION_COUNT * noiseM;
 }
 
 export function computeSmoothedSpeedMps(history: MotionSample[]): number {

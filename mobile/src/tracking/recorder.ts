@@ -4,13 +4,15 @@ import type { LocationFix } from 'types/location';
 import { computeDistanceM } from 'utils/geo';
 import { detectMovementStartMs, type AutoStart } from './autoStart';
 import { createFixFilter, filterFix, type FixFilter } from './fixFilter';
-import { appendSample, type MotionSample } from './motion';
+import { appendSample, getMaxDriftM, type MotionSample } from './motion';
+import { createNoiseEstimate, observeNoise, type NoiseEstimate } from './noise';
+import { STATIONARY_RADIUS_M } from './stopDetection';
 import {
   closeSegment,
   createTrace,
   extendTrace,
+  getStop,
   markEmptyTrace,
-  STATIONARY_RADIUS_M,
   type Trace,
 } from './trace';
 import type { TracePoint } from './traceStep';
@@ -36,11 +38,12 @@ export interface Recorder {
   pausePosition: Coordinate | null;
   autoStart: AutoStart;
   filter: FixFilter;
+  noise: NoiseEstimate;
   history: MotionSample[];
   trace: Trace;
 }
 
-export interface RecorderUpdate {
+interface RecorderUpdate {
   points: TracePoint[];
   /** The accepted fixes that arrived while recording. */
   samples: MotionSample[];
@@ -62,6 +65,7 @@ export function createRecorder(
     pausePosition: null,
     autoStart: { speedKmh: autoStartSpeedKmh, onset: null },
     filter: createFixFilter(startMs),
+    noise: createNoiseEstimate(),
     history: [],
     trace: createTrace(),
   };
@@ -88,7 +92,7 @@ export function pauseRecorder(recorder: Recorder, nowMs: number): TracePoint[] {
     return [];
   }
   const lastSample = recorder.history.at(-1);
-  const points = closeSegment(recorder.trace, lastSample);
+  const points = closeSegment(recorder.trace, recorder.history);
   // A recorder that the system stopped long ago ends at its last fix.
   const lastFixMs = lastSample?.fix.timestampMs ?? nowMs;
   const endMs = nowMs - lastFixMs > AUTO_PAUSE_DELAY_MS ? lastFixMs : nowMs;
@@ -127,10 +131,12 @@ export function applyTimeouts(recorder: Recorder, nowMs: number): TracePoint[] {
   }
   const points: TracePoint[] = [];
   const { trace } = recorder;
-  if (recorder.state === 'recording' && trace.stationaryCentre) {
-    const pauseMs = trace.stationaryCentre.timestampMs + AUTO_PAUSE_DELAY_MS;
+  const stop = getStop(trace);
+  if (recorder.state === 'recording' && stop) {
+    const pauseMs = stop.timestampMs + AUTO_PAUSE_DELAY_MS;
     if (nowMs >= pauseMs) {
       points.push(...pauseRecorder(recorder, pauseMs));
+      recorder.pausePosition = stop;
       recorder.endedAtMs = trace.lastPoint?.timestampMs ?? recorder.startedAtMs;
     }
   }
@@ -146,11 +152,12 @@ function detectAutoRecordingStartMs(recorder: Recorder): number | null {
   if (recorder.state === 'armed') {
     return detectMovementStartMs(recorder.autoStart, recorder.history);
   }
-  const { fix, smoothed } = recorder.history[recorder.history.length - 1];
+  const sample = recorder.history[recorder.history.length - 1];
   const hasLeftRadius =
     !recorder.pausePosition ||
-    computeDistanceM(recorder.pausePosition, smoothed) > STATIONARY_RADIUS_M;
-  return hasLeftRadius ? fix.timestampMs - RESUME_LEAD_IN_MS : null;
+    computeDistanceM(recorder.pausePosition, sample.smoothed) >
+      Math.max(STATIONARY_RADIUS_M, getMaxDriftM(sample));
+  return hasLeftRadius ? sample.fix.timestampMs - RESUME_LEAD_IN_MS : null;
 }
 
 /** Returns the samples to record: the newest, or on an automatic start all since the movement began. */
@@ -168,6 +175,9 @@ function admitSamples(recorder: Recorder): MotionSample[] {
     ({ fix, smoothed }) =>
       fix.timestampMs >= startMs && smoothed.timestampMs > lastPointMs,
   );
+  if (samples.length === 0) {
+    return [];
+  }
   const firstSampleMs = samples[0].smoothed.timestampMs;
   if (recorder.state === 'armed') {
     recorder.startedAtMs = firstSampleMs;
@@ -192,12 +202,18 @@ export function recordFix(
   }
   const { fixes, isJump } = filterFix(recorder.filter, fix);
   if (isJump) {
-    points.push(...closeSegment(recorder.trace, recorder.history.at(-1)));
+    points.push(...closeSegment(recorder.trace, recorder.history));
     recorder.history = [];
     recorder.autoStart.onset = null;
   }
   for (const acceptedFix of fixes) {
-    recorder.history = appendSample(recorder.history, acceptedFix);
+    const previousFixes = recorder.history.slice(-2).map((item) => item.fix);
+    observeNoise(recorder.noise, [...previousFixes, acceptedFix]);
+    recorder.history = appendSample(
+      recorder.history,
+      acceptedFix,
+      recorder.noise,
+    );
     for (const sample of admitSamples(recorder)) {
       points.push(...extendTrace(recorder.trace, sample, recorder.history));
       samples.push(sample);

@@ -22,7 +22,7 @@ export interface LineMatch {
   distanceM: number;
 }
 
-export interface LineQuery {
+interface LineQuery {
   fromOffsetM?: number;
   toOffsetM?: number;
   maxDistanceM?: number;

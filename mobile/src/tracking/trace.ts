@@ -1,34 +1,36 @@
 import { computeDistanceM } from 'utils/geo';
-import { ASSUMED_ACCURACY_M } from './fixFilter';
-import type { MotionSample, TimedPosition } from './motion';
 import {
-  DEFAULT_WALKING_SPEED_MPS,
-  measureStep,
-  type TracePoint,
-  type TraceTotals,
-} from './traceStep';
+  computeAverageSpeedMps,
+  storeRecentTotals,
+  type RunningTotals,
+} from './averageSpeed';
+import {
+  createEndSample,
+  getMaxDriftM,
+  type MotionSample,
+  type TimedPosition,
+} from './motion';
+import { estimateStepLengthM, findCorner, MIN_STEP_M } from './stepLength';
+import {
+  appendPosition,
+  findStop,
+  STATIONARY_RADIUS_M,
+  type Stop,
+} from './stopDetection';
+import { measureStep, type TracePoint } from './traceStep';
 
-export const STATIONARY_RADIUS_M = 25;
-export const MIN_STEP_M = 12;
-
-/** After this long without a step, or inside the stationary radius, a shorter step than the radius is drift. */
+/** After this long without a step, or in a stop, a shorter step than the radius is drift. */
 const MAX_STEP_DURATION_MS = 40_000;
-const MAX_RADIUS_DURATION_MS = 90_000;
-/** Noise makes detours of up to this factor times the squared accuracy over the sample count. */
-const NOISE_DETOUR_FACTOR = 3;
-const MIN_CORNER_DETOUR_M = 1;
-const AVERAGE_SPEED_WINDOW_MS = 10 * 60_000;
-const TOTALS_INTERVAL_MS = 30_000;
-const MIN_AVERAGE_SPEED_DISTANCE_M = 50;
+const MAX_STOP_DURATION_MS = 60_000;
 
 /** The running totals of a trace. The caller stores the points that the functions return. */
-export interface Trace extends TraceTotals {
+export interface Trace extends RunningTotals {
   lastPoint: TracePoint | null;
   /** Where the next step starts. It joins the trace with that step, so a lone outlier never does. */
   stepOrigin: TracePoint | null;
-  /** The walker has stayed within the stationary radius of this position since its time. */
-  stationaryCentre: TimedPosition | null;
-  recentTotals: (TraceTotals & { timestampMs: number })[];
+  /** Where the step that ended at `stepOrigin` started. */
+  previousOrigin: TracePoint | null;
+  recentPositions: TimedPosition[];
 }
 
 export function createTrace(): Trace {
@@ -37,7 +39,8 @@ export function createTrace(): Trace {
     movingMs: 0,
     lastPoint: null,
     stepOrigin: null,
-    stationaryCentre: null,
+    previousOrigin: null,
+    recentPositions: [],
     recentTotals: [],
   };
 }
@@ -53,18 +56,6 @@ function createTracePoint(trace: Trace, sample: MotionSample): TracePoint {
   };
 }
 
-function storeRecentTotals(trace: Trace, timestampMs: number): void {
-  const lastTimestampMs = trace.recentTotals.at(-1)?.timestampMs ?? -Infinity;
-  if (timestampMs - lastTimestampMs >= TOTALS_INTERVAL_MS) {
-    trace.recentTotals = [
-      ...trace.recentTotals.filter(
-        (totals) => timestampMs - totals.timestampMs <= AVERAGE_SPEED_WINDOW_MS,
-      ),
-      { timestampMs, distanceM: trace.distanceM, movingMs: trace.movingMs },
-    ];
-  }
-}
-
 function checkIsSegmentOpen(trace: Trace, origin: TracePoint): boolean {
   return trace.lastPoint?.segmentIndex === origin.segmentIndex;
 }
@@ -72,55 +63,88 @@ function checkIsSegmentOpen(trace: Trace, origin: TracePoint): boolean {
 function appendStep(
   trace: Trace,
   origin: TracePoint,
-  point: TracePoint,
+  sample: MotionSample,
 ): TracePoint[] {
+  const point = createTracePoint(trace, sample);
   const isNewSegment = !checkIsSegmentOpen(trace, origin);
-  const step = measureStep(origin, point);
   storeRecentTotals(trace, origin.timestampMs);
-  trace.distanceM += step.distanceM;
-  trace.movingMs += step.movingMs;
+  trace.distanceM += estimateStepLengthM({
+    previous: trace.previousOrigin,
+    from: origin,
+    to: point,
+    noiseM: sample.noiseM,
+    speedMps: computeAverageSpeedMps(trace, point.timestampMs),
+  });
+  trace.movingMs += measureStep(origin, point).movingMs;
+  trace.previousOrigin = origin;
   trace.lastPoint = point;
   trace.stepOrigin = point;
   return isNewSegment ? [origin, point] : [point];
 }
 
-function checkIsDrifting(trace: Trace, point: TracePoint): boolean {
-  const getAgeMs = (position: TimedPosition | null): number =>
-    point.timestampMs - (position ?? point).timestampMs;
+/** Null until the trace has a position. */
+export function getStop(trace: Trace): Stop | null {
+  const newest = trace.recentPositions.at(-1);
+  return newest
+    ? findStop(
+        trace.recentPositions,
+        computeAverageSpeedMps(trace, newest.timestampMs),
+      )
+    : null;
+}
+
+function checkIsDrifting(
+  trace: Trace,
+  origin: TracePoint,
+  nowMs: number,
+): boolean {
   return (
-    getAgeMs(trace.stepOrigin) > MAX_STEP_DURATION_MS ||
-    getAgeMs(trace.stationaryCentre) > MAX_RADIUS_DURATION_MS
+    nowMs - origin.timestampMs > MAX_STEP_DURATION_MS ||
+    nowMs - (getStop(trace)?.timestampMs ?? nowMs) > MAX_STOP_DURATION_MS
   );
 }
 
-/** Returns the sample that the straight step from `origin` to `end` would cut off most, if it is a corner. */
-function findCorner(
-  history: MotionSample[],
+/** Appends the step to `end`, or two steps where one would cut a corner. */
+function advanceTrace(
+  trace: Trace,
   origin: TracePoint,
-  end: TracePoint,
-): MotionSample | null {
-  const stepM = computeDistanceM(origin, end);
-  let corner: MotionSample | null = null;
-  let maxDetourM = Math.max(
-    (NOISE_DETOUR_FACTOR * (end.accuracyM ?? ASSUMED_ACCURACY_M) ** 2) /
-      history.length,
-    MIN_CORNER_DETOUR_M,
-  );
-  for (const sample of history) {
-    const { smoothed } = sample;
-    const isWithinStep =
-      smoothed.timestampMs > origin.timestampMs &&
-      smoothed.timestampMs < end.timestampMs;
-    const detourM =
-      computeDistanceM(origin, smoothed) +
-      computeDistanceM(smoothed, end) -
-      stepM;
-    if (isWithinStep && detourM > maxDetourM) {
-      corner = sample;
-      maxDetourM = detourM;
-    }
+  end: MotionSample,
+  history: MotionSample[],
+): TracePoint[] {
+  const corner = checkIsDrifting(trace, origin, end.smoothed.timestampMs)
+    ? null
+    : findCorner(history, origin, end);
+  const points = corner ? appendStep(trace, origin, corner) : [];
+  return [...points, ...appendStep(trace, points.at(-1) ?? origin, end)];
+}
+
+/** Returns where the walker is now, or where they stopped. */
+function findSegmentEnd(
+  trace: Trace,
+  origin: TracePoint,
+  history: MotionSample[],
+): MotionSample {
+  const end = createEndSample(history);
+  const stop = getStop(trace);
+  return stop && checkIsDrifting(trace, origin, end.smoothed.timestampMs)
+    ? { ...end, smoothed: stop }
+    : end;
+}
+
+/** Returns the shortest step to `sample` that is not drift. */
+function computeMinStepM(
+  trace: Trace,
+  origin: TracePoint,
+  sample: MotionSample,
+): number {
+  const maxDriftM = getMaxDriftM(sample);
+  if (checkIsDrifting(trace, origin, sample.smoothed.timestampMs)) {
+    return Math.max(STATIONARY_RADIUS_M, maxDriftM);
   }
-  return corner;
+  // A segment starts at a single fix, which is noisier than a smoothed position.
+  const originErrorM = checkIsSegmentOpen(trace, origin) ? 0 : 2 * maxDriftM;
+  const errorM = Math.max(sample.fix.accuracyM ?? 0, originErrorM);
+  return Math.max(MIN_STEP_M, Math.min(errorM, STATIONARY_RADIUS_M), maxDriftM);
 }
 
 /** Returns the points that `sample` adds: none until the walker has moved a whole step. */
@@ -129,57 +153,35 @@ export function extendTrace(
   sample: MotionSample,
   history: MotionSample[],
 ): TracePoint[] {
-  const point = createTracePoint(trace, sample);
-  const { stepOrigin, stationaryCentre } = trace;
-  if (!stepOrigin || !stationaryCentre) {
-    trace.stepOrigin = point;
-    trace.stationaryCentre = point;
+  const { smoothed } = sample;
+  trace.recentPositions = appendPosition(trace.recentPositions, smoothed);
+  const origin = trace.stepOrigin;
+  if (!origin) {
+    trace.stepOrigin = createTracePoint(trace, sample);
     return [];
   }
-  const isDrifting = checkIsDrifting(trace, point);
-  const minStepM = isDrifting
-    ? STATIONARY_RADIUS_M
-    : Math.min(Math.max(point.accuracyM ?? 0, MIN_STEP_M), STATIONARY_RADIUS_M);
-  const stepM = computeDistanceM(stepOrigin, point);
-  if (stepM < minStepM) {
-    return [];
-  }
-  if (computeDistanceM(stationaryCentre, point) >= STATIONARY_RADIUS_M) {
-    // Noise can complete the last step long after the walker has stopped.
-    const arrivalMs =
-      stepOrigin.timestampMs + (stepM / DEFAULT_WALKING_SPEED_MPS) * 1000;
-    const timestampMs = isDrifting
-      ? point.timestampMs
-      : Math.min(point.timestampMs, Math.round(arrivalMs));
-    trace.stationaryCentre = { lat: point.lat, lon: point.lon, timestampMs };
-  }
-  const isWalking = checkIsSegmentOpen(trace, stepOrigin) && !isDrifting;
-  const corner = isWalking ? findCorner(history, stepOrigin, point) : null;
-  if (!corner) {
-    return appendStep(trace, stepOrigin, point);
-  }
-  const cornerPoint = createTracePoint(trace, corner);
-  return [
-    ...appendStep(trace, stepOrigin, cornerPoint),
-    ...appendStep(trace, cornerPoint, point),
-  ];
+  const isWholeStep =
+    computeDistanceM(origin, smoothed) >=
+    computeMinStepM(trace, origin, sample);
+  return isWholeStep ? advanceTrace(trace, origin, sample, history) : [];
 }
 
-/** Ends the current segment, and returns the partial step up to `lastSample` if the walker was moving. */
+/** Ends the current segment, and returns the points of its last, partial step. */
 export function closeSegment(
   trace: Trace,
-  lastSample: MotionSample | undefined,
+  history: MotionSample[],
 ): TracePoint[] {
   const origin = trace.stepOrigin;
-  const point = lastSample && createTracePoint(trace, lastSample);
-  const hasPartialStep =
-    origin &&
-    point &&
-    checkIsSegmentOpen(trace, origin) &&
-    point.timestampMs > origin.timestampMs &&
-    !checkIsDrifting(trace, point);
-  const points = hasPartialStep ? appendStep(trace, origin, point) : [];
+  const points: TracePoint[] = [];
+  if (origin && checkIsSegmentOpen(trace, origin)) {
+    const end = findSegmentEnd(trace, origin, history);
+    if (end.smoothed.timestampMs > origin.timestampMs) {
+      points.push(...advanceTrace(trace, origin, end, history));
+    }
+  }
   trace.stepOrigin = null;
+  trace.previousOrigin = null;
+  trace.recentPositions = [];
   return points;
 }
 
@@ -193,21 +195,4 @@ export function markEmptyTrace(
   }
   trace.lastPoint = createTracePoint(trace, lastSample);
   return [trace.lastPoint];
-}
-
-/** The speed while moving over the last 10 minutes, or the default with too little history. */
-export function computeAverageSpeedMps(trace: Trace, nowMs: number): number {
-  const start = trace.recentTotals.find(
-    ({ timestampMs }) => nowMs - timestampMs <= AVERAGE_SPEED_WINDOW_MS,
-  );
-  if (
-    !start ||
-    trace.distanceM - start.distanceM < MIN_AVERAGE_SPEED_DISTANCE_M
-  ) {
-    return DEFAULT_WALKING_SPEED_MPS;
-  }
-  return (
-    ((trace.distanceM - start.distanceM) * 1000) /
-    (trace.movingMs - start.movingMs)
-  );
 }

@@ -1,5 +1,5 @@
 import { toGridCoordinate } from 'test/simulatedWalks';
-import { computeDistanceAtTimeM, computeSplits } from './traceSplits';
+import { computeDistancesAtTimesM, computeSplits } from './traceSplits';
 
 function createPoint(eastM: number, seconds: number, segmentIndex = 0) {
   return {
@@ -11,8 +11,11 @@ function createPoint(eastM: number, seconds: number, segmentIndex = 0) {
   };
 }
 
-function getSplitSeconds(points: ReturnType<typeof createPoint>[]) {
-  return computeSplits(points, 1000).map((split) =>
+function getSplitSeconds(
+  points: ReturnType<typeof createPoint>[],
+  distanceM: number,
+) {
+  return computeSplits({ points, distanceM }, 1000).map((split) =>
     Math.round(split.movingMs / 1000),
   );
 }
@@ -23,13 +26,13 @@ it('divides a step that crosses a split boundary', () => {
     createPoint(800, 800),
     createPoint(1600, 1200),
   ];
-  expect(getSplitSeconds(points)).toEqual([900, 300]);
+  expect(getSplitSeconds(points, 1600)).toEqual([900, 300]);
 });
 
 it('omits a last split under a tenth of the length', () => {
-  expect(getSplitSeconds([createPoint(0, 0), createPoint(1050, 1050)])).toEqual(
-    [1000],
-  );
+  expect(
+    getSplitSeconds([createPoint(0, 0), createPoint(1050, 1050)], 1050),
+  ).toEqual([1000]);
 });
 
 it('excludes the time between segments', () => {
@@ -39,7 +42,12 @@ it('excludes the time between segments', () => {
     createPoint(3000, 2000, 1),
     createPoint(3520, 2520, 1),
   ];
-  expect(getSplitSeconds(points)).toEqual([1000]);
+  expect(getSplitSeconds(points, 1020)).toEqual([1000]);
+});
+
+it('divides the recorded distance where the line is shorter', () => {
+  const points = [createPoint(0, 0), createPoint(1480, 1500)];
+  expect(getSplitSeconds(points, 1500)).toEqual([1000, 500]);
 });
 
 it('finds the distance walked at a time', () => {
@@ -48,5 +56,7 @@ it('finds the distance walked at a time', () => {
     createPoint(300, 300),
     createPoint(900, 900),
   ];
-  expect(computeDistanceAtTimeM(points, 310_000)).toBeCloseTo(300);
+  expect(
+    computeDistancesAtTimesM({ points, distanceM: 900 }, [310_000]),
+  ).toEqual([expect.closeTo(300)]);
 });

@@ -3,15 +3,37 @@ import { measureStep, type TracePoint, type TraceTotals } from './traceStep';
 /** A shorter remainder has no meaningful pace. */
 const MIN_LAST_SPLIT_FRACTION = 0.1;
 
+export interface MeasuredTrace {
+  points: readonly TracePoint[];
+  /** As recorded. It differs a little from the length of the line, which smoothing rounds. */
+  distanceM: number;
+}
+
+/** Returns the step to each point after the first, scaled to add up to `distanceM`. */
+function measureSteps({ points, distanceM }: MeasuredTrace): TraceTotals[] {
+  const steps = points
+    .slice(1)
+    .map((point, index) => measureStep(points[index], point));
+  const lineLengthM = sumDistancesM(steps);
+  const scale = lineLengthM > 0 ? distanceM / lineLengthM : 0;
+  return steps.map((step) => ({
+    distanceM: step.distanceM * scale,
+    movingMs: step.movingMs,
+  }));
+}
+
+function sumDistancesM(steps: TraceTotals[]): number {
+  return steps.reduce((sum, step) => sum + step.distanceM, 0);
+}
+
 /** Divides a trace into parts of `splitLengthM`; the last may be shorter. */
 export function computeSplits(
-  points: readonly TracePoint[],
+  trace: MeasuredTrace,
   splitLengthM: number,
 ): TraceTotals[] {
   const splits: TraceTotals[] = [];
   let current = { distanceM: 0, movingMs: 0 };
-  for (let index = 1; index < points.length; index += 1) {
-    const step = measureStep(points[index - 1], points[index]);
+  for (const step of measureSteps(trace)) {
     current.distanceM += step.distanceM;
     current.movingMs += step.movingMs;
     while (current.distanceM >= splitLengthM) {
@@ -29,15 +51,17 @@ export function computeSplits(
     : splits;
 }
 
-export function computeDistanceAtTimeM(
-  points: readonly TracePoint[],
-  timestampMs: number,
-): number {
-  let distanceM = 0;
-  for (let index = 1; index < points.length; index += 1) {
-    if (points[index].timestampMs <= timestampMs) {
-      distanceM += measureStep(points[index - 1], points[index]).distanceM;
-    }
-  }
-  return distanceM;
+/** Returns the distance walked up to each of `timestampsMs`. */
+export function computeDistancesAtTimesM(
+  trace: MeasuredTrace,
+  timestampsMs: number[],
+): number[] {
+  const steps = measureSteps(trace);
+  return timestampsMs.map((timestampMs) =>
+    sumDistancesM(
+      steps.filter(
+        (_, index) => trace.points[index + 1].timestampMs <= timestampMs,
+      ),
+    ),
+  );
 }

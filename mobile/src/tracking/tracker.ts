@@ -26,7 +26,7 @@ export interface Tracker {
   guidance: Guidance;
 }
 
-export interface TrackerUpdate {
+interface TrackerUpdate {
   points: TracePoint[];
   cues: Cue[];
 }

@@ -1,11 +1,11 @@
 import type { RecordingMode } from 'types/domain';
 import type { Coordinate } from 'types/geo';
+import { computeAverageSpeedMps } from './averageSpeed';
 import { selectCourse, type Courses, type Turn } from './course';
 import { findNextTurn } from './guidance';
 import { computeSmoothedSpeedMps } from './motion';
 import { getElapsedMs, type Recorder, type RecorderState } from './recorder';
 import { findSegmentIndex } from './routeLine';
-import { computeAverageSpeedMps } from './trace';
 import type { Tracker } from './tracker';
 
 const SIGNAL_TIMEOUT_MS = 20_000;

@@ -5,21 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { useFormat } from 'hooks/common/useFormat';
 import { CORNER, SPACE, useStyles, type Palette } from 'theme';
-import { computeSplits } from 'tracking/traceSplits';
+import { computeSplits, type MeasuredTrace } from 'tracking/traceSplits';
 import { joinQuantity, KM_PER_UNIT } from 'utils/format';
-import { computePaceSecondsPerKm, type TracePoint } from 'tracking/traceStep';
+import { computePaceSecondsPerKm } from 'tracking/traceStep';
 
 /** A bar's length is its speed relative to the fastest split. A single split has nothing to compare. */
 export function PaceSplits({
-  points,
+  trace,
 }: {
-  points: TracePoint[];
+  trace: MeasuredTrace;
 }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const { units, formatDistance, formatPace } = useFormat();
   const splitLengthM = KM_PER_UNIT[units] * 1000;
-  const splits = computeSplits(points, splitLengthM);
+  const splits = computeSplits(trace, splitLengthM);
   if (splits.length < 2) return null;
 
   const paces = splits.map(computePaceSecondsPerKm);

@@ -8,7 +8,7 @@ import { MetricRow } from 'components/ui/MetricRow';
 import { useFormat } from 'hooks/common/useFormat';
 import { SPACE } from 'theme';
 import { toTracePoint } from 'tracking/recordingPoints';
-import { computeDistanceAtTimeM } from 'tracking/traceSplits';
+import { computeDistancesAtTimesM } from 'tracking/traceSplits';
 import type { Note } from 'types/domain';
 import type { RecordingWithPoints } from 'types/library';
 import { formatDuration, formatDurationText, joinQuantity } from 'utils/format';
@@ -32,17 +32,26 @@ export function WalkReport({
   const { t } = useTranslation();
   const { formatDistance, formatSpeed } = useFormat();
   const { startedAt, endedAt, distanceKm, movingSeconds, notes } = recording;
-  const points = useMemo(
-    () => recording.points.map(toTracePoint),
-    [recording.points],
+  const trace = useMemo(
+    () => ({
+      points: recording.points.map(toTracePoint),
+      distanceM: distanceKm * 1000,
+    }),
+    [recording.points, distanceKm],
+  );
+  const noteDistancesM = computeDistancesAtTimesM(
+    trace,
+    notes.map((note) => Date.parse(note.createdAt)),
   );
   const totalMs = Date.parse(endedAt ?? startedAt) - Date.parse(startedAt);
   const stopMinutes = totalMs / 60_000 - movingSeconds / 60;
   const speedKmh = movingSeconds > 0 ? (distanceKm * 3600) / movingSeconds : 0;
 
-  function describeNoteDistance({ lat, createdAt }: Note): string | null {
-    if (lat === null || points.length < 2) return null;
-    const distanceM = computeDistanceAtTimeM(points, Date.parse(createdAt));
+  function describeNoteDistance(
+    { lat }: Note,
+    distanceM: number,
+  ): string | null {
+    if (lat === null || trace.points.length < 2) return null;
     return joinQuantity(formatDistance(distanceM / 1000));
   }
 
@@ -78,14 +87,14 @@ export function WalkReport({
           })}
         </AppText>
       )}
-      <PaceSplits points={points} />
+      <PaceSplits trace={trace} />
       {notes.length > 0 && (
         <View style={styles.notes}>
-          {notes.map((note) => (
+          {notes.map((note, index) => (
             <NoteRow
               key={note.id}
               text={note.text}
-              distanceText={describeNoteDistance(note)}
+              distanceText={describeNoteDistance(note, noteDistancesM[index])}
               onPress={onNotePress && (() => onNotePress(note))}
             />
           ))}

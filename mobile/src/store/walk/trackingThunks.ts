@@ -27,7 +27,11 @@ import {
   showLiveActivity,
   syncDeviceServices,
 } from './walkOutputs';
-import { walkEnded, type UnsavedWalk } from './walkSlice';
+import {
+  selectHasUpdatesFailed,
+  walkEnded,
+  type UnsavedWalk,
+} from './walkSlice';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -39,12 +43,21 @@ export function enqueueThunk<Result>(
     walkRuntime.enqueueTask(() => dispatch(thunk));
 }
 
+function handleTick(): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(receiveFixes([]));
+    // Android's quick settings turn location on without any event for the app.
+    if (selectHasUpdatesFailed(getState()))
+      await dispatch(syncDeviceServices());
+  };
+}
+
 function setLiveWalk(walk: LiveWalk | null): AppThunk<void> {
   return (dispatch, _getState, { walkRuntime }) => {
     walkRuntime.walk = walk;
     clearInterval(walkRuntime.tickTimer);
     walkRuntime.tickTimer = walk
-      ? setInterval(() => dispatch(receiveFixes([])), TICK_INTERVAL_MS)
+      ? setInterval(() => dispatch(handleTick()), TICK_INTERVAL_MS)
       : undefined;
     dispatch(publishWalk());
   };
@@ -82,6 +95,7 @@ function applyFixes(fixes: LocationFix[]): AppThunk {
     if (!walk) return;
     const { tracker } = walk;
     const previousState = tracker.recorder.state;
+    const previousFixMs = tracker.recorder.filter.lastTimestampMs;
     const nowMs = services.clock.getNowMs();
     const { points, cues } = trackFixes(tracker, walk.courses, fixes, nowMs);
     appendPoints(walk, points);
@@ -99,14 +113,16 @@ function applyFixes(fixes: LocationFix[]): AppThunk {
     dispatch(publishWalk());
     dispatch(playCues(cues));
     dispatch(showLiveActivity('updateActivity'));
-    const hasStateChanged = tracker.recorder.state !== previousState;
-    if (hasStateChanged || points.length > 0 || cues.length > 0) {
+    const { state, filter } = tracker.recorder;
+    const hasRecordedFix =
+      state === 'recording' && filter.lastTimestampMs !== previousFixMs;
+    if (hasRecordedFix || state !== previousState) {
       await dispatch(persistWalk(walk));
     }
   };
 }
 
-/** Resolves once the new points are in the database. An empty batch evaluates the timeouts. */
+/** Resolves once the accepted fixes are in the database. An empty batch evaluates the timeouts. */
 export function receiveFixes(fixes: LocationFix[]): AppThunk {
   return enqueueThunk(applyFixes(fixes));
 }

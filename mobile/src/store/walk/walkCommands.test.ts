@@ -180,6 +180,18 @@ describe('T12: recovery', () => {
     expect(relaunchedApp.getWalk()).toEqual(app.getWalk());
   });
 
+  it.each([1, 4, 9, 30, 33, 36])(
+    'loses no fix when the process is killed after %i m',
+    async (distanceM) => {
+      const app = await startRecording();
+      await app.walk(`0,0 ${distanceM},0`);
+
+      const relaunchedApp = await relaunchWalkApp(app.services);
+
+      expect(relaunchedApp.getWalk()).toEqual(app.getWalk());
+    },
+  );
+
   it('restarts the location updates', async () => {
     const { services } = await startRecording();
     await relaunchWalkApp(services);

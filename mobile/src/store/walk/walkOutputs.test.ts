@@ -88,17 +88,30 @@ describe('live activity', () => {
 });
 
 describe('location updates that fail to start', () => {
-  it('are reported, and retried on return to the app', async () => {
+  async function startWithFailure() {
     const app = await signInWalkApp();
     app.services.locationProvider.startUpdates.mockRejectedValueOnce(
       new Error('Disabled'),
     );
     await app.dispatch(startWalk(null));
-    expect(app.store.getState().walk.hasUpdatesFailed).toBe(true);
+    return app;
+  }
 
+  it('are reported', async () => {
+    const { store } = await startWithFailure();
+    expect(store.getState().walk.hasUpdatesFailed).toBe(true);
+  });
+
+  it('are retried on return to the app', async () => {
+    const app = await startWithFailure();
     app.dispatch(appForegrounded());
     await flushTasks();
+    expect(app.store.getState().walk.hasUpdatesFailed).toBe(false);
+  });
 
+  it('are retried at the next tick', async () => {
+    const app = await startWithFailure();
+    await app.runTick();
     expect(app.store.getState().walk.hasUpdatesFailed).toBe(false);
   });
 });

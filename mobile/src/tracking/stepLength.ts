@@ -1,0 +1,96 @@
+import type { Coordinate } from 'types/geo';
+import { computeDistanceM } from 'utils/geo';
+import type { MotionSample, TimedPosition } from './motion';
+import { DEFAULT_WALKING_SPEED_MPS } from './traceStep';
+
+export const MIN_STEP_M = 10;
+
+/** Noise makes detours of up to this many standard deviations. */
+const MAX_NOISE_DETOUR_FACTOR = 3.5;
+const MIN_CORNER_DETOUR_M = 1;
+
+// Fitted to simulated walks. `npm run benchmark:tracking` shows the effect of a change.
+const TURN_LOSS_PER_DETOUR = 0.7;
+/** What smoothing removes from a U-turn. */
+const MAX_TURN_LOSS_M = 6;
+/** Longer steps make a longer detour of the same turn, which loses no more. */
+const MAX_TURN_LENGTH_M = 24;
+const TURN_LOSS_SPEED_EXPONENT = 1.5;
+const MAX_RELATIVE_SPEED = 1.2;
+/** Noise lengthens a step by its variance over the step's length, and the turn correction by as much again. */
+const NOISE_GAIN_FACTOR = 2;
+
+interface Step {
+  /** Where the step before started. Null at the start of a segment. */
+  previous: Coordinate | null;
+  from: Coordinate;
+  to: Coordinate;
+  /** The standard deviation of these positions on each axis. */
+  noiseM: number;
+  speedMps: number;
+}
+
+/** Returns how much longer the way through `via` is than the straight line. */
+function computeDetourM(
+  from: Coordinate,
+  via: Coordinate,
+  to: Coordinate,
+): number {
+  return (
+    computeDistanceM(from, via) +
+    computeDistanceM(via, to) -
+    computeDistanceM(from, to)
+  );
+}
+
+/** Returns the sample that the straight step from `origin` to `end` would cut off most, if it is a corner. */
+export function findCorner(
+  history: MotionSample[],
+  origin: TimedPosition,
+  { smoothed: end, noiseM }: MotionSample,
+): MotionSample | null {
+  let corner: MotionSample | null = null;
+  let maxDetourM = Math.max(
+    MAX_NOISE_DETOUR_FACTOR * noiseM,
+    MIN_CORNER_DETOUR_M,
+  );
+  for (const sample of history) {
+    const { smoothed } = sample;
+    const isWithinStep =
+      smoothed.timestampMs > origin.timestampMs &&
+      smoothed.timestampMs < end.timestampMs;
+    const detourM = computeDetourM(origin, smoothed, end);
+    if (isWithinStep && detourM > maxDetourM) {
+      corner = sample;
+      maxDetourM = detourM;
+    }
+  }
+  return corner;
+}
+
+/** Returns the length that smoothing cut from the turn at `from`. It cuts less from a slow walk. */
+function estimateTurnLossM({ previous, from, to, speedMps }: Step): number {
+  if (!previous) {
+    return 0;
+  }
+  const stepsM = computeDistanceM(previous, from) + computeDistanceM(from, to);
+  const detourM =
+    computeDetourM(previous, from, to) *
+    Math.min(MAX_TURN_LENGTH_M / stepsM, 1);
+  const relativeSpeed = Math.min(
+    speedMps / DEFAULT_WALKING_SPEED_MPS,
+    MAX_RELATIVE_SPEED,
+  );
+  return (
+    Math.min(TURN_LOSS_PER_DETOUR * detourM, MAX_TURN_LOSS_M) *
+    relativeSpeed ** TURN_LOSS_SPEED_EXPONENT
+  );
+}
+
+/** Returns the distance walked: the straight step, plus what turning took from it, less what noise added. */
+export function estimateStepLengthM(step: Step): number {
+  const straightM = computeDistanceM(step.from, step.to);
+  const noiseGainM =
+    (NOISE_GAIN_FACTOR * step.noiseM ** 2) / Math.max(straightM, MIN_STEP_M);
+  return Math.max(straightM + estimateTurnLossM(step) - noiseGainM, 0);
+}
