@@ -24,7 +24,7 @@ interface StoreSubscription {
   currentPeriodEnd: string;
 }
 
-const STORAGE_KEY = 'dev.fakeBilling';
+const PURCHASE_KEY = 'dev.fakeBilling';
 
 const PLANS: Plan[] = [
   {
@@ -137,7 +137,7 @@ export class FakeBilling implements Billing {
 
   /** Switches to a store account that has bought nothing. */
   resetStoreAccount(): Promise<void> {
-    return this.services.settingsStorage.removeItem(STORAGE_KEY);
+    return this.services.settingsStorage.removeItem(PURCHASE_KEY);
   }
 
   private computePeriodEnd(period: SubscriptionPeriod): string {
@@ -172,7 +172,7 @@ export class FakeBilling implements Billing {
   }
 
   private async readSubscription(): Promise<StoreSubscription | null> {
-    const json = await this.services.settingsStorage.getItem(STORAGE_KEY);
+    const json = await this.services.settingsStorage.getItem(PURCHASE_KEY);
     return json === null ? null : JSON.parse(json);
   }
 
@@ -180,7 +180,7 @@ export class FakeBilling implements Billing {
     subscription: StoreSubscription,
   ): Promise<Purchase> {
     const json = JSON.stringify(subscription);
-    await this.services.settingsStorage.setItem(STORAGE_KEY, json);
+    await this.services.settingsStorage.setItem(PURCHASE_KEY, json);
     return createPurchase(subscription);
   }
 }

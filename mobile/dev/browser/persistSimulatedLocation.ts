@@ -4,7 +4,7 @@ import type {
   SimulatedPermission,
 } from '../location/locationSimulator';
 
-const STORAGE_KEY = 'dev.simulatedLocation';
+const LOCATION_KEY = 'dev.simulatedLocation';
 
 interface StoredLocation {
   permission: SimulatedPermission;
@@ -13,7 +13,7 @@ interface StoredLocation {
 
 /** A phone keeps its permission and position when the app restarts, so a page reload does too. */
 export function persistSimulatedLocation(simulator: LocationSimulator): void {
-  const json = localStorage.getItem(STORAGE_KEY);
+  const json = localStorage.getItem(LOCATION_KEY);
   if (json) {
     const { permission, position }: StoredLocation = JSON.parse(json);
     simulator.setPermission(permission);
@@ -29,6 +29,6 @@ export function persistSimulatedLocation(simulator: LocationSimulator): void {
         access === 'whileUsing' && !isPrecise ? 'approximate' : access,
       position: simulator.walker.getPosition(),
     };
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(location));
+    localStorage.setItem(LOCATION_KEY, JSON.stringify(location));
   });
 }

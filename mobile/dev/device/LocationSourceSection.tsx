@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 
 import { PanelButton, PanelSection } from '../panel/PanelSection';
 
-const STORAGE_KEY = 'dev.isLocationSimulated';
+const LOCATION_SOURCE_KEY = 'dev.isLocationSimulated';
 
 export function checkIsLocationSimulated(): boolean {
-  return localStorage.getItem(STORAGE_KEY) === 'true';
+  return localStorage.getItem(LOCATION_SOURCE_KEY) === 'true';
 }
 
 /** Services are fixed at launch, so a change reloads the app. */
 function selectLocationSource(isSimulated: boolean): Promise<void> {
-  localStorage.setItem(STORAGE_KEY, String(isSimulated));
+  localStorage.setItem(LOCATION_SOURCE_KEY, String(isSimulated));
   return reloadAppAsync();
 }
 

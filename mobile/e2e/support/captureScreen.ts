@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import type { AppDriver } from './AppDriver';
 import { SMALL_PHONE, STANDARD_PHONE } from './devices';
 
-/** Ordered so that each step changes one thing, and the last restores the default. */
+/** Ordered so that each step changes one setting, and the last restores the default. */
 const VARIANTS = [
   { device: STANDARD_PHONE, colorScheme: 'dark' },
   { device: SMALL_PHONE, colorScheme: 'dark' },

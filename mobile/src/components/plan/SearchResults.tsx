@@ -10,8 +10,8 @@ import type { IconName } from 'types/common';
 import type { Place } from 'types/domain';
 import { joinQuantity } from 'utils/format';
 import { computeDistanceM } from 'utils/geo';
-import { PlaceList } from './PlaceList';
-import { PlaceRow } from './PlaceRow';
+import { StartOptionList } from './StartOptionList';
+import { StartOptionRow } from './StartOptionRow';
 
 const KIND_ICONS: Record<Place['kind'], IconName> = {
   poi: 'location',
@@ -47,11 +47,11 @@ export function SearchResults({ places, onChoose }: Props): ReactElement {
   }
 
   return (
-    <PlaceList>
+    <StartOptionList>
       {places.map((place) => {
         const { name, lat, lon, category, kind } = place;
         return (
-          <PlaceRow
+          <StartOptionRow
             key={`${kind}/${name}/${lat}/${lon}`}
             icon={category ? CATEGORY_ICONS[category] : KIND_ICONS[kind]}
             colour={category ?? 'secondaryText'}
@@ -62,6 +62,6 @@ export function SearchResults({ places, onChoose }: Props): ReactElement {
           />
         );
       })}
-    </PlaceList>
+    </StartOptionList>
   );
 }

@@ -8,8 +8,8 @@ import { useCurrentLocation } from 'hooks/plan/useCurrentLocation';
 import type { ManualStart } from 'store/plan/planSlice';
 import { SPACE } from 'theme';
 import { LocationRefusalDialog } from './LocationRefusalDialog';
-import { PlaceList } from './PlaceList';
-import { PlaceRow } from './PlaceRow';
+import { StartOptionList } from './StartOptionList';
+import { StartOptionRow } from './StartOptionRow';
 
 interface Props {
   /** Receives null for the device's position. */
@@ -28,15 +28,15 @@ export function StartShortcuts({ onChoose }: Props): ReactElement {
 
   return (
     <>
-      <PlaceList>
-        <PlaceRow
+      <StartOptionList>
+        <StartOptionRow
           icon='locate'
           colour='trace'
           name={t('home.currentLocation')}
           detail={t('startSearch.currentLocationDetail')}
           onPress={chooseCurrentLocation}
         />
-      </PlaceList>
+      </StartOptionList>
       {regions.length > 0 && (
         <>
           <AppText
@@ -47,9 +47,9 @@ export function StartShortcuts({ onChoose }: Props): ReactElement {
           >
             {t('startSearch.coveredAreas')}
           </AppText>
-          <PlaceList>
+          <StartOptionList>
             {regions.map(({ id, name, centre }) => (
-              <PlaceRow
+              <StartOptionRow
                 key={id}
                 icon='map'
                 name={name}
@@ -57,7 +57,7 @@ export function StartShortcuts({ onChoose }: Props): ReactElement {
                 onPress={() => onChoose({ ...centre, name })}
               />
             ))}
-          </PlaceList>
+          </StartOptionList>
         </>
       )}
       <AppText variant='detail' colour='secondaryText' style={styles.caption}>

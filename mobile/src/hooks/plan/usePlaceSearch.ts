@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useDebouncedValue } from 'hooks/common/useDebouncedValue';
+import { useDelayedValue } from 'hooks/common/useDelayedValue';
 import { useAppSelector } from 'hooks/common/useStore';
 import { getFailureCode } from 'store/api/apiFailure';
 import { getFailureMessage } from 'store/api/failureMessage';
@@ -28,7 +28,7 @@ export function usePlaceSearch(): PlaceSearch {
   const [text, setText] = useState('');
   const start = useAppSelector(selectStart);
   const typedQuery = normaliseLine(text);
-  const query = useDebouncedValue(typedQuery, DEBOUNCE_DELAY_MS);
+  const query = useDelayedValue(typedQuery, DEBOUNCE_DELAY_MS);
   const { data, error, isFetching, refetch } = useSearchPlacesQuery(
     { q: query, lat: start?.lat, lon: start?.lon },
     { skip: query === '' },

@@ -1,7 +1,7 @@
 import { create, type AxiosInstance } from 'axios';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+const HTTP_TIMEOUT_MS = 10_000;
 
 export function createHttpClient(apiUrl: string): AxiosInstance {
-  return create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  return create({ baseURL: apiUrl, timeout: HTTP_TIMEOUT_MS });
 }

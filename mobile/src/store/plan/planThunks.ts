@@ -19,7 +19,7 @@ import {
   type PlanOptions,
 } from './planSlice';
 
-type RouteRequest = Pick<
+type GenerationOptions = Pick<
   Route,
   'start' | 'requestedKm' | 'loop' | 'categories'
 >;
@@ -40,7 +40,7 @@ export function restorePlan(userId: string): AppThunk {
   };
 }
 
-function requestRoute(request: RouteRequest): GenerationThunk {
+function requestRoute(request: GenerationOptions): GenerationThunk {
   return async (dispatch, getState) => {
     if (selectIsGenerating(getState())) return false;
     if (!selectIsOnline(getState())) {

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from 'services/storage/keyValueStorage';
 import { createTaskQueue } from 'utils/taskQueue';
 
-const STORAGE_KEY = 'purchaseClaims';
+const CLAIMS_KEY = 'purchaseClaims';
 
 interface StoredClaims {
   /** Users who opened the payment sheet and have neither cancelled nor received a purchase. */
@@ -42,11 +42,11 @@ export function createPurchaseClaims(storage: KeyValueStorage): PurchaseClaims {
   ): Promise<Result> {
     return enqueueTask(async () => {
       const json =
-        (await storage.getItem(STORAGE_KEY)) ?? JSON.stringify(NO_CLAIMS);
+        (await storage.getItem(CLAIMS_KEY)) ?? JSON.stringify(NO_CLAIMS);
       const claims: StoredClaims = JSON.parse(json);
       const result = mutateClaims(claims);
       const newJson = JSON.stringify(claims);
-      if (newJson !== json) await storage.setItem(STORAGE_KEY, newJson);
+      if (newJson !== json) await storage.setItem(CLAIMS_KEY, newJson);
       return result;
     });
   }

@@ -5,7 +5,11 @@ const DOT_SPACING_RADII = 4.6;
 /** A path that lies on the ground looks wider than it is deep. */
 const FORESHORTENING = 0.42;
 
-function interpolate(from: number, to: number, fraction: number): number {
+function interpolateLinearly(
+  from: number,
+  to: number,
+  fraction: number,
+): number {
   return from + (to - from) * fraction;
 }
 
@@ -42,7 +46,11 @@ export function drawDottedTrail(
     const [previousX, previousY] = samples[Math.max(index - 1, 0)];
     distanceToNextDot -= Math.hypot(x - previousX, y - previousY);
     if (distanceToNextDot <= 0) {
-      const radius = interpolate(nearRadius, farRadius, index / samples.length);
+      const radius = interpolateLinearly(
+        nearRadius,
+        farRadius,
+        index / samples.length,
+      );
       dots.push(drawCircle([x, y], radius, colour));
       distanceToNextDot += radius * DOT_SPACING_RADII;
     }

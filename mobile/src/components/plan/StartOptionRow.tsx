@@ -16,7 +16,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function PlaceRow({
+export function StartOptionRow({
   icon,
   colour,
   name,
