@@ -41,6 +41,7 @@ def upgrade() -> None:
         sa.Column("verified_email", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("change_counter", sa.BigInteger(), nullable=False),
+        sa.Column("sync_epoch", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("verified_email", name=op.f("uq_users_verified_email")),
     )

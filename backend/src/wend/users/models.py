@@ -29,7 +29,7 @@ class UserRow(Base):
     verified_email: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[datetime]
     change_counter: Mapped[int] = mapped_column(BigInteger, default=0)
-    sync_epoch: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    sync_epoch: Mapped[int] = mapped_column(BigInteger, default=0)
 
 
 class PreferencesRow(Base):
