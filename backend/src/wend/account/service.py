@@ -33,12 +33,13 @@ def get_user(user_id: UUID) -> User:
 
 def delete_account(user_id: UUID) -> None:
     """Delete the user's rows, and in the same transaction record what is left to purge."""
-    begin_user_write(user_id)
     user = get_user_row(user_id)
+    # Sign-in locks the code and then the user. The opposite order would deadlock on PostgreSQL.
+    db.session.execute(delete(SignInCodeRow).filter_by(email=user.verified_email))
+    begin_user_write(user_id)
     mark_account_deleted(user_id)
     schedule_apple_revocations(user_id)
     schedule_file_deletion(get_user_key_prefix(user_id))
-    db.session.execute(delete(SignInCodeRow).filter_by(email=user.verified_email))
     db.session.delete(user)
     db.session.commit()
     publish_event(user_id, Event.USER)

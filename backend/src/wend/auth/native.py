@@ -19,7 +19,7 @@ from wend.services.identity import (
     ProviderUnavailableError,
     VerifiedIdentity,
 )
-from wend.users.service import create_unverified_user, find_or_create_user
+from wend.users.service import begin_user_write, create_unverified_user, find_or_create_user
 
 logger = logging.getLogger(__name__)
 
@@ -64,6 +64,7 @@ def _find_or_create_identity(
 ) -> NativeIdentityRow:
     key = (provider, identity.subject)
     if row := db.session.get(NativeIdentityRow, key):
+        begin_user_write(row.user_id)
         return row
     user_id = _resolve_user(identity)
     row = NativeIdentityRow(provider=provider, subject=identity.subject, user_id=user_id)

@@ -40,8 +40,6 @@ def refresh_session(refresh_token: str) -> TokenPair:
     claims = decode_token(refresh_token, TokenType.REFRESH)
     if claims is None:
         raise RequestError(ErrorCode.UNAUTHORIZED, "refreshToken is invalid or expired.")
-    if db.session.get(DeletedAccountRow, compute_keyed_hash(str(claims.user_id))):
-        raise RequestError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
     session = db.session.scalar(
         update(SessionRow)
         .where(SessionRow.id == claims.session_id, SessionRow.generation <= claims.generation + 1)
@@ -52,6 +50,8 @@ def refresh_session(refresh_token: str) -> TokenPair:
         .returning(SessionRow)
     )
     if session is None:
+        if db.session.get(DeletedAccountRow, compute_keyed_hash(str(claims.user_id))):
+            raise RequestError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
         end_session(refresh_token)
         raise RequestError(ErrorCode.UNAUTHORIZED, "The session of refreshToken has ended.")
     db.session.commit()

@@ -1,7 +1,7 @@
 import time
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, update
 
 from wend.core.database import create_insert, db
 from wend.core.errors import ErrorCode, RequestError
@@ -17,7 +17,8 @@ _INCREMENT_COUNTER = (
 
 
 def find_or_create_user(verified_email: str) -> UUID:
-    db.session.execute(
+    """Return the id of the address's account, whose row stays locked until the transaction ends."""
+    return db.session.scalars(
         create_insert(UserRow)
         .values(
             id=uuid4(),
@@ -25,9 +26,11 @@ def find_or_create_user(verified_email: str) -> UUID:
             verified_email=verified_email,
             created_at=get_current_time(),
         )
-        .on_conflict_do_nothing()
-    )
-    return db.session.scalars(select(UserRow.id).filter_by(verified_email=verified_email)).one()
+        .on_conflict_do_update(
+            index_elements=["verified_email"], set_={"verified_email": verified_email}
+        )
+        .returning(UserRow.id)
+    ).one()
 
 
 def create_unverified_user(email: str) -> UUID:
