@@ -94,3 +94,19 @@ def test_product_allows_no_browser_origin(guest):
     response = guest.get("/health", headers={"Origin": "http://localhost:8081"})
 
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_socket_libraries_log_no_exception_message():
+    script = """
+import logging
+from wend.production import create_production_app
+
+create_production_app()
+for name in ("engineio.server", "socketio.server"):
+    logging.getLogger(name).error("Handler failed", exc_info=ValueError("60.1699"))
+"""
+
+    result = subprocess.run([sys.executable, "-c", script], capture_output=True, timeout=60)
+
+    assert result.stderr.count(b"Handler failed") == 2
+    assert b"60.1699" not in result.stderr

@@ -37,6 +37,9 @@ LOGGING_CONFIG: dict[str, Any] = {
         "wend": {"level": "INFO"},
         "celery": {"level": "INFO"},
         "gunicorn.error": {"level": "INFO", "propagate": True},
+        # Without a level, each of these adds its own handler, which redacts nothing.
+        "engineio.server": {"level": "ERROR"},
+        "socketio.server": {"level": "ERROR"},
     },
 }
 
