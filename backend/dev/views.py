@@ -7,7 +7,7 @@ from apiflask import APIBlueprint
 from dev.basemap import build_basemap
 from dev.identity import DevIdentityProvider
 from dev.inbox import DevInbox
-from wend.auth.email_addresses import normalize_email
+from wend.auth.email_addresses import normalize_typed_email
 from wend.auth.schemas import CodeRequest
 from wend.core.errors import ErrorCode, RequestError
 from wend.core.schemas import Schema
@@ -29,7 +29,7 @@ def create_dev_blueprint(inbox: DevInbox, identity_provider: DevIdentityProvider
     @blueprint.get("/inbox")
     @blueprint.input(CodeRequest, location="query", arg_name="query")
     def get_latest_code(query: CodeRequest) -> dict[str, str]:
-        code = inbox.codes_by_email.get(normalize_email(query.email))
+        code = inbox.codes_by_email.get(normalize_typed_email(query.email))
         if code is None:
             raise RequestError(ErrorCode.NOT_FOUND, f"No code was sent to {query.email}.")
         return {"code": code}
@@ -37,7 +37,7 @@ def create_dev_blueprint(inbox: DevInbox, identity_provider: DevIdentityProvider
     @blueprint.post("/native-token")
     @blueprint.input(NativeTokenRequest, arg_name="body")
     def issue_native_token(body: NativeTokenRequest) -> dict[str, str]:
-        email = normalize_email(body.email)
+        email = normalize_typed_email(body.email)
         return {"idToken": identity_provider.issue_token(body.provider, email, body.nonce)}
 
     @blueprint.get("/basemap")

@@ -160,3 +160,23 @@ def test_failed_delivery_is_reported_and_keeps_the_previous_code(guest, inbox, m
 
     assert get_error(guest.post("/auth/code", {"email": EMAIL})) == (503, "email_unavailable")
     assert guest.verify_code(EMAIL, code).status_code == 200
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["\u202aada@example.com\u202c", "ada@example.com \u200b", "ａｄａ＠example.com"],
+    ids=["direction marks", "zero-width space", "full-width"],
+)
+def test_pasted_or_full_width_address_reaches_its_account(guest, inbox, text):
+    expected_user = guest.sign_in("ada@example.com").get("/me").json
+    guest.post("/auth/code", {"email": text})
+
+    response = guest.verify_code(text, inbox.codes_by_email["ada@example.com"])
+
+    assert guest.use_tokens(response).get("/me").json == expected_user
+
+
+def test_address_with_an_encoded_word_is_refused(guest):
+    response = guest.post("/auth/code", {"email": "=?utf-8?q?bob=40example.org=0A?=@example.com"})
+
+    assert get_error(response) == (422, "invalid_email")

@@ -2,7 +2,7 @@ from apiflask import APIBlueprint
 from flask import request
 
 from wend.auth import codes, native, sessions
-from wend.auth.email_addresses import normalize_email
+from wend.auth.email_addresses import normalize_typed_email
 from wend.auth.hashing import compute_keyed_hash
 from wend.auth.schemas import (
     CodeRequest,
@@ -19,7 +19,7 @@ blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 
 def _get_email_key() -> str:
     """Return the rate-limit key of the validated body's address, which Redis must not hold."""
-    return compute_keyed_hash(normalize_email(request.get_json(force=True)["email"]))
+    return compute_keyed_hash(normalize_typed_email(request.get_json(force=True)["email"]))
 
 
 @blueprint.post("/code")
@@ -29,7 +29,7 @@ def _get_email_key() -> str:
 @limiter.limit(rate_limits.CODES_PER_CLIENT)
 def request_code(body: CodeRequest) -> str:
     """Send a six-digit sign-in code to an e-mail address."""
-    codes.send_code(normalize_email(body.email))
+    codes.send_code(normalize_typed_email(body.email))
     return ""
 
 
@@ -39,7 +39,7 @@ def request_code(body: CodeRequest) -> str:
 @limiter.limit(rate_limits.SIGN_INS_PER_CLIENT)
 def verify_code(body: CodeVerification) -> TokenPair:
     """Sign in with a code, creating the account on first use."""
-    return codes.sign_in_with_code(normalize_email(body.email), body.code)
+    return codes.sign_in_with_code(normalize_typed_email(body.email), body.code)
 
 
 @blueprint.post("/native")
