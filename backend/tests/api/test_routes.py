@@ -164,3 +164,9 @@ def test_return_path_outside_every_region_is_reported(walker):
     body = {"position": {"lat": 0, "lon": 0}, "geometry": [[0, 0.001], [0, 0.002]]}
 
     assert get_error(walker.post("/routes/return-path", body)) == (422, "outside_coverage")
+
+
+def test_return_path_to_a_line_over_a_thousand_kilometres_is_refused(walker):
+    body = {"position": HELSINKI_START, "geometry": [[60.16, 24.93], [60.18, 24.96]] * 200}
+
+    assert list(walker.post("/routes/return-path", body).json["details"]) == ["geometry"]

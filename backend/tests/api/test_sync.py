@@ -97,6 +97,22 @@ def test_deletion_that_is_not_newer_keeps_the_item(collection, offset_ms):
     assert collection.list_items() == [response.json]
 
 
+@pytest.mark.parametrize(("offset_ms", "is_deleted"), [(-1, False), (1, True)])
+def test_deletion_time_may_come_in_the_body(collection, offset_ms, is_deleted):
+    path = f"/{collection.name}/{collection.store_item()['id']}"
+    body = {"updatedAt": create_timestamp(milliseconds=offset_ms)}
+
+    assert collection.client.delete(path, body).json["deleted"] is is_deleted
+
+
+def test_deletion_with_an_invalid_body_is_refused(collection):
+    path = f"/{collection.name}/{collection.store_item()['id']}"
+
+    response = collection.client.delete(path, {"updatedAt": "yesterday"})
+
+    assert get_error(response) == (422, "validation_failed")
+
+
 def test_deletion_without_a_time_beats_a_version_from_a_fast_clock(collection):
     item = collection.create_item(updatedAt=create_timestamp(hours=5))
     collection.put_item(item)

@@ -2,12 +2,12 @@ import numpy as np
 
 from tests.api.support.factories import create_point
 from wend.engine.cells import compute_cells, decode_cells
-from wend.recordings.schemas import RecordingPoint
+from wend.recordings.schemas import RecordingPointInput
 from wend.recordings.walked_cells import encode_walked_cells
 
 
 def compute_walked_cells(points):
-    return decode_cells(encode_walked_cells([RecordingPoint(**point) for point in points]))
+    return decode_cells(encode_walked_cells([RecordingPointInput(**point) for point in points]))
 
 
 def test_gap_between_segments_is_not_walked():

@@ -1,4 +1,4 @@
-"""The bound on a client's `updatedAt`."""
+"""Rules for an `updatedAt` that comes from another clock."""
 
 from datetime import datetime, timedelta
 
@@ -16,3 +16,8 @@ def check_clock_skew(updated_at: datetime, now: datetime) -> None:
             f"updatedAt {format_timestamp(updated_at)} is more than "
             f"{MAX_CLOCK_SKEW_HOURS} hours ahead of the server's clock.",
         )
+
+
+def compute_next_updated_at(previous: datetime, now: datetime) -> datetime:
+    """Return the `updatedAt` of a write that gives none: later than `previous`, so that it wins."""
+    return max(now, previous + timedelta(milliseconds=1))

@@ -1,22 +1,32 @@
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, RootModel
+from pydantic import Field, RootModel, model_validator
 
 from wend.core.schemas import Schema, Text, Timestamp
-from wend.routes.schemas import Route
+from wend.routes.schemas import Route, RouteInput
 from wend.sync.schemas import NotDeleted, Page, Tombstone
 
 
-class FavouriteInput(Schema):
+class FavouriteFields(Schema):
     name: Annotated[Text, Field(min_length=1, max_length=60)]
     saved_at: Timestamp
-    last_walked_at: Timestamp | None
     updated_at: Timestamp
+
+
+class FavouriteInput(FavouriteFields):
+    last_walked_at: Timestamp | None = None
+    route: RouteInput
+
+    @model_validator(mode="after")
+    def complete_route_name(self) -> Self:
+        self.route.name = self.route.name or self.name
+        return self
+
+
+class Favourite(FavouriteFields):
+    last_walked_at: Timestamp | None
     route: Route
-
-
-class Favourite(FavouriteInput):
     id: UUID
     user_id: UUID
     route_id: UUID

@@ -6,6 +6,7 @@ from wend.auth.bearer import bearer_auth, get_current_user_id
 from wend.core.request_bodies import MAX_ROUTE_BODY_BYTES, limit_body_size
 from wend.favourites import service
 from wend.favourites.schemas import FavouriteInput, FavouritePage, FavouriteVersion
+from wend.sync.deletion_time import read_deletion_time
 from wend.sync.schemas import DeletionQuery, PageQuery
 
 blueprint = APIBlueprint("favourites", __name__, url_prefix="/favourites")
@@ -36,4 +37,5 @@ def put_favourite(id: UUID, body: FavouriteInput) -> FavouriteVersion:
 @blueprint.output(FavouriteVersion)
 def delete_favourite(id: UUID, query: DeletionQuery) -> FavouriteVersion:
     """Delete the favourite unless a newer version exists, and return the stored version."""
-    return FavouriteVersion(service.delete_favourite(get_current_user_id(), id, query.updated_at))
+    updated_at = read_deletion_time(query)
+    return FavouriteVersion(service.delete_favourite(get_current_user_id(), id, updated_at))

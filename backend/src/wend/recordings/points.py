@@ -11,18 +11,18 @@ from pydantic_core import from_json
 
 from wend.core.errors import ErrorCode, RequestError
 from wend.files.service import write_provisional_file
-from wend.recordings.schemas import RecordingPoint
+from wend.recordings.schemas import RecordingPointInput
 from wend.services.container import get_services
 from wend.services.storage import StorageError
 
 COMPRESSION_LEVEL = 3
 
-_points_adapter = TypeAdapter(list[RecordingPoint])
+_points_adapter = TypeAdapter(list[RecordingPointInput])
 
 logger = logging.getLogger(__name__)
 
 
-def write_points(user_id: UUID, points: list[RecordingPoint]) -> str:
+def write_points(user_id: UUID, points: list[RecordingPointInput]) -> str:
     """Store `points` as a provisional file, and return its key."""
     content = gzip.compress(_points_adapter.dump_json(points, by_alias=True), COMPRESSION_LEVEL)
     with _translate_storage_errors():

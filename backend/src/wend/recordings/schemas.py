@@ -34,17 +34,32 @@ class RecordingPoint(Schema):
     segment_index: NonNegativeInteger
 
 
-class Note(Schema):
+class RecordingPointInput(RecordingPoint):
+    accuracy_m: Number | None = None
+    segment_index: NonNegativeInteger = 0
+
+
+class NoteFields(Schema):
+    id: UUID
+    text: Annotated[Text, Field(max_length=500)]
+    created_at: Timestamp
+
+
+class Note(NoteFields):
     """A deleted note has empty text and no position."""
 
-    id: UUID
     recording_id: UUID
-    text: Annotated[Text, Field(max_length=500)]
     lat: Latitude | None
     lon: Longitude | None
-    created_at: Timestamp
     updated_at: Timestamp
     deleted_at: Timestamp | None
+
+
+class NoteInput(NoteFields):
+    lat: Latitude | None = None
+    lon: Longitude | None = None
+    updated_at: Timestamp | None = Field(default=None, description="Defaults to the recording's.")
+    deleted_at: Timestamp | None = None
 
     @model_validator(mode="after")
     def check_content(self) -> Self:
@@ -56,23 +71,27 @@ class Note(Schema):
 
 
 class RecordingFields(Schema):
-    route_id: UUID | None
     mode: RecordingMode
     started_at: Timestamp
-    ended_at: Timestamp | None
     distance_km: NonNegativeNumber
     moving_seconds: NonNegativeInteger
     updated_at: Timestamp
-    notes: Annotated[list[Note], Field(max_length=MAX_NOTE_COUNT, fail_fast=True)]
 
 
 class RecordingInput(RecordingFields):
+    route_id: UUID | None = None
+    ended_at: Timestamp | None = None
+    notes: list[NoteInput] = Field(default_factory=list, max_length=MAX_NOTE_COUNT, fail_fast=True)
     points: (
-        Annotated[list[RecordingPoint], Field(max_length=MAX_POINT_COUNT, fail_fast=True)] | None
+        Annotated[list[RecordingPointInput], Field(max_length=MAX_POINT_COUNT, fail_fast=True)]
+        | None
     ) = Field(default=None, description="Required on the first upload, and ignored afterwards.")
 
 
 class Recording(RecordingFields):
+    route_id: UUID | None
+    ended_at: Timestamp | None
+    notes: list[Note]
     id: UUID
     user_id: UUID
     deleted: NotDeleted

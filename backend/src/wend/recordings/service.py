@@ -11,12 +11,7 @@ from wend.files.tasks import purge_files
 from wend.recordings.models import RecordingRow
 from wend.recordings.notes import merge_notes
 from wend.recordings.points import read_points, write_points
-from wend.recordings.schemas import (
-    Note,
-    Recording,
-    RecordingInput,
-    RecordingPage,
-)
+from wend.recordings.schemas import Note, Recording, RecordingInput, RecordingPage
 from wend.recordings.walked_cells import encode_walked_cells
 from wend.services.container import get_current_time
 from wend.sync.collection import SyncedCollection
@@ -84,8 +79,8 @@ def delete_recording(
 def save_recording(
     user_id: UUID, recording_id: UUID, recording: RecordingInput
 ) -> Recording | Tombstone:
-    newest_time = max([recording.updated_at, *(note.updated_at for note in recording.notes)])
-    check_clock_skew(newest_time, get_current_time())
+    note_times = [note.updated_at for note in recording.notes if note.updated_at]
+    check_clock_skew(max([recording.updated_at, *note_times]), get_current_time())
     trace = _upload_trace_if_new(user_id, recording_id, recording)
 
     change_number = begin_user_write(user_id)
@@ -100,7 +95,7 @@ def save_recording(
     if is_newer:
         for name, value in recording.model_dump(exclude={"notes", "points"}).items():
             setattr(row, name, value)
-    has_note_changes = merge_notes(row, recording.notes)
+    has_note_changes = merge_notes(row, recording)
     if not is_newer and not has_note_changes:
         return _convert_row(row)
     row.change_number = change_number

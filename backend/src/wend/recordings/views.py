@@ -12,6 +12,7 @@ from wend.recordings.schemas import (
     RecordingPage,
     RecordingVersion,
 )
+from wend.sync.deletion_time import read_deletion_time
 from wend.sync.schemas import DeletionQuery, PageQuery
 
 blueprint = APIBlueprint("recordings", __name__, url_prefix="/recordings")
@@ -50,4 +51,5 @@ def put_recording(id: UUID, body: RecordingInput) -> RecordingVersion:
 @blueprint.output(RecordingVersion)
 def delete_recording(id: UUID, query: DeletionQuery) -> RecordingVersion:
     """Delete the recording unless a newer version exists, and return the stored version."""
-    return RecordingVersion(service.delete_recording(get_current_user_id(), id, query.updated_at))
+    updated_at = read_deletion_time(query)
+    return RecordingVersion(service.delete_recording(get_current_user_id(), id, updated_at))

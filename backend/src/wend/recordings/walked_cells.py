@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, select
 from wend.core.database import db
 from wend.engine.cells import compute_cells, decode_cells, encode_cells
 from wend.recordings.models import RecordingRow
-from wend.recordings.schemas import RecordingPoint
+from wend.recordings.schemas import RecordingPointInput
 from wend.services.container import get_current_time
 
 WALKED_CELLS_LIFETIME = timedelta(days=30)
@@ -29,7 +29,7 @@ _SELECT_CELLS = (
 )
 
 
-def encode_walked_cells(points: list[RecordingPoint]) -> bytes:
+def encode_walked_cells(points: list[RecordingPointInput]) -> bytes:
     """Return the cells along each segment of `points`. Nothing joins one segment to the next."""
     coordinates = np.array([(point.lat, point.lon) for point in points]).reshape(-1, 2)
     steps = np.minimum(np.linalg.norm(np.diff(coordinates, axis=0), axis=1), MAX_STEP_DEGREES)

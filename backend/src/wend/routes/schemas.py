@@ -1,7 +1,8 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, StrictBool, model_validator
+import numpy as np
+from pydantic import Field, StrictBool, field_validator, model_validator
 
 from wend.core.schemas import (
     Coordinate,
@@ -15,11 +16,14 @@ from wend.core.schemas import (
     Schema,
     Timestamp,
 )
+from wend.engine.geodesy import compute_offsets_m
 from wend.engine.models import InstructionType, WaypointCategory
 from wend.users.schemas import Categories
 
 MIN_REQUESTED_KM = 1
 MAX_REQUESTED_KM = 30
+# The search for a return path slows with the length of the line.
+MAX_LINE_LENGTH_KM = 1_000
 
 Ratio = Annotated[Number, Field(ge=0, le=1)]
 
@@ -40,6 +44,9 @@ class Instruction(Schema):
     previous_street_name: Label | None
 
 
+Instructions = Annotated[list[Instruction], Field(max_length=5_000, fail_fast=True)]
+
+
 class Route(Schema):
     """`greenRatio` and `noveltyRatio` are null for a route made from a recording."""
 
@@ -54,7 +61,7 @@ class Route(Schema):
     categories: Categories
     geometry: Geometry
     waypoints: Annotated[list[Waypoint], Field(max_length=50, fail_fast=True)]
-    instructions: Annotated[list[Instruction], Field(max_length=5_000, fail_fast=True)]
+    instructions: Instructions
     has_preference_match: StrictBool
     green_ratio: Ratio | None
     novelty_ratio: Ratio | None
@@ -70,6 +77,18 @@ class Route(Schema):
         return self
 
 
+class RouteInput(Route):
+    """An uploaded route may omit what only generation provides."""
+
+    user_id: Label = Field(default="", description="Ignored: the route is the caller's.")
+    name: Label = Field(default="", description="Defaults to the favourite's name.")
+    categories: Categories = Field(default_factory=list)
+    instructions: Instructions = Field(default_factory=list)
+    has_preference_match: StrictBool = True
+    green_ratio: Ratio | None = None
+    novelty_ratio: Ratio | None = None
+
+
 class GenerateRouteRequest(Schema):
     start: Coordinate
     requested_km: Annotated[Number, Field(ge=MIN_REQUESTED_KM, le=MAX_REQUESTED_KM)]
@@ -80,6 +99,13 @@ class GenerateRouteRequest(Schema):
 class ReturnPathRequest(Schema):
     position: Coordinate
     geometry: Geometry
+
+    @field_validator("geometry")
+    @classmethod
+    def check_line_length(cls, geometry: Geometry) -> Geometry:
+        if compute_offsets_m(np.array(geometry))[-1] > MAX_LINE_LENGTH_KM * 1000:
+            raise ValueError(f"geometry must be at most {MAX_LINE_LENGTH_KM:,} km long")
+        return geometry
 
 
 class ReturnPath(Schema):

@@ -2,13 +2,13 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from wend.core.clock_skew import check_clock_skew
+from wend.core.clock_skew import check_clock_skew, compute_next_updated_at
 from wend.core.database import db
 from wend.core.events import Event, publish_event
 from wend.services.container import get_current_time
@@ -75,7 +75,7 @@ class SyncedCollection(Generic[RowT, ItemT]):
         change_number = begin_user_write(user_id)
         stored = self.find_version(user_id, item_id)
         if updated_at is None:
-            updated_at = max(now, stored.updated_at + timedelta(milliseconds=1)) if stored else now
+            updated_at = compute_next_updated_at(stored.updated_at, now) if stored else now
         if stored is not None and updated_at <= stored.updated_at:
             return self.convert_version(stored)
 

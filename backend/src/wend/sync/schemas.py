@@ -22,7 +22,9 @@ class PageQuery(Schema):
 
 
 class DeletionQuery(Schema):
-    updated_at: Timestamp | None = Field(default=None, description="Defaults to now.")
+    updated_at: Timestamp | None = Field(
+        default=None, description="May come in a JSON body instead. Defaults to now."
+    )
 
 
 class Page(Schema):

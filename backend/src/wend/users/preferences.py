@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from wend.core.clock_skew import check_clock_skew
+from wend.core.clock_skew import check_clock_skew, compute_next_updated_at
 from wend.core.database import db
 from wend.core.events import Event, publish_event
 from wend.core.schemas import EPOCH
@@ -29,12 +29,15 @@ def get_preferences(user_id: UUID) -> Preferences:
 
 
 def save_preferences(user_id: UUID, preferences: PreferencesInput) -> Preferences:
-    check_clock_skew(preferences.updated_at, get_current_time())
+    now = get_current_time()
+    check_clock_skew(preferences.updated_at or now, now)
     begin_user_write(user_id)
     stored = get_preferences(user_id)
-    if preferences.updated_at <= stored.updated_at:
+    updated_at = preferences.updated_at or compute_next_updated_at(stored.updated_at, now)
+    if updated_at <= stored.updated_at:
         return stored
-    row = db.session.merge(PreferencesRow(user_id=user_id, **dict(preferences)))
+    values = dict(stored) | preferences.model_dump(exclude_none=True) | {"updated_at": updated_at}
+    row = db.session.merge(PreferencesRow(**values))
     db.session.commit()
     publish_event(user_id, Event.SYNC)
     return Preferences.model_validate(row)

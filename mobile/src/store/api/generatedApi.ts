@@ -392,8 +392,8 @@ export type Route = {
 export type Favourite = {
   name: string;
   savedAt: string;
-  lastWalkedAt: string | null;
   updatedAt: string;
+  lastWalkedAt: string | null;
   route: Route;
   id: string;
   userId: string;
@@ -416,22 +416,22 @@ export type FavouritePage = {
 export type RecordingMode = 'auto' | 'manual';
 export type Note = {
   id: string;
-  recordingId: string;
   text: string;
+  createdAt: string;
+  recordingId: string;
   lat: number | null;
   lon: number | null;
-  createdAt: string;
   updatedAt: string;
   deletedAt: string | null;
 };
 export type Recording = {
-  routeId: string | null;
   mode: RecordingMode;
   startedAt: string;
-  endedAt: string | null;
   distanceKm: number;
   movingSeconds: number;
   updatedAt: string;
+  routeId: string | null;
+  endedAt: string | null;
   notes: Note[];
   id: string;
   userId: string;
@@ -485,8 +485,10 @@ export type PreferencesInput = {
   autoRecord: boolean;
   autoStartSpeedKmh: number;
   widgetWallpaperId: string;
-  voiceCuesEnabled: boolean;
-  updatedAt: string;
+  /** Defaults to the stored value. */
+  voiceCuesEnabled?: boolean | null;
+  /** Defaults to now. */
+  updatedAt?: string | null;
 };
 export type ReceiptSubmission = {
   receipt: string;
@@ -510,12 +512,35 @@ export type ReturnPathRequest = {
   geometry: [number, number][];
 };
 export type FavouriteVersion = Favourite | Tombstone;
+export type RouteInput = {
+  id: string;
+  /** Ignored: the route is the caller's. */
+  userId?: string;
+  /** Defaults to the favourite's name. */
+  name?: string;
+  start: Coordinate;
+  loop: boolean;
+  requestedKm: number;
+  actualKm: number;
+  estMinutes: number;
+  categories?: Category[];
+  /** [lat, lon] pairs. */
+  geometry: [number, number][];
+  waypoints: Waypoint[];
+  instructions?: Instruction[];
+  hasPreferenceMatch?: boolean;
+  greenRatio?: number | null;
+  noveltyRatio?: number | null;
+  seed: string;
+  signature: string;
+  createdAt: string;
+};
 export type FavouriteInput = {
   name: string;
   savedAt: string;
-  lastWalkedAt: string | null;
   updatedAt: string;
-  route: Route;
+  lastWalkedAt?: string | null;
+  route: RouteInput;
 };
 export type RecordingPoint = {
   lat: number;
@@ -527,13 +552,13 @@ export type RecordingPoint = {
   segmentIndex: number;
 };
 export type RecordingDetail = {
-  routeId: string | null;
   mode: RecordingMode;
   startedAt: string;
-  endedAt: string | null;
   distanceKm: number;
   movingSeconds: number;
   updatedAt: string;
+  routeId: string | null;
+  endedAt: string | null;
   notes: Note[];
   id: string;
   userId: string;
@@ -541,17 +566,36 @@ export type RecordingDetail = {
   points: RecordingPoint[];
 };
 export type RecordingVersion = Recording | Tombstone;
+export type NoteInput = {
+  id: string;
+  text: string;
+  createdAt: string;
+  lat?: number | null;
+  lon?: number | null;
+  /** Defaults to the recording's. */
+  updatedAt?: string | null;
+  deletedAt?: string | null;
+};
+export type RecordingPointInput = {
+  lat: number;
+  lon: number;
+  t: string;
+  /** Metres per second. */
+  speed: number;
+  accuracyM?: number | null;
+  segmentIndex?: number;
+};
 export type RecordingInput = {
-  routeId: string | null;
   mode: RecordingMode;
   startedAt: string;
-  endedAt: string | null;
   distanceKm: number;
   movingSeconds: number;
   updatedAt: string;
-  notes: Note[];
+  routeId?: string | null;
+  endedAt?: string | null;
+  notes?: NoteInput[];
   /** Required on the first upload, and ignored afterwards. */
-  points?: RecordingPoint[] | null;
+  points?: RecordingPointInput[] | null;
 };
 export const {
   useGetMeQuery,
