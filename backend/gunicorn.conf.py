@@ -14,6 +14,8 @@ threads = 8
 timeout = 120
 # Longer than the proxy's two minutes, so that it never reuses a connection that is being closed.
 keepalive = 130
+# Lets the kernel spread connections. On a shared socket, one worker accepts most of them.
+reuse_port = True
 logconfig_dict = LOGGING_CONFIG
 # The API and socket servers would both claim its default path.
 control_socket_disable = True
