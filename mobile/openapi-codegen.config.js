@@ -6,5 +6,5 @@ module.exports = {
   outputFile: './src/store/api/generatedApi.ts',
   exportName: 'wendApi',
   flattenArg: true,
-  hooks: { queries: true, lazyQueries: true, mutations: true },
+  hooks: { queries: true, lazyQueries: false, mutations: true },
 };

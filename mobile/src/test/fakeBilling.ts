@@ -1,6 +1,6 @@
 import type { Billing, Plan, Purchase } from 'services/billing/billing';
 
-export const PLANS: Plan[] = [
+const PLANS: Plan[] = [
   {
     id: 'monthly',
     period: 'monthly',

@@ -21,3 +21,8 @@ export function normaliseLine(text: string): string {
 export function truncateCharacters(text: string, maxCount: number): string {
   return Array.from(text).slice(0, maxCount).join('').trimEnd();
 }
+
+/** Counts Unicode code points, as the server's length limits do. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from 'theme';
-import { countCharacters } from 'utils/text';
-import { normaliseLine, normaliseParagraphs } from 'utils/userText';
+import {
+  countCharacters,
+  normaliseLine,
+  normaliseParagraphs,
+} from 'utils/userText';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { DialogFrame } from './DialogFrame';

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { io } from 'socket.io-client';
+import { io, type Socket } from 'socket.io-client';
 
 import { createSocketServerEvents } from './socketServerEvents';
 
@@ -14,11 +14,13 @@ function subscribeWithFakeSocket() {
     off: () => emitter.removeAllListeners(),
     disconnect: jest.fn(),
     connect() {
-      const { auth } = jest.mocked(io).mock.lastCall![1] as any;
-      auth((credentials: unknown) => sentCredentials.push(credentials));
+      const auth = jest.mocked(io).mock.lastCall![1]!.auth as (
+        send: (credentials: object) => void,
+      ) => void;
+      auth((credentials) => sentCredentials.push(credentials));
     },
   };
-  jest.mocked(io).mockReturnValue(socket as any);
+  jest.mocked(io).mockReturnValue(socket as unknown as Socket);
   const onEvent = jest.fn();
   const unsubscribe = createSocketServerEvents('http://127.0.0.1').subscribe({
     getAccessToken: async (wasRefused) => (wasRefused ? 'renewed' : 'current'),
