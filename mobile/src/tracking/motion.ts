@@ -4,7 +4,7 @@ import { projectToMetres } from 'utils/geo';
 import { computeMeanCoordinate, type Vector } from './coordinates';
 import type { NoiseEstimate } from './noise';
 
-const SMOOTHING_WINDOW_MS = 9000;
+const SMOOTHING_WINDOW_MS = 10_000;
 const END_SMOOTHING_WINDOW_MS = 3000;
 /** Noise alone almost never puts two positions this many standard deviations apart. */
 const DRIFT_DEVIATION_COUNT = 7;

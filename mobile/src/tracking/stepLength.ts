@@ -3,18 +3,18 @@ import { computeDistanceM } from 'utils/geo';
 import type { MotionSample, TimedPosition } from './motion';
 import { DEFAULT_WALKING_SPEED_MPS } from './traceStep';
 
-export const MIN_STEP_M = 10;
+export const MIN_STEP_M = 12;
 
 /** Noise makes detours of up to this many standard deviations. */
-const MAX_NOISE_DETOUR_FACTOR = 3.5;
+const MAX_NOISE_DETOUR_FACTOR = 2;
 const MIN_CORNER_DETOUR_M = 1;
 
 // Fitted to simulated walks. `npm run benchmark:tracking` shows the effect of a change.
-const TURN_LOSS_PER_DETOUR = 0.7;
+const TURN_LOSS_PER_DETOUR = 0.63;
 /** What smoothing removes from a U-turn. */
-const MAX_TURN_LOSS_M = 6;
+const MAX_TURN_LOSS_M = 7;
 /** Longer steps make a longer detour of the same turn, which loses no more. */
-const MAX_TURN_LENGTH_M = 24;
+const MAX_TURN_LENGTH_M = 26;
 const TURN_LOSS_SPEED_EXPONENT = 1.5;
 const MAX_RELATIVE_SPEED = 1.2;
 /** Noise lengthens a step by its variance over the step's length, and the turn correction by as much again. */

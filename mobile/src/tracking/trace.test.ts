@@ -110,6 +110,11 @@ describe('distance', () => {
     },
   );
 
+  it('adds nothing for a position that wanders 20 m and back before the walk begins', () => {
+    const wandering = { speedKmh: 3, overrides: { speedMps: 0 } };
+    expect(measureWalkM(parsePath('0,0 20,0 0,0'), wandering)).toBe(0);
+  });
+
   it('marks a walk with no movement by one point', () => {
     const driver = createTrackerDriver();
     driver.stand([0, 0], 30);

@@ -22,6 +22,8 @@ import { measureStep, type TracePoint } from './traceStep';
 /** After this long without a step, or in a stop, a shorter step than the radius is drift. */
 const MAX_STEP_DURATION_MS = 40_000;
 const MAX_STOP_DURATION_MS = 60_000;
+/** Receivers report lower speeds while standing still. */
+const MIN_REPORTED_SPEED_MPS = 0.5;
 
 /** The running totals of a trace. The caller stores the points that the functions return. */
 export interface Trace extends RunningTotals {
@@ -138,11 +140,16 @@ function computeMinStepM(
   sample: MotionSample,
 ): number {
   const maxDriftM = getMaxDriftM(sample);
-  if (checkIsDrifting(trace, origin, sample.smoothed.timestampMs)) {
+  const isFirstStep = !checkIsSegmentOpen(trace, origin);
+  const isReportedMoving = (sample.fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS;
+  const isAtRest =
+    (isFirstStep && !isReportedMoving) ||
+    checkIsDrifting(trace, origin, sample.smoothed.timestampMs);
+  if (isAtRest) {
     return Math.max(STATIONARY_RADIUS_M, maxDriftM);
   }
   // A segment starts at a single fix, which is noisier than a smoothed position.
-  const originErrorM = checkIsSegmentOpen(trace, origin) ? 0 : 2 * maxDriftM;
+  const originErrorM = isFirstStep ? 2 * maxDriftM : 0;
   const errorM = Math.max(sample.fix.accuracyM ?? 0, originErrorM);
   return Math.max(MIN_STEP_M, Math.min(errorM, STATIONARY_RADIUS_M), maxDriftM);
 }
