@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import type { RecordingDetail } from '../src/types/domain';
+import { splitIntoSegments } from '../src/utils/traceSegments';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/librarySteps';
 import { tapToGenerate } from './support/planSteps';
 import {
   addNote,
@@ -193,6 +196,35 @@ test.describe('with location allowed', () => {
 
     await expect(page.getByText('Walk recovered')).toBeVisible();
     await expect(getVisibleText(page, 'Heron')).toBeVisible();
+  });
+
+  test('T5: a paused walk reaches another phone as 1.0 km in two segments', async ({
+    app,
+    page,
+    secondApp,
+  }) => {
+    await startRecording(page);
+    await walkStraight(app, 360);
+    await getButton(page, 'Pause').click();
+    await walkStraight(app, 240, { speedKmh: 30 });
+    await getButton(page, 'Resume').click();
+    await walkStraight(app, 360);
+    await getButton(page, 'Stop').click();
+    await getButton(page, 'Save recording').click();
+
+    const download = secondApp.page.waitForResponse(
+      (response) =>
+        /\/recordings\/[\w-]+$/.test(response.url()) &&
+        response.request().method() === 'GET',
+    );
+    await secondApp.launchSignedIn();
+    await openTab(secondApp.page, 'Recordings');
+
+    await expect(
+      secondApp.page.getByRole('button', { name: /walk.*1\.0 km/ }),
+    ).toBeVisible();
+    const { points }: RecordingDetail = await (await download).json();
+    expect(splitIntoSegments(points)).toHaveLength(2);
   });
 
   test('a walk becomes a favourite route from its summary', async ({
