@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import type { TokenPair } from 'types/domain';
+import type { SessionTokens } from 'types/domain';
 
 /** The latest sign-in code that the dev backend sent to `email`. */
 export async function fetchInboxCode(
@@ -17,10 +17,10 @@ export async function fetchInboxCode(
 export async function fetchTokens(
   httpClient: AxiosInstance,
   email: string,
-): Promise<TokenPair> {
+): Promise<SessionTokens> {
   await httpClient.post('/auth/code', { email });
   const code = await fetchInboxCode(httpClient, email);
-  const { data } = await httpClient.post<TokenPair>('/auth/verify', {
+  const { data } = await httpClient.post<SessionTokens>('/auth/verify', {
     email,
     code,
   });

@@ -13,7 +13,7 @@ import { useMapViewport } from 'hooks/map/useMapViewport';
 import { usePalette } from 'theme';
 import type { Coordinate, Geometry } from 'types/geo';
 import type { MapViewProps } from 'types/map';
-import { toCoordinate } from 'utils/geo';
+import { convertToCoordinate } from 'utils/geo';
 import { projectToScreen } from 'utils/mapViewport';
 
 const MARKER_BOX_SIZE = 48;
@@ -49,7 +49,7 @@ export function SvgMap({
   ): { x: number; y: number } => projectToScreen(coordinate, viewport, size);
   const formatPoints = (geometry: Geometry): string =>
     geometry
-      .map((point) => projectCoordinate(toCoordinate(point)))
+      .map((point) => projectCoordinate(convertToCoordinate(point)))
       .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
       .join(' ');
 

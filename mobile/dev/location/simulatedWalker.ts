@@ -1,12 +1,12 @@
 import { offsetCoordinate } from 'tracking/coordinates';
 import {
-  createRouteLine,
+  createMeasuredLine,
   getCoordinateAt,
   matchToLine,
-  type RouteLine,
-} from 'tracking/routeLine';
+  type MeasuredLine,
+} from 'tracking/measuredLine';
 import type { Coordinate, Geometry } from 'types/geo';
-import { toLatLon } from 'utils/geo';
+import { convertToLatLon } from 'utils/geo';
 
 const CENTRAL_HELSINKI: Coordinate = { lat: 60.1699, lon: 24.944 };
 const STRAIGHT_PATH_LENGTH_M = 50_000;
@@ -39,7 +39,7 @@ function moveAlongBearing(
 }
 
 function findFarthestPosition(
-  line: RouteLine,
+  line: MeasuredLine,
   origin: Coordinate,
   distanceM: number,
 ): Coordinate {
@@ -56,13 +56,13 @@ function findFarthestPosition(
 
 export function createSimulatedWalker(): SimulatedWalker {
   let position = CENTRAL_HELSINKI;
-  let line: RouteLine | null = null;
+  let line: MeasuredLine | null = null;
   let offsetM = 0;
   let speedMps = 0;
 
   function followPath(geometry: Geometry, speedKmh: number): void {
     if (line?.geometry !== geometry) {
-      line = createRouteLine(geometry);
+      line = createMeasuredLine(geometry);
       offsetM = 0;
     }
     position = getCoordinateAt(line, offsetM);
@@ -92,7 +92,7 @@ export function createSimulatedWalker(): SimulatedWalker {
         bearingDegrees,
         STRAIGHT_PATH_LENGTH_M,
       );
-      followPath([toLatLon(position), toLatLon(end)], speedKmh);
+      followPath([convertToLatLon(position), convertToLatLon(end)], speedKmh);
     },
     leavePath(distanceM) {
       moveTo(

@@ -1,4 +1,4 @@
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import type { Category } from 'types/domain';
 
 export const CATEGORIES: readonly Category[] = [
@@ -10,7 +10,7 @@ export const CATEGORIES: readonly Category[] = [
   'viewpoint',
 ];
 
-export const CATEGORY_ICONS: Record<Category, IconName> = {
+export const CATEGORY_ICONS: Record<Category, GlyphName> = {
   park: 'leaf',
   historic: 'library',
   water: 'water',

@@ -1,8 +1,8 @@
-import type { Preferences, Route, TokenPair, User } from 'types/domain';
+import type { Preferences, Route, SessionTokens, User } from 'types/domain';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 
-export function buildTokens(suffix = '1'): TokenPair {
+export function buildTokens(suffix = '1'): SessionTokens {
   return { accessToken: `access-${suffix}`, refreshToken: `refresh-${suffix}` };
 }
 

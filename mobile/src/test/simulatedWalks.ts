@@ -1,9 +1,9 @@
 import type { GuidedRoute } from 'tracking/course';
 import { offsetCoordinate } from 'tracking/coordinates';
-import { createRouteLine, getCoordinateAt } from 'tracking/routeLine';
+import { createMeasuredLine, getCoordinateAt } from 'tracking/measuredLine';
 import type { Coordinate, Geometry } from 'types/geo';
 import type { LocationFix } from 'types/location';
-import { toLatLon } from 'utils/geo';
+import { convertToLatLon } from 'utils/geo';
 
 export const WALK_START_MS = Date.UTC(2026, 4, 10, 9);
 
@@ -44,7 +44,7 @@ export function createStaircase(
 }
 
 function createGeometry(points: GridPoint[]): Geometry {
-  return points.map((point) => toLatLon(toGridCoordinate(point)));
+  return points.map((point) => convertToLatLon(toGridCoordinate(point)));
 }
 
 export function createGuidedRoute(
@@ -98,7 +98,7 @@ export function simulateWalk(
   points: GridPoint[],
   options: FixOptions = {},
 ): LocationFix[] {
-  const line = createRouteLine(createGeometry(points));
+  const line = createMeasuredLine(createGeometry(points));
   const speedMps = (options.speedKmh ?? 5) / 3.6;
   return createFixes(
     (line.lengthM / speedMps) * 1000,

@@ -4,7 +4,11 @@ import type {
   Route,
   Waypoint,
 } from 'types/domain';
-import { createRouteLine, matchToLine, type RouteLine } from './routeLine';
+import {
+  createMeasuredLine,
+  matchToLine,
+  type MeasuredLine,
+} from './measuredLine';
 
 /** Breaks the tie for a waypoint that the route passes twice, in favour of the first pass. */
 const WAYPOINT_OFFSET_WEIGHT = 0.001;
@@ -34,7 +38,7 @@ interface CourseWaypoint extends Waypoint {
 
 /** A route in one direction of travel. */
 export interface Course {
-  line: RouteLine;
+  line: MeasuredLine;
   turns: Turn[];
   /** Without the neutral ones, in walking order. */
   waypoints: CourseWaypoint[];
@@ -67,7 +71,7 @@ function reverseRoute(route: GuidedRoute): GuidedRoute {
 }
 
 function locateWaypoints(
-  line: RouteLine,
+  line: MeasuredLine,
   waypoints: Waypoint[],
 ): CourseWaypoint[] {
   let offsetM = 0;
@@ -82,7 +86,7 @@ function locateWaypoints(
 }
 
 function createCourse(route: GuidedRoute): Course {
-  const line = createRouteLine(route.geometry);
+  const line = createMeasuredLine(route.geometry);
   return {
     line,
     turns: route.instructions.flatMap(({ type, streetName, pointIndex }) =>

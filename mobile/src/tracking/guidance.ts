@@ -1,7 +1,7 @@
 import type { LocationFix } from 'types/location';
 import { selectCourse, type Course, type Courses, type Turn } from './course';
 import type { MotionSample } from './motion';
-import { matchToLine, type RouteLine } from './routeLine';
+import { matchToLine, type MeasuredLine } from './measuredLine';
 import {
   advanceProgress,
   createRouteProgress,
@@ -47,7 +47,7 @@ export function findNextTurn(course: Course, offsetM: number): Turn | null {
 
 /** The segment at `offsetM` usually settles it, which spares a scan of the whole line. */
 function checkIsNearLine(
-  line: RouteLine,
+  line: MeasuredLine,
   offsetM: number,
   fix: LocationFix,
   maxDistanceM: number,
@@ -62,7 +62,7 @@ function checkIsNearLine(
 /** Uses the fix itself, since smoothing would add its lag to the delay. */
 function updateOffRoute(
   guidance: Guidance,
-  line: RouteLine,
+  line: MeasuredLine,
   fix: LocationFix,
 ): Cue[] {
   const wasOffRoute = guidance.isOffRoute;

@@ -2,7 +2,7 @@ import type { Coordinate } from 'types/geo';
 import { computeDistanceM } from 'utils/geo';
 import { selectCourse, type Courses } from './course';
 import type { MotionSample } from './motion';
-import { matchToLine, type LineMatch, type RouteLine } from './routeLine';
+import { matchToLine, type LineMatch, type MeasuredLine } from './measuredLine';
 
 export const OFF_ROUTE_DISTANCE_M = 40;
 export const ON_ROUTE_DISTANCE_M = 20;
@@ -49,7 +49,7 @@ export function createRouteProgress(): RouteProgress {
 
 /** Where the line passes twice, the previous offset and the heading select the pass. */
 function matchSample(
-  line: RouteLine,
+  line: MeasuredLine,
   progress: RouteProgress,
   { smoothed, heading }: MotionSample,
   scope: 'nearby' | 'anywhere',

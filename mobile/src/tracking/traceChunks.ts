@@ -1,6 +1,6 @@
 import type { Coordinate } from 'types/geo';
 import type { TraceChunk } from 'types/map';
-import { toLatLon } from 'utils/geo';
+import { convertToLatLon } from 'utils/geo';
 
 const MAX_CHUNK_POINT_COUNT = 200;
 
@@ -29,7 +29,7 @@ export function appendToChunks(
       segmentIndex: point.segmentIndex,
       geometry: [
         ...(isNewChunk ? previousGeometry.slice(-1) : previousGeometry),
-        toLatLon(point),
+        convertToLatLon(point),
       ],
     };
   }

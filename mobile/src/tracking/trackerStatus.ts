@@ -5,7 +5,7 @@ import { selectCourse, type Courses, type Turn } from './course';
 import { findNextTurn } from './guidance';
 import { computeSmoothedSpeedMps } from './motion';
 import { getElapsedMs, type Recorder, type RecorderState } from './recorder';
-import { findSegmentIndex } from './routeLine';
+import { findSegmentIndex } from './measuredLine';
 import type { Tracker } from './tracker';
 
 const SIGNAL_TIMEOUT_MS = 20_000;

@@ -2,4 +2,4 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 
 export type Unsubscribe = () => void;
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type GlyphName = keyof typeof Ionicons.glyphMap;

@@ -2,11 +2,11 @@ import type { Bounds, Coordinate, Geometry, LatLon } from 'types/geo';
 
 export const METRES_PER_DEGREE = 111_195;
 
-export function toCoordinate([lat, lon]: LatLon): Coordinate {
+export function convertToCoordinate([lat, lon]: LatLon): Coordinate {
   return { lat, lon };
 }
 
-export function toLatLon({ lat, lon }: Coordinate): LatLon {
+export function convertToLatLon({ lat, lon }: Coordinate): LatLon {
   return [lat, lon];
 }
 
@@ -33,7 +33,10 @@ export function computeCumulativeDistancesM(geometry: Geometry): number[] {
   let totalM = 0;
   return geometry.map((point, index) => {
     const previousPoint = geometry[Math.max(index - 1, 0)];
-    totalM += computeDistanceM(toCoordinate(previousPoint), toCoordinate(point));
+    totalM += computeDistanceM(
+      convertToCoordinate(previousPoint),
+      convertToCoordinate(point),
+    );
     return totalM;
   });
 }

@@ -4,8 +4,8 @@ import type { Geometry } from 'types/geo';
 import {
   computeCumulativeDistancesM,
   computeDistanceM,
-  toCoordinate,
-  toLatLon,
+  convertToCoordinate,
+  convertToLatLon,
 } from './geo';
 import { computeSignature } from './routeSignature';
 import { simplifyLine } from './simplifyLine';
@@ -43,7 +43,10 @@ function buildLongestLine(points: RecordingPoint[]): Geometry {
     const isJoined =
       previousPoint &&
       computeDistanceM(previousPoint, segment[0]) <= MAX_JOINED_GAP_M;
-    const line = simplifyLine(segment.map(toLatLon), SIMPLIFY_TOLERANCE_M);
+    const line = simplifyLine(
+      segment.map(convertToLatLon),
+      SIMPLIFY_TOLERANCE_M,
+    );
     lines.push([...((isJoined && lines.pop()) || []), ...line]);
   });
   return lines.reduce(
@@ -86,8 +89,8 @@ export async function createRouteFromTrace({
   const lengthM = computeLengthM(geometry);
   if (lengthM < MIN_ROUTE_LENGTH_M) return null;
 
-  const start = toCoordinate(geometry[0]);
-  const end = toCoordinate(geometry[geometry.length - 1]);
+  const start = convertToCoordinate(geometry[0]);
+  const end = convertToCoordinate(geometry[geometry.length - 1]);
   const actualKm = Math.round(lengthM) / 1000;
   const waypoints = buildWaypoints(geometry);
   return {

@@ -1,7 +1,7 @@
 import { i18n } from 'i18n';
 import type { Route } from 'types/domain';
 import type { MapMarker } from 'types/map';
-import { toCoordinate } from './geo';
+import { convertToCoordinate } from './geo';
 
 /**
  * The places, the finish of a one-way route that does not end at a place, and the start.
@@ -16,13 +16,13 @@ export function buildRouteMarkers({
     id: 'start',
     kind: 'start',
     label: i18n.t('routePreview.startMarker'),
-    ...toCoordinate(geometry[0]),
+    ...convertToCoordinate(geometry[0]),
   };
   const finish: MapMarker = {
     id: 'finish',
     kind: 'finish',
     label: i18n.t('routePreview.finishMarker'),
-    ...toCoordinate(geometry[geometry.length - 1]),
+    ...convertToCoordinate(geometry[geometry.length - 1]),
   };
   const places = waypoints.flatMap(({ category, name, lat, lon }, index) =>
     category === 'neutral'

@@ -1,9 +1,9 @@
 import { buildPoints } from 'test/libraryFactories';
-import { toLatLon } from './geo';
+import { convertToLatLon } from './geo';
 import { buildOutline } from './routeOutline';
 
 function buildLine(offsetsM: [number, number][]) {
-  return buildPoints(offsetsM).map(toLatLon);
+  return buildPoints(offsetsM).map(convertToLatLon);
 }
 
 it('centres the line with north up and its proportions kept', () => {

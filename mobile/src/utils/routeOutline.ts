@@ -1,5 +1,5 @@
 import type { Geometry, LatLon } from 'types/geo';
-import { projectToMetres, toCoordinate } from './geo';
+import { projectToMetres, convertToCoordinate } from './geo';
 import { simplifyLine } from './simplifyLine';
 
 export const OUTLINE_SIZE = 100;
@@ -12,9 +12,9 @@ export type Outline = [x: number, y: number][][];
 
 export function buildOutline(lines: Geometry[]): Outline {
   if (lines.length === 0) return [];
-  const origin = toCoordinate(lines[0][0]);
+  const origin = convertToCoordinate(lines[0][0]);
   const projectPoint = (point: LatLon): { x: number; y: number } =>
-    projectToMetres(toCoordinate(point), origin);
+    projectToMetres(convertToCoordinate(point), origin);
 
   const box = { minX: 0, maxX: 0, minY: 0, maxY: 0 };
   for (const point of lines.flat()) {

@@ -1,5 +1,5 @@
 import type { Geometry } from 'types/geo';
-import { projectToMetres, toCoordinate } from './geo';
+import { projectToMetres, convertToCoordinate } from './geo';
 
 interface PlanePoint {
   x: number;
@@ -27,9 +27,9 @@ function computeSquaredDistanceToSegment(
 /** Douglas-Peucker: no point of `geometry` is further than `toleranceM` from the result. */
 export function simplifyLine(geometry: Geometry, toleranceM: number): Geometry {
   if (geometry.length < 3) return geometry;
-  const origin = toCoordinate(geometry[0]);
+  const origin = convertToCoordinate(geometry[0]);
   const points = geometry.map((point) =>
-    projectToMetres(toCoordinate(point), origin),
+    projectToMetres(convertToCoordinate(point), origin),
   );
   const keptIndices = new Set([0, points.length - 1]);
   const ranges = [[0, points.length - 1]];

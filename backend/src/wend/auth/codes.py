@@ -10,7 +10,7 @@ from sqlalchemy import update
 
 from wend.auth.hashing import compute_keyed_hash
 from wend.auth.models import SignInCodeRow
-from wend.auth.schemas import TokenPair
+from wend.auth.schemas import SessionTokens
 from wend.auth.sessions import start_session
 from wend.core.database import create_insert, db
 from wend.core.errors import ErrorCode, RequestError
@@ -52,7 +52,7 @@ def send_code(email: str) -> None:
     db.session.commit()
 
 
-def sign_in_with_code(email: str, code: str) -> TokenPair:
+def sign_in_with_code(email: str, code: str) -> SessionTokens:
     # Counting the attempt first locks the row, so concurrent attempts run one at a time.
     row = db.session.scalar(
         update(SignInCodeRow)

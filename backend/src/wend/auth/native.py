@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 
 from wend.auth.email_addresses import normalize_email
 from wend.auth.models import AppleRevocationRow, NativeIdentityRow
-from wend.auth.schemas import NativeSignInRequest, TokenPair
+from wend.auth.schemas import NativeSignInRequest, SessionTokens
 from wend.auth.sessions import start_session
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
@@ -24,7 +24,7 @@ from wend.users.service import begin_user_write, create_unverified_user, find_or
 logger = logging.getLogger(__name__)
 
 
-def sign_in_with_identity_token(request: NativeSignInRequest) -> TokenPair:
+def sign_in_with_identity_token(request: NativeSignInRequest) -> SessionTokens:
     verifier = get_services().identity_verifier
     try:
         identity = verifier.verify_token(request.provider, request.id_token, request.nonce)

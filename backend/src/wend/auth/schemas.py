@@ -30,6 +30,6 @@ class RefreshRequest(Schema):
     refresh_token: Token
 
 
-class TokenPair(Schema):
+class SessionTokens(Schema):
     access_token: str
     refresh_token: str

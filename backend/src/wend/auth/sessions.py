@@ -6,8 +6,8 @@ from sqlalchemy import bindparam, delete, select, update
 
 from wend.auth.hashing import compute_keyed_hash
 from wend.auth.models import DeletedAccountRow, SessionRow
-from wend.auth.schemas import TokenPair
-from wend.auth.tokens import REFRESH_TOKEN_LIFETIME, TokenType, create_token_pair, decode_token
+from wend.auth.schemas import SessionTokens
+from wend.auth.tokens import REFRESH_TOKEN_LIFETIME, TokenType, create_session_tokens, decode_token
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.services.container import get_current_time
@@ -15,12 +15,12 @@ from wend.services.container import get_current_time
 _SELECT_USER_ID = select(SessionRow.user_id).filter_by(id=bindparam("session_id"))
 
 
-def start_session(user_id: UUID) -> TokenPair:
+def start_session(user_id: UUID) -> SessionTokens:
     """Add a session to the current transaction, and return its first tokens."""
     expires_at = get_current_time() + REFRESH_TOKEN_LIFETIME
     session = SessionRow(id=uuid4(), user_id=user_id, generation=0, expires_at=expires_at)
     db.session.add(session)
-    return create_token_pair(session)
+    return create_session_tokens(session)
 
 
 def authenticate_access_token(access_token: str) -> UUID | None:
@@ -31,7 +31,7 @@ def authenticate_access_token(access_token: str) -> UUID | None:
     return db.session.scalar(_SELECT_USER_ID, {"session_id": claims.session_id})
 
 
-def refresh_session(refresh_token: str) -> TokenPair:
+def refresh_session(refresh_token: str) -> SessionTokens:
     """Rotate the session's tokens.
 
     A token stays valid until its successor has been used, so a lost response can be retried.
@@ -55,7 +55,7 @@ def refresh_session(refresh_token: str) -> TokenPair:
         end_session(refresh_token)
         raise RequestError(ErrorCode.UNAUTHORIZED, "The session of refreshToken has ended.")
     db.session.commit()
-    return create_token_pair(session)
+    return create_session_tokens(session)
 
 
 def mark_account_deleted(user_id: UUID) -> None:

@@ -9,7 +9,7 @@ import jwt
 
 from wend.auth.hashing import compute_keyed_hash
 from wend.auth.models import SessionRow
-from wend.auth.schemas import TokenPair
+from wend.auth.schemas import SessionTokens
 from wend.services.container import get_current_time
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
@@ -28,8 +28,8 @@ class TokenClaims:
     generation: int
 
 
-def create_token_pair(session: SessionRow) -> TokenPair:
-    return TokenPair(
+def create_session_tokens(session: SessionRow) -> SessionTokens:
+    return SessionTokens(
         access_token=_encode_token(session, TokenType.ACCESS, ACCESS_TOKEN_LIFETIME),
         refresh_token=_encode_token(session, TokenType.REFRESH, REFRESH_TOKEN_LIFETIME),
     )

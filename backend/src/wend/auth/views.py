@@ -9,7 +9,7 @@ from wend.auth.schemas import (
     CodeVerification,
     NativeSignInRequest,
     RefreshRequest,
-    TokenPair,
+    SessionTokens,
 )
 from wend.core import rate_limits
 from wend.core.rate_limits import limiter
@@ -35,26 +35,26 @@ def request_code(body: CodeRequest) -> str:
 
 @blueprint.post("/verify")
 @blueprint.input(CodeVerification, arg_name="body")
-@blueprint.output(TokenPair)
+@blueprint.output(SessionTokens)
 @limiter.limit(rate_limits.SIGN_INS_PER_CLIENT)
-def verify_code(body: CodeVerification) -> TokenPair:
+def verify_code(body: CodeVerification) -> SessionTokens:
     """Sign in with a code, creating the account on first use."""
     return codes.sign_in_with_code(normalize_typed_email(body.email), body.code)
 
 
 @blueprint.post("/native")
 @blueprint.input(NativeSignInRequest, arg_name="body")
-@blueprint.output(TokenPair)
+@blueprint.output(SessionTokens)
 @limiter.limit(rate_limits.SIGN_INS_PER_CLIENT)
-def sign_in_native(body: NativeSignInRequest) -> TokenPair:
+def sign_in_native(body: NativeSignInRequest) -> SessionTokens:
     """Sign in with an Apple or Google identity token."""
     return native.sign_in_with_identity_token(body)
 
 
 @blueprint.post("/refresh")
 @blueprint.input(RefreshRequest, arg_name="body")
-@blueprint.output(TokenPair)
-def refresh_tokens(body: RefreshRequest) -> TokenPair:
+@blueprint.output(SessionTokens)
+def refresh_tokens(body: RefreshRequest) -> SessionTokens:
     """Exchange a refresh token for a new pair. Safe to retry."""
     return sessions.refresh_session(body.refresh_token)
 

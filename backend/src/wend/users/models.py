@@ -6,7 +6,7 @@ from sqlalchemy import JSON, BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wend.core.database import Base
-from wend.users.schemas import ThemeMode, Units
+from wend.users.schemas import ThemeChoice, Units
 
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
 """A column of the owning user. Deleting the user deletes the row."""
@@ -38,7 +38,7 @@ class PreferencesRow(Base):
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     categories: Mapped[list[str]] = mapped_column(JSON)
     units: Mapped[Units]
-    theme: Mapped[ThemeMode]
+    theme: Mapped[ThemeChoice]
     auto_record: Mapped[bool]
     auto_start_speed_kmh: Mapped[float]
     widget_wallpaper_id: Mapped[str]

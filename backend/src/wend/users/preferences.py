@@ -6,13 +6,13 @@ from wend.core.events import Event, publish_event
 from wend.core.schemas import EPOCH
 from wend.services.container import get_current_time
 from wend.users.models import PreferencesRow
-from wend.users.schemas import Preferences, PreferencesInput, ThemeMode, Units
+from wend.users.schemas import Preferences, PreferencesInput, ThemeChoice, Units
 from wend.users.service import begin_user_write
 
 DEFAULT_PREFERENCES = PreferencesInput(
     categories=[],
     units=Units.KM,
-    theme=ThemeMode.SYSTEM,
+    theme=ThemeChoice.SYSTEM,
     auto_record=False,
     auto_start_speed_kmh=2.5,
     widget_wallpaper_id="meadow",

@@ -13,7 +13,7 @@ class Units(StrEnum):
     MI = "mi"
 
 
-class ThemeMode(StrEnum):
+class ThemeChoice(StrEnum):
     SYSTEM = "system"
     LIGHT = "light"
     DARK = "dark"
@@ -29,7 +29,7 @@ Categories = Annotated[list[Category], Field(max_length=20), AfterValidator(_rem
 class PreferencesFields(Schema):
     categories: Categories
     units: Units
-    theme: ThemeMode
+    theme: ThemeChoice
     auto_record: StrictBool
     auto_start_speed_kmh: Annotated[Number, Field(gt=0, le=20)]
     widget_wallpaper_id: Annotated[Text, Field(min_length=1, max_length=60)]

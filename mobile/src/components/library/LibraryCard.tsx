@@ -8,13 +8,13 @@ import { IconButton } from 'components/ui/IconButton';
 import { Touchable } from 'components/ui/Touchable';
 import type { OpenRowProps } from 'hooks/library/useOpenRow';
 import { CORNER, SPACE, useStyles, type ColourRole, type Palette } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import type { BackupStatus } from 'types/library';
 import { SwipeRow, type RowAction } from './SwipeRow';
 
 export interface CardTag {
   label: string;
-  icon: IconName;
+  icon: GlyphName;
   colour: ColourRole;
 }
 

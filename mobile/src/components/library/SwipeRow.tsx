@@ -14,11 +14,11 @@ import { Icon } from 'components/ui/Icon';
 import { Touchable } from 'components/ui/Touchable';
 import type { OpenRowProps } from 'hooks/library/useOpenRow';
 import { CORNER, SPACE, usePalette } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 
 export interface RowAction {
   label: string;
-  icon: IconName;
+  icon: GlyphName;
   isDestructive?: boolean;
   onPress(): void;
 }

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { CATEGORY_ICONS } from 'constants/categories';
 import { usePalette, type ColourRole } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import type { MapMarker } from 'types/map';
 import { getLineColours } from './mapAppearance';
 
 const BADGE_SIZE = 32;
 const ICON_SIZE = 15;
 
-const ICONS: Record<MapMarker['kind'], IconName> = {
+const ICONS: Record<MapMarker['kind'], GlyphName> = {
   ...CATEGORY_ICONS,
   start: 'walk',
   finish: 'flag',

@@ -6,14 +6,14 @@ import { useFormat } from 'hooks/common/useFormat';
 import { useAppSelector } from 'hooks/common/useStore';
 import { selectStart } from 'store/plan/planSelectors';
 import type { ManualStart } from 'store/plan/planSlice';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import type { Place } from 'types/domain';
 import { joinQuantity } from 'utils/format';
 import { computeDistanceM } from 'utils/geo';
 import { StartOptionList } from './StartOptionList';
 import { StartOptionRow } from './StartOptionRow';
 
-const KIND_ICONS: Record<Place['kind'], IconName> = {
+const KIND_ICONS: Record<Place['kind'], GlyphName> = {
   poi: 'location',
   street: 'trail-sign',
   address: 'home',

@@ -5,10 +5,10 @@ import { AppText } from 'components/ui/AppText';
 import { IconTile } from 'components/ui/IconTile';
 import { Touchable } from 'components/ui/Touchable';
 import { SPACE, type ColourRole } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   colour?: ColourRole;
   name: string;
   detail: string;

@@ -9,12 +9,12 @@ import { useAppSelector } from 'hooks/common/useStore';
 import { usePreferenceEditor } from 'hooks/settings/usePreferenceEditor';
 import { selectActiveWallpaperId } from 'store/widget/widgetSelectors';
 import { SPACE } from 'theme';
-import type { ThemeMode, Units } from 'types/domain';
+import type { ThemeChoice, Units } from 'types/domain';
 import { ActionRow } from './ActionRow';
 import { ChoiceRow } from './ChoiceRow';
 import { RowGroup } from './RowGroup';
 
-const THEME_MODES: readonly ThemeMode[] = ['system', 'light', 'dark'];
+const THEME_MODES: readonly ThemeChoice[] = ['system', 'light', 'dark'];
 const UNITS: readonly Units[] = ['km', 'mi'];
 
 export function AppearanceGroup(): ReactElement {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { IconTile } from 'components/ui/IconTile';
 import { SPACE } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 
 export interface RowContentProps {
-  icon: IconName;
+  icon: GlyphName;
   title: string;
   detail?: string;
   isDestructive?: boolean;

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import { CORNER, SIZE, SPACE, usePalette, type ColourRole } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -24,7 +24,7 @@ interface Props {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
-  icon?: IconName;
+  icon?: GlyphName;
   isBusy?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -2,10 +2,10 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
 import { usePalette, type ColourRole } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 
 interface Props {
-  name: IconName;
+  name: GlyphName;
   size?: number;
   colour?: ColourRole;
 }

@@ -15,12 +15,12 @@ import {
   type ColourRole,
   type Palette,
 } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   /** Read by screen readers. */
   label: string;
   onPress: () => void;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, usePalette, type ColourRole } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import { Icon } from './Icon';
 
 interface Props {
-  icon: IconName;
+  icon: GlyphName;
   colour?: ColourRole;
   fill?: ColourRole;
 }

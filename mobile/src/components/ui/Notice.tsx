@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE, usePalette, type ColourRole } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -18,14 +18,14 @@ const TONES = {
   },
 } satisfies Record<
   string,
-  { fill: ColourRole; accent: ColourRole; icon: IconName }
+  { fill: ColourRole; accent: ColourRole; icon: GlyphName }
 >;
 
 interface Props {
   tone: keyof typeof TONES;
   title: string;
   detail?: string;
-  icon?: IconName;
+  icon?: GlyphName;
   action?: { label: string; onPress: () => void };
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useServices } from 'services/servicesContext';
 import { CORNER, FLOATING_SHADOW, SPACE, useStyles, type Palette } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 export interface Segment<Value> {
   value: Value;
   label: string;
-  icon?: IconName;
+  icon?: GlyphName;
 }
 
 interface Props<Value> {

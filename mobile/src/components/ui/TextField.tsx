@@ -10,14 +10,14 @@ import {
   useStyles,
   type Palette,
 } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 
 interface Props extends Omit<TextInputProps, 'style'> {
   /** Read by screen readers, and the placeholder unless one is given. */
   label: string;
-  icon?: IconName;
+  icon?: GlyphName;
   errorMessage?: string | null;
   accessory?: ReactNode;
 }

@@ -10,13 +10,13 @@ import { useFormat } from 'hooks/common/useFormat';
 import { useAppSelector } from 'hooks/common/useStore';
 import { selectUnsavedWalks, selectWalkInProgress } from 'store/walk/walkSlice';
 import { SPACE, useStyles, type Palette } from 'theme';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import { joinQuantity } from 'utils/format';
 import { formatWalkTitle } from 'utils/walk/recordingText';
 import { describeWalkFigures, describeWalkState } from 'store/walk/statusText';
 
 interface BarProps {
-  icon: IconName;
+  icon: GlyphName;
   title: string;
   detail: string;
   actionLabel: string;

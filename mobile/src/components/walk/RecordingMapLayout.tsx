@@ -17,7 +17,7 @@ import { SPACE } from 'theme';
 import { createTraceChunks } from 'tracking/traceChunks';
 import type { RecordingWithPoints } from 'types/library';
 import type { MapCamera } from 'types/map';
-import { computeBounds, toLatLon } from 'utils/geo';
+import { computeBounds, convertToLatLon } from 'utils/geo';
 import { buildNoteMarkers } from 'utils/walk/noteMarkers';
 
 interface Props extends PropsWithChildren {
@@ -41,7 +41,7 @@ export function RecordingMapLayout({
   const traceChunks = useMemo(() => createTraceChunks(points), [points]);
   const camera: MapCamera =
     points.length > 0
-      ? { mode: 'fit', bounds: computeBounds(points.map(toLatLon)) }
+      ? { mode: 'fit', bounds: computeBounds(points.map(convertToLatLon)) }
       : { mode: 'free' };
 
   return (

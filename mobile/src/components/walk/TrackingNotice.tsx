@@ -11,7 +11,7 @@ import {
   selectHasUpdatesFailed,
 } from 'store/walk/walkSlice';
 
-/** The most serious thing that keeps a walk from being recorded in full. */
+/** The most serious condition that keeps a walk from being recorded in full. */
 export function TrackingNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { locationProvider } = useServices();

@@ -1,7 +1,7 @@
 import { i18n } from 'i18n';
 import type { Turn } from 'tracking/course';
 import type { TrackerStatus } from 'tracking/trackerStatus';
-import type { IconName } from 'types/common';
+import type { GlyphName } from 'types/common';
 import type { Units } from 'types/domain';
 import type { MapReturnPath } from 'types/map';
 import { formatShortDistance, joinQuantity } from 'utils/format';
@@ -9,7 +9,7 @@ import { describeTurn } from 'store/walk/directionText';
 
 export interface BannerContent {
   tone: 'guiding' | 'alert' | 'idle';
-  icon: IconName;
+  icon: GlyphName;
   rotationDegrees?: number;
   title: string;
   detail: string;

@@ -1,5 +1,5 @@
 import type { RecordingPoint } from 'types/domain';
-import { toLatLon } from 'utils/geo';
+import { convertToLatLon } from 'utils/geo';
 import { buildOutline } from 'utils/routeOutline';
 import { splitIntoSegments } from 'utils/traceSegments';
 import type { Database, SqlExecutor } from '../database';
@@ -37,7 +37,7 @@ export async function writeTrace(
     points_json: JSON.stringify(tuples),
   });
   const lines = splitIntoSegments(points).map((segment) =>
-    segment.map(toLatLon),
+    segment.map(convertToLatLon),
   );
   await executor.runStatement(
     'UPDATE recordings SET outline_json = ? WHERE id = ?',

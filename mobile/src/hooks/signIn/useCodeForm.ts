@@ -8,7 +8,7 @@ import {
   useVerifyCodeMutation,
 } from 'store/api/generatedApi';
 import { completeSignIn } from 'store/session/sessionThunks';
-import type { TokenPair } from 'types/domain';
+import type { SessionTokens } from 'types/domain';
 import { CODE_LENGTH, extractCode } from 'utils/signInCode';
 import { showToast } from 'utils/toast';
 import { useSignInTask } from './useSignInTask';
@@ -35,7 +35,7 @@ export function useCodeForm(email: string): CodeForm {
   const task = useSignInTask();
   const countdown = useCountdown(RESEND_DELAY_SECONDS);
   // A code works once, so a retry after a dropped connection reuses its tokens.
-  const issuedTokensRef = useRef<TokenPair | null>(null);
+  const issuedTokensRef = useRef<SessionTokens | null>(null);
 
   function signIn(fullCode: string): void {
     task.runTask(async () => {

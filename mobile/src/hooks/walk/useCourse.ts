@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { createCourses, selectCourse } from 'tracking/course';
-import type { RouteLine } from 'tracking/routeLine';
+import type { MeasuredLine } from 'tracking/measuredLine';
 import { createTracker } from 'tracking/tracker';
 import { getRouteStatus, type RouteStatus } from 'tracking/trackerStatus';
 import type { Route } from 'types/domain';
@@ -9,7 +9,7 @@ import type { Geometry } from 'types/geo';
 
 interface CourseState {
   /** In the direction of travel. */
-  line: RouteLine;
+  line: MeasuredLine;
   routeStatus: RouteStatus;
   /** The part still to walk. Its identity changes once a segment. */
   remainingGeometry: Geometry;

@@ -7,11 +7,11 @@ import { selectIsOnline } from 'store/device/deviceSlice';
 import {
   getCoordinateAt,
   matchToLine,
-  type RouteLine,
-} from 'tracking/routeLine';
+  type MeasuredLine,
+} from 'tracking/measuredLine';
 import type { Coordinate, Geometry } from 'types/geo';
 import type { MapReturnPath } from 'types/map';
-import { toLatLon } from 'utils/geo';
+import { convertToLatLon } from 'utils/geo';
 
 interface PathRequest {
   status: 'finding' | 'settled';
@@ -25,17 +25,23 @@ interface ReturnPathState {
   findPath: () => Promise<void>;
 }
 
-function buildDirectPath(line: RouteLine, position: Coordinate): MapReturnPath {
+function buildDirectPath(
+  line: MeasuredLine,
+  position: Coordinate,
+): MapReturnPath {
   const offsetM = matchToLine(line, position)?.offsetM ?? 0;
   return {
-    geometry: [toLatLon(position), toLatLon(getCoordinateAt(line, offsetM))],
+    geometry: [
+      convertToLatLon(position),
+      convertToLatLon(getCoordinateAt(line, offsetM)),
+    ],
     isDirect: true,
   };
 }
 
 /** `offRoutePosition` is null while the walker is on the route, which also clears the path. */
 export function useReturnPath(
-  line: RouteLine,
+  line: MeasuredLine,
   offRoutePosition: Coordinate | null,
 ): ReturnPathState {
   const dispatch = useAppDispatch();

@@ -1,6 +1,6 @@
-import type { ThemeMode } from 'types/domain';
+import type { ThemeChoice } from 'types/domain';
 
 /** What the system draws for the app: the share sheet, menus and navigation bar. */
 export interface SystemAppearance {
-  setThemeMode(themeMode: ThemeMode): void;
+  setThemeMode(themeMode: ThemeChoice): void;
 }

@@ -1,7 +1,7 @@
 import { isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import type { Services } from 'services/services';
-import type { TokenPair } from 'types/domain';
+import type { SessionTokens } from 'types/domain';
 import { createApiFailure } from './apiFailure';
 
 const ACCESS_TOKEN_KEY = 'accessToken';
@@ -9,7 +9,7 @@ const REFRESH_TOKEN_KEY = 'refreshToken';
 
 /** The tokens of one sign-in. A request keeps to the credentials that it started with. */
 interface Credentials {
-  tokens: TokenPair;
+  tokens: SessionTokens;
   pendingRefresh: Promise<void> | null;
 }
 
@@ -23,10 +23,10 @@ export class SessionExpiredError extends Error {
 export interface ApiClient {
   /** Sends the access token. A refused token triggers one refresh, shared by concurrent calls. */
   sendRequest(config: AxiosRequestConfig): Promise<unknown>;
-  getTokens(): TokenPair | null;
+  getTokens(): SessionTokens | null;
   /** Resolves to false when no tokens are stored. */
   restoreTokens(): Promise<boolean>;
-  storeTokens(tokens: TokenPair): Promise<void>;
+  storeTokens(tokens: SessionTokens): Promise<void>;
   clearTokens(): Promise<void>;
 }
 
@@ -41,7 +41,7 @@ export function createApiClient({
 }: Services): ApiClient {
   let currentCredentials: Credentials | null = null;
 
-  async function writeTokens(tokens: TokenPair): Promise<void> {
+  async function writeTokens(tokens: SessionTokens): Promise<void> {
     await Promise.all([
       secureStorage.setItem(REFRESH_TOKEN_KEY, tokens.refreshToken),
       settingsStorage.setItem(ACCESS_TOKEN_KEY, tokens.accessToken),
@@ -49,7 +49,7 @@ export function createApiClient({
   }
 
   async function refreshTokens(credentials: Credentials): Promise<void> {
-    const { data } = await httpClient.post<TokenPair>('/auth/refresh', {
+    const { data } = await httpClient.post<SessionTokens>('/auth/refresh', {
       refreshToken: credentials.tokens.refreshToken,
     });
     credentials.tokens = data;
@@ -58,7 +58,7 @@ export function createApiClient({
 
   async function sendWithToken(
     config: AxiosRequestConfig,
-    { accessToken }: TokenPair,
+    { accessToken }: SessionTokens,
   ): Promise<unknown> {
     const headers = { Authorization: `Bearer ${accessToken}` };
     return (await httpClient.request({ ...config, headers })).data;

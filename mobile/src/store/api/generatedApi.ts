@@ -199,13 +199,13 @@ export type ListRecordingsApiResponse =
   /** status 200 Successful response */ RecordingPage;
 export type ListRecordingsApiArg = string | undefined;
 export type VerifyCodeApiResponse =
-  /** status 200 Successful response */ TokenPair;
+  /** status 200 Successful response */ SessionTokens;
 export type VerifyCodeApiArg = CodeVerification;
 export type SignInNativeApiResponse =
-  /** status 200 Successful response */ TokenPair;
+  /** status 200 Successful response */ SessionTokens;
 export type SignInNativeApiArg = NativeSignInRequest;
 export type RefreshTokensApiResponse =
-  /** status 200 Successful response */ TokenPair;
+  /** status 200 Successful response */ SessionTokens;
 export type RefreshTokensApiArg = RefreshRequest;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = RefreshRequest;
@@ -445,7 +445,7 @@ export type RecordingPage = {
   epoch: number;
   items: (Recording | Tombstone)[];
 };
-export type TokenPair = {
+export type SessionTokens = {
   accessToken: string;
   refreshToken: string;
 };
@@ -466,11 +466,11 @@ export type RefreshRequest = {
   refreshToken: string;
 };
 export type Units = 'km' | 'mi';
-export type ThemeMode = 'system' | 'light' | 'dark';
+export type ThemeChoice = 'system' | 'light' | 'dark';
 export type Preferences = {
   categories: Category[];
   units: Units;
-  theme: ThemeMode;
+  theme: ThemeChoice;
   autoRecord: boolean;
   autoStartSpeedKmh: number;
   widgetWallpaperId: string;
@@ -481,7 +481,7 @@ export type Preferences = {
 export type PreferencesInput = {
   categories: Category[];
   units: Units;
-  theme: ThemeMode;
+  theme: ThemeChoice;
   autoRecord: boolean;
   autoStartSpeedKmh: number;
   widgetWallpaperId: string;

@@ -8,7 +8,7 @@ import {
   syncPreferences,
 } from 'store/preferences/preferencesThunks';
 import type { AppThunk } from 'store/types';
-import type { TokenPair, User } from 'types/domain';
+import type { SessionTokens, User } from 'types/domain';
 import {
   accountLoaded,
   launchFailed,
@@ -56,7 +56,7 @@ export function launchApp(): AppThunk {
 }
 
 /** Opens a session with newly issued tokens. Rejects with an `ApiFailure` and can be retried. */
-export function completeSignIn(tokens: TokenPair): AppThunk {
+export function completeSignIn(tokens: SessionTokens): AppThunk {
   return async (dispatch, _getState, { apiClient, services }) => {
     await apiClient.storeTokens(tokens);
     try {

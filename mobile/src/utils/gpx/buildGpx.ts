@@ -1,6 +1,6 @@
 import type { Note, RecordingPoint, Route } from 'types/domain';
 import type { Coordinate } from 'types/geo';
-import { toCoordinate } from 'utils/geo';
+import { convertToCoordinate } from 'utils/geo';
 import { splitIntoSegments } from 'utils/traceSegments';
 import { normaliseParagraphs } from 'utils/userText';
 
@@ -87,7 +87,7 @@ export function buildRouteGpx(route: Route): string {
       ),
     segments: [
       route.geometry.map((point) =>
-        buildPointElement('trkpt', toCoordinate(point)),
+        buildPointElement('trkpt', convertToCoordinate(point)),
       ),
     ],
   });

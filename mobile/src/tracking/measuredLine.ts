@@ -2,12 +2,12 @@ import type { Coordinate, Geometry } from 'types/geo';
 import {
   computeCumulativeDistancesM,
   projectToMetres,
-  toCoordinate,
+  convertToCoordinate,
 } from 'utils/geo';
 import { interpolateCoordinate, type Vector } from './coordinates';
 
 /** A route's geometry, prepared for matching. An offset is a distance along it. */
-export interface RouteLine {
+export interface MeasuredLine {
   geometry: Geometry;
   origin: Coordinate;
   /** Each point of `geometry` in metres from `origin`. */
@@ -30,14 +30,14 @@ interface LineQuery {
   computePenaltyM?: (offsetM: number, segment: Vector) => number;
 }
 
-export function createRouteLine(geometry: Geometry): RouteLine {
-  const origin = toCoordinate(geometry[0]);
+export function createMeasuredLine(geometry: Geometry): MeasuredLine {
+  const origin = convertToCoordinate(geometry[0]);
   const offsetsM = computeCumulativeDistancesM(geometry);
   return {
     geometry,
     origin,
     vertices: geometry.map((point) =>
-      projectToMetres(toCoordinate(point), origin),
+      projectToMetres(convertToCoordinate(point), origin),
     ),
     offsetsM,
     lengthM: offsetsM[offsetsM.length - 1],
@@ -45,7 +45,7 @@ export function createRouteLine(geometry: Geometry): RouteLine {
 }
 
 /** Returns the index of the first point of the segment that contains `offsetM`. */
-export function findSegmentIndex(line: RouteLine, offsetM: number): number {
+export function findSegmentIndex(line: MeasuredLine, offsetM: number): number {
   let lowIndex = 0;
   let highIndex = line.offsetsM.length - 2;
   while (lowIndex < highIndex) {
@@ -66,19 +66,22 @@ function clampFraction(numerator: number, denominator: number): number {
 }
 
 /** Clamps `offsetM` to the ends of the line. */
-export function getCoordinateAt(line: RouteLine, offsetM: number): Coordinate {
+export function getCoordinateAt(
+  line: MeasuredLine,
+  offsetM: number,
+): Coordinate {
   const index = findSegmentIndex(line, offsetM);
   const startM = line.offsetsM[index];
   return interpolateCoordinate(
-    toCoordinate(line.geometry[index]),
-    toCoordinate(line.geometry[index + 1]),
+    convertToCoordinate(line.geometry[index]),
+    convertToCoordinate(line.geometry[index + 1]),
     clampFraction(offsetM - startM, line.offsetsM[index + 1] - startM),
   );
 }
 
 /** Returns the best point for `position` on the segments in range, or null if none is within `maxDistanceM`. */
 export function matchToLine(
-  line: RouteLine,
+  line: MeasuredLine,
   position: Coordinate,
   {
     fromOffsetM = 0,
