@@ -2,6 +2,7 @@
 
 import math
 
+import numpy as np
 import pytest
 import shapely
 
@@ -15,7 +16,8 @@ from tests.engine.support import (
 )
 from tests.regions.osm import OsmMap, get_rectangle
 from wend.engine.errors import NoWalkableWayError, OutsideCoverageError, RegionTooSmallError
-from wend.engine.models import Category, InstructionType
+from wend.engine.geodesy import compute_offsets_m
+from wend.engine.models import Category, GenerationRequest, InstructionType
 
 
 def create_cul_de_sac_map():
@@ -154,3 +156,42 @@ def test_one_way_walk_heads_away_and_ends_at_a_place(grid_town, requested_km):
         destination = list_pois(route)[-1]
         assert route.geometry[-1] == (destination.lat, destination.lon)
         assert math.hypot(*to_line(route).coords[-1]) >= 250 * requested_km
+
+
+def has_small_cycle(route):
+    offsets_by_point = {}
+    for point, offset_m in zip(
+        route.geometry, compute_offsets_m(np.array(route.geometry)), strict=True
+    ):
+        if offset_m - offsets_by_point.get(point, -math.inf) < 350:
+            return True
+        offsets_by_point[point] = offset_m
+    return False
+
+
+def test_loops_make_no_small_cycles(helsinki):
+    centre = helsinki.list_regions()[0].centre
+
+    routes = [
+        helsinki.generate_route(
+            GenerationRequest(centre, 3 + seed % 3, True, [Category.PARK], str(seed))
+        )
+        for seed in range(60)
+    ]
+
+    assert not any(map(has_small_cycle, routes))
+
+
+def test_loop_gains_length_round_a_block_instead_of_up_and_down_a_wide_street(tmp_path):
+    town = OsmMap()
+    town.add_street(
+        (0, 0), (0, 300), (0, 338), (0, 600), (650, 600), (650, 400), (650, 200), (650, 0), (0, 0)
+    )
+    town.add_way(
+        [(0, 300), (-100, 300), (-250, 300), (-250, 338), (-100, 338), (0, 338)], highway="footway"
+    )
+    town.add_street((650, 400), (900, 400), (900, 200), (650, 200), highway="tertiary")
+
+    routes = generate_routes(import_map(town, tmp_path), start=(300, 0))
+
+    assert min(to_line(route).bounds[0] for route in routes) == pytest.approx(0, abs=1)

@@ -8,7 +8,7 @@ import numpy as np
 from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel
 from wend.engine.graph import CATEGORIES, find_in_square
 from wend.engine.models import Category
-from wend.engine.path import UNPLEASANT_COST_FACTOR
+from wend.engine.path import HIGH_COST_FACTOR
 from wend.engine.raster import FAMILIAR_LAYER, read_raster
 from wend.engine.router import Router
 from wend.engine.search import SearchScope
@@ -62,6 +62,7 @@ def find_candidates(
         max_distance_m=radius_m + SEARCH_MARGIN_M,
         max_node_count=max_node_count,
     )
+    router.clear_avoided_samples()
     tree = router.grow_tree(router.get_start_origins(), scope)
     is_exhaustive = len(tree.nodes) < max_node_count
 
@@ -75,7 +76,7 @@ def find_candidates(
         graph.arcs,
         nearby_nodes,
         rng.random(NEUTRAL_SAMPLE_SIZE),
-        UNPLEASANT_COST_FACTOR,
+        HIGH_COST_FACTOR,
     )
     candidates, positions = _list_candidates(
         graph.nodes, graph.access_points, find_in_square(graph.access_keys, start, radius_m),
@@ -96,13 +97,13 @@ def _draw_neutral_nodes(
 ) -> Integers:
     """Draw a node per uniform number, avoiding main roads and car parks if there are others."""
     drawn = [nearby_nodes[int(uniform * len(nearby_nodes))] for uniform in uniforms]
-    pleasant = [
+    low_cost_nodes = [
         node
         for node in drawn
         if arcs[nodes[node]["first_arc"]]["cost"]
         <= max_cost_factor * arcs[nodes[node]["first_arc"]]["length_m"]
     ]
-    options = pleasant if pleasant else drawn
+    options = low_cost_nodes if low_cost_nodes else drawn
     return np.array([options[index % len(options)] for index in range(len(drawn))])
 
 

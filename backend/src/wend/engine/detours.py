@@ -29,7 +29,7 @@ def remove_detours(
         high = min(stops[stop_index + 1].arc_index, len(arcs) - 1)
         middle, access_point = stops[stop_index]
         for first, last in _find_cycles(router.graph.arcs, arcs, low, middle, high):
-            if _is_removable(router, arcs[first:last], access_point, radius_m):
+            if _is_removable(router, arcs[first:last], middle - first, access_point, radius_m):
                 arcs = np.concatenate((arcs[:first], arcs[last:]))
                 later_stops = [
                     Stop(index - (last - first), other) for index, other in stops[stop_index + 1 :]
@@ -55,7 +55,10 @@ def _find_cycles(
     return cycles
 
 
-def _is_removable(router: Router, detour: Integers, access_point: int, radius_m: float) -> bool:
+def _is_removable(
+    router: Router, detour: Integers, stop_index: int, access_point: int, radius_m: float
+) -> bool:
+    """`stop_index` is the number of arcs of `detour` that lead to the stop."""
     graph = router.graph
     records = graph.arcs.take(detour)
     length_m: float = sum(records["length_m"].tolist())
@@ -68,7 +71,8 @@ def _is_removable(router: Router, detour: Integers, access_point: int, radius_m:
         or math.dist((x, y), router.start.position.tolist()) > radius_m
     ):
         return False
-    is_scenic = (
-        category in SCENERY_FIELDS and min(records[SCENERY_FIELDS[category]].tolist()) == 255
-    )
-    return length_m <= (MAX_SCENIC_DETOUR_M if is_scenic else MAX_POI_DETOUR_M)
+    if length_m <= MAX_POI_DETOUR_M or category not in SCENERY_FIELDS:
+        return length_m <= MAX_POI_DETOUR_M
+    shares: list[int] = records[SCENERY_FIELDS[category]].tolist()
+    is_scenic = 255 in (min(shares[:stop_index]), min(shares[stop_index:]))
+    return is_scenic and length_m <= MAX_SCENIC_DETOUR_M

@@ -14,7 +14,7 @@ from wend.engine.graph import Graph
 from wend.engine.legs import connect_targets
 from wend.engine.models import GeneratedRoute, GenerationRequest
 from wend.engine.objective import POOR_RETRACED_RATIO, Objective
-from wend.engine.path import NEUTRAL, Path
+from wend.engine.path import NEUTRAL, Path, Stop
 from wend.engine.router import Router
 from wend.engine.search import SearchScope
 from wend.engine.selection import select_targets
@@ -42,7 +42,7 @@ def generate_route(
     candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=False)
     objective = _build_objective(router, request, candidates)
     accepted: list[tuple[Path, float]] = []
-    tried_paths: set[bytes] = set()
+    tried_keys: set[tuple[bytes, tuple[Stop, ...]]] = set()
     for attempt in range(MAX_ATTEMPTS):
         if attempt:
             candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=True)
@@ -54,8 +54,8 @@ def generate_route(
         )
         path = connect_targets(router, targets, radius_m)
         is_too_long = path is None or path.length_m > router.requested_m
-        if path is not None and len(path.samples) and path.arcs.tobytes() not in tried_paths:
-            tried_paths.add(path.arcs.tobytes())
+        if path is not None and len(path.samples) and _get_key(path) not in tried_keys:
+            tried_keys.add(_get_key(path))
             path = fit_path(router, objective, candidates, path)
             if objective.is_accepted(path):
                 accepted.append((path, radius_m))
@@ -70,6 +70,11 @@ def generate_route(
         if route is not None:
             return route
     raise _explain_failure(router)
+
+
+def _get_key(path: Path) -> tuple[bytes, tuple[Stop, ...]]:
+    """Identify `path`; in a sparse network several attempts connect the same one."""
+    return path.arcs.tobytes(), tuple(path.stops)
 
 
 def _build_objective(router: Router, request: GenerationRequest, candidates: Records) -> Objective:

@@ -46,11 +46,11 @@ def find_manoeuvres(
         if point == 0 or point == len(positions) - 1:
             continue
         is_reversal = arcs[path[index - 1]]["twin"] == path[index]
-        own_angle, rival_angle = _compare_branches(nodes, arcs, path[index - 1], path[index])
+        own_angle, alternative_angle = _compare_branches(nodes, arcs, path[index - 1], path[index])
         follows_street = names[index] != 0 and names[index] == names[index - 1]
-        is_ambiguous = abs(rival_angle) < abs(own_angle) + FORK_MARGIN_DEGREES
+        is_ambiguous = abs(alternative_angle) < abs(own_angle) + FORK_MARGIN_DEGREES
         is_turn = abs(_measure_turn(positions, offsets_m, point, point)) >= MIN_TURN_DEGREES
-        has_choice = math.isfinite(rival_angle)
+        has_choice = math.isfinite(alternative_angle)
         if not (is_reversal or (has_choice and (is_ambiguous or (is_turn and not follows_street)))):
             continue
 
@@ -64,7 +64,7 @@ def find_manoeuvres(
             manoeuvre["first_arc_index"], manoeuvre["is_reversal"] = index, is_reversal
             # At a sideways step, such as across a road, the heading does not change.
             if is_ambiguous and not follows_street and abs(own_angle) < MIN_TURN_DEGREES:
-                manoeuvre["fork_side"] = 1 if own_angle > rival_angle else -1
+                manoeuvre["fork_side"] = 1 if own_angle > alternative_angle else -1
         manoeuvre["last_arc_index"] = index
         manoeuvre["angle"] = _measure_turn(
             positions, offsets_m, arc_starts[manoeuvre["first_arc_index"]], point
@@ -95,15 +95,15 @@ def _compare_branches(
 ) -> tuple[float, float]:
     """Return the turn onto `leaving`, and onto the straightest other branch (infinite if none)."""
     node = nodes[arcs[arriving]["head"]]
-    own_angle, rival_angle = 0.0, math.inf
+    own_angle, alternative_angle = 0.0, math.inf
     for branch in range(node["first_arc"], node["end_arc"]):
         turn = np.int64(arcs[branch]["start_bearing"]) - np.int64(arcs[arriving]["end_bearing"])
         angle = float(((turn + 128) & 255) - 128) * 360 / 256
         if branch == leaving:
             own_angle = angle
-        elif branch != arcs[arriving]["twin"] and abs(angle) < abs(rival_angle):
-            rival_angle = angle
-    return own_angle, rival_angle
+        elif branch != arcs[arriving]["twin"] and abs(angle) < abs(alternative_angle):
+            alternative_angle = angle
+    return own_angle, alternative_angle
 
 
 @compile_kernel

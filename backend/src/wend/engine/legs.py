@@ -1,7 +1,5 @@
 """Connects the selected stops with the cheapest paths that avoid one another."""
 
-from contextlib import ExitStack
-
 import numpy as np
 
 from wend.engine.arrays import Integers
@@ -19,26 +17,24 @@ MAX_LEG_LENGTH = 1.1
 
 def connect_targets(router: Router, targets: list[Target], radius_m: float) -> Path | None:
     """Return a path from the start through `targets`, or None if one is out of reach."""
-    graph = router.graph
     legs: list[Integers] = []
     stops = [Stop(0, NEUTRAL)]
-    with ExitStack() as avoided_legs:
-        for target in targets:
-            leg = _find_leg(router, legs, target.node)
-            if leg is None:
-                return None
-            stops.append(Stop(stops[-1].arc_index + len(leg), target.access_point))
-            if len(leg):
-                skipped_m = 0.0 if legs else router.start.get_skipped_m(int(leg[0]))
-                samples = sample_arcs(graph, leg, skipped_m, router.requested_m)
-                avoided_legs.enter_context(router.avoid_samples(samples))
-                legs.append(leg)
-        if router.loop:
-            leg = _find_closing_leg(router, int(legs[0][0]), int(legs[-1][-1]))
-            if leg is None:
-                return None
-            stops.append(Stop(stops[-1].arc_index + len(leg), NEUTRAL))
+    router.clear_avoided_samples()
+    for target in targets:
+        leg = _find_leg(router, legs, target.node)
+        if leg is None:
+            return None
+        stops.append(Stop(stops[-1].arc_index + len(leg), target.access_point))
+        if len(leg):
+            skipped_m = 0.0 if legs else router.start.get_skipped_m(int(leg[0]))
+            router.avoid_samples(sample_arcs(router.graph, leg, skipped_m, router.requested_m))
             legs.append(leg)
+    if router.loop:
+        leg = _find_closing_leg(router, int(legs[0][0]), int(legs[-1][-1]))
+        if leg is None:
+            return None
+        stops.append(Stop(stops[-1].arc_index + len(leg), NEUTRAL))
+        legs.append(leg)
     return router.measure_path(*remove_detours(router, np.concatenate(legs), stops, radius_m))
 
 

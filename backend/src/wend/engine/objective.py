@@ -13,6 +13,7 @@ POOR_RETRACED_RATIO = 0.097
 GOOD_RETRACED_RATIO = 0.04
 # Every loop runs alongside itself near the start and at crossings.
 ALONGSIDE_ALLOWANCE_M = 100.0
+GOOD_ALONGSIDE_RATIO = 0.018
 # The standard relaxes by this much with each step that fails to meet it.
 RELAXATION_PER_STEP = 0.006
 
@@ -38,14 +39,17 @@ class Objective:
 
     def is_good(self, path: Path, step_count: int) -> bool:
         """Return whether to stop looking for a better path after `step_count` steps."""
-        max_ratio = self.stem_ratio + GOOD_RETRACED_RATIO + RELAXATION_PER_STEP * step_count
-        alongside_ratio = ALONGSIDE_ALLOWANCE_M / self.requested_m
+        relaxation = RELAXATION_PER_STEP * step_count
+        max_ratio = self.stem_ratio + GOOD_RETRACED_RATIO + relaxation
+        max_alongside_ratio = (
+            ALONGSIDE_ALLOWANCE_M / self.requested_m + GOOD_ALONGSIDE_RATIO + relaxation / 2
+        )
         return (
             self.is_accurate(path)
             and not path.spur_indices
             and (path.poi_count > 0 or not self.requires_poi)
             and path.retraced_ratio <= max_ratio
-            and path.repeated_ratio <= max_ratio + alongside_ratio
+            and path.repeated_ratio - path.retraced_ratio <= max_alongside_ratio
             and not self._has_avoidable_retrace(path)
         )
 
@@ -64,7 +68,7 @@ class Objective:
             + 1.2 * path.retraced_ratio
             + 1.8 * path.repeated_ratio
             + 0.3 * (path.retraced_ratio > POOR_RETRACED_RATIO)
-            + 1.2 * path.nuisance_m / self.requested_m
+            + 1.2 * path.excess_cost_m / self.requested_m
             + 0.5 * path.familiarity
             + 0.11 * len(path.spur_indices)
             + (1.0 if self.requires_poi else 0.05) * (path.poi_count == 0)

@@ -57,12 +57,12 @@ def _list_passed(
     arc_indices = {records[arcs[index - 1]]["head"]: index for index in range(1, len(arcs))}
     return [
         (
-            each["weight"],
-            arc_indices[each["node"]],
-            each["access_point"],
-            each["poi"],
-            each["category"],
+            candidate["weight"],
+            arc_indices[candidate["node"]],
+            candidate["access_point"],
+            candidate["poi"],
+            candidate["category"],
         )
-        for each in candidates
-        if each["poi"] >= 0 and each["node"] in arc_indices
+        for candidate in candidates
+        if candidate["poi"] >= 0 and candidate["node"] in arc_indices
     ]

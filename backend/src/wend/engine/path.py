@@ -13,7 +13,9 @@ from wend.engine.snapping import Snap
 
 NEUTRAL = -1
 # Main roads, car parks and tunnels cost more than this per metre.
-UNPLEASANT_COST_FACTOR = 1.65
+HIGH_COST_FACTOR = 1.65
+# A path that returns to a junction within this distance has only turned around.
+MAX_SMALL_CYCLE_M = 350.0
 
 
 class Stop(NamedTuple):
@@ -37,10 +39,10 @@ class Path:
         offsets_m: The distance from the start to the beginning of each arc, then to the end.
         samples: A position every SAMPLE_SPACING_M.
         is_repeated: Per sample, whether another part of the path covers or adjoins it.
-        spur_indices: The arcs that begin by turning around, other than at a POI on a dead end.
+        spur_indices: The arcs at which it turns back, other than at a POI on a dead end.
         retraced_ratio: The fraction that covers the ground of an earlier part.
         repeated_ratio: The same, plus the fraction that runs alongside an earlier part.
-        nuisance_m: The cost of its ways in excess of UNPLEASANT_COST_FACTOR.
+        excess_cost_m: The cost of its ways in excess of HIGH_COST_FACTOR.
         familiarity: 0 to 1, the mean over its length.
     """
 
@@ -56,7 +58,7 @@ class Path:
     length_m: float
     retraced_ratio: float
     repeated_ratio: float
-    nuisance_m: float
+    excess_cost_m: float
     green_m: float
     familiarity: float
 
@@ -69,7 +71,7 @@ def measure_path(
 ) -> Path:
     skipped_m = start.get_skipped_m(int(arcs[0]))
     unused_m = start.get_remaining_m(int(arcs[-1])) if loop else 0.0
-    offsets_m, nuisance_m, green_m, reversal_indices = _measure_arcs(
+    offsets_m, excess_cost_m, green_m, reversal_indices = _measure_arcs(
         graph.arcs, arcs, skipped_m, unused_m
     )
     length_m = float(offsets_m[-1])
@@ -92,7 +94,7 @@ def measure_path(
             for index in reversal_indices
             if not (index in poi_indices and graph.arcs["is_bridge"][arcs[index]])
         ],
-        nuisance_m=nuisance_m,
+        excess_cost_m=excess_cost_m,
         green_m=green_m,
         familiarity=average_raster(raster, FAMILIAR_LAYER, samples),
         poi_count=len(poi_indices),
@@ -114,12 +116,12 @@ def sample_arcs(graph: Graph, arcs: Integers, start_m: float, length_m: float) -
 def _measure_arcs(
     records: Records, arcs: Integers, skipped_m: float, unused_m: float
 ) -> tuple[Floats, float, float, list[int]]:
-    """Return the fields `offsets_m`, `nuisance_m` and `green_m`, and the arcs that turn around.
+    """Return the fields `offsets_m`, `excess_cost_m` and `green_m`, and the arcs that turn around.
 
     The path leaves out `skipped_m` of its first arc and `unused_m` of its last.
     """
     offsets_m = np.zeros(len(arcs) + 1)
-    nuisance_m = green_m = 0.0
+    excess_cost_m = green_m = 0.0
     for index, arc in enumerate(arcs):
         walked_m = (
             records[arc]["length_m"]
@@ -128,10 +130,26 @@ def _measure_arcs(
         )
         offsets_m[index + 1] = offsets_m[index] + walked_m
         green_m += walked_m * records[arc]["green"] / 255
-        nuisance_m += max(
-            records[arc]["cost"] - UNPLEASANT_COST_FACTOR * records[arc]["length_m"], 0.0
+        excess_cost_m += max(
+            records[arc]["cost"] - HIGH_COST_FACTOR * records[arc]["length_m"], 0.0
         )
-    reversal_indices = [
-        index for index in range(1, len(arcs)) if arcs[index] == records[arcs[index - 1]]["twin"]
-    ]
-    return offsets_m, nuisance_m, green_m, reversal_indices
+    return offsets_m, excess_cost_m, green_m, _find_reversals(records, arcs, offsets_m)
+
+
+@compile_kernel
+def _find_reversals(records: Records, arcs: Integers, offsets_m: Floats) -> list[int]:
+    """Return the arcs that begin by turning around, or halfway round a small cycle."""
+    indices = []
+    earliest = 1
+    for index in range(1, len(arcs)):
+        if arcs[index] == records[arcs[index - 1]]["twin"]:
+            indices.append(index)
+            earliest = index
+        node = records[arcs[index - 1]]["head"]
+        first = index - 1
+        while first >= earliest and offsets_m[index] - offsets_m[first] <= MAX_SMALL_CYCLE_M:
+            if records[arcs[first - 1]]["head"] == node:
+                indices.append((first + index) // 2)
+                earliest = index
+            first -= 1
+    return indices

@@ -11,7 +11,7 @@ RETRACE_RADIUS_M = 12.0
 # Samples closer than this along the line are neighbours, not a second pass.
 MIN_RETRACE_GAP = 6
 # The other side of a wide street or of a narrow block.
-ALONGSIDE_RADIUS_M = 32.0
+ALONGSIDE_RADIUS_M = 42.0
 MIN_ALONGSIDE_GAP = 14
 
 

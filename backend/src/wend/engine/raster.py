@@ -16,7 +16,7 @@ Raster = NDArray[np.uint8]
 CELL_SIZE_M = 12.0
 MAX_CELLS_PER_SIDE = 2048
 USED_LAYER = 0
-"""1 near the rest of the route under construction."""
+"""The router's current mark near the rest of the route under construction."""
 FAMILIAR_LAYER = 1
 """0 to 255 by how recently the user was given, or walked, this ground."""
 

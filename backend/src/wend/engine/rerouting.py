@@ -24,7 +24,7 @@ DETOUR_FACTOR_PER_M = 0.0001
 CLEAN_ERROR_COST = 1.5
 FORCED_ERROR_COST = 10.0
 # The two halves of a section count as overlapping within this distance of each other.
-MIN_CLEARANCE_M = 20.0
+MIN_CLEARANCE_M = 40.0
 CLEARANCE_RATIO = 0.006
 # A section may come out this much too long.
 MAX_OVERSHOOT_M = 700.0
@@ -63,13 +63,24 @@ def reroute_section(
     x, y = path.samples[end_sample].tolist()
     straight_m = math.dist((x, y), path.samples[begin_sample].tolist())
     detour_factor = 1.0 if is_forced else _estimate_detour_factor(max_length_m, straight_m)
-    with router.avoid_samples(np.concatenate(other_parts)):
-        scope = SearchScope(x, y, max_length_m, detour_factor, skips_dead_ends=not is_forced)
-        forward = router.grow_tree(forward_origins, scope)
-        scope = SearchScope(x, y, max_length_m, is_backward=True, is_origin_an_end=is_open_end)
-        backward = router.grow_tree(
-            backward_origins, scope._replace(opposite_generation=forward.generation)
-        )
+    router.clear_avoided_samples()
+    for part in other_parts:
+        router.avoid_samples(part)
+    forward = router.grow_tree(
+        forward_origins,
+        SearchScope(x, y, max_length_m, detour_factor, skips_dead_ends=not is_forced),
+    )
+    backward = router.grow_tree(
+        backward_origins,
+        SearchScope(
+            x,
+            y,
+            max_length_m,
+            is_backward=True,
+            is_origin_an_end=is_open_end,
+            opposite_generation=forward.generation,
+        ),
+    )
 
     other_area_m2 = sum(compute_swept_area_m2(part, router.start.position) for part in other_parts)
     error_cost = FORCED_ERROR_COST if is_forced else CLEAN_ERROR_COST

@@ -1,7 +1,6 @@
 """The searches of one generation request, sharing its start, costs and raster."""
 
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Sequence
 
 import numpy as np
 
@@ -40,12 +39,19 @@ class Router:
         self.model = _build_cost_model(request.categories)
         self.typical_cost = _get_typical_cost(self.model.scenery_weight)
         self.raster = create_raster(self.requested_m * (0.6 if request.loop else 1.5))
+        self._used_mark = 1
         paint_history(self.raster, graph.projection, start.position, request)
 
     def grow_tree(self, origins: Floats, scope: SearchScope) -> SearchTree:
         tree = self.backward_tree if scope.is_backward else self.forward_tree
         tree.grow_from(
-            origins, self.start.position, self.raster, self.model, scope, self.forward_tree
+            origins,
+            self.start.position,
+            self.raster,
+            self.model,
+            scope,
+            self.forward_tree,
+            self._used_mark,
         )
         return tree
 
@@ -74,12 +80,13 @@ class Router:
     def measure_path(self, arcs: Integers, stops: list[Stop]) -> Path:
         return measure_path(self.graph, self.raster, self.start, arcs, stops, loop=self.loop)
 
-    @contextmanager
-    def avoid_samples(self, samples: Floats) -> Iterator[None]:
-        """Charge the retrace cost near `samples` to the searches inside the block."""
-        paint_raster(self.raster, USED_LAYER, samples, USED_MARGIN_M, 1)
-        yield
-        paint_raster(self.raster, USED_LAYER, samples, USED_MARGIN_M, 0)
+    def avoid_samples(self, samples: Floats) -> None:
+        """Charge the retrace cost near `samples` until the next `clear_avoided_samples`."""
+        paint_raster(self.raster, USED_LAYER, samples, USED_MARGIN_M, self._used_mark)
+
+    def clear_avoided_samples(self) -> None:
+        # A request clears about 40 times at most, so a mark fits in the raster's byte.
+        self._used_mark += 1
 
 
 def _build_cost_model(categories: Sequence[Category]) -> CostModel:

@@ -99,11 +99,13 @@ def grow_tree(
     start: Floats,
     model: CostModel,
     scope: SearchScope,
+    used_mark: int,
 ) -> int:
     """Label the cheapest paths from `origins`, list the settled nodes and return their count.
 
     Each row of `origins` is (arc, length_m, cost): a path that begins with the last
-    `length_m` of that arc. `heap` is scratch memory with an entry per arc and origin.
+    `length_m` of that arc. `heap` is scratch memory with an entry per arc and origin. Cells
+    of `raster` that hold `used_mark` are near the rest of the route.
     """
     reached, settled = 2 * generation, 2 * generation + 1
     raster_mask = len(raster) - 1
@@ -165,7 +167,7 @@ def grow_tree(
 
             row, column = arc["raster_row"] & raster_mask, arc["raster_column"] & raster_mask
             # The raster's USED_LAYER and FAMILIAR_LAYER.
-            is_used, familiarity = raster[row, column, 0], raster[row, column, 1]
+            is_used, familiarity = raster[row, column, 0] == used_mark, raster[row, column, 1]
             cost = (
                 label["cost"]
                 + _compute_arc_cost(arc, is_used, familiarity, model)
@@ -225,7 +227,7 @@ def _compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> 
 
 
 @compile_kernel
-def _compute_arc_cost(arc: Records, is_used: int, familiarity: int, model: CostModel) -> float:
+def _compute_arc_cost(arc: Records, is_used: bool, familiarity: int, model: CostModel) -> float:
     scenery = _get_scenery_share(arc, model)
     # Scenery does not make up for traffic, so it never discounts a way's own surcharge.
     way_cost = model.way_weight * (arc["cost"] - arc["length_m"])

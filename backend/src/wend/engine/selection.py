@@ -96,15 +96,15 @@ def _draw_destination(
 ) -> int:
     """Return the index of a distant, worthwhile candidate at which a one-way walk ends."""
     distances_m = candidates["distance_m"]
-    appeal = probabilities * candidates["weight"] * (distances_m / router.requested_m + 0.01) ** 4
-    appeal /= 1 + 1000 * (candidates["walk_m"] > 0.9 * router.requested_m)
+    weights = probabilities * candidates["weight"] * (distances_m / router.requested_m + 0.01) ** 4
+    weights /= 1 + 1000 * (candidates["walk_m"] > 0.9 * router.requested_m)
     min_distance_m = min(
         MIN_DESTINATION_DISTANCE * router.requested_m, MIN_DESTINATION_REACH * distances_m.max()
     )
     is_distant_poi = (candidates["poi"] != NEUTRAL) & (distances_m >= min_distance_m)
     if is_distant_poi.any():
-        appeal *= is_distant_poi
-    cumulative = appeal.cumsum()
+        weights *= is_distant_poi
+    cumulative = weights.cumsum()
     return int(cumulative.searchsorted(rng.random() * cumulative[-1]))
 
 

@@ -1,4 +1,4 @@
-"""Kernels that put random sets of candidates in walking order and score them."""
+"""Kernels that put sets of CANDIDATE_DTYPE records in walking order and score them."""
 
 import math
 

@@ -33,11 +33,13 @@ class SearchTree:
         model: CostModel,
         scope: SearchScope,
         opposite: "SearchTree | None" = None,
+        used_mark: int = 1,
     ) -> None:
         self.generation += 1
         node_count = grow_tree(
             self._graph.nodes, self._graph.arcs, raster, self.labels, (opposite or self).labels,
             self.generation, self._node_buffer, self._heap, origins, start, model, scope,
+            used_mark,
         )  # fmt: skip
         self.nodes = self._node_buffer[:node_count]
 

@@ -9,7 +9,10 @@ import numpy as np
 from wend.engine.arrays import Integers, Records, compile_kernel
 
 MAX_OVERLAP_CHECKS = 100
-CELL_TABLE_BITS = 14
+CELL_TABLE_BITS = 12
+CELL_DTYPE = np.dtype([("mark", "i4"), ("x", "f4"), ("y", "f4")])
+# In cell sizes. Marked points are up to a cell apart, so the nearest lies further than the path.
+MATCH_DISTANCE = 1.12
 # The cost per metre of a very short path says little, so it tends to the typical cost.
 PRIOR_LENGTH_M = 100.0
 
@@ -53,7 +56,7 @@ def choose_via_node(
         if forward_labels[node]["state"] == forward_settled_state
     ]
     heapq.heapify(queue)
-    cell_marks = np.zeros(1 << CELL_TABLE_BITS, np.uint8)
+    cells = np.zeros(1 << CELL_TABLE_BITS, CELL_DTYPE)
     best_node, best_score, checked_score, check_count = -1, math.inf, -math.inf, 0
     # Overlap only adds to a score, so the search ends at the first score that cannot win.
     while queue and queue[0][0] < best_score and check_count < MAX_OVERLAP_CHECKS:
@@ -61,9 +64,9 @@ def choose_via_node(
         if score - checked_score < 0.5:
             continue  # Nodes with the same score lie on the same path.
         checked_score, check_count = score, check_count + 1
-        _walk_cells(nodes, forward_labels, node, cell_marks, check_count, goal.clearance_m, True)
+        _walk_cells(nodes, forward_labels, node, cells, check_count, goal.clearance_m, True)
         overlap_m = _walk_cells(
-            nodes, backward_labels, node, cell_marks, check_count, goal.clearance_m, False
+            nodes, backward_labels, node, cells, check_count, goal.clearance_m, False
         )
         score += goal.overlap_cost * max(overlap_m - 2 * goal.clearance_m, 0.0)
         if score < best_score:
@@ -89,14 +92,14 @@ def _walk_cells(
     nodes: Records,
     labels: Records,
     node: int,
-    cell_marks: Integers,
+    cells: Records,
     mark: int,
     cell_size_m: float,
     is_marking: bool,
 ) -> float:
     """Follow the tree from `node` to its origin through a hashed grid, arcs taken as straight.
 
-    Either marks the cells around the path, or returns the length that lies in marked cells.
+    Either marks a point of the path in each cell, or returns the length near marked points.
     """
     marked_m = 0.0
     while labels[node]["parent"] >= 0:
@@ -108,14 +111,25 @@ def _walk_cells(
         for step in range(step_count):
             column, row = x + dx * (step + 0.5) / step_count, y + dy * (step + 0.5) / step_count
             if is_marking:
-                for corner in range(4):
-                    cell_marks[_hash_cell(column + corner % 2 - 0.5, row + corner // 2 - 0.5)] = (
-                        mark
-                    )
-            elif cell_marks[_hash_cell(column, row)] == mark:
+                cell = cells[_hash_cell(column, row)]
+                cell["mark"], cell["x"], cell["y"] = mark, column, row
+            elif _is_near_mark(cells, mark, column, row):
                 marked_m += step_m
         node = parent
     return marked_m
+
+
+@compile_kernel
+def _is_near_mark(cells: Records, mark: int, column: float, row: float) -> bool:
+    for row_offset in range(-1, 2):
+        for column_offset in range(-1, 2):
+            cell = cells[_hash_cell(column + column_offset, row + row_offset)]
+            if (
+                cell["mark"] == mark
+                and (cell["x"] - column) ** 2 + (cell["y"] - row) ** 2 <= MATCH_DISTANCE**2
+            ):
+                return True
+    return False
 
 
 @compile_kernel

@@ -126,9 +126,9 @@ def _find_centre(graph: Graph) -> Coordinate:
     )
     centre = positions[cell_indices == counts.argmax()].mean(axis=0)
 
-    is_pleasant = ~graph.arcs["is_bridge"] & (graph.arcs["cost"] <= 1.2 * graph.arcs["length_m"])
-    pleasant_counts = np.bincount(graph.arcs["head"][is_pleasant], minlength=len(is_main))
-    nodes = np.flatnonzero(is_main & (pleasant_counts >= min(pleasant_counts[is_main].max(), 3)))
+    is_low_cost = ~graph.arcs["is_bridge"] & (graph.arcs["cost"] <= 1.2 * graph.arcs["length_m"])
+    low_cost_counts = np.bincount(graph.arcs["head"][is_low_cost], minlength=len(is_main))
+    nodes = np.flatnonzero(is_main & (low_cost_counts >= min(low_cost_counts[is_main].max(), 3)))
     return Coordinate(
         *graph.get_coordinate(
             int(nodes[compute_norms(graph.get_positions(nodes) - centre).argmin()])
