@@ -19,6 +19,7 @@ import { useMapViewport } from 'hooks/map/useMapViewport';
 import { usePalette } from 'theme';
 import type { Geometry } from 'types/geo';
 import type { MapViewProps } from 'types/map';
+import type { MapViewport } from 'utils/mapViewport';
 import { toLineFeatures } from 'utils/geoJson';
 import { MapLibreMarker } from './MapLibreMarker';
 import { LINE_IDS, applyPalette, buildStyle, type LineId } from './mapLayers';
@@ -42,9 +43,10 @@ export function MapLibreMap({
 }: MapViewProps): ReactElement {
   const palette = usePalette();
   const containerRef = useRef<HTMLDivElement>(null);
-  const hasViewportRef = useRef(false);
+  const appliedViewportRef = useRef<MapViewport | null>(null);
   const [map, setMap] = useState<LibreMap | null>(null);
   const [isIdle, setIsIdle] = useState(false);
+  const [isPointerDown, setIsPointerDown] = useState(false);
   const [drawnLineIds, setDrawnLineIds] = useState('');
   const { viewport, onLayout } = useMapViewport(camera, insets);
   const { isLoading } = useBasemap(map, onTileAvailabilityChange);
@@ -84,15 +86,18 @@ export function MapLibreMap({
     if (map) applyPalette(map, palette);
   }, [map, palette]);
 
+  // Moving the camera cancels a drag that has begun, so it waits for the pointer's release.
   useEffect(() => {
-    if (!map || !viewport) return;
+    if (!map || isPointerDown) return;
+    const previousViewport = appliedViewportRef.current;
+    appliedViewportRef.current = viewport;
+    if (!viewport || viewport === previousViewport) return;
     map.easeTo({
       center: [viewport.lon, viewport.lat],
       zoom: viewport.zoom,
-      duration: hasViewportRef.current ? CAMERA_DURATION_MS : 0,
+      duration: previousViewport ? CAMERA_DURATION_MS : 0,
     });
-    hasViewportRef.current = true;
-  }, [map, viewport]);
+  }, [map, viewport, isPointerDown]);
 
   useEffect(() => {
     setLines(map, 'planned', [plannedLine]);
@@ -122,6 +127,9 @@ export function MapLibreMap({
         data-testid='map'
         data-drawn-lines={drawnLineIds}
         aria-busy={isLoading || !isIdle}
+        onPointerDown={(event) => setIsPointerDown(event.button === 0)}
+        onPointerUp={() => setIsPointerDown(false)}
+        onPointerLeave={() => setIsPointerDown(false)}
         style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}
       />
       {map &&
