@@ -31,7 +31,8 @@ export function createDatabase(connection: SqliteConnection): Database {
   };
 
   return {
-    executeScript: (source) => enqueueTask(() => executor.executeScript(source)),
+    executeScript: (source) =>
+      enqueueTask(() => executor.executeScript(source)),
     runStatement: (source, parameters) =>
       enqueueTask(() => executor.runStatement(source, parameters)),
     selectRows: (source, parameters) =>

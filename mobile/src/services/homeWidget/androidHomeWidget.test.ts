@@ -46,14 +46,12 @@ function listTexts({ props, children }: WidgetNode): string[] {
 beforeAll(() => {
   jest.replaceProperty(Platform, 'OS', 'android');
   registerHeadlessTask.mockImplementation();
-  jest
-    .spyOn(Image, 'resolveAssetSource')
-    .mockImplementation((source) => ({
-      uri: `asset-${source}`,
-      width: 1,
-      height: 1,
-      scale: 1,
-    }));
+  jest.spyOn(Image, 'resolveAssetSource').mockImplementation((source) => ({
+    uri: `asset-${source}`,
+    width: 1,
+    height: 1,
+    scale: 1,
+  }));
   NativeModules.AndroidWidget = {
     drawWidgetById,
     getWidgetInfo: async () => [WIDGET_INFO],
