@@ -6,7 +6,9 @@ from flask import Flask
 from jwt import PyJWKClient
 
 from wend.app import AppConfig, create_app
+from wend.core.database import db
 from wend.core.logs import LOGGING_CONFIG
+from wend.core.sqlite_write_queue import queue_sqlite_writes
 from wend.regions.catalog import RegionCatalog
 from wend.services.apple import HttpAppleTokenClient
 from wend.services.container import Services
@@ -28,7 +30,11 @@ def create_production_app() -> Flask:
         redis_url=str(settings.redis_url),
         proxy_count=settings.proxy_count,
     )
-    return create_app(config, create_production_services(settings))
+    app = create_app(config, create_production_services(settings))
+    with app.app_context():
+        if db.engine.name == "sqlite":
+            queue_sqlite_writes(db.engine)
+    return app
 
 
 def create_production_services(settings: Settings) -> Services:
