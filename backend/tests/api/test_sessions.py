@@ -3,11 +3,7 @@ from dataclasses import replace
 import jwt
 import pytest
 
-from tests.api.support.helpers import get_error, run_concurrently
-
-
-def sign_out(client):
-    return client.post("/auth/sign-out", {"refreshToken": client.tokens["refreshToken"]})
+from tests.api.support.helpers import get_error, run_concurrently, sign_out
 
 
 def test_access_token_expires_after_fifteen_minutes(walker, clock):

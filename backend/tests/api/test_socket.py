@@ -6,7 +6,7 @@ from tests.api.support.factories import (
     create_receipt,
     create_recording,
 )
-from tests.api.support.helpers import list_event_names, run_task
+from tests.api.support.helpers import list_event_names, run_task, sign_out
 from wend.subscriptions.tasks import announce_lapses
 
 
@@ -39,6 +39,26 @@ def test_write_reaches_the_users_other_device(guest, walker, write, expected_eve
     write(walker)
 
     assert list_event_names(socket_client) == [expected_event]
+
+
+def test_connection_receives_no_event_after_its_sign_out(guest, walker):
+    other_device = guest.sign_in("walker@example.com")
+    socket_client = other_device.connect_socket()
+    sign_out(other_device)
+
+    walker.put_favourite(create_favourite())
+
+    assert list_event_names(socket_client) == []
+
+
+def test_event_of_a_user_without_sessions_reaches_no_other_user(app, walker, subscriber, clock):
+    socket_client = walker.connect_socket()
+    sign_out(subscriber)
+    clock.advance(days=30, hours=-1, minutes=1)
+
+    run_task(app, announce_lapses)
+
+    assert list_event_names(socket_client) == []
 
 
 def test_repeated_write_sends_no_event(walker):

@@ -1,1 +1,1 @@
-"""The `/me` endpoints and account deletion."""
+"""The `/me` endpoints: the user, preferences and account deletion."""

@@ -5,10 +5,10 @@ from sqlalchemy import delete
 from wend.account.schemas import User
 from wend.auth.models import SignInCodeRow
 from wend.auth.native import schedule_apple_revocations
-from wend.auth.sessions import mark_account_deleted
+from wend.auth.sessions import list_session_ids, mark_account_deleted
 from wend.auth.tasks import revoke_apple_tokens
 from wend.core.database import db
-from wend.core.events import Event, publish_event
+from wend.core.events import Event, emit_event
 from wend.core.task_queue import enqueue_task
 from wend.files.service import get_user_key_prefix, schedule_file_deletion
 from wend.files.tasks import purge_files
@@ -40,8 +40,9 @@ def delete_account(user_id: UUID) -> None:
     mark_account_deleted(user_id)
     schedule_apple_revocations(user_id)
     schedule_file_deletion(get_user_key_prefix(user_id))
+    session_ids = list_session_ids(user_id)
     db.session.delete(user)
     db.session.commit()
-    publish_event(user_id, Event.USER)
+    emit_event(session_ids, Event.USER)
     enqueue_task(purge_files)
     enqueue_task(revoke_apple_tokens)

@@ -1,11 +1,10 @@
 from apiflask import APIBlueprint
 
-from wend.account import service
+from wend.account import preferences, service
 from wend.account.schemas import User
 from wend.auth.bearer import bearer_auth, get_current_user_id
 from wend.subscriptions import service as subscription_service
 from wend.subscriptions.schemas import ReceiptSubmission
-from wend.users import preferences
 from wend.users.schemas import Preferences, PreferencesInput
 
 blueprint = APIBlueprint("account", __name__, url_prefix="/me")

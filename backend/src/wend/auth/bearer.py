@@ -5,12 +5,13 @@ from uuid import UUID
 
 from apiflask import HTTPTokenAuth
 
-from wend.auth.sessions import authenticate_access_token
+from wend.auth.sessions import verify_access_token
+from wend.auth.tokens import TokenClaims
 
 bearer_auth = HTTPTokenAuth()
-bearer_auth.verify_token(authenticate_access_token)
+bearer_auth.verify_token(verify_access_token)
 
 
 def get_current_user_id() -> UUID:
     """Return the id of the user that `bearer_auth` authenticated for this request."""
-    return cast(UUID, bearer_auth.current_user)
+    return cast(TokenClaims, bearer_auth.current_user).user_id

@@ -1,5 +1,6 @@
 """Starting, refreshing and ending sessions."""
 
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, delete, select, update
@@ -7,12 +8,19 @@ from sqlalchemy import bindparam, delete, select, update
 from wend.auth.hashing import compute_keyed_hash
 from wend.auth.models import DeletedAccountRow, SessionRow
 from wend.auth.schemas import SessionTokens
-from wend.auth.tokens import REFRESH_TOKEN_LIFETIME, TokenType, create_session_tokens, decode_token
+from wend.auth.tokens import (
+    REFRESH_TOKEN_LIFETIME,
+    TokenClaims,
+    TokenType,
+    create_session_tokens,
+    decode_token,
+)
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.services.container import get_current_time
 
 _SELECT_USER_ID = select(SessionRow.user_id).filter_by(id=bindparam("session_id"))
+_SELECT_SESSION_IDS = select(SessionRow.id).filter_by(user_id=bindparam("user_id"))
 
 
 def start_session(user_id: UUID) -> SessionTokens:
@@ -23,12 +31,17 @@ def start_session(user_id: UUID) -> SessionTokens:
     return create_session_tokens(session)
 
 
-def authenticate_access_token(access_token: str) -> UUID | None:
-    """Return the id of the token's user, or None if the token is refused."""
+def verify_access_token(access_token: str) -> TokenClaims | None:
+    """Return the token's claims, or None if it is invalid, expired or of an ended session."""
     claims = decode_token(access_token, TokenType.ACCESS)
     if claims is None:
         return None
-    return db.session.scalar(_SELECT_USER_ID, {"session_id": claims.session_id})
+    user_id = db.session.scalar(_SELECT_USER_ID, {"session_id": claims.session_id})
+    return claims if user_id == claims.user_id else None
+
+
+def list_session_ids(user_id: UUID) -> Sequence[UUID]:
+    return db.session.scalars(_SELECT_SESSION_IDS, {"user_id": user_id}).all()
 
 
 def refresh_session(refresh_token: str) -> SessionTokens:

@@ -1,6 +1,6 @@
 """Socket.IO events that tell a user's devices to fetch again. They carry no payload."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -30,11 +30,13 @@ def init_events(
     SocketIO(app, **options).on_event("connect", on_connect)
 
 
-def get_room(user_id: UUID) -> str:
-    return f"user:{user_id}"
+def get_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
 
 
-def publish_event(user_id: UUID, event: Event) -> None:
-    """Send `event` to the user's connected devices. Call it after the commit."""
-    socketio: SocketIO = current_app.extensions["socketio"]
-    socketio.emit(event.value, to=get_room(user_id))
+def emit_event(session_ids: Sequence[UUID], event: Event) -> None:
+    # Socket.IO treats an empty list of rooms as every connection.
+    if session_ids:
+        socketio: SocketIO = current_app.extensions["socketio"]
+        rooms = [get_room(session_id) for session_id in session_ids]
+        socketio.emit(event.value, to=rooms)  # type: ignore[arg-type]  # The stubs omit lists.

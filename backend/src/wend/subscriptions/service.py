@@ -3,9 +3,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from wend.auth.sockets import publish_event
 from wend.core.database import create_insert, db
 from wend.core.errors import ErrorCode, RequestError
-from wend.core.events import Event, publish_event
+from wend.core.events import Event
 from wend.services.container import get_current_time, get_services
 from wend.services.purchases import VerifiedPurchase
 from wend.subscriptions.models import SubscriptionRow

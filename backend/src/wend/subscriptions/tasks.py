@@ -3,8 +3,9 @@ from datetime import timedelta
 from celery import shared_task
 from sqlalchemy import select
 
+from wend.auth.sockets import publish_event
 from wend.core.database import db
-from wend.core.events import Event, publish_event
+from wend.core.events import Event
 from wend.services.container import get_current_time
 from wend.subscriptions.models import SubscriptionRow
 

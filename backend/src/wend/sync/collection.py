@@ -8,9 +8,10 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
+from wend.auth.sockets import publish_event
 from wend.core.clock_skew import check_clock_skew, compute_next_updated_at
 from wend.core.database import db
-from wend.core.events import Event, publish_event
+from wend.core.events import Event
 from wend.services.container import get_current_time
 from wend.sync.models import SyncedRow, TombstoneRow
 from wend.sync.schemas import Tombstone

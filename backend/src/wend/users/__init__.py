@@ -1,1 +1,1 @@
-"""The user row and its preferences."""
+"""The rows of a user and of their preferences."""

@@ -12,6 +12,10 @@ def get_error(response):
     return response.status_code, response.json["code"]
 
 
+def sign_out(client):
+    return client.post("/auth/sign-out", {"refreshToken": client.tokens["refreshToken"]})
+
+
 def run_concurrently(function, arguments):
     """Call `function` with each argument, on threads that start together."""
     barrier = Barrier(len(arguments))

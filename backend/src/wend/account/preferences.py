@@ -1,8 +1,9 @@
 from uuid import UUID
 
+from wend.auth.sockets import publish_event
 from wend.core.clock_skew import check_clock_skew, compute_next_updated_at
 from wend.core.database import db
-from wend.core.events import Event, publish_event
+from wend.core.events import Event
 from wend.core.schemas import EPOCH
 from wend.services.container import get_current_time
 from wend.users.models import PreferencesRow
