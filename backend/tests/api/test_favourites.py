@@ -145,3 +145,11 @@ def test_read_only_favourite_cannot_be_backdated(subscriber, lapsed_favourites):
     response = subscriber.put_favourite(edit_item(favourite, savedAt=create_timestamp(days=-1)))
 
     assert response.json["savedAt"] == favourite["savedAt"]
+
+
+def test_postdating_an_editable_favourite_unlocks_no_other(subscriber, lapsed_favourites):
+    subscriber.put_favourite(edit_item(lapsed_favourites[0], savedAt=create_timestamp(minutes=5)))
+
+    response = subscriber.put_favourite(edit_item(lapsed_favourites[3], name="Renamed"))
+
+    assert get_error(response) == (403, "favourite_read_only")

@@ -62,7 +62,7 @@ def save_favourite(
         is_editable = _is_editable(row)
     else:
         _check_favourite_limit(user_id)
-        row = FavouriteRow(user_id=user_id, id=favourite_id)
+        row = FavouriteRow(user_id=user_id, id=favourite_id, saved_at=favourite.saved_at)
         is_editable = True
         if stored is not None:
             db.session.delete(stored)
@@ -70,7 +70,6 @@ def save_favourite(
     if is_editable:
         row.route = db.session.get(RouteRow, (user_id, favourite.route.id)) or uploaded_route
         row.name = favourite.name
-        row.saved_at = favourite.saved_at
     elif (row.name, row.route_id) != (favourite.name, favourite.route.id):
         raise RequestError(
             ErrorCode.FAVOURITE_READ_ONLY,
