@@ -10,7 +10,7 @@ from wend.engine.search import NO_INDEX, SearchScope
 from wend.engine.selection import Target
 
 # Relative to the typical cost. Above the cheapest cost, it trades exactness for speed.
-HEURISTIC_FACTOR = 0.6
+HEURISTIC_FACTOR = 0.8
 # As a fraction of the requested length.
 MAX_LEG_LENGTH = 1.1
 

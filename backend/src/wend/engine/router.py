@@ -21,7 +21,8 @@ FAMILIAR_WEIGHT = 2.0
 RETRACE_COST = 7.0
 TURN_COST = 12.0
 REVERSAL_COST = 200.0
-USED_MARGIN_M = 20.0
+# Reaches the other pavement of a wide street, which the objective counts as running alongside.
+USED_MARGIN_M = 36.0
 
 
 class Router:
