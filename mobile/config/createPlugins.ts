@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import { WIDGET_NAME } from '../src/constants/appIdentity';
 import { homeWidget, permissions } from '../src/i18n/locales/en/native';
-import { DARK_PALETTE, LIGHT_PALETTE } from '../src/theme/palettes';
+import { LIGHT_PALETTE } from '../src/theme/palettes';
+import { SPLASH_OPTIONS } from './splashOptions';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
@@ -41,18 +42,7 @@ const PLUGINS: Plugins = [
     { icon: NOTIFICATION_ICON, color: LIGHT_PALETTE.action },
   ],
   ['expo-secure-store', { faceIDPermission: false }],
-  [
-    'expo-splash-screen',
-    {
-      image: './assets/splash.png',
-      imageWidth: 128,
-      backgroundColor: LIGHT_PALETTE.action,
-      dark: {
-        image: './assets/splash.png',
-        backgroundColor: DARK_PALETTE.page,
-      },
-    },
-  ],
+  ['expo-splash-screen', SPLASH_OPTIONS],
   [
     'react-native-android-widget',
     {

@@ -57,6 +57,13 @@ test('failed and loading lists', async ({ app, page, capture }) => {
   await capture('recordings-loading');
 });
 
+test('loading favourites', async ({ app, page, capture }) => {
+  await app.launchSignedIn();
+  await breakListQueries(page, 'hang');
+  await openTab(page, 'Favourites');
+  await capture('favourites-loading');
+});
+
 test('favourites', async ({ app, page, capture }) => {
   const remote = await createRemoteLibrary(app);
   await remote.setPeriodEnd(Date.now() + DAY_MS);

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { createRemoteLibrary, getCard, openTab } from '../support/librarySteps';
 import { holdNextRequest, refuseNextRequest } from '../support/networkFaults';
 import {
   dragSliderTo,
@@ -13,8 +14,11 @@ test('home', async ({ app, page, capture }) => {
   await app.launchSignedIn();
   await page.getByRole('checkbox', { name: 'Parks' }).click();
   await page.getByRole('checkbox', { name: 'Water' }).click();
-  await dragSliderTo(page, 5);
   await capture('home');
+
+  await dragSliderTo(page, 12);
+  await page.getByRole('button', { name: 'Close' }).click();
+  await capture('home-locked-distance');
 
   await refuseNextRequest(page, GENERATE_PATH, 'region_too_small');
   await generateButton.click();
@@ -94,6 +98,18 @@ test('route preview', async ({ app, page, capture }) => {
   await capture('preview-regenerating');
 });
 
+test('route preview from a favourite', async ({ app, page, capture }) => {
+  const remote = await createRemoteLibrary(app);
+  await remote.saveFavourite('Lunch break', {
+    route: await remote.generateRoute(3, ['park', 'cafe']),
+  });
+  await app.launchSignedIn();
+  await openTab(page, 'Favourites');
+  await getCard(page, 'Lunch break').click();
+  await app.expectLineOnMap('planned');
+  await capture('preview-favourite');
+});
+
 test('route preview without a match or a map', async ({
   app,
   page,
@@ -111,12 +127,4 @@ test('route preview without a match or a map', async ({
   await page.getByRole('radio', { name: 'One-way' }).click();
   await tapToGenerate(page);
   await capture('preview-tiles-unavailable');
-});
-
-test('unexpected error', async ({ app, page, capture }) => {
-  await app.launchSignedIn();
-  await page.evaluate(() =>
-    wendDev.store.dispatch({ type: 'session/launchFailed' }),
-  );
-  await capture('unexpected-error');
 });

@@ -70,7 +70,10 @@ test('Settings of a subscriber', async ({ app, page, capture }) => {
     page.getByRole('button', { name: 'Renew in store' }),
   ).toBeVisible();
   await capture('subscription-cancelled');
+  await tapButton(page, 'Back');
+  await capture('cancelled');
 
+  await tapButton(page, /^Wend Plus/);
   await page.evaluate(() => wendDev.billing.markPastDue());
   await expect(
     page.getByRole('button', { name: 'Update payment method' }),

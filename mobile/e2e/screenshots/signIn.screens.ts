@@ -28,6 +28,9 @@ test('code entry', async ({ app, page, capture }) => {
   await app.launch();
   await page.getByLabel('E-mail address', { exact: true }).fill(app.email);
   await page.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(field).toBeVisible();
+  await capture('resend-countdown');
+
   await field.fill('417');
   await capture('code');
 

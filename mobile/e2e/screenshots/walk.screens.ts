@@ -37,6 +37,7 @@ test('navigation', async ({ app, page, capture }) => {
   await page.getByRole('textbox', { name: 'Note' }).fill('Bench by pond');
   await capture('navigation-note');
   await getButton(page, 'Save note').click();
+  await capture('navigation-note-added');
 
   await getButton(page, 'Pause').click();
   await capture('navigation-paused');
@@ -64,6 +65,11 @@ test('navigation', async ({ app, page, capture }) => {
 
   await getButton(page, 'Back').click();
   await capture('bar-unsaved');
+
+  await page.getByRole('button', { name: /Review/ }).click();
+  await getButton(page, 'Save recording').click();
+  await expect(page.getByText('Walk saved')).toBeVisible();
+  await capture('summary-saved');
 });
 
 test('navigation off route', async ({ app, page, capture }) => {
