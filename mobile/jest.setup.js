@@ -1,4 +1,4 @@
-/* global jest */
+/* global beforeEach, jest */
 
 require('react-native-reanimated').setUpTests();
 
@@ -15,3 +15,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's mock reports a font scale of 2.
+beforeEach(() => require('test/setFontScale').setFontScale(1));

@@ -1,3 +1,4 @@
+export * from './fontScale';
 export * from './paletteContext';
 export * from './palettes';
 export * from './scales';

@@ -7,6 +7,7 @@ import { Icon } from 'components/ui/Icon';
 import { IconButton } from 'components/ui/IconButton';
 import { Touchable } from 'components/ui/Touchable';
 import type { OpenRowProps } from 'hooks/library/useOpenRow';
+import { useIsLargeText } from 'hooks/common/useIsLargeText';
 import { CORNER, SPACE, useStyles, type ColourRole, type Palette } from 'theme';
 import type { GlyphName } from 'types/common';
 import type { BackupStatus } from 'types/library';
@@ -41,6 +42,7 @@ export function LibraryCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   const isBackedUp = backupStatus === 'backedUp';
   const backupTag: CardTag = {
     label: t('library.notBackedUp'),
@@ -69,9 +71,9 @@ export function LibraryCard({
           }
           // Releasing a swipe is not a tap, and a tap on an open row only closes it.
           onPress={openRowProps.isOpen ? undefined : onPress}
-          style={styles.body}
+          style={[styles.body, isLargeText && styles.stackedBody]}
         >
-          <View>
+          <View style={isLargeText && styles.stackedThumbnail}>
             {thumbnail}
             {!isBackedUp && (
               <View style={styles.badge}>
@@ -79,8 +81,8 @@ export function LibraryCard({
               </View>
             )}
           </View>
-          <View style={styles.texts}>
-            <AppText variant='button' numberOfLines={2} style={styles.title}>
+          <View style={[styles.texts, !isLargeText && styles.fill]}>
+            <AppText variant='button' numberOfLines={2}>
               {title}
             </AppText>
             <AppText variant='detail' colour='secondaryText'>
@@ -129,6 +131,8 @@ const buildStyles = (palette: Palette) =>
       padding: SPACE.x3,
       paddingRight: 0,
     },
+    stackedBody: { flexDirection: 'column', alignItems: 'stretch' },
+    stackedThumbnail: { alignSelf: 'flex-start' },
     badge: {
       position: 'absolute',
       right: -SPACE.x1,
@@ -142,9 +146,8 @@ const buildStyles = (palette: Palette) =>
       borderColor: palette.card,
       backgroundColor: palette.cautionFill,
     },
-    texts: { flex: 1, gap: 2 },
-    // A right-to-left name stays beside its thumbnail.
-    title: { textAlign: 'left' },
+    texts: { gap: 2 },
+    fill: { flex: 1 },
     tags: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -13,7 +13,13 @@ import {
 } from 'constants/limits';
 import { useFormat } from 'hooks/common/useFormat';
 import type { DistanceChoice } from 'hooks/plan/useDistanceChoice';
-import { SIZE, SPACE, usePalette } from 'theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MaxFontScaleContext,
+  SIZE,
+  SPACE,
+  usePalette,
+} from 'theme';
 import {
   convertToDistanceKm,
   convertToTrackFraction,
@@ -75,27 +81,29 @@ export function DistanceSlider({
         </View>
       </View>
       <View style={styles.limits}>
-        <AppText variant='footnote' colour='secondaryText'>
-          {format.formatDistanceLimit(MIN_DISTANCE_KM)}
-        </AppText>
-        {choice.hasLockedDistances ? (
-          <Touchable onPress={choice.openPaywall} style={styles.lockedLimit}>
-            <Icon name='lock-closed' size={12} colour='secondaryText' />
-            <AppText
-              variant='footnote'
-              colour='secondaryText'
-              style={styles.lockedText}
-            >
-              {t('home.lockedDistance', {
-                distance: format.formatDistanceLimit(MAX_DISTANCE_KM),
-              })}
-            </AppText>
-          </Touchable>
-        ) : (
+        <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
           <AppText variant='footnote' colour='secondaryText'>
-            {format.formatDistanceLimit(MAX_DISTANCE_KM)}
+            {format.formatDistanceLimit(MIN_DISTANCE_KM)}
           </AppText>
-        )}
+          {choice.hasLockedDistances ? (
+            <Touchable onPress={choice.openPaywall} style={styles.lockedLimit}>
+              <Icon name='lock-closed' size={12} colour='secondaryText' />
+              <AppText
+                variant='footnote'
+                colour='secondaryText'
+                style={styles.lockedText}
+              >
+                {t('home.lockedDistance', {
+                  distance: format.formatDistanceLimit(MAX_DISTANCE_KM),
+                })}
+              </AppText>
+            </Touchable>
+          ) : (
+            <AppText variant='footnote' colour='secondaryText'>
+              {format.formatDistanceLimit(MAX_DISTANCE_KM)}
+            </AppText>
+          )}
+        </MaxFontScaleContext>
       </View>
     </View>
   );

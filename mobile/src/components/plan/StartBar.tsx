@@ -9,6 +9,7 @@ import { Touchable } from 'components/ui/Touchable';
 import {
   CORNER,
   FLOATING_SHADOW,
+  MAX_COMPACT_FONT_SCALE,
   SPACE,
   usePalette,
   useStyles,
@@ -40,10 +41,18 @@ export function StartBar({ name, isLocating, onPress }: Props): ReactElement {
       ) : (
         <Icon name='search' colour='secondaryText' />
       )}
-      <AppText numberOfLines={1} style={styles.name}>
+      <AppText
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </AppText>
-      <AppText variant='detailBold' colour='action' maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant='detailBold'
+        colour='action'
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {t('home.change')}
       </AppText>
     </Touchable>

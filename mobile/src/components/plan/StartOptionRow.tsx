@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { IconTile } from 'components/ui/IconTile';
 import { Touchable } from 'components/ui/Touchable';
+import { useIsLargeText } from 'hooks/common/useIsLargeText';
 import { SPACE, type ColourRole } from 'theme';
 import type { GlyphName } from 'types/common';
 
@@ -24,20 +25,31 @@ export function StartOptionRow({
   distance,
   onPress,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <IconTile icon={icon} colour={colour} />
-      <View style={styles.text}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.row, isLargeText && styles.stackedRow]}
+    >
+      {!isLargeText && <IconTile icon={icon} colour={colour} />}
+      <View style={!isLargeText && styles.text}>
         <AppText variant='rowTitle' numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant='detail' colour='secondaryText' numberOfLines={1}>
+        <AppText
+          variant='detail'
+          colour='secondaryText'
+          numberOfLines={isLargeText ? 2 : 1}
+        >
           {detail}
         </AppText>
       </View>
-      <AppText variant='detail' colour='secondaryText'>
-        {distance}
-      </AppText>
+      {distance ? (
+        <AppText variant='detail' colour='secondaryText'>
+          {distance}
+        </AppText>
+      ) : null}
     </Touchable>
   );
 }
@@ -49,5 +61,6 @@ const styles = StyleSheet.create({
     gap: SPACE.x3,
     paddingVertical: SPACE.x3,
   },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   text: { flex: 1 },
 });

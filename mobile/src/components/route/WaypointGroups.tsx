@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     gap: SPACE.x3,
     paddingVertical: 2,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { IconTile } from 'components/ui/IconTile';
+import { useIsLargeText } from 'hooks/common/useIsLargeText';
 import { SPACE } from 'theme';
 import type { GlyphName } from 'types/common';
 
@@ -13,7 +14,7 @@ export interface RowContentProps {
   isDestructive?: boolean;
 }
 
-/** The icon and text of a row; `children` sit at its trailing edge. */
+/** The icon and text of a row; `children` sit at its trailing edge. Large text takes the icon's width. */
 export function RowContent({
   icon,
   title,
@@ -21,13 +22,17 @@ export function RowContent({
   isDestructive = false,
   children,
 }: PropsWithChildren<RowContentProps>): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.row}>
-      <IconTile
-        icon={icon}
-        colour={isDestructive ? 'destructive' : 'action'}
-        fill={isDestructive ? 'destructiveFill' : 'selected'}
-      />
+      {!isLargeText && (
+        <IconTile
+          icon={icon}
+          colour={isDestructive ? 'destructive' : 'action'}
+          fill={isDestructive ? 'destructiveFill' : 'selected'}
+        />
+      )}
       <View style={styles.text}>
         <AppText
           variant='rowTitle'

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { use, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
+  MAX_COMPACT_FONT_SCALE,
+  MaxFontScaleContext,
   TEXT_STYLES,
   usePalette,
   type ColourRole,
@@ -13,9 +15,6 @@ interface Props extends TextProps {
   colour?: ColourRole;
 }
 
-const MAX_FONT_SCALE = 2;
-// Titles and figures are large already, so they scale less, as system text styles do.
-const MAX_LARGE_FONT_SCALE = 1.3;
 const MIN_LARGE_FONT_SIZE = 22;
 
 export function AppText({
@@ -25,14 +24,20 @@ export function AppText({
   ...textProps
 }: Props): ReactElement {
   const palette = usePalette();
+  const maxFontScale = use(MaxFontScaleContext);
   const variantStyle = TEXT_STYLES[variant];
   const isLarge = (variantStyle.fontSize ?? 0) >= MIN_LARGE_FONT_SIZE;
 
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
-      style={[variantStyle, { color: palette[colour] }, style]}
+      maxFontSizeMultiplier={isLarge ? MAX_COMPACT_FONT_SCALE : maxFontScale}
+      style={[styles.text, variantStyle, { color: palette[colour] }, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A right-to-left name stays beside its icon or thumbnail.
+  text: { textAlign: 'left' },
+});

@@ -10,7 +10,14 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CORNER, SPACE, useStyles, type Palette } from 'theme';
+import {
+  CORNER,
+  MAX_FONT_SCALE,
+  MaxFontScaleContext,
+  SPACE,
+  useStyles,
+  type Palette,
+} from 'theme';
 import { AppText } from './AppText';
 
 interface Props extends PropsWithChildren {
@@ -60,10 +67,13 @@ export function DialogFrame({
             keyboardShouldPersistTaps='handled'
             contentContainerStyle={styles.content}
           >
-            <AppText role='heading' variant='sheetTitle'>
-              {title}
-            </AppText>
-            {children}
+            {/* A dialog scrolls, so it drops the limit of the footer that opens it. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>
+              <AppText role='heading' variant='sheetTitle'>
+                {title}
+              </AppText>
+              {children}
+            </MaxFontScaleContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
@@ -80,6 +90,7 @@ const buildStyles = (palette: Palette) =>
     },
     card: {
       flexShrink: 1,
+      overflow: 'hidden',
       marginHorizontal: SPACE.x3,
       borderRadius: CORNER.sheet,
       backgroundColor: palette.card,

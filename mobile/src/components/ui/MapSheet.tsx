@@ -9,28 +9,39 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CORNER, FLOATING_SHADOW, SPACE, useStyles, type Palette } from 'theme';
+import {
+  CORNER,
+  FLOATING_SHADOW,
+  MAX_COMPACT_FONT_SCALE,
+  MaxFontScaleContext,
+  SPACE,
+  useStyles,
+  type Palette,
+} from 'theme';
 import { ExpandingHandle, HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
 interface Props extends PropsWithChildren {
-  /** Stays pinned below the scrolling content. */
+  /** Stays pinned below the scrolling content, so its text scales less. */
   footer: ReactNode;
   /** Reports the height that the resting sheet and its footer cover, for the map's insets. */
   onHeightChange: (height: number) => void;
   /** Taller content scrolls, and the sheet can be dragged up to show it. */
   maxRestingFraction?: number;
+  /** The height below the top safe area that the sheet never covers. */
+  topClearance?: number;
   /** True on a tab, where the tab bar clears the home indicator. */
   isAboveTabBar?: boolean;
 }
 
-/** Leaves the controls at the top of the map uncovered when the sheet is expanded. */
-const TOP_CLEARANCE = 72;
+/** Clears one row of floating controls. */
+const DEFAULT_TOP_CLEARANCE = 72;
 
 /** The bottom sheet over a full-screen map, as tall as its content. */
 export function MapSheet({
   footer,
   onHeightChange,
   maxRestingFraction = 0.6,
+  topClearance = DEFAULT_TOP_CLEARANCE,
   isAboveTabBar = false,
   children,
 }: Props): ReactElement {
@@ -51,13 +62,15 @@ export function MapSheet({
       ) + HANDLE_HEIGHT,
     );
   const expandedHeight = limitHeight(
-    containerHeight - insets.top - TOP_CLEARANCE,
+    containerHeight - insets.top - topClearance,
   );
   const restingHeight = Math.min(
     limitHeight(containerHeight * maxRestingFraction),
     expandedHeight,
   );
   const isExpandable = expandedHeight > restingHeight;
+  const isOverflowing =
+    Math.round(contentHeight + HANDLE_HEIGHT) > restingHeight;
   const bottomPadding = isAboveTabBar
     ? SPACE.x6
     : Math.max(insets.bottom, SPACE.x4);
@@ -90,7 +103,7 @@ export function MapSheet({
           backgroundComponent={SheetBackground}
           handleComponent={isExpandable ? ExpandingHandle : SheetHandle}
         >
-          <BottomSheetScrollView showsVerticalScrollIndicator={isExpandable}>
+          <BottomSheetScrollView showsVerticalScrollIndicator={isOverflowing}>
             <View
               style={styles.content}
               onLayout={(event) =>
@@ -105,12 +118,14 @@ export function MapSheet({
       <View
         style={[
           styles.footer,
-          isExpandable && styles.dividedFooter,
+          isOverflowing && styles.dividedFooter,
           { paddingBottom: bottomPadding },
         ]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        {footer}
+        <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+          {footer}
+        </MaxFontScaleContext>
       </View>
     </View>
   );

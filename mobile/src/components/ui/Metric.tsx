@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_COMPACT_FONT_SCALE } from 'theme';
 import type { Quantity } from 'utils/format';
 import { AppText } from './AppText';
 
@@ -32,12 +33,16 @@ export function Metric({
         <AppText
           variant={variant === 'figureSmall' ? 'detail' : 'paragraph'}
           colour='secondaryText'
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {unit}
         </AppText>
       </View>
-      <AppText variant='footnote' colour='secondaryText'>
+      <AppText
+        variant='footnote'
+        colour='secondaryText'
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

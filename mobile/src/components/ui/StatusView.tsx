@@ -1,5 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 
 import { SPACE, usePalette } from 'theme';
 import { ActionButton } from './ActionButton';
@@ -14,7 +19,7 @@ interface Props {
   action?: { label: string; onPress: () => void };
 }
 
-/** In less room, such as above the keyboard, the illustration would push the text out of view. */
+/** At the default text size. In less room, such as above the keyboard, the illustration would push the text out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 320;
 
 /** Fills a screen's body while it is loading, empty or in error. */
@@ -26,6 +31,7 @@ export function StatusView({
   action,
 }: Props): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const [height, setHeight] = useState(Infinity);
 
   return (
@@ -37,7 +43,7 @@ export function StatusView({
       {isLoading ? (
         <ActivityIndicator aria-hidden size='large' color={palette.action} />
       ) : (
-        height >= MIN_ILLUSTRATED_HEIGHT && illustration
+        height >= MIN_ILLUSTRATED_HEIGHT * fontScale && illustration
       )}
       <AppText
         variant={isLoading ? 'paragraph' : 'button'}
@@ -64,7 +70,7 @@ const styles = StyleSheet.create({
     gap: SPACE.x2,
     padding: SPACE.x8,
   },
-  text: { textAlign: 'center' },
+  text: { alignSelf: 'stretch', textAlign: 'center' },
   title: { marginTop: SPACE.x3 },
   action: { marginTop: SPACE.x4, paddingHorizontal: SPACE.x8 },
 });

@@ -9,7 +9,13 @@ import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useFormat } from 'hooks/common/useFormat';
 import { useAppSelector } from 'hooks/common/useStore';
 import { selectUnsavedWalks, selectWalkInProgress } from 'store/walk/walkSlice';
-import { SPACE, useStyles, type Palette } from 'theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MaxFontScaleContext,
+  SPACE,
+  useStyles,
+  type Palette,
+} from 'theme';
 import type { GlyphName } from 'types/common';
 import { joinQuantity } from 'utils/format';
 import { formatWalkTitle } from 'utils/walk/recordingText';
@@ -76,17 +82,19 @@ function Bar({
   return (
     <Touchable onPress={onPress} style={styles.bar}>
       <Icon name={icon} colour='action' />
-      <View style={styles.text}>
-        <AppText variant='detailBold' numberOfLines={1}>
-          {title}
+      <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+        <View style={styles.text}>
+          <AppText variant='detailBold' numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText variant='footnote' numberOfLines={1} style={styles.detail}>
+            {detail}
+          </AppText>
+        </View>
+        <AppText variant='rowTitle' colour='action'>
+          {actionLabel}
         </AppText>
-        <AppText variant='footnote' numberOfLines={1} style={styles.detail}>
-          {detail}
-        </AppText>
-      </View>
-      <AppText variant='rowTitle' colour='action' maxFontSizeMultiplier={1.3}>
-        {actionLabel}
-      </AppText>
+      </MaxFontScaleContext>
     </Touchable>
   );
 }

@@ -5,7 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
 import { Touchable } from 'components/ui/Touchable';
-import { CORNER, SIZE, SPACE, useStyles, type Palette } from 'theme';
+import {
+  CORNER,
+  MAX_COMPACT_FONT_SCALE,
+  SIZE,
+  SPACE,
+  useStyles,
+  type Palette,
+} from 'theme';
 
 interface Props {
   text: string;
@@ -24,7 +31,11 @@ export function NoteRow({ text, distanceText, onPress }: Props): ReactElement {
         {text}
       </AppText>
       {distanceText && (
-        <AppText variant='detail' colour='secondaryText'>
+        <AppText
+          variant='detail'
+          colour='secondaryText'
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {distanceText}
         </AppText>
       )}
@@ -59,5 +70,5 @@ const buildStyles = (palette: Palette) =>
       borderRadius: CORNER.tile,
       backgroundColor: palette.control,
     },
-    text: { flex: 1 },
+    text: { flex: 1, minWidth: 0 },
   });

@@ -37,13 +37,6 @@ export function PaywallScreen({
             { minHeight: insets.top + MIN_ARTWORK_HEIGHT },
           ]}
         />
-        <IconButton
-          variant='floating'
-          icon='close'
-          label={t('common.close')}
-          onPress={closePaywall}
-          style={[styles.closeButton, { top: insets.top + SPACE.x3 }]}
-        />
         <View
           style={[
             styles.sheet,
@@ -60,6 +53,13 @@ export function PaywallScreen({
           )}
         </View>
       </ScrollView>
+      <IconButton
+        variant='floating'
+        icon='close'
+        label={t('common.close')}
+        onPress={closePaywall}
+        style={[styles.closeButton, { top: insets.top + SPACE.x3 }]}
+      />
     </View>
   );
 }
