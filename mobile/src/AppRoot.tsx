@@ -32,16 +32,17 @@ export function AppRoot(): ReactElement | null {
         style={[styles.root, { backgroundColor: palette.page }]}
       >
         <StatusBar style={palette.isDark ? 'light' : 'dark'} />
-        <CrashGuard
-          onError={(error) => crashReporter.reportUnhandledError(error)}
-        >
-          {hasLaunchFailed ? (
-            <CrashView onRetry={() => dispatch(launchApp())} />
-          ) : (
-            <AppNavigator />
-          )}
-        </CrashGuard>
-        <ToastHost />
+        <ToastHost>
+          <CrashGuard
+            onError={(error) => crashReporter.reportUnhandledError(error)}
+          >
+            {hasLaunchFailed ? (
+              <CrashView onRetry={() => dispatch(launchApp())} />
+            ) : (
+              <AppNavigator />
+            )}
+          </CrashGuard>
+        </ToastHost>
       </GestureHandlerRootView>
     </PaletteContext>
   );

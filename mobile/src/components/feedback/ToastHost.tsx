@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -9,21 +10,55 @@ import { useAnnouncement } from 'components/ui/useAnnouncement';
 import {
   CORNER,
   FLOATING_SHADOW,
+  MAX_COMPACT_FONT_SCALE,
   SIZE,
   SPACE,
   useStyles,
   type Palette,
 } from 'theme';
 import type { ToastTone } from 'utils/toast';
+import { SetToastAreaContext, type ToastArea } from './toastArea';
+
+/** Clears a floating button at either side of the screen. */
+const DEFAULT_SIDE_INSET = SPACE.x4 + SIZE.touchTarget + SPACE.x2;
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => text1 && <ToastCard tone='success' message={text1} />,
-  error: ({ text1 }) => text1 && <ToastCard tone='error' message={text1} />,
+  success: ({ text1, isVisible }) =>
+    isVisible && text1 && <ToastCard tone='success' message={text1} />,
+  error: ({ text1, isVisible }) =>
+    isVisible && text1 && <ToastCard tone='error' message={text1} />,
 };
 
-export function ToastHost(): ReactElement {
+/**
+ * Shows toasts over `children`, by default between the buttons in the top corners. A screen
+ * with other content there calls `useToastArea`. Touches pass through a toast.
+ */
+export function ToastHost({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACE.x2} />;
+  const isMotionReduced = useReducedMotion();
+  const [area, setArea] = useState<ToastArea | null>(null);
+  const {
+    top = insets.top + SPACE.x2,
+    left = DEFAULT_SIDE_INSET,
+    right = DEFAULT_SIDE_INSET,
+  } = area ?? {};
+
+  return (
+    <SetToastAreaContext value={setArea}>
+      {children}
+      <View style={[styles.area, { top, left, right }]}>
+        <Toast
+          config={TOAST_CONFIG}
+          topOffset={0}
+          swipeable={false}
+          animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        />
+      </View>
+    </SetToastAreaContext>
+  );
 }
 
 interface ToastCardProps {
@@ -41,7 +76,11 @@ function ToastCard({ tone, message }: ToastCardProps): ReactElement {
         name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
         colour={tone === 'success' ? 'action' : 'destructive'}
       />
-      <AppText variant='detailBold' style={styles.message}>
+      <AppText
+        variant='detailBold'
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>
@@ -50,14 +89,17 @@ function ToastCard({ tone, message }: ToastCardProps): ReactElement {
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
+    area: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
     card: {
       ...FLOATING_SHADOW,
+      alignSelf: 'stretch',
+      justifyContent: 'center',
+      pointerEvents: 'none',
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.x2,
       minHeight: SIZE.touchTarget,
-      marginHorizontal: SPACE.side,
-      paddingHorizontal: SPACE.x4,
+      paddingHorizontal: SPACE.x3,
       paddingVertical: SPACE.x2,
       borderRadius: CORNER.card,
       borderWidth: 1,

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE, useStyles, type Palette } from 'theme';
+import { useToastArea } from 'components/feedback/toastArea';
+import { useIsLargeText } from 'hooks/common/useIsLargeText';
+import { SIZE, SPACE, useStyles, type Palette } from 'theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -24,6 +26,13 @@ export function PageLayout({
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const titleTop = insets.top + (useIsLargeText() ? SPACE.side : SPACE.x3);
+  // A toast covers only the title.
+  useToastArea(
+    onBack
+      ? { left: SPACE.x1 + SIZE.touchTarget, right: SPACE.x4 }
+      : { top: titleTop, left: SPACE.x4, right: SPACE.x4 },
+  );
 
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>

@@ -8,13 +8,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastArea } from 'components/feedback/toastArea';
 import { WalkMap } from 'components/map/WalkMap';
 import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
+import { useIsLargeText } from 'hooks/common/useIsLargeText';
 import { useFollowCamera } from 'hooks/walk/useFollowCamera';
-import { SPACE } from 'theme';
+import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
+import { SIZE, SPACE } from 'theme';
 import type { Coordinate } from 'types/geo';
 import type { MapViewProps } from 'types/map';
+import { TrackingNotice } from './TrackingNotice';
+
+/** Fits the back and recentre buttons between the header and the sheet. */
+const MIN_MAP_HEIGHT = SPACE.x3 + SIZE.touchTarget + SPACE.x8;
 
 interface Props extends PropsWithChildren {
   /** The camera follows this point. */
@@ -27,7 +34,7 @@ interface Props extends PropsWithChildren {
   isAboveTabBar?: boolean;
 }
 
-/** A map that follows the walker, between a floating header and a sheet of figures. */
+/** A map that follows the walker, between a floating header and a sheet of figures and notices. */
 export function LiveMapLayout({
   centre,
   mapContent,
@@ -44,6 +51,11 @@ export function LiveMapLayout({
   const { camera, isFollowing, releaseCamera, recentreCamera } =
     useFollowCamera(centre);
   const headerBottom = headerTop + headerHeight;
+  const { canTrack } = useTrackingPermission();
+  // In large text a notice fills the sheet, and would hide the figures for a whole walk.
+  const isNoticeLast = useIsLargeText() && canTrack;
+  const belowHeaderTop = headerBottom + SPACE.x3;
+  useToastArea({ top: belowHeaderTop });
 
   return (
     <View style={styles.screen}>
@@ -59,9 +71,7 @@ export function LiveMapLayout({
       >
         {header}
       </View>
-      <View style={[styles.back, { top: headerBottom + SPACE.x3 }]}>
-        {backButton}
-      </View>
+      <View style={[styles.back, { top: belowHeaderTop }]}>{backButton}</View>
       {!isFollowing && (
         <IconButton
           variant='floating'
@@ -73,11 +83,14 @@ export function LiveMapLayout({
       )}
       <MapSheet
         isAboveTabBar={isAboveTabBar}
-        maxRestingFraction={0.66}
+        maxRestingFraction={0.68}
+        topClearance={SPACE.x2 + headerHeight + MIN_MAP_HEIGHT}
         footer={footer}
         onHeightChange={setSheetHeight}
       >
+        {!isNoticeLast && <TrackingNotice />}
         {children}
+        {isNoticeLast && <TrackingNotice />}
       </MapSheet>
     </View>
   );

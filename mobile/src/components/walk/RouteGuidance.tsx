@@ -17,7 +17,6 @@ import { getBannerContent } from './bannerContent';
 import { GuidanceBanner } from './GuidanceBanner';
 import { LiveMapLayout } from './LiveMapLayout';
 import { NavigationFigures } from './NavigationFigures';
-import { TrackingNotice } from './TrackingNotice';
 import { WalkControls } from './WalkControls';
 
 interface Props {
@@ -93,7 +92,6 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
         </>
       }
     >
-      <TrackingNotice />
       <NavigationFigures
         speedKmh={status?.speedKmh ?? 0}
         distanceM={status?.distanceM ?? 0}

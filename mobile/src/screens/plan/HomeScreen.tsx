@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastArea } from 'components/feedback/toastArea';
 import { WalkMap } from 'components/map/WalkMap';
 import { GenerationNotice } from 'components/plan/GenerationNotice';
 import { LocationRefusalDialog } from 'components/plan/LocationRefusalDialog';
@@ -27,6 +28,8 @@ export function HomeScreen(): ReactElement {
   const currentLocation = useCurrentLocation();
   const { mapProps, recentreMap } = useHomeMap();
   const { isGenerating, generateAndPreview } = useGeneration();
+  const startBarBottom = insets.top + SPACE.x2 + START_BAR_HEIGHT;
+  useToastArea({ top: startBarBottom + SPACE.x3, left: SPACE.x4 });
 
   function openStartSearch(): void {
     navigation.navigate('StartSearch');

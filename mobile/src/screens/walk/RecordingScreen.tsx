@@ -6,7 +6,6 @@ import { SegmentSwitch } from 'components/ui/SegmentSwitch';
 import { LiveMapLayout } from 'components/walk/LiveMapLayout';
 import { RecorderActions } from 'components/walk/RecorderActions';
 import { RecorderFigures } from 'components/walk/RecorderFigures';
-import { TrackingNotice } from 'components/walk/TrackingNotice';
 import { useAppSelector } from 'hooks/common/useStore';
 import { useCoveredAreas } from 'hooks/plan/useCoveredAreas';
 import { useIdlePosition } from 'hooks/walk/useIdlePosition';
@@ -51,7 +50,6 @@ export function RecordingScreen(): ReactElement {
       }
       footer={<RecorderActions mode={mode} status={status} />}
     >
-      <TrackingNotice />
       {(canTrack || status) && <RecorderFigures status={status} />}
     </LiveMapLayout>
   );
