@@ -35,7 +35,7 @@ export function WalkMap({
           variant='footnote'
           colour='secondaryText'
           maxFontSizeMultiplier={1}
-          style={styles.caption}
+          style={[styles.caption, styles.credit]}
         >
           {t('map.credit')}
         </AppText>
@@ -70,16 +70,20 @@ const buildStyles = (palette: Palette) =>
     },
     captions: {
       position: 'absolute',
-      left: SPACE.x4,
+      left: SPACE.x3,
+      height: CREDIT_HEIGHT,
       right: SPACE.x4,
       flexDirection: 'row',
       alignItems: 'center',
       gap: SPACE.x3,
       pointerEvents: 'none',
     },
-    caption: {
-      fontSize: 10,
-      lineHeight: CREDIT_HEIGHT,
+    caption: { fontSize: 10 },
+    // The fill keeps the credit legible where a line crosses it.
+    credit: {
+      paddingHorizontal: SPACE.x1,
+      borderRadius: SPACE.x1,
+      backgroundColor: palette.mapLand,
     },
     note: {
       flexDirection: 'row',

@@ -15,6 +15,7 @@ import { MapSheet } from 'components/ui/MapSheet';
 import { useGoBack } from 'hooks/common/useGoBack';
 import { SPACE } from 'theme';
 import { createTraceChunks } from 'tracking/traceChunks';
+import type { Coordinate } from 'types/geo';
 import type { RecordingWithPoints } from 'types/library';
 import type { MapCamera } from 'types/map';
 import { computeBounds, convertToLatLon } from 'utils/geo';
@@ -39,9 +40,12 @@ export function RecordingMapLayout({
   const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
   const traceChunks = useMemo(() => createTraceChunks(points), [points]);
+  const markers = buildNoteMarkers(notes);
+  // Until the trace has downloaded, only the notes have positions.
+  const coordinates: Coordinate[] = points.length > 0 ? points : markers;
   const camera: MapCamera =
-    points.length > 0
-      ? { mode: 'fit', bounds: computeBounds(points.map(convertToLatLon)) }
+    coordinates.length > 0
+      ? { mode: 'fit', bounds: computeBounds(coordinates.map(convertToLatLon)) }
       : { mode: 'free' };
 
   return (
@@ -50,7 +54,7 @@ export function RecordingMapLayout({
         camera={camera}
         insets={{ top: insets.top, bottom: sheetHeight }}
         traceChunks={traceChunks}
-        markers={buildNoteMarkers(notes)}
+        markers={markers}
         position={points.length === 1 ? points[0] : undefined}
       />
       <View style={[styles.controls, { top: insets.top + SPACE.x2 }]}>

@@ -13,6 +13,7 @@ import { buildNote, buildRecording } from 'test/libraryFactories';
 import { buildPageResponse, pullEmptyLibrary } from 'test/libraryServer';
 import { renderWithApp } from 'test/renderWithApp';
 import type { RecordingWithPoints } from 'types/library';
+import { computeBounds } from 'utils/geo';
 
 async function renderRecordings(recordings: RecordingWithPoints[]) {
   const app = await createSignedInStore();
@@ -33,6 +34,19 @@ async function renderDetail() {
   const app = await renderRecordings([
     buildRecording({ notes: [buildNote()] }),
   ]);
+  await tapButton(/1 note/);
+  return app;
+}
+
+async function renderDetailWithoutTrace() {
+  const app = await renderRecordings([]);
+  const { points: _points, ...recording } = buildRecording({
+    notes: [buildNote()],
+  });
+  app.services.server.setHandler('GET /recordings', () =>
+    buildPageResponse([{ ...recording, deleted: false }]),
+  );
+  await act(() => app.store.dispatch(requestSync()));
   await tapButton(/1 note/);
   return app;
 }
@@ -122,17 +136,21 @@ describe('the detail', () => {
   });
 
   it('keeps notes read-only until the trace has downloaded', async () => {
-    const { store, services } = await renderRecordings([]);
-    const { points: _points, ...recording } = buildRecording({
-      notes: [buildNote()],
-    });
-    services.server.setHandler('GET /recordings', () =>
-      buildPageResponse([{ ...recording, deleted: false }]),
-    );
-    await act(() => store.dispatch(requestSync()));
-    await tapButton(/1 note/);
+    await renderDetailWithoutTrace();
     expect(
       await screen.findByRole('button', { name: 'Add note' }),
     ).toBeDisabled();
+  });
+
+  it('fits the map to the notes until the trace has downloaded', async () => {
+    const { services } = await renderDetailWithoutTrace();
+    await screen.findByRole('button', { name: 'Add note' });
+
+    const { lat, lon } = buildNote();
+    const [{ camera }] = jest.mocked(services.MapView).mock.lastCall!;
+    expect(camera).toEqual({
+      mode: 'fit',
+      bounds: computeBounds([[lat!, lon!]]),
+    });
   });
 });
