@@ -9,7 +9,13 @@ import { MIN_FULL_SIZE_WIDTH } from 'theme';
 import type { Route } from 'types/domain';
 import { formatDuration, formatPercentage } from 'utils/format';
 
-export function RouteMetrics({ route }: { route: Route }): ReactElement {
+interface Props {
+  route: Route;
+  /** `noveltyRatio` dates from the generation, so a favourite's may be stale. */
+  isFromFavourite: boolean;
+}
+
+export function RouteMetrics({ route, isFromFavourite }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { width } = useWindowDimensions();
@@ -35,7 +41,7 @@ export function RouteMetrics({ route }: { route: Route }): ReactElement {
           {...formatPercentage(route.greenRatio)}
         />
       )}
-      {route.noveltyRatio !== null && (
+      {!isFromFavourite && route.noveltyRatio !== null && (
         <Metric
           variant={variant}
           label={t('routePreview.novelty')}

@@ -23,12 +23,14 @@ import { WaypointGroups } from './WaypointGroups';
 
 interface Props {
   route: Route;
+  isFromFavourite: boolean;
   isRegenerating: boolean;
   onRegenerate: () => void;
 }
 
 export function RoutePreview({
   route,
+  isFromFavourite,
   isRegenerating,
   onRegenerate,
 }: Props): ReactElement {
@@ -95,7 +97,7 @@ export function RoutePreview({
         <AppText role='heading' variant='sheetTitle' numberOfLines={2}>
           {route.name}
         </AppText>
-        <RouteMetrics route={route} />
+        <RouteMetrics route={route} isFromFavourite={isFromFavourite} />
         {!route.hasPreferenceMatch && (
           <Notice
             tone='info'

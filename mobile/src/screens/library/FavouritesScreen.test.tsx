@@ -16,6 +16,7 @@ import {
 import { buildRoute, buildSubscriber, buildUser } from 'test/factories';
 import { pullEmptyLibrary } from 'test/libraryServer';
 import { renderWithApp } from 'test/renderWithApp';
+import { setFontScale } from 'test/setFontScale';
 
 async function renderFavourites(names: string[], options?: SignInOptions) {
   const app = await createSignedInStore(options);
@@ -113,6 +114,23 @@ it('lets the preview save a favourite again under its name after the star remove
   await tapButton('Save to favourites');
   await tapButton('Back');
   expect(await findCard('Lunch')).toBeOnTheScreen();
+});
+
+it('does not call a favourite new in its preview', async () => {
+  await renderFavourites(['Lunch']);
+
+  await userEvent.press(await findCard('Lunch'));
+
+  expect(await screen.findByText('Distance')).toBeOnTheScreen();
+  expect(screen.queryByText('New to you')).toBeNull();
+});
+
+it('gives the whole width of a card to its name in large text', async () => {
+  setFontScale(2);
+
+  await renderFavourites(['Lunch']);
+
+  expect(await findCard('Lunch')).toHaveStyle({ flexDirection: 'column' });
 });
 
 describe('after a lapse', () => {

@@ -23,6 +23,7 @@ export function RoutePreviewScreen({
     return (
       <RoutePreview
         route={route}
+        isFromFavourite={params?.favouriteId !== undefined}
         isRegenerating={isRegenerating}
         onRegenerate={regenerate}
       />
