@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from wend.auth.sockets import publish_event
 from wend.core.clock_skew import check_clock_skew, compute_next_updated_at
 from wend.core.database import db
@@ -21,9 +23,11 @@ DEFAULT_PREFERENCES = PreferencesInput(
     updated_at=EPOCH,
 )
 
+_SELECT_PREFERENCES = select(PreferencesRow).filter_by(user_id=bindparam("user_id"))
+
 
 def get_preferences(user_id: UUID) -> Preferences:
-    row = db.session.get(PreferencesRow, user_id)
+    row = db.session.scalar(_SELECT_PREFERENCES, {"user_id": user_id})
     if row is None:
         return Preferences(user_id=user_id, **dict(DEFAULT_PREFERENCES))
     return Preferences.model_validate(row)

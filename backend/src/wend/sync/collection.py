@@ -3,10 +3,11 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cached_property
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from wend.auth.sockets import publish_event
 from wend.core.clock_skew import check_clock_skew, compute_next_updated_at
@@ -96,15 +97,15 @@ class SyncedCollection(Generic[RowT, ItemT]):
     def list_changes(self, user_id: UUID, cursor: str) -> ChangePage[ItemT]:
         previous_number = int(cursor or 0)
         user = get_user_row(user_id)
-        # Both queries share this bound, so a write that commits between them is not skipped.
-        numbers = (previous_number + 1, user.change_counter)
-        row_query = _select_changes(self.model, user_id, numbers)
-        tombstone_query = _select_changes(TombstoneRow, user_id, numbers).filter_by(
-            collection=self.model.__tablename__
-        )
+        parameters = {
+            "user_id": user_id,
+            "previous_number": previous_number,
+            # Both queries share this bound, so a write that commits between them is not skipped.
+            "last_number": user.change_counter,
+        }
         versions: list[RowT | TombstoneRow] = [
-            *db.session.scalars(row_query.limit(self.page_size + 1)),
-            *db.session.scalars(tombstone_query.limit(self.page_size + 1)),
+            *db.session.scalars(self._row_query, parameters),
+            *db.session.scalars(self._tombstone_query, parameters),
         ]
         page = sorted(versions, key=lambda version: version.change_number)[: self.page_size]
         return ChangePage(
@@ -114,10 +115,24 @@ class SyncedCollection(Generic[RowT, ItemT]):
             epoch=user.sync_epoch,
         )
 
+    # Building a query takes longer than running it, and most pulls find nothing.
+    @cached_property
+    def _row_query(self) -> Select[RowT]:
+        return _select_changes(self.model).limit(self.page_size + 1)
 
-def _select_changes(model: type[RowT], user_id: UUID, numbers: tuple[int, int]) -> Select[RowT]:
+    @cached_property
+    def _tombstone_query(self) -> Select[TombstoneRow]:
+        query = _select_changes(TombstoneRow).filter_by(collection=self.model.__tablename__)
+        return query.limit(self.page_size + 1)
+
+
+def _select_changes(model: type[RowT]) -> Select[RowT]:
     return (
         select(model)
-        .where(model.user_id == user_id, model.change_number.between(*numbers))
+        .where(
+            model.user_id == bindparam("user_id"),
+            model.change_number > bindparam("previous_number"),
+            model.change_number <= bindparam("last_number"),
+        )
         .order_by(model.change_number)
     )

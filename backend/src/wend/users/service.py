@@ -1,13 +1,14 @@
 import time
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import bindparam, select, update
 
 from wend.core.database import create_insert, db
 from wend.core.errors import ErrorCode, RequestError
 from wend.services.container import get_current_time
 from wend.users.models import UserRow
 
+_SELECT_USER = select(UserRow).filter_by(id=bindparam("user_id"))
 _INCREMENT_COUNTER = (
     update(UserRow)
     .filter_by(id=bindparam("user_id"))
@@ -42,7 +43,7 @@ def create_unverified_user(email: str) -> UUID:
 
 
 def get_user_row(user_id: UUID) -> UserRow:
-    user = db.session.get(UserRow, user_id)
+    user = db.session.scalar(_SELECT_USER, {"user_id": user_id})
     if user is None:
         raise _create_deleted_error()
     return user
