@@ -11,6 +11,13 @@ def test_places_are_suggested_by_prefix(walker, position):
     assert "Mannerheimintie" in [place["name"] for place in response.json["items"]]
 
 
+@pytest.mark.parametrize(("lat", "lon"), [(-16.8, -179.97), (0, -180), (-90, 0), (90, 180)])
+def test_places_are_suggested_from_a_pole_or_the_date_line(walker, lat, lon):
+    response = walker.get("/geocode", query_string={"q": "m", "lat": lat, "lon": lon})
+
+    assert response.json["items"]
+
+
 @pytest.mark.parametrize("query", ["", "  ", '"*(', "zzzzzzzz"])
 def test_query_without_a_match_gives_no_places(walker, query):
     assert walker.get("/geocode", query_string={"q": query}).json == {"items": []}

@@ -47,5 +47,7 @@ def _fold_character(character: str) -> str:
 def get_cell_term(level: int, lat: float, lon: float) -> str:
     """Return the term of the grid cell of size CELL_SIZES_DEGREES[level] around a point."""
     size = CELL_SIZES_DEGREES[level]
+    # A minus sign would split the term, so a point beyond the grid belongs to its edge.
+    row, column = (math.floor(max(degrees, 0) / size) for degrees in (lat + 90, lon + 180))
     # The section sign keeps cell terms apart from words, since `split_terms` never returns it.
-    return f"§{level}y{math.floor((lat + 90) / size)}x{math.floor((lon + 180) / size)}"
+    return f"§{level}y{row}x{column}"
