@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from wend.services.storage import StorageError
+from wend.services.storage import MissingFileError
 
 
 class DirectoryFileStorage:
@@ -18,7 +18,7 @@ class DirectoryFileStorage:
         try:
             return (self._directory / key).read_bytes()
         except FileNotFoundError as error:
-            raise StorageError(f"there is no file {key}") from error
+            raise MissingFileError(f"there is no file {key}") from error
 
     def delete_files(self, key_prefix: str) -> None:
         for path in self._directory.glob(f"{key_prefix}*"):

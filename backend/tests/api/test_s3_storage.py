@@ -8,6 +8,7 @@ from moto.server import ThreadedMotoServer
 
 from benchmarks.api.processes import find_free_port
 from tests.api.support.factories import create_recording
+from tests.api.support.helpers import get_error
 from wend.services.storage import S3FileStorage, S3Settings, StorageError
 
 
@@ -84,3 +85,11 @@ def test_unreachable_service_raises_a_storage_error():
 
     with pytest.raises(StorageError):
         storage.write_file("key", b"")
+
+
+def test_recording_whose_file_is_missing_is_not_found(walker, bucket):
+    recording = create_recording()
+    walker.put_recording(recording)
+    bucket.objects.delete()
+
+    assert get_error(walker.get(f"/recordings/{recording['id']}")) == (404, "not_found")

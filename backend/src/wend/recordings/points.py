@@ -13,7 +13,7 @@ from wend.core.errors import ErrorCode, RequestError
 from wend.files.service import write_provisional_file
 from wend.recordings.schemas import RecordingPointInput
 from wend.services.container import get_services
-from wend.services.storage import StorageError
+from wend.services.storage import MissingFileError, StorageError
 
 COMPRESSION_LEVEL = 3
 
@@ -40,6 +40,9 @@ def read_points(key: str) -> object:
 def _translate_storage_errors() -> Iterator[None]:
     try:
         yield
+    except MissingFileError as error:
+        logger.exception("The file storage lacks a recording's points")
+        raise RequestError(ErrorCode.NOT_FOUND, "The recording's points are missing.") from error
     except StorageError as error:
         logger.exception("The file storage failed")
         raise RequestError(

@@ -17,6 +17,10 @@ class StorageError(Exception):
     """The storage service was unreachable or refused the operation."""
 
 
+class MissingFileError(StorageError):
+    """The storage service answered that it has no file with the key."""
+
+
 class FileStorage(Protocol):
     """Every method raises `StorageError` on failure."""
 
@@ -54,7 +58,10 @@ class S3FileStorage:
 
     def read_file(self, key: str) -> bytes:
         with _translate_errors("read"):
-            return self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read()
+            try:
+                return self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read()
+            except self._client.exceptions.NoSuchKey as error:
+                raise MissingFileError(f"there is no file {key}") from error
 
     def delete_files(self, key_prefix: str) -> None:
         with _translate_errors("delete"):
