@@ -1,9 +1,11 @@
 from dataclasses import replace
+from unittest.mock import patch
 
 import pytest
 
 from benchmarks.api.processes import find_free_port
 from tests.api.support.helpers import get_error
+from wend.services.email import EmailDeliveryError
 
 
 @pytest.fixture
@@ -50,6 +52,21 @@ def test_limited_client_cannot_use_up_the_codes_of_an_address(guest):
         request_code(guest, "ada@example.com", "192.0.2.1")
 
     assert request_code(guest, "ada@example.com", "192.0.2.2").status_code == 204
+
+
+def test_codes_that_could_not_be_sent_are_not_counted(guest, inbox):
+    with patch.object(inbox, "send_email", side_effect=EmailDeliveryError):
+        for _ in range(5):
+            request_code(guest, "ada@example.com", "192.0.2.1")
+
+    assert request_code(guest, "ada@example.com", "192.0.2.1").status_code == 204
+
+
+def test_requests_are_limited_per_address_before_their_codes_are_sent(guest, inbox):
+    with patch.object(inbox, "send_email", side_effect=EmailDeliveryError):
+        responses = [request_code(guest, "ada@example.com", "192.0.2.1") for _ in range(11)]
+
+    assert [response.status_code for response in responses] == [503] * 10 + [429]
 
 
 def test_verifications_are_limited_per_client(guest):

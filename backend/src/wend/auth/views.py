@@ -1,5 +1,8 @@
+from http import HTTPStatus
+
 from apiflask import APIBlueprint
 from flask import request
+from werkzeug import Response
 
 from wend.auth import codes, native, sessions
 from wend.auth.email_addresses import normalize_typed_email
@@ -22,10 +25,15 @@ def _get_email_key() -> str:
     return compute_keyed_hash(normalize_typed_email(request.get_json(force=True)["email"]))
 
 
+def _is_code_sent(response: Response) -> bool:
+    return response.status_code == HTTPStatus.NO_CONTENT
+
+
 @blueprint.post("/code")
 @blueprint.input(CodeRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
-@limiter.limit(rate_limits.CODES_PER_EMAIL, key_func=_get_email_key)
+@limiter.limit(rate_limits.CODES_PER_EMAIL, key_func=_get_email_key, deduct_when=_is_code_sent)
+@limiter.limit(rate_limits.CODE_REQUESTS_PER_EMAIL, key_func=_get_email_key)
 @limiter.limit(rate_limits.CODES_PER_CLIENT)
 def request_code(body: CodeRequest) -> str:
     """Send a six-digit sign-in code to an e-mail address."""

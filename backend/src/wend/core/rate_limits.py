@@ -8,7 +8,10 @@ from flask_limiter.util import get_remote_address
 
 from wend.core.redis_options import REDIS_OPTIONS
 
+# Counts only the codes that were sent, so that a mail outage locks nobody out.
 CODES_PER_EMAIL = "5 per 15 minutes; 20 per day"
+# Bounds the concurrent requests that pass the limit above before any of them is counted.
+CODE_REQUESTS_PER_EMAIL = "10 per minute"
 CODES_PER_CLIENT = "20 per minute; 100 per hour"
 SIGN_INS_PER_CLIENT = "30 per minute; 300 per hour"
 ROUTES_PER_USER = "300 per minute"
@@ -34,5 +37,7 @@ def init_rate_limits(app: Flask, *, is_enabled: bool, redis_url: str | None) -> 
         RATELIMIT_STORAGE_OPTIONS=dict(REDIS_OPTIONS),
         # While Redis is down, each process counts for itself.
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+        # The fallback does not cover a count that is made after the response.
+        RATELIMIT_SWALLOW_ERRORS=True,
     )
     limiter.init_app(app)
