@@ -52,7 +52,7 @@ def build_segments(extract: Extract) -> Segments:
     lengths_m = compute_distances_m(coordinates[tails], coordinates[heads])
     segments = Segments(coordinates, tails, heads, ways[1:][is_segment], lengths_m)
     segments = _cut_at_barriers(segments, np.isin(unique_ids, extract.blocking_node_ids))
-    return _subdivide(segments.keep_segments(lengths_m <= MAX_STEP_M))
+    return _subdivide_segments(segments.keep_segments(lengths_m <= MAX_STEP_M))
 
 
 def _cut_at_barriers(segments: Segments, is_blocking: Booleans) -> Segments:
@@ -65,7 +65,7 @@ def _cut_at_barriers(segments: Segments, is_blocking: Booleans) -> Segments:
     return replace(segments, coordinates=coordinates, tails=tails, heads=heads)
 
 
-def _subdivide(segments: Segments) -> Segments:
+def _subdivide_segments(segments: Segments) -> Segments:
     counts = np.maximum(np.ceil(segments.lengths_m / MAX_SEGMENT_LENGTH_M), 1).astype(np.int32)
     parents = np.repeat(np.arange(len(counts), dtype=np.int32), counts)
     ordinals = expand_ranges(np.zeros_like(counts), counts)
