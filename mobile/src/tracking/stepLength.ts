@@ -1,6 +1,11 @@
 import type { Coordinate } from 'types/geo';
+import type { LocationFix } from 'types/location';
 import { computeDistanceM } from 'utils/geo';
-import type { MotionSample, TimedPosition } from './motion';
+import {
+  getReportedSpeedMps,
+  type MotionSample,
+  type TimedPosition,
+} from './motion';
 import { DEFAULT_WALKING_SPEED_MPS } from './traceStep';
 
 export const MIN_STEP_M = 12;
@@ -19,6 +24,11 @@ const TURN_LOSS_SPEED_EXPONENT = 1.5;
 const MAX_RELATIVE_SPEED = 1.2;
 /** Noise lengthens a step by its variance over the step's length, and the turn correction by as much again. */
 const NOISE_GAIN_FACTOR = 2;
+
+/** Below this noise, the line through the raw fixes shows bends that smoothing hides. */
+const MAX_PRECISE_NOISE_M = 0.3;
+/** Leaves a margin for a receiver that overstates both its movement and its speed. */
+const MIN_CONFIRMED_LENGTH_RATIO = 0.97;
 
 interface Step {
   /** Where the step before started. Null at the start of a segment. */
@@ -93,4 +103,38 @@ export function estimateStepLengthM(step: Step): number {
   const noiseGainM =
     (NOISE_GAIN_FACTOR * step.noiseM ** 2) / Math.max(straightM, MIN_STEP_M);
   return Math.max(straightM + estimateTurnLossM(step) - noiseGainM, 0);
+}
+
+/** Returns the lower of the speed between two fixes and the speed that `fix` reports, if any. */
+function computeConfirmedSpeedMps(
+  previous: LocationFix,
+  fix: LocationFix,
+): number {
+  const seconds = (fix.timestampMs - previous.timestampMs) / 1000;
+  return Math.min(
+    computeDistanceM(previous, fix) / seconds,
+    getReportedSpeedMps(fix) ?? 0,
+  );
+}
+
+/** Returns the least length of a step, as far as precise fixes and their reported speed both confirm it. */
+export function computeMinStepLengthM(
+  history: MotionSample[],
+  from: TimedPosition,
+  { smoothed: to, noiseM }: MotionSample,
+): number {
+  if (noiseM > MAX_PRECISE_NOISE_M) {
+    return 0;
+  }
+  let lengthM = 0;
+  for (let index = 1; index < history.length; index += 1) {
+    const [previous, fix] = [history[index - 1].fix, history[index].fix];
+    const overlapMs =
+      Math.min(fix.timestampMs, to.timestampMs) -
+      Math.max(previous.timestampMs, from.timestampMs);
+    if (overlapMs > 0) {
+      lengthM += (computeConfirmedSpeedMps(previous, fix) * overlapMs) / 1000;
+    }
+  }
+  return MIN_CONFIRMED_LENGTH_RATIO * lengthM;
 }

@@ -11,7 +11,9 @@ import {
   expectWithin,
   parsePath,
 } from 'test/trackerDriver';
+import { convertToLatLon } from 'utils/geo';
 import { splitIntoSegments } from 'utils/traceSegments';
+import { createMeasuredLine } from './measuredLine';
 import { computeSplits } from './traceSplits';
 
 function measureWalkM(path: GridPoint[], options?: FixOptions) {
@@ -53,6 +55,29 @@ describe('distance', () => {
       expectWithin(measureWalkM(createStaircase(3000, legLengthM)), 3000, 90);
     },
   );
+
+  it('is within 4% of the line through precise fixes on 5 m zigzags', () => {
+    const path = createStaircase(3000, 5);
+    const { lengthM } = createMeasuredLine(
+      simulateWalk(path).map(convertToLatLon),
+    );
+    expectWithin(measureWalkM(path), lengthM, 0.04 * lengthM);
+  });
+
+  it('is not lengthened by an overstated speed', () => {
+    const overstated = { overrides: { speedMps: 3 } };
+    expectWithin(measureWalkM(parsePath('0,0 1000,0'), overstated), 1000, 5);
+  });
+
+  it('is not lengthened by sideways wander that the reported speed does not confirm', () => {
+    const wandering = { speedKmh: 7, overrides: { speedMps: 5 / 3.6 } };
+    const straightM = 3000 / Math.SQRT2;
+    expectWithin(
+      measureWalkM(createStaircase(3000, 2), wandering),
+      straightM,
+      60,
+    );
+  });
 
   it.each([0, 20, 120])(
     'ends where the walker did, with Stop pressed %i s later',

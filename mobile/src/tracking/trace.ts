@@ -10,7 +10,12 @@ import {
   type MotionSample,
   type TimedPosition,
 } from './motion';
-import { estimateStepLengthM, findCorner, MIN_STEP_M } from './stepLength';
+import {
+  computeMinStepLengthM,
+  estimateStepLengthM,
+  findCorner,
+  MIN_STEP_M,
+} from './stepLength';
 import {
   appendPosition,
   findStop,
@@ -66,17 +71,22 @@ function appendStep(
   trace: Trace,
   origin: TracePoint,
   sample: MotionSample,
+  history: MotionSample[],
 ): TracePoint[] {
   const point = createTracePoint(trace, sample);
   const isNewSegment = !checkIsSegmentOpen(trace, origin);
   storeRecentTotals(trace, origin.timestampMs);
-  trace.distanceM += estimateStepLengthM({
+  const estimatedLengthM = estimateStepLengthM({
     previous: trace.previousOrigin,
     from: origin,
     to: point,
     noiseM: sample.noiseM,
     speedMps: computeAverageSpeedMps(trace, point.timestampMs),
   });
+  trace.distanceM += Math.max(
+    estimatedLengthM,
+    computeMinStepLengthM(history, origin, sample),
+  );
   trace.movingMs += measureStep(origin, point).movingMs;
   trace.previousOrigin = origin;
   trace.lastPoint = point;
@@ -116,8 +126,11 @@ function advanceTrace(
   const corner = checkIsDrifting(trace, origin, end.smoothed.timestampMs)
     ? null
     : findCorner(history, origin, end);
-  const points = corner ? appendStep(trace, origin, corner) : [];
-  return [...points, ...appendStep(trace, points.at(-1) ?? origin, end)];
+  const points = corner ? appendStep(trace, origin, corner, history) : [];
+  return [
+    ...points,
+    ...appendStep(trace, points.at(-1) ?? origin, end, history),
+  ];
 }
 
 /** Returns where the walker is now, or where they stopped. */
