@@ -26,6 +26,7 @@ NO_INDEX = -1
 # A heap entry is one integer: the priority in quarters of a cost unit, then the node.
 PRIORITY_SCALE = 4.0
 NODE_BITS = 32
+HEAP_PADDING = 2
 # In 256ths of a turn, like the arcs' bearings.
 RIGHT_ANGLE = 64
 REVERSAL_ANGLE = 122
@@ -104,8 +105,8 @@ def grow_tree(
     """Label the cheapest paths from `origins`, list the settled nodes and return their count.
 
     Each row of `origins` is (arc, length_m, cost): a path that begins with the last
-    `length_m` of that arc. `heap` is scratch memory with an entry per arc and origin. Cells
-    of `raster` that hold `used_mark` are near the rest of the route.
+    `length_m` of that arc. `heap` is scratch memory with an entry per arc and origin, plus
+    HEAP_PADDING. Cells of `raster` that hold `used_mark` are near the rest of the route.
     """
     reached, settled = 2 * generation, 2 * generation + 1
     raster_mask = len(raster) - 1
@@ -122,9 +123,10 @@ def grow_tree(
         _push_entry(heap, heap_size, priority << NODE_BITS | arcs[origin_arc]["head"])
         heap_size += 1
 
+    # Indices in this loop are unsigned, which spares Numba's handling of negative ones.
     settled_count = 0
     while heap_size:
-        node = _pop_entry(heap, heap_size) & ((1 << NODE_BITS) - 1)
+        node = np.uint32(_pop_entry(heap, heap_size) & ((1 << NODE_BITS) - 1))
         heap_size -= 1
         label = labels[node]
         if label["state"] == settled:
@@ -139,14 +141,15 @@ def grow_tree(
         has_turn = label["parent"] != NO_INDEX or not scope.is_origin_an_end
         node_x, node_y = nodes[node]["x"] - start[0], nodes[node]["y"] - start[1]
         for arc_index in range(nodes[node]["first_arc"], nodes[node]["end_arc"]):
-            arc = arcs[arc_index]
+            arc = arcs[np.uint32(arc_index)]
+            head_node = np.uint32(arc["head"])
             is_open = arc["is_twin_open"] if scope.is_backward else arc["is_open"]
             if not is_open or (scope.skips_dead_ends and arc["enters_dead_end"]):
                 continue
-            head_label = labels[arc["head"]]
+            head_label = labels[head_node]
             if head_label["state"] == settled:
                 continue
-            head = nodes[arc["head"]]
+            head = nodes[head_node]
             distance_m = math.sqrt(
                 (head["x"] - scope.focus_x) ** 2 + (head["y"] - scope.focus_y) ** 2
             )
@@ -158,16 +161,18 @@ def grow_tree(
                 continue
 
             if scope.opposite_generation != NO_INDEX:
-                opposite = opposite_labels[arc["head"]]
+                opposite = opposite_labels[head_node]
                 if (
                     opposite["state"] != 2 * scope.opposite_generation + 1
                     or length_m + opposite["length_m"] > scope.max_length_m
                 ):
                     continue
 
-            row, column = arc["raster_row"] & raster_mask, arc["raster_column"] & raster_mask
+            raster_row = np.uint16(arc["raster_row"] & raster_mask)
+            raster_column = np.uint16(arc["raster_column"] & raster_mask)
             # The raster's USED_LAYER and FAMILIAR_LAYER.
-            is_used, familiarity = raster[row, column, 0] == used_mark, raster[row, column, 1]
+            is_used = raster[raster_row, raster_column, 0] == used_mark
+            familiarity = raster[raster_row, raster_column, 1]
             cost = (
                 label["cost"]
                 + _compute_arc_cost(arc, is_used, familiarity, model)
@@ -238,11 +243,14 @@ def _compute_arc_cost(arc: Records, is_used: bool, familiarity: int, model: Cost
 
 @compile_kernel
 def _push_entry(heap: Integers, size: int, entry: int) -> None:
-    """Add to a binary min-heap in an array, which Numba runs faster than `heapq` on a list."""
-    index = size
-    while index > 0 and heap[(index - 1) >> 1] > entry:
-        heap[index] = heap[(index - 1) >> 1]
-        index = (index - 1) >> 1
+    """Add to a 4-ary min-heap in an array, which Numba runs faster than `heapq` on a list."""
+    index = np.uint32(size)
+    while index > 0:
+        parent = np.uint32((index - 1) >> 2)
+        if heap[parent] <= entry:
+            break
+        heap[index] = heap[parent]
+        index = parent
     heap[index] = entry
 
 
@@ -250,12 +258,21 @@ def _push_entry(heap: Integers, size: int, entry: int) -> None:
 def _pop_entry(heap: Integers, size: int) -> int:
     smallest: int = heap[0]
     last = heap[size - 1]
-    index, child = 0, 1
-    while child < size - 1:
-        child += heap[child + 1] < heap[child]
-        if heap[child] >= last:
+    # With this HEAP_PADDING, every parent has four children to compare.
+    heap[size] = heap[size + 1] = last
+    index, first = 0, 1
+    while first < size - 1:
+        left = first + _is_less(heap, first + 1, first)
+        right = first + 2 + _is_less(heap, first + 3, first + 2)
+        child = right if _is_less(heap, right, left) else left
+        if heap[np.uint32(child)] >= last:
             break
-        heap[index] = heap[child]
-        index, child = child, 2 * child + 1
+        heap[np.uint32(index)] = heap[np.uint32(child)]
+        index, first = child, 4 * child + 1
     heap[index] = last
     return smallest
+
+
+@compile_kernel
+def _is_less(heap: Integers, index: int, other_index: int) -> bool:
+    return bool(heap[np.uint32(index)] < heap[np.uint32(other_index)])

@@ -9,7 +9,14 @@ import numpy as np
 from wend.engine.arrays import Floats, Integers
 from wend.engine.graph import Graph
 from wend.engine.raster import Raster
-from wend.engine.search import LABEL_DTYPE, CostModel, SearchScope, grow_tree, trace_path
+from wend.engine.search import (
+    HEAP_PADDING,
+    LABEL_DTYPE,
+    CostModel,
+    SearchScope,
+    grow_tree,
+    trace_path,
+)
 
 MAX_ORIGIN_COUNT = 2
 
@@ -20,7 +27,7 @@ class SearchTree:
     def __init__(self, graph: Graph) -> None:
         self._graph = graph
         self._node_buffer = np.empty(len(graph.nodes), np.int32)
-        self._heap = np.empty(len(graph.arcs) + MAX_ORIGIN_COUNT, np.int64)
+        self._heap = np.empty(len(graph.arcs) + MAX_ORIGIN_COUNT + HEAP_PADDING, np.int64)
         self.labels = np.zeros(len(graph.nodes), LABEL_DTYPE)
         self.generation = 0
         self.nodes: Integers = self._node_buffer[:0]
