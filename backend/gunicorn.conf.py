@@ -1,6 +1,7 @@
 """Gunicorn reads this file from the working directory. Command-line options override it."""
 
 import os
+from logging.config import dictConfig
 
 from wend.core.logs import LOGGING_CONFIG
 from wend.settings import load_settings
@@ -16,11 +17,12 @@ timeout = 120
 keepalive = 130
 # Lets the kernel spread connections. On a shared socket, one worker accepts most of them.
 reuse_port = True
-logconfig_dict = LOGGING_CONFIG
 # The API and socket servers would both claim its default path.
 control_socket_disable = True
 
 
 def on_starting(_server: object) -> None:
-    """Exit on invalid settings. A worker that exited for them would be restarted for ever."""
+    # The `logconfig_dict` setting would also make gunicorn format an access line per request.
+    dictConfig(LOGGING_CONFIG)
+    # Exits on invalid settings. A worker that exited for them would be restarted for ever.
     load_settings()

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -26,6 +27,7 @@ class TokenClaims:
     user_id: UUID
     session_id: UUID
     generation: int
+    expiry_timestamp: int
 
 
 def create_session_tokens(session: SessionRow) -> SessionTokens:
@@ -38,13 +40,18 @@ def create_session_tokens(session: SessionRow) -> SessionTokens:
 def decode_token(token: str, token_type: TokenType) -> TokenClaims | None:
     """Return the claims, or None unless `token` is an unexpired token of `token_type`."""
     try:
-        # Expiry is checked below, against the injected clock.
-        claims = jwt.decode(token, _derive_signing_key(token_type), options={"verify_exp": False})
+        claims = _verify_signature(token, _derive_secret(token_type))
     except jwt.PyJWTError:
         return None
-    if claims["exp"] <= get_current_time().timestamp():
-        return None
-    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), claims["gen"])
+    return claims if get_current_time().timestamp() < claims.expiry_timestamp else None
+
+
+# A phone sends the same token with every request. A refused token raises, so it is not cached.
+@lru_cache(maxsize=4096)
+def _verify_signature(token: str, secret: str) -> TokenClaims:
+    """Return the claims of `token`, whether or not it has expired."""
+    claims = jwt.decode(token, _create_key(secret), options={"verify_exp": False})
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), claims["gen"], claims["exp"])
 
 
 def _encode_token(session: SessionRow, token_type: TokenType, lifetime: timedelta) -> str:
@@ -54,8 +61,12 @@ def _encode_token(session: SessionRow, token_type: TokenType, lifetime: timedelt
         "gen": session.generation,
         "exp": get_current_time() + lifetime,
     }
-    return jwt.encode(claims, _derive_signing_key(token_type))
+    return jwt.encode(claims, _create_key(_derive_secret(token_type)))
 
 
-def _derive_signing_key(token_type: TokenType) -> jwt.Key:
-    return jwt.Key.from_secret(compute_keyed_hash("token signing key", token_type), "HS256")
+def _derive_secret(token_type: TokenType) -> str:
+    return compute_keyed_hash("token signing key", token_type)
+
+
+def _create_key(secret: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret, "HS256")

@@ -48,7 +48,11 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = database_url
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"pool_pre_ping": True, "hide_parameters": True}
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        # A connection to a file cannot drop.
+        "pool_pre_ping": not database_url.startswith("sqlite"),
+        "hide_parameters": True,
+    }
     db.init_app(app)
 
 
