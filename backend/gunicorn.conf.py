@@ -8,7 +8,9 @@ from wend.settings import load_settings
 
 wsgi_app = "wend.wsgi:app"
 bind = "127.0.0.1:8000"
-workers = os.cpu_count()
+# Connections stay with their worker and spread unevenly. With one worker per core, the busiest
+# saturates while the others idle.
+workers = 2 * (os.cpu_count() or 1)
 worker_class = "gthread"
 threads = 8
 # The first start after an upgrade compiles the route engine before it serves.
