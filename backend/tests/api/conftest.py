@@ -5,7 +5,6 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import create_engine, make_url, text
 
-from dev.app import BUNDLED_EXTRACT_PATH
 from dev.identity import DevAppleTokenClient, DevIdentityProvider
 from dev.inbox import DevInbox
 from dev.purchases import FakePurchaseVerifier
@@ -15,8 +14,6 @@ from tests.api.support.fakes import FakeClock, MemoryFileStorage
 from wend.app import AppConfig, create_app
 from wend.core.database import db
 from wend.migration import upgrade_database
-from wend.regions.catalog import RegionCatalog
-from wend.regions.importer import import_region
 from wend.services.container import Services
 
 
@@ -40,10 +37,8 @@ def database_url(tmp_path_factory):
 
 
 @pytest.fixture(scope="session")
-def region_catalog(tmp_path_factory):
-    directory = tmp_path_factory.mktemp("regions")
-    import_region(BUNDLED_EXTRACT_PATH, directory)
-    return RegionCatalog(directory)
+def region_catalog(helsinki):
+    return helsinki
 
 
 @pytest.fixture(scope="session")

@@ -9,7 +9,7 @@ import shapely
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from tests.engine.conftest import HELSINKI_PATH
+from dev.app import BUNDLED_EXTRACT_PATH
 from tests.engine.support import create_request, to_line
 from tests.regions.osm import to_coordinate, to_position
 from wend.engine.cells import compute_cells
@@ -45,7 +45,7 @@ def walkable_area():
     """Every walkable way and square of the bundled extract, read without the importer."""
     lines = []
     for entity in (
-        osmium.FileProcessor(HELSINKI_PATH)
+        osmium.FileProcessor(BUNDLED_EXTRACT_PATH)
         .with_areas()
         .with_filter(osmium.filter.KeyFilter("highway"))
     ):

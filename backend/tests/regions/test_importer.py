@@ -4,7 +4,7 @@ import json
 
 import pytest
 
-from tests.engine.conftest import HELSINKI_PATH
+from dev.app import BUNDLED_EXTRACT_PATH
 from tests.engine.support import create_request, import_map, to_line
 from tests.regions.osm import OsmMap, to_position
 from wend.regions.catalog import RegionCatalog
@@ -78,7 +78,7 @@ def test_centre_is_a_junction_among_the_places(tmp_path):
     ("file_name", "content", "expected_message"),
     [
         ("town.osm.pbf", b"not a pbf file", "not a readable"),
-        ("town.osm.pbf", HELSINKI_PATH.read_bytes()[:300_000], "not a readable"),
+        ("town.osm.pbf", BUNDLED_EXTRACT_PATH.read_bytes()[:300_000], "not a readable"),
         ("town.osm.pbf", b"", "not a readable"),
         ("town.osm", b"<osm version='0.6'><node", "not a readable"),
         ("town.osm.gz", gzip.compress(b"<osm version='0.6'></osm>")[:20], "not a readable"),
