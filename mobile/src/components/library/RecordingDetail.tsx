@@ -16,8 +16,11 @@ import { RecordingActions } from './RecordingActions';
 
 interface Props {
   local: LocalRecording;
-  points: RecordingPoint[];
+  /** Null until the trace has downloaded. */
+  points: RecordingPoint[] | null;
 }
+
+const NO_POINTS: RecordingPoint[] = [];
 
 export function RecordingDetail({ local, points }: Props): ReactElement {
   const { t } = useTranslation();
@@ -25,10 +28,10 @@ export function RecordingDetail({ local, points }: Props): ReactElement {
   const { exportRecording } = useGpxExport();
   const [noteDraft, setNoteDraft] = useState<NoteDraft>();
 
-  const { hasTrace } = local;
+  const hasTrace = points !== null;
   const refusal = findRefusal([local]);
   const notes = local.recording.notes.filter((note) => note.deletedAt === null);
-  const recording = { ...local.recording, notes, points };
+  const recording = { ...local.recording, notes, points: points ?? NO_POINTS };
 
   return (
     <>

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 
 import type { LocalRecording } from 'database/library/recordingRepository';
@@ -10,17 +9,22 @@ import type { RecordingPoint } from 'types/domain';
 type RecordingDetailState =
   | { status: 'loading' | 'deleted' }
   | { status: 'failed'; reloadRecording(): void }
-  | { status: 'loaded'; local: LocalRecording; points: RecordingPoint[] };
+  | {
+      status: 'loaded';
+      local: LocalRecording;
+      points: RecordingPoint[] | null;
+    };
 
-const NO_POINTS: RecordingPoint[] = [];
-
+/**
+ * `points` is null until the trace has downloaded. The status never returns from
+ * `loaded` to `loading`, which would unmount an open dialog.
+ */
 export function useRecordingDetail(recordingId: string): RecordingDetailState {
   const dispatch = useAppDispatch();
   const recordingQuery = libraryApi.useGetRecordingQuery(recordingId);
+  const traceQuery = libraryApi.useGetTraceQuery(recordingId);
   const local = recordingQuery.currentData;
-  const traceQuery = libraryApi.useGetTraceQuery(
-    local?.hasTrace ? recordingId : skipToken,
-  );
+  const points = traceQuery.currentData;
   const isTraceMissing = local?.hasTrace === false;
 
   useEffect(() => {
@@ -39,7 +43,6 @@ export function useRecordingDetail(recordingId: string): RecordingDetailState {
     };
   }
   if (local === null) return { status: 'deleted' };
-  const points = isTraceMissing ? NO_POINTS : traceQuery.currentData;
-  if (!local || !points) return { status: 'loading' };
-  return { status: 'loaded', local, points };
+  if (!local || points === undefined) return { status: 'loading' };
+  return { status: 'loaded', local, points: isTraceMissing ? null : points };
 }

@@ -8,7 +8,7 @@ import {
 
 import { deleteRecording, saveRecording } from 'store/library/libraryThunks';
 import { requestSync } from 'store/library/syncThunks';
-import { createSignedInStore } from 'test/createTestStore';
+import { createSignedInStore, type TestApp } from 'test/createTestStore';
 import { buildNote, buildRecording } from 'test/libraryFactories';
 import { buildPageResponse, pullEmptyLibrary } from 'test/libraryServer';
 import { renderWithApp } from 'test/renderWithApp';
@@ -49,6 +49,14 @@ async function renderDetailWithoutTrace() {
   await act(() => app.store.dispatch(requestSync()));
   await tapButton(/1 note/);
   return app;
+}
+
+async function completeTraceDownload({ services, store }: TestApp) {
+  services.server.setHandler('GET /recordings/walk-1', () => ({
+    data: buildRecording(),
+  }));
+  await act(() => store.dispatch(requestSync()));
+  await screen.findByRole('button', { name: 'Export as GPX' });
 }
 
 function buildWalkAt(localTime: string, distanceKm: number) {
@@ -140,6 +148,20 @@ describe('the detail', () => {
     expect(
       await screen.findByRole('button', { name: 'Add note' }),
     ).toBeDisabled();
+  });
+
+  it('enables notes once the trace has downloaded', async () => {
+    const app = await renderDetailWithoutTrace();
+    await screen.findByRole('button', { name: 'Add note' });
+    await completeTraceDownload(app);
+    expect(screen.getByRole('button', { name: 'Add note' })).toBeEnabled();
+  });
+
+  it('keeps a dialog open when the trace download completes', async () => {
+    const app = await renderDetailWithoutTrace();
+    await tapButton('Delete walk');
+    await completeTraceDownload(app);
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
   });
 
   it('fits the map to the notes until the trace has downloaded', async () => {

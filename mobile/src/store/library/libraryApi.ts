@@ -92,9 +92,10 @@ export const libraryApi = createApi({
       query: (id) => (database) => findRecording(database, id),
       providesTags: ['recordings'],
     }),
-    // A trace never changes, so it has no tag.
     getTrace: build.query<RecordingPoint[] | null, string>({
       query: (recordingId) => (database) => findTrace(database, recordingId),
+      // A trace never changes, so only a missing one is read again.
+      providesTags: (points) => (points ? [] : ['recordings']),
     }),
   }),
 });
