@@ -88,6 +88,24 @@ test.describe('with location allowed', () => {
     await expect(getButton(page, 'Edit note: Bench by pond')).toBeVisible();
   });
 
+  test('a note typed while an Auto walk times out is in its summary', async ({
+    app,
+    page,
+  }) => {
+    await openRecordingTab(page);
+    await page.getByRole('radio', { name: 'Auto' }).click();
+    await waitForUpdates(page);
+    await walkStraight(app, 60);
+    await getButton(page, 'Add note').click();
+    await page.getByRole('textbox', { name: 'Note' }).fill('Good coffee');
+
+    await standStill(app, 25 * 60);
+    await getButton(page, 'Save note').click();
+
+    await expect(getButton(page, 'Save recording')).toBeVisible();
+    await expect(getVisibleText(page, 'Good coffee')).toBeVisible();
+  });
+
   test('acceptance 8: 60 m off the line for 20 s offers a path back', async ({
     app,
     page,

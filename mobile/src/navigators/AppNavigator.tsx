@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ReplaceWalkDialog } from 'components/walk/ReplaceWalkDialog';
+import { WalkNoteDialog } from 'components/walk/WalkNoteDialog';
 import { useAppSelector } from 'hooks/common/useStore';
 import { RecordingDetailScreen } from 'screens/library/RecordingDetailScreen';
 import { OnboardingScreen } from 'screens/onboarding/OnboardingScreen';
@@ -98,6 +99,7 @@ export function AppNavigator(): ReactElement {
       </Stack.Navigator>
       {isInMainApp && <ShortcutListener />}
       {isInMainApp && <ReplaceWalkDialog />}
+      {isInMainApp && <WalkNoteDialog />}
     </NavigationContainer>
   );
 }

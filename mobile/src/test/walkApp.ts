@@ -1,7 +1,14 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { selectActiveWalk, selectUnsavedWalks } from 'store/walk/walkSlice';
+import { addWalkNote, beginWalkNote } from 'store/walk/noteThunks';
+import {
+  noteTargetChanged,
+  selectActiveWalk,
+  selectNoteTarget,
+  selectUnsavedWalks,
+} from 'store/walk/walkSlice';
 import type { Preferences } from 'types/domain';
+import type { Coordinate } from 'types/geo';
 import type { LocationFix } from 'types/location';
 import type { TestServices } from './createTestServices';
 import {
@@ -46,6 +53,13 @@ function createWalkApp({ store, services }: TestApp) {
     dispatch: store.dispatch,
     getWalk: () => selectActiveWalk(store.getState()),
     getUnsavedWalks: () => selectUnsavedWalks(store.getState()),
+    async addNote(text: string, position: Coordinate | null) {
+      store.dispatch(beginWalkNote(position));
+      await store.dispatch(
+        addWalkNote(text, selectNoteTarget(store.getState())!),
+      );
+      store.dispatch(noteTargetChanged(null));
+    },
     async runTick() {
       const [handleTick] = jest.mocked(setInterval).mock.lastCall!;
       await handleTick();

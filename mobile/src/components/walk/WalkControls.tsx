@@ -5,10 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from 'components/ui/ActionButton';
 import { IconButton } from 'components/ui/IconButton';
 import { useAppDispatch } from 'hooks/common/useStore';
+import { beginWalkNote } from 'store/walk/noteThunks';
 import { finishWalk, pauseWalk, resumeWalk } from 'store/walk/walkCommands';
 import { SPACE } from 'theme';
 import type { TrackerStatus } from 'tracking/trackerStatus';
-import { NoteButton } from './NoteButton';
 
 /** Three labelled buttons need this width at the default text size. */
 const MIN_LABELLED_WIDTH = 384;
@@ -37,7 +37,13 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
 
   return (
     <View style={styles.row}>
-      <NoteButton position={status.position} style={styles.button} />
+      <ActionButton
+        variant='secondary'
+        icon='create-outline'
+        label={t('walk.note.add')}
+        onPress={() => dispatch(beginWalkNote(status.position))}
+        style={styles.button}
+      />
       {status.mode === 'manual' &&
         (width / fontScale >= MIN_LABELLED_WIDTH ? (
           <ActionButton

@@ -22,6 +22,17 @@ export function countDraftRows({ points, notes }: WalkDraft): StoredCounts {
   return { pointCount: points.length, noteCount: notes.length };
 }
 
+export function insertDraftNote(
+  executor: SqlExecutor,
+  note: Note,
+  noteIndex: number,
+): Promise<void> {
+  return executor.runStatement(
+    'INSERT INTO walk_draft_notes (walk_id, note_index, note_json) VALUES (?, ?, ?)',
+    [note.recordingId, noteIndex, JSON.stringify(note)],
+  );
+}
+
 async function appendRows(
   executor: SqlExecutor,
   { id, points, notes }: WalkDraft,
@@ -39,10 +50,7 @@ async function appendRows(
     );
   }
   for (let index = from.noteCount; index < to.noteCount; index += 1) {
-    await executor.runStatement(
-      'INSERT INTO walk_draft_notes (walk_id, note_index, note_json) VALUES (?, ?, ?)',
-      [id, index, JSON.stringify(notes[index])],
-    );
+    await insertDraftNote(executor, notes[index], index);
   }
 }
 

@@ -8,7 +8,6 @@ import type { AppThunk } from 'store/types';
 import { finishRecorder, pauseRecorder } from 'tracking/recorder';
 import { createTracker, resumeTracker } from 'tracking/tracker';
 import type { Route } from 'types/domain';
-import type { Coordinate } from 'types/geo';
 import { checkCanTrack } from 'utils/walk/trackingPermission';
 import { appendPoints, type LiveWalk } from './liveWalk';
 import { endWalk, enqueueThunk, openWalk } from './trackingThunks';
@@ -65,56 +64,29 @@ export function requestNavigation(route: Route): AppThunk<boolean> {
   };
 }
 
-/** Resolves to false when no walk is in progress. */
+/** Does nothing when no walk is in progress. */
 function changeWalk(
   applyChange: (walk: LiveWalk, nowMs: number) => void,
-): AppThunk<Promise<boolean>> {
+): AppThunk {
   return enqueueThunk(
     async (dispatch, _getState, { services, walkRuntime }) => {
       const walk = getWalkInProgress(walkRuntime);
-      if (!walk) return false;
+      if (!walk) return;
       applyChange(walk, services.clock.getNowMs());
       dispatch(publishWalk());
       await dispatch(persistWalk(walk));
-      return true;
     },
   );
 }
 
-export function pauseWalk(): AppThunk<Promise<boolean>> {
+export function pauseWalk(): AppThunk {
   return changeWalk((walk, nowMs) =>
     appendPoints(walk, pauseRecorder(walk.tracker.recorder, nowMs)),
   );
 }
 
-export function resumeWalk(): AppThunk<Promise<boolean>> {
+export function resumeWalk(): AppThunk {
   return changeWalk((walk, nowMs) => resumeTracker(walk.tracker, nowMs));
-}
-
-/** Rejects when the walk has ended meanwhile, so that the dialog keeps the text. */
-export function addWalkNote(
-  text: string,
-  position: Coordinate | null,
-): AppThunk {
-  return async (dispatch, _getState, { services }) => {
-    const isAdded = await dispatch(
-      changeWalk((walk, nowMs) => {
-        const createdAt = new Date(nowMs).toISOString();
-        const note = {
-          id: services.generateId(),
-          recordingId: walk.id,
-          text,
-          lat: position?.lat ?? null,
-          lon: position?.lon ?? null,
-          createdAt,
-          updatedAt: createdAt,
-          deletedAt: null,
-        };
-        walk.notes = [...walk.notes, note];
-      }),
-    );
-    if (!isAdded) throw new Error('addWalkNote requires a walk in progress');
-  };
 }
 
 /** Resolves to the id of the unsaved walk, or to null when no walk was in progress. */

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { TrackerStatus } from 'tracking/trackerStatus';
 import type { Note, Route } from 'types/domain';
+import type { Coordinate } from 'types/geo';
 import type { RecordingWithPoints } from 'types/library';
 import type { TraceChunk } from 'types/map';
 
@@ -19,6 +20,11 @@ export interface UnsavedWalk {
   ending: 'user' | 'timeout' | 'recovered';
 }
 
+export interface NoteTarget {
+  walkId: string;
+  position: Coordinate | null;
+}
+
 interface WalkState {
   active: ActiveWalk | null;
   unsavedWalks: UnsavedWalk[];
@@ -28,6 +34,8 @@ interface WalkState {
   pendingRoute: Route | null;
   /** A route that the user asked to start during another walk. */
   conflictingRoute: Route | null;
+  /** Where the note in the open dialog belongs. */
+  noteTarget: NoteTarget | null;
   hasStorageFailed: boolean;
   hasUpdatesFailed: boolean;
 }
@@ -38,12 +46,20 @@ const initialState: WalkState = {
   unseenWalkId: null,
   pendingRoute: null,
   conflictingRoute: null,
+  noteTarget: null,
   hasStorageFailed: false,
   hasUpdatesFailed: false,
 };
 
 function getWalkInProgress({ active }: WalkState): ActiveWalk | null {
   return active?.status.state === 'armed' ? null : active;
+}
+
+function findUnsavedWalk(
+  { unsavedWalks }: WalkState,
+  walkId: string,
+): UnsavedWalk | undefined {
+  return unsavedWalks.find(({ recording }) => recording.id === walkId);
 }
 
 export const walkSlice = createSlice({
@@ -61,6 +77,9 @@ export const walkSlice = createSlice({
     summaryOpened(state) {
       state.unseenWalkId = null;
     },
+    unsavedWalkNoteAdded(state, { payload: note }: PayloadAction<Note>) {
+      findUnsavedWalk(state, note.recordingId)?.recording.notes.push(note);
+    },
     unsavedWalkRemoved(state, { payload: walkId }: PayloadAction<string>) {
       state.unsavedWalks = state.unsavedWalks.filter(
         ({ recording }) => recording.id !== walkId,
@@ -71,6 +90,9 @@ export const walkSlice = createSlice({
     },
     conflictingRouteChanged(state, { payload }: PayloadAction<Route | null>) {
       state.conflictingRoute = payload;
+    },
+    noteTargetChanged(state, { payload }: PayloadAction<NoteTarget | null>) {
+      state.noteTarget = payload;
     },
     draftWriteSettled(state, action: PayloadAction<{ hasFailed: boolean }>) {
       state.hasStorageFailed = action.payload.hasFailed;
@@ -83,11 +105,13 @@ export const walkSlice = createSlice({
     selectActiveWalk: (state) => state.active,
     selectWalkInProgress: getWalkInProgress,
     selectUnsavedWalks: (state) => state.unsavedWalks,
-    selectUnsavedWalk: (state, walkId: string) =>
-      state.unsavedWalks.find(({ recording }) => recording.id === walkId),
+    selectUnsavedWalk: findUnsavedWalk,
     selectHasUnsavedWalk: (state) =>
       getWalkInProgress(state) !== null || state.unsavedWalks.length > 0,
-    selectUnseenWalkId: (state) => state.unseenWalkId,
+    /** Null while the note dialog is open, so that the summary includes that note. */
+    selectUnseenWalkId: (state) =>
+      state.noteTarget ? null : state.unseenWalkId,
+    selectNoteTarget: (state) => state.noteTarget,
     selectPendingRoute: (state) => state.pendingRoute,
     selectConflictingRoute: (state) => state.conflictingRoute,
     selectHasStorageFailed: (state) => state.hasStorageFailed,
@@ -99,8 +123,10 @@ export const {
   activeWalkChanged,
   conflictingRouteChanged,
   draftWriteSettled,
+  noteTargetChanged,
   pendingRouteChanged,
   summaryOpened,
+  unsavedWalkNoteAdded,
   unsavedWalkRemoved,
   updatesStartSettled,
   walkEnded,
@@ -112,6 +138,7 @@ export const {
   selectHasStorageFailed,
   selectHasUnsavedWalk,
   selectHasUpdatesFailed,
+  selectNoteTarget,
   selectPendingRoute,
   selectUnsavedWalk,
   selectUnsavedWalks,

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextEntryDialog } from 'components/ui/TextEntryDialog';
+import { MAX_NOTE_LENGTH } from 'constants/limits';
+import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
+import { addWalkNote } from 'store/walk/noteThunks';
+import { noteTargetChanged, selectNoteTarget } from 'store/walk/walkSlice';
+import { showToast } from 'utils/toast';
+
+/** Mounted above the screens, so that the typed text outlasts an Auto walk's timeout. */
+export function WalkNoteDialog(): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const target = useAppSelector(selectNoteTarget);
+
+  return (
+    target && (
+      <TextEntryDialog
+        isMultiline
+        title={t('walk.note.title')}
+        fieldLabel={t('walk.note.field')}
+        placeholder={t('walk.note.placeholder')}
+        maxLength={MAX_NOTE_LENGTH}
+        submitLabel={t('walk.note.save')}
+        onSubmit={async (text) => {
+          await dispatch(addWalkNote(text, target));
+          showToast('success', t('walk.note.added'));
+        }}
+        onClose={() => dispatch(noteTargetChanged(null))}
+      />
+    )
+  );
+}

@@ -1,0 +1,63 @@
+import { relaunchWalkApp, signInWalkApp } from 'test/walkApp';
+import { addWalkNote, beginWalkNote } from './noteThunks';
+import { discardWalk } from './walkCommands';
+import {
+  noteTargetChanged,
+  selectNoteTarget,
+  selectUnseenWalkId,
+} from './walkSlice';
+
+async function timeOutDuringNote() {
+  const app = await signInWalkApp({ autoRecord: true });
+  await app.walk('0,0 200,0');
+  app.dispatch(beginWalkNote(null));
+  app.services.clock.nowMs += 40 * 60_000;
+  await app.stand([200, 0], 1);
+  return { app, target: selectNoteTarget(app.store.getState())! };
+}
+
+describe('a note that is open when an Auto walk times out', () => {
+  it('is added to the walk that ended', async () => {
+    const { app, target } = await timeOutDuringNote();
+    await app.dispatch(addWalkNote('Heron', target));
+    expect(app.getUnsavedWalks()).toMatchObject([
+      { recording: { notes: [{ text: 'Heron' }] } },
+    ]);
+  });
+
+  it('is not added to the next walk', async () => {
+    const { app, target } = await timeOutDuringNote();
+    await app.walk('200,0 400,0');
+    await app.dispatch(addWalkNote('Heron', target));
+    expect(app.getWalk()).toMatchObject({
+      status: { state: 'recording' },
+      notes: [],
+    });
+  });
+
+  it('is recovered after a relaunch', async () => {
+    const { app, target } = await timeOutDuringNote();
+    await app.dispatch(addWalkNote('Heron', target));
+
+    const relaunchedApp = await relaunchWalkApp(app.services);
+
+    expect(relaunchedApp.getUnsavedWalks()).toMatchObject([
+      { recording: { notes: [{ text: 'Heron' }] } },
+    ]);
+  });
+
+  it('defers the summary until the dialog closes', async () => {
+    const { app, target } = await timeOutDuringNote();
+    expect(selectUnseenWalkId(app.store.getState())).toBeNull();
+    app.dispatch(noteTargetChanged(null));
+    expect(selectUnseenWalkId(app.store.getState())).toBe(target.walkId);
+  });
+
+  it('is rejected once the walk has been discarded', async () => {
+    const { app, target } = await timeOutDuringNote();
+    await app.dispatch(discardWalk(target.walkId));
+    await expect(app.dispatch(addWalkNote('Late', target))).rejects.toThrow(
+      target.walkId,
+    );
+  });
+});
