@@ -25,12 +25,14 @@ export interface PlaceSearch {
 }
 
 export function usePlaceSearch(): PlaceSearch {
-  const [text, setText] = useState('');
   const start = useAppSelector(selectStart);
-  const typedQuery = normaliseLine(text);
-  const query = useDelayedValue(typedQuery, DEBOUNCE_DELAY_MS);
+  // `origin` changes only with `text`, so that a location fix does not replace the results.
+  const [input, setInput] = useState({ text: '', origin: start });
+  const { text, origin } = useDelayedValue(input, DEBOUNCE_DELAY_MS);
+  const typedQuery = normaliseLine(input.text);
+  const query = normaliseLine(text);
   const { data, error, isFetching, refetch } = useSearchPlacesQuery(
-    { q: query, lat: start?.lat, lon: start?.lon },
+    { q: query, lat: origin?.lat, lon: origin?.lon },
     { skip: query === '' },
   );
 
@@ -48,5 +50,10 @@ export function usePlaceSearch(): PlaceSearch {
     return isPending ? { status: 'loading' } : { status: 'noResults', query };
   }
 
-  return { text, outcome: getOutcome(), setText, retrySearch: refetch };
+  return {
+    text: input.text,
+    outcome: getOutcome(),
+    setText: (newText) => setInput({ text: newText, origin: start }),
+    retrySearch: refetch,
+  };
 }
