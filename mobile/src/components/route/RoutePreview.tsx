@@ -13,10 +13,10 @@ import { MapSheet } from 'components/ui/MapSheet';
 import { Notice } from 'components/ui/Notice';
 import { useGoBack } from 'hooks/common/useGoBack';
 import { useGpxExport } from 'hooks/library/useGpxExport';
+import { useFitCamera } from 'hooks/map/useFitCamera';
 import { useStartNavigation } from 'hooks/walk/useStartNavigation';
 import { SIZE, SPACE } from 'theme';
 import type { Route } from 'types/domain';
-import { computeBounds } from 'utils/geo';
 import { buildRouteMarkers } from 'utils/routeMarkers';
 import { RouteMetrics } from './RouteMetrics';
 import { WaypointGroups } from './WaypointGroups';
@@ -39,13 +39,14 @@ export function RoutePreview({
   const goBack = useGoBack();
   const startNavigation = useStartNavigation();
   const { exportRoute } = useGpxExport();
+  const cameraProps = useFitCamera(route.id, route.geometry);
   const [sheetHeight, setSheetHeight] = useState(0);
   const controlsTop = insets.top + SPACE.x2;
 
   return (
     <View style={styles.screen}>
       <WalkMap
-        camera={{ mode: 'fit', bounds: computeBounds(route.geometry) }}
+        {...cameraProps}
         insets={{
           top: controlsTop + SIZE.touchTarget / 2,
           bottom: sheetHeight,

@@ -13,16 +13,16 @@ import { WalkMap } from 'components/map/WalkMap';
 import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
 import { useGoBack } from 'hooks/common/useGoBack';
+import { useFitCamera } from 'hooks/map/useFitCamera';
 import { SPACE } from 'theme';
 import { createTraceChunks } from 'tracking/traceChunks';
 import type { Coordinate } from 'types/geo';
 import type { RecordingWithPoints } from 'types/library';
-import type { MapCamera } from 'types/map';
-import { computeBounds, convertToLatLon } from 'utils/geo';
+import { convertToLatLon } from 'utils/geo';
 import { buildNoteMarkers } from 'utils/walk/noteMarkers';
 
 interface Props extends PropsWithChildren {
-  recording: Pick<RecordingWithPoints, 'points' | 'notes'>;
+  recording: Pick<RecordingWithPoints, 'id' | 'points' | 'notes'>;
   footer: ReactNode;
   /** Floats over the map's top right corner. */
   corner?: ReactNode;
@@ -30,7 +30,7 @@ interface Props extends PropsWithChildren {
 
 /** A finished walk's trace and notes on the map, over a sheet. */
 export function RecordingMapLayout({
-  recording: { points, notes },
+  recording: { id, points, notes },
   footer,
   corner,
   children,
@@ -43,15 +43,12 @@ export function RecordingMapLayout({
   const markers = buildNoteMarkers(notes);
   // Until the trace has downloaded, only the notes have positions.
   const coordinates: Coordinate[] = points.length > 0 ? points : markers;
-  const camera: MapCamera =
-    coordinates.length > 0
-      ? { mode: 'fit', bounds: computeBounds(coordinates.map(convertToLatLon)) }
-      : { mode: 'free' };
+  const cameraProps = useFitCamera(id, coordinates.map(convertToLatLon));
 
   return (
     <View style={styles.screen}>
       <WalkMap
-        camera={camera}
+        {...cameraProps}
         insets={{ top: insets.top, bottom: sheetHeight }}
         traceChunks={traceChunks}
         markers={markers}
