@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from 'components/ui/IconButton';
@@ -11,22 +11,26 @@ import { useServices } from 'services/servicesContext';
 import type { RecordingPoint } from 'types/domain';
 import { formatWalkTitle } from 'utils/walk/recordingText';
 import { BackupNotice, findRefusal } from './BackupNotice';
-import { NoteDialog, type NoteDraft } from './NoteDialog';
+import type { NoteDraft } from './NoteDialog';
 import { RecordingActions } from './RecordingActions';
 
 interface Props {
   local: LocalRecording;
   /** Null until the trace has downloaded. */
   points: RecordingPoint[] | null;
+  onEditNote(note: NoteDraft): void;
 }
 
 const NO_POINTS: RecordingPoint[] = [];
 
-export function RecordingDetail({ local, points }: Props): ReactElement {
+export function RecordingDetail({
+  local,
+  points,
+  onEditNote,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { generateId } = useServices();
   const { exportRecording } = useGpxExport();
-  const [noteDraft, setNoteDraft] = useState<NoteDraft>();
 
   const hasTrace = points !== null;
   const refusal = findRefusal([local]);
@@ -34,53 +38,48 @@ export function RecordingDetail({ local, points }: Props): ReactElement {
   const recording = { ...local.recording, notes, points: points ?? NO_POINTS };
 
   return (
-    <>
-      <RecordingMapLayout
-        recording={recording}
-        corner={
-          hasTrace && (
-            <IconButton
-              variant='floating'
-              icon='share-outline'
-              label={t('routePreview.export')}
-              onPress={() =>
-                exportRecording(recording, formatWalkTitle(recording.startedAt))
-              }
-            />
-          )
-        }
-        footer={
-          <RecordingActions
-            recording={recording}
-            hasTrace={hasTrace}
-            onAddNote={() =>
-              setNoteDraft({
-                id: generateId(),
-                recordingId: recording.id,
-                text: '',
-              })
+    <RecordingMapLayout
+      recording={recording}
+      corner={
+        hasTrace && (
+          <IconButton
+            variant='floating'
+            icon='share-outline'
+            label={t('routePreview.export')}
+            onPress={() =>
+              exportRecording(recording, formatWalkTitle(recording.startedAt))
             }
           />
-        }
-      >
-        <WalkReport
+        )
+      }
+      footer={
+        <RecordingActions
           recording={recording}
-          onNotePress={hasTrace ? setNoteDraft : undefined}
-        >
-          {refusal && <BackupNotice status={refusal} />}
-          {!hasTrace && (
-            <Notice
-              tone='info'
-              icon='cloud-download-outline'
-              title={t('recordings.traceMissing')}
-              detail={t('recordings.traceMissingDetail')}
-            />
-          )}
-        </WalkReport>
-      </RecordingMapLayout>
-      {noteDraft && (
-        <NoteDialog note={noteDraft} onClose={() => setNoteDraft(undefined)} />
-      )}
-    </>
+          hasTrace={hasTrace}
+          onAddNote={() =>
+            onEditNote({
+              id: generateId(),
+              recordingId: recording.id,
+              text: '',
+            })
+          }
+        />
+      }
+    >
+      <WalkReport
+        recording={recording}
+        onNotePress={hasTrace ? onEditNote : undefined}
+      >
+        {refusal && <BackupNotice status={refusal} />}
+        {!hasTrace && (
+          <Notice
+            tone='info'
+            icon='cloud-download-outline'
+            title={t('recordings.traceMissing')}
+            detail={t('recordings.traceMissingDetail')}
+          />
+        )}
+      </WalkReport>
+    </RecordingMapLayout>
   );
 }

@@ -1,9 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpotIllustration } from 'components/artwork/SpotIllustration';
 import { LoadFailureView } from 'components/library/LoadFailureView';
+import { NoteDialog, type NoteDraft } from 'components/library/NoteDialog';
 import { RecordingDetail } from 'components/library/RecordingDetail';
 import { PageLayout } from 'components/ui/PageLayout';
 import { StatusView } from 'components/ui/StatusView';
@@ -17,25 +18,44 @@ export function RecordingDetailScreen({
   const { t } = useTranslation();
   const goBack = useGoBack();
   const detail = useRecordingDetail(params.recordingId);
+  const [noteDraft, setNoteDraft] = useState<NoteDraft>();
 
-  if (detail.status === 'loaded') {
-    return <RecordingDetail local={detail.local} points={detail.points} />;
-  }
-  return (
-    <PageLayout title={t('recordings.detailTitle')} onBack={goBack}>
-      {detail.status === 'loading' && (
-        <StatusView isLoading title={t('common.loading')} />
-      )}
-      {detail.status === 'failed' && (
-        <LoadFailureView onRetry={detail.reloadRecording} />
-      )}
-      {detail.status === 'deleted' && (
-        <StatusView
-          illustration={<SpotIllustration subject='search' />}
-          title={t('recordings.deleted')}
-          action={{ label: t('recordings.backToList'), onPress: goBack }}
+  function renderContent(): ReactElement {
+    if (detail.status === 'loaded') {
+      return (
+        <RecordingDetail
+          local={detail.local}
+          points={detail.points}
+          onEditNote={setNoteDraft}
         />
+      );
+    }
+    return (
+      <PageLayout title={t('recordings.detailTitle')} onBack={goBack}>
+        {detail.status === 'loading' && (
+          <StatusView isLoading title={t('common.loading')} />
+        )}
+        {detail.status === 'failed' && (
+          <LoadFailureView onRetry={detail.reloadRecording} />
+        )}
+        {detail.status === 'deleted' && (
+          <StatusView
+            illustration={<SpotIllustration subject='search' />}
+            title={t('recordings.deleted')}
+            action={{ label: t('recordings.backToList'), onPress: goBack }}
+          />
+        )}
+      </PageLayout>
+    );
+  }
+
+  return (
+    <>
+      {renderContent()}
+      {/* Outside the content, so that a change of status keeps the typed text. */}
+      {noteDraft && (
+        <NoteDialog note={noteDraft} onClose={() => setNoteDraft(undefined)} />
       )}
-    </PageLayout>
+    </>
   );
 }

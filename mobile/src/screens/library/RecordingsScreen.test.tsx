@@ -143,6 +143,17 @@ describe('the detail', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps typed text when the open walk is deleted elsewhere', async () => {
+    const { store } = await renderDetail();
+    await tapButton('Edit note: Bench by pond');
+    fireEvent.changeText(screen.getByDisplayValue('Bench by pond'), 'Heron');
+
+    await act(() => store.dispatch(deleteRecording('walk-1')));
+    await screen.findByText('This walk has been deleted');
+
+    expect(screen.getByDisplayValue('Heron')).toBeOnTheScreen();
+  });
+
   it('keeps notes read-only until the trace has downloaded', async () => {
     await renderDetailWithoutTrace();
     expect(
