@@ -106,6 +106,24 @@ test.describe('with location allowed', () => {
     await expect(getVisibleText(page, 'Good coffee')).toBeVisible();
   });
 
+  test('an Auto walk’s summary waits for an open dialog', async ({
+    app,
+    page,
+  }) => {
+    await openRecordingTab(page);
+    await page.getByRole('radio', { name: 'Auto' }).click();
+    await waitForUpdates(page);
+    await walkStraight(app, 60);
+    await openTab(page, 'Settings');
+    await getButton(page, 'Sign out').click();
+
+    await standStill(app, 25 * 60);
+
+    await expect(getButton(page, 'Save recording')).toHaveCount(0);
+    await getButton(page, 'Cancel').click();
+    await expect(getButton(page, 'Save recording')).toBeVisible();
+  });
+
   test('acceptance 8: 60 m off the line for 20 s offers a path back', async ({
     app,
     page,
@@ -225,6 +243,7 @@ test.describe('with location allowed', () => {
     await walkStraight(app, 360);
     await getButton(page, 'Pause').click();
     await walkStraight(app, 240, { speedKmh: 30 });
+    await standStill(app, 0);
     await getButton(page, 'Resume').click();
     await walkStraight(app, 360);
     await getButton(page, 'Stop').click();

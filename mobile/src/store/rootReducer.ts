@@ -2,6 +2,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { baseApi } from './api/baseApi';
 import { deviceSlice } from './device/deviceSlice';
+import { dialogsSlice } from './dialogs/dialogsSlice';
 import { libraryApi } from './library/libraryApi';
 import { librarySlice } from './library/librarySlice';
 import { sessionClosed } from './lifecycle';
@@ -15,6 +16,7 @@ import { walkSlice } from './walk/walkSlice';
 const combinedReducer = combineSlices(
   baseApi,
   deviceSlice,
+  dialogsSlice,
   libraryApi,
   librarySlice,
   locationSlice,

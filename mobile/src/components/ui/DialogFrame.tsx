@@ -1,4 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  useEffect,
+  useId,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +15,8 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppDispatch } from 'hooks/common/useStore';
+import { dialogClosed, dialogOpened } from 'store/dialogs/dialogsSlice';
 import {
   CORNER,
   MAX_FONT_SCALE,
@@ -19,6 +26,7 @@ import {
   type Palette,
 } from 'theme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -35,6 +43,13 @@ export function DialogFrame({
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const dispatch = useAppDispatch();
+  const id = useId();
+
+  useEffect(() => {
+    dispatch(dialogOpened(id));
+    return () => void dispatch(dialogClosed(id));
+  }, [dispatch, id]);
 
   return (
     <Modal
@@ -76,6 +91,7 @@ export function DialogFrame({
             </MaxFontScaleContext>
           </ScrollView>
         </View>
+        <DoubleTapGuard />
       </KeyboardAvoidingView>
     </Modal>
   );

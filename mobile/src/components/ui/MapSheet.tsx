@@ -9,6 +9,8 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppSelector } from 'hooks/common/useStore';
+import { selectIsDialogOpen } from 'store/dialogs/dialogsSlice';
 import {
   CORNER,
   FLOATING_SHADOW,
@@ -18,6 +20,7 @@ import {
   useStyles,
   type Palette,
 } from 'theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ExpandingHandle, HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
 interface Props extends PropsWithChildren {
@@ -47,6 +50,7 @@ export function MapSheet({
 }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
+  const isDialogOpen = useAppSelector(selectIsDialogOpen);
   const [containerHeight, setContainerHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -126,6 +130,8 @@ export function MapSheet({
         <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
           {footer}
         </MaxFontScaleContext>
+        {/* Mounts again when a dialog closes, since its buttons cover the footer's. */}
+        {!isDialogOpen && <DoubleTapGuard />}
       </View>
     </View>
   );

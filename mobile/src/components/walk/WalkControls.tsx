@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from 'components/ui/ActionButton';
+import { DoubleTapGuard } from 'components/ui/DoubleTapGuard';
 import { IconButton } from 'components/ui/IconButton';
 import { useAppDispatch } from 'hooks/common/useStore';
 import { beginWalkNote } from 'store/walk/noteThunks';
@@ -60,6 +61,7 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
         onPress={finishAndReport}
         style={styles.button}
       />
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { addWalkNote } from 'store/walk/noteThunks';
 import { noteTargetChanged, selectNoteTarget } from 'store/walk/walkSlice';
 import { showToast } from 'utils/toast';
 
-/** Mounted above the screens, so that the typed text outlasts an Auto walk's timeout. */
+/** Mounted above the screens, so that it stays open when an Auto walk times out. */
 export function WalkNoteDialog(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -3,19 +3,21 @@ import { useEffect } from 'react';
 
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
+import { selectIsDialogOpen } from 'store/dialogs/dialogsSlice';
 import { selectUnseenWalkId, summaryOpened } from 'store/walk/walkSlice';
 
-/** Opens the summary of a recovered or timed-out walk, once the calling screen is in front. */
+/** Opens the summary of a recovered or timed-out walk, once the calling screen has focus and no dialog is open. */
 export function useUnseenSummary(): void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
+  const isDialogOpen = useAppSelector(selectIsDialogOpen);
   const walkId = useAppSelector(selectUnseenWalkId);
 
   useEffect(() => {
-    if (walkId && isFocused) {
+    if (walkId && isFocused && !isDialogOpen) {
       dispatch(summaryOpened());
       navigation.navigate('WalkSummary', { walkId });
     }
-  }, [dispatch, isFocused, navigation, walkId]);
+  }, [dispatch, isDialogOpen, isFocused, navigation, walkId]);
 }

@@ -24,7 +24,9 @@ function addUnsavedWalkNote(note: Note): AppThunk {
     const walk = selectUnsavedWalk(getState(), note.recordingId);
     if (!walk) throw new Error(`No unsaved walk has id ${note.recordingId}`);
     const database = await dispatch(openUserDatabase());
-    await insertDraftNote(database, note, walk.recording.notes.length);
+    const noteIndex = walk.recording.notes.length;
+    // After a failed write the note stays in memory, and `saveWalk` stores it.
+    await insertDraftNote(database, note, noteIndex).catch(() => undefined);
     dispatch(unsavedWalkNoteAdded(note));
   };
 }

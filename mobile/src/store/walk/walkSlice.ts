@@ -34,7 +34,7 @@ interface WalkState {
   pendingRoute: Route | null;
   /** A route that the user asked to start during another walk. */
   conflictingRoute: Route | null;
-  /** Where the note in the open dialog belongs. */
+  /** The `walkId` and `position` for the note dialog; null while it is closed. */
   noteTarget: NoteTarget | null;
   hasStorageFailed: boolean;
   hasUpdatesFailed: boolean;
@@ -108,9 +108,7 @@ export const walkSlice = createSlice({
     selectUnsavedWalk: findUnsavedWalk,
     selectHasUnsavedWalk: (state) =>
       getWalkInProgress(state) !== null || state.unsavedWalks.length > 0,
-    /** Null while the note dialog is open, so that the summary includes that note. */
-    selectUnseenWalkId: (state) =>
-      state.noteTarget ? null : state.unseenWalkId,
+    selectUnseenWalkId: (state) => state.unseenWalkId,
     selectNoteTarget: (state) => state.noteTarget,
     selectPendingRoute: (state) => state.pendingRoute,
     selectConflictingRoute: (state) => state.conflictingRoute,
