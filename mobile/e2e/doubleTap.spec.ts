@@ -10,7 +10,7 @@ import {
 } from './support/walkSteps';
 
 /**
- * Taps `firstName`, then the position of `secondName` as soon as it is rendered.
+ * Taps `firstName`, then the position of `secondName` as soon as it is exposed.
  * The second tap runs inside the page, so its timing does not depend on the machine's speed.
  */
 async function doubleTap(
@@ -22,7 +22,9 @@ async function doubleTap(
   await page.evaluate((label) => {
     new MutationObserver((_records, observer) => {
       const button = document.querySelector(`[aria-label="${label}"]`);
-      if (!button?.checkVisibility()) return;
+      const dialog = document.querySelector('[aria-modal]');
+      const isBehindDialog = dialog && !dialog.contains(button);
+      if (!button?.checkVisibility() || isBehindDialog) return;
       observer.disconnect();
       const { x, y, width, height } = button.getBoundingClientRect();
       document
@@ -77,6 +79,17 @@ test.describe('during a recording', () => {
 
     await getButton(page, 'Discard').click();
     await expect(getButton(page, 'Discard walk')).toBeVisible();
+  });
+
+  test('a double tap on Save note does not reach the screen behind it', async ({
+    page,
+  }) => {
+    await getButton(page, 'Add note').click();
+    await page.getByRole('textbox', { name: 'Note' }).fill('Heron');
+
+    await doubleTap(page, 'Save note', 'Settings');
+
+    await expectWalkInProgress(page);
   });
 
   test('a double tap on Discard does not confirm it', async ({ page }) => {

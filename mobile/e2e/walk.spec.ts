@@ -102,6 +102,7 @@ test.describe('with location allowed', () => {
     await standStill(app, 25 * 60);
     await getButton(page, 'Save note').click();
 
+    await expect(page.getByRole('dialog')).toBeHidden();
     await expect(getButton(page, 'Save recording')).toBeVisible();
     await expect(getVisibleText(page, 'Good coffee')).toBeVisible();
   });

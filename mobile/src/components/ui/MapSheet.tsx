@@ -9,8 +9,6 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppSelector } from 'hooks/common/useStore';
-import { selectIsDialogOpen } from 'store/dialogs/dialogsSlice';
 import {
   CORNER,
   FLOATING_SHADOW,
@@ -50,7 +48,6 @@ export function MapSheet({
 }: Props): ReactElement {
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
-  const isDialogOpen = useAppSelector(selectIsDialogOpen);
   const [containerHeight, setContainerHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -130,8 +127,7 @@ export function MapSheet({
         <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
           {footer}
         </MaxFontScaleContext>
-        {/* Mounts again when a dialog closes, since its buttons cover the footer's. */}
-        {!isDialogOpen && <DoubleTapGuard />}
+        <DoubleTapGuard />
       </View>
     </View>
   );
