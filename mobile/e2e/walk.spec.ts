@@ -8,6 +8,7 @@ import { openTab } from './support/librarySteps';
 import { tapToGenerate } from './support/planSteps';
 import {
   addNote,
+  armAutoMode,
   followRoute,
   getButton,
   getVisibleText,
@@ -92,9 +93,7 @@ test.describe('with location allowed', () => {
     app,
     page,
   }) => {
-    await openRecordingTab(page);
-    await page.getByRole('radio', { name: 'Auto' }).click();
-    await waitForUpdates(page);
+    await armAutoMode(page);
     await walkStraight(app, 60);
     await getButton(page, 'Add note').click();
     await page.getByRole('textbox', { name: 'Note' }).fill('Good coffee');
@@ -111,9 +110,7 @@ test.describe('with location allowed', () => {
     app,
     page,
   }) => {
-    await openRecordingTab(page);
-    await page.getByRole('radio', { name: 'Auto' }).click();
-    await waitForUpdates(page);
+    await armAutoMode(page);
     await walkStraight(app, 60);
     await openTab(page, 'Settings');
     await getButton(page, 'Sign out').click();

@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { tapToGenerate } from '../support/planSteps';
 import {
   addNote,
+  armAutoMode,
   followRoute,
   getButton,
   leaveRoute,
@@ -12,7 +13,6 @@ import {
   standStill,
   startNavigation,
   startRecording,
-  waitForUpdates,
   walkStraight,
 } from '../support/walkSteps';
 
@@ -159,9 +159,7 @@ test('manual recording', async ({ app, page, capture }) => {
 
 test('auto recording', async ({ app, page, capture }) => {
   await app.launchSignedIn();
-  await openRecordingTab(page);
-  await page.getByRole('radio', { name: 'Auto' }).click();
-  await waitForUpdates(page);
+  await armAutoMode(page);
   await capture('recording-armed');
 
   await walkStraight(app, 400);

@@ -35,6 +35,12 @@ export async function startRecording(page: Page): Promise<void> {
   await waitForUpdates(page);
 }
 
+export async function armAutoMode(page: Page): Promise<void> {
+  await openRecordingTab(page);
+  await page.getByRole('radio', { name: 'Auto' }).click();
+  await waitForUpdates(page);
+}
+
 /** Generates a route from Home and starts it. */
 export async function startNavigation(
   page: Page,
