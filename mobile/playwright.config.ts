@@ -4,6 +4,10 @@ import which from 'which';
 import { STANDARD_PHONE } from './e2e/support/devices';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const TIME_ZONE = 'Europe/Helsinki';
+
+// The tests parse local times in Node and expect them in the browser.
+process.env.TZ = TIME_ZONE;
 
 function findChromium(): string {
   const executablePath =
@@ -35,7 +39,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     locale: 'en-GB',
     screenshot: 'only-on-failure',
-    timezoneId: 'Europe/Helsinki',
+    timezoneId: TIME_ZONE,
     viewport: STANDARD_PHONE.size,
   },
   projects: [

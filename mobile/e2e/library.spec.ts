@@ -116,7 +116,7 @@ test('a recorded walk becomes a favourite that the server accepts', async ({
   const remote = await createRemoteLibrary(app);
   await remote.saveRecording(
     await remote.generateRoute(),
-    Date.parse('2026-03-01T09:00+02:00'),
+    Date.parse('2026-03-01T09:00'),
   );
   await app.launchSignedIn();
   await openTab(page, 'Recordings');
@@ -132,7 +132,7 @@ test('deleting a walk returns to the list', async ({ app, page }) => {
   const remote = await createRemoteLibrary(app);
   await remote.saveRecording(
     await remote.generateRoute(),
-    Date.parse('2026-03-01T09:00+02:00'),
+    Date.parse('2026-03-01T09:00'),
   );
   await app.launchSignedIn();
   await openTab(page, 'Recordings');

@@ -66,7 +66,7 @@ test.describe('a recording on two offline phones', () => {
     const remote = await createRemoteLibrary(app);
     await remote.saveRecording(
       await remote.generateRoute(),
-      Date.parse('2026-03-01T09:00+02:00'),
+      Date.parse('2026-03-01T09:00'),
     );
     await launchOnTab([app, secondApp], 'Recordings');
     for (const phone of [app, secondApp]) {
