@@ -10,7 +10,7 @@ import shapely
 from shapely.geometry import mapping
 from shapely.geometry.base import BaseGeometry
 
-from wend.engine.graph import NO_NAME
+from wend.engine.network.graph import NO_NAME
 from wend.regions.catalog import RegionCatalog
 from wend.regions.models import Bounds
 from wend.regions.region import Region

@@ -1,7 +1,7 @@
 import numpy as np
 
 from tests.api.support.factories import create_point
-from wend.engine.cells import compute_cells, decode_cells
+from wend.engine.network.cells import compute_cells, decode_cells
 from wend.recordings.schemas import RecordingPointInput
 from wend.recordings.walked_cells import encode_walked_cells
 

@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 
 from tests.regions.osm import to_coordinate
-from wend.engine.cells import (
+from wend.engine.network.cells import (
     compute_cells,
     decode_cells,
     encode_cells,

@@ -4,11 +4,11 @@ import pytest
 
 from tests.engine.support import create_request, import_map
 from tests.regions.osm import OsmMap, to_coordinate
-from wend.engine.legs import connect_targets
-from wend.engine.path import NEUTRAL
-from wend.engine.router import Router
-from wend.engine.selection import Target
-from wend.engine.snapping import snap_coordinate
+from wend.engine.network.snapping import snap_coordinate
+from wend.engine.planning.legs import connect_targets
+from wend.engine.planning.path import NEUTRAL
+from wend.engine.planning.router import Router
+from wend.engine.planning.selection import Target
 
 
 def test_closing_leg_avoids_the_far_pavement_of_a_wide_street(tmp_path):

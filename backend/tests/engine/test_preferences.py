@@ -17,8 +17,8 @@ from tests.engine.support import (
     to_line,
 )
 from tests.regions.osm import OsmMap, get_rectangle, to_position
-from wend.engine.cells import compute_cells
 from wend.engine.models import Category, GenerationRequest
+from wend.engine.network.cells import compute_cells
 
 
 def create_town():

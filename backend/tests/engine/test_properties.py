@@ -12,9 +12,9 @@ from hypothesis import strategies as st
 from dev.app import BUNDLED_EXTRACT_PATH
 from tests.engine.support import create_request, to_line
 from tests.regions.osm import to_coordinate, to_position
-from wend.engine.cells import compute_cells
 from wend.engine.models import Category, Coordinate, GenerationRequest
-from wend.engine.signature import compute_signature
+from wend.engine.network.cells import compute_cells
+from wend.engine.planning.signature import compute_signature
 from wend.regions.way_rules import classify_way
 
 HELSINKI_ORIGIN = Coordinate(60.17, 24.944)

@@ -16,8 +16,8 @@ from tests.engine.support import (
 )
 from tests.regions.osm import OsmMap, get_rectangle
 from wend.engine.errors import NoWalkableWayError, OutsideCoverageError, RegionTooSmallError
-from wend.engine.geodesy import compute_offsets_m
 from wend.engine.models import Category, GenerationRequest, InstructionType
+from wend.engine.network.geodesy import compute_offsets_m
 
 
 def create_cul_de_sac_map():

@@ -3,7 +3,7 @@ from pathlib import Path
 
 import pytest
 
-from wend.engine.signature import compute_signature
+from wend.engine.planning.signature import compute_signature
 
 VECTORS_PATH = Path(__file__).parents[3] / "test-vectors" / "route-signatures.json"
 

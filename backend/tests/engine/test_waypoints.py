@@ -7,8 +7,8 @@ import numpy as np
 
 from tests.engine.support import create_request, generate_routes, import_map, list_pois
 from tests.regions.osm import OsmMap, get_rectangle
-from wend.engine.geodesy import compute_offsets_m
 from wend.engine.models import Category
+from wend.engine.network.geodesy import compute_offsets_m
 
 
 def create_town():

@@ -3,8 +3,8 @@
 import math
 from xml.etree import ElementTree
 
-from wend.engine.geodesy import METERS_PER_DEGREE
 from wend.engine.models import Coordinate
+from wend.engine.network.geodesy import METERS_PER_DEGREE
 
 ORIGIN = Coordinate(48.0, 11.0)
 

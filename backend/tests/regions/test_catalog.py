@@ -16,7 +16,7 @@ COMPILATION_SCRIPT = """
 import sys
 from pathlib import Path
 from numba.core.dispatcher import Dispatcher
-from wend.engine.cells import compute_cells
+from wend.engine.network.cells import compute_cells
 from wend.engine.models import Category, GenerationRequest
 from wend.regions.catalog import RegionCatalog
 

@@ -6,20 +6,20 @@ import math
 import numpy as np
 
 from wend.engine.arrays import Records, compute_norms
-from wend.engine.assembly import assemble_route
-from wend.engine.candidates import find_candidates, get_stem_length_m
+from wend.engine.description.assembly import assemble_route
 from wend.engine.errors import NoRouteFoundError, RegionTooSmallError, RoutingError
-from wend.engine.fitting import MAX_CLEAN_STEPS, fit_path
-from wend.engine.graph import Graph
-from wend.engine.legs import connect_targets
 from wend.engine.models import GeneratedRoute, GenerationRequest
-from wend.engine.objective import POOR_RETRACED_RATIO, Objective
-from wend.engine.path import NEUTRAL, Path, Stop
-from wend.engine.router import Router
-from wend.engine.search import SearchScope
-from wend.engine.selection import select_targets
-from wend.engine.snapping import Snap
-from wend.engine.tree import TreePair
+from wend.engine.network.graph import Graph
+from wend.engine.network.snapping import Snap
+from wend.engine.planning.candidates import find_candidates, get_stem_length_m
+from wend.engine.planning.fitting import MAX_CLEAN_STEPS, fit_path
+from wend.engine.planning.legs import connect_targets
+from wend.engine.planning.objective import POOR_RETRACED_RATIO, Objective
+from wend.engine.planning.path import NEUTRAL, Path, Stop
+from wend.engine.planning.router import Router
+from wend.engine.planning.selection import select_targets
+from wend.engine.search.shortest_path import SearchScope
+from wend.engine.search.tree import TreePair
 
 MAX_ATTEMPTS = 4
 ONE_WAY_RADIUS_RATIO = 0.6

@@ -8,7 +8,7 @@ from numpy.typing import NDArray
 from sqlalchemy import bindparam, select
 
 from wend.core.database import db
-from wend.engine.cells import compute_cells, decode_cells, encode_cells
+from wend.engine.network.cells import compute_cells, decode_cells, encode_cells
 from wend.recordings.models import RecordingRow
 from wend.recordings.schemas import RecordingPointInput
 from wend.services.container import get_current_time

@@ -14,8 +14,8 @@ from wend.engine.models import (
     GeometryLike,
     ReturnPath,
 )
-from wend.engine.return_path import find_return_path
-from wend.engine.snapping import Snap, snap_coordinate
+from wend.engine.network.snapping import Snap, snap_coordinate
+from wend.engine.paths.return_path import find_return_path
 from wend.regions.errors import RegionError
 from wend.regions.geocoder import search_places
 from wend.regions.models import Place, RegionSummary

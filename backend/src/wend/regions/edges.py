@@ -5,14 +5,14 @@ from dataclasses import dataclass
 import numpy as np
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records
-from wend.engine.graph import (
+from wend.engine.network.graph import (
     ARC_DTYPE,
     MAX_EDGE_LENGTH_M,
     NODE_DTYPE,
     SHAPE_DTYPE,
     compute_grid_keys,
 )
-from wend.engine.raster import compute_raster_cells
+from wend.engine.network.raster import compute_raster_cells
 from wend.regions.segments import Segments
 
 # Long edges are cut into pieces of about this length, so that a route can turn around,

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 import shapely
 
-from wend.engine.graph import NO_NAME
+from wend.engine.network.graph import NO_NAME
 from wend.regions.feature_rules import FeatureProfile
 from wend.regions.way_rules import WayProfile
 

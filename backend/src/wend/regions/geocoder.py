@@ -7,8 +7,8 @@ import threading
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from wend.engine.geodesy import METERS_PER_DEGREE, compute_distance_m
 from wend.engine.models import Category, Coordinate
+from wend.engine.network.geodesy import METERS_PER_DEGREE, compute_distance_m
 from wend.regions.models import Place, PlaceKind
 from wend.regions.place_writer import INDEX_TABLES
 from wend.regions.search_terms import CELL_SIZES_DEGREES, get_cell_term, split_terms

@@ -6,8 +6,8 @@ import numpy as np
 from scipy.spatial import KDTree
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records
-from wend.engine.geodesy import Projection
-from wend.engine.graph import NO_NAME, Graph, compute_grid_keys
+from wend.engine.network.geodesy import Projection
+from wend.engine.network.graph import NO_NAME, Graph, compute_grid_keys
 from wend.regions.edges import SegmentAttributes, build_edges
 from wend.regions.errors import RegionError
 from wend.regions.extract import Extract

@@ -12,8 +12,8 @@ import numpy as np
 import shapely
 
 from wend.engine.arrays import compute_norms
-from wend.engine.graph import Graph
 from wend.engine.models import Coordinate
+from wend.engine.network.graph import Graph
 from wend.regions.errors import RegionError
 from wend.regions.extract import Feature
 from wend.regions.graph_builder import build_graph

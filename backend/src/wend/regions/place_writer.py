@@ -5,7 +5,7 @@ import sqlite3
 import numpy as np
 from scipy.spatial import KDTree
 
-from wend.engine.geodesy import Projection
+from wend.engine.network.geodesy import Projection
 from wend.regions.feature_rules import FeatureProfile
 from wend.regions.models import PlaceKind
 from wend.regions.search_terms import CELL_SIZES_DEGREES, get_cell_term, split_terms

@@ -7,10 +7,10 @@ from pathlib import Path
 
 import numpy as np
 
-from wend.engine.geodesy import METERS_PER_DEGREE
-from wend.engine.graph import find_in_square
 from wend.engine.models import Coordinate
-from wend.engine.tree import TreePool
+from wend.engine.network.geodesy import METERS_PER_DEGREE
+from wend.engine.network.graph import find_in_square
+from wend.engine.search.tree import TreePool
 from wend.regions.errors import RegionError
 from wend.regions.geocoder import Geocoder
 from wend.regions.storage import DATABASE_FILE_NAME, load_graph, read_manifest

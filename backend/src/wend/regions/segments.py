@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from wend.engine.arrays import Booleans, Floats, Integers, expand_ranges
-from wend.engine.geodesy import compute_distances_m
+from wend.engine.network.geodesy import compute_distances_m
 from wend.regions.extract import UNITS_PER_DEGREE, Extract
 
 # Vertices serve as samples of scenery and as access points, so they must be this dense.

@@ -12,8 +12,8 @@ from pathlib import Path
 import numpy as np
 from pydantic import BaseModel, Field, ValidationError
 
-from wend.engine.geodesy import Projection
-from wend.engine.graph import Graph
+from wend.engine.network.geodesy import Projection
+from wend.engine.network.graph import Graph
 from wend.regions.errors import RegionError
 from wend.regions.models import RegionSummary
 

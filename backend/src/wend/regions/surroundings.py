@@ -7,9 +7,9 @@ import shapely
 from numpy.typing import NDArray
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records
-from wend.engine.geodesy import Projection
-from wend.engine.graph import ACCESS_DTYPE, CATEGORIES, NO_NAME, compute_grid_keys
 from wend.engine.models import Category
+from wend.engine.network.geodesy import Projection
+from wend.engine.network.graph import ACCESS_DTYPE, CATEGORIES, NO_NAME, compute_grid_keys
 from wend.regions.extract import Feature
 from wend.regions.feature_rules import Scenery
 

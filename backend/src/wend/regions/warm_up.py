@@ -4,8 +4,8 @@ from functools import cache
 
 from wend.engine.generator import generate_route
 from wend.engine.models import Coordinate, GenerationRequest
-from wend.engine.snapping import snap_coordinate
-from wend.engine.tree import SearchTree
+from wend.engine.network.snapping import snap_coordinate
+from wend.engine.search.tree import SearchTree
 from wend.regions.extract import Extract
 from wend.regions.graph_builder import build_graph
 from wend.regions.storage import ARRAY_NAMES

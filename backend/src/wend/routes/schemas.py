@@ -16,8 +16,8 @@ from wend.core.schemas import (
     Schema,
     Timestamp,
 )
-from wend.engine.geodesy import compute_offsets_m
 from wend.engine.models import InstructionType, WaypointCategory
+from wend.engine.network.geodesy import compute_offsets_m
 from wend.users.schemas import Categories
 
 MIN_REQUESTED_KM = 1

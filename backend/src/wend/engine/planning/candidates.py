@@ -6,13 +6,13 @@ from collections.abc import Sequence
 import numpy as np
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel
-from wend.engine.graph import CATEGORIES, find_in_square
 from wend.engine.models import Category
-from wend.engine.path import HIGH_COST_FACTOR
-from wend.engine.raster import FAMILIAR_LAYER, read_raster
-from wend.engine.router import Router
-from wend.engine.search import SearchScope
-from wend.engine.set_scoring import DETOUR_FACTOR
+from wend.engine.network.graph import CATEGORIES, find_in_square
+from wend.engine.network.raster import FAMILIAR_LAYER, read_raster
+from wend.engine.planning.path import HIGH_COST_FACTOR
+from wend.engine.planning.router import Router
+from wend.engine.planning.set_scoring import DETOUR_FACTOR
+from wend.engine.search.shortest_path import SearchScope
 
 CANDIDATE_DTYPE = np.dtype(
     [

@@ -1,10 +1,10 @@
 """Makes up for dropped or missing waypoints with candidates that a path passes anyway."""
 
 from wend.engine.arrays import Integers, Records, compile_kernel
-from wend.engine.path import NEUTRAL, Stop
-from wend.engine.router import Router
-from wend.engine.selection import MAX_WAYPOINTS
-from wend.engine.set_scoring import MIN_STOP_SPACING
+from wend.engine.planning.path import NEUTRAL, Stop
+from wend.engine.planning.router import Router
+from wend.engine.planning.selection import MAX_WAYPOINTS
+from wend.engine.planning.set_scoring import MIN_STOP_SPACING
 
 # A plaque or a flower bed is added only to a path that has no other POI.
 MIN_WEIGHT = 0.1

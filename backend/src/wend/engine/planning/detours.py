@@ -5,10 +5,10 @@ import math
 import numpy as np
 
 from wend.engine.arrays import Integers, Records, compile_kernel
-from wend.engine.graph import CATEGORIES
 from wend.engine.models import Category
-from wend.engine.path import NEUTRAL, Stop
-from wend.engine.router import Router
+from wend.engine.network.graph import CATEGORIES
+from wend.engine.planning.path import NEUTRAL, Stop
+from wend.engine.planning.router import Router
 
 # The longest detour to remove. At a neutral stop it is a fraction of the requested length.
 MAX_NEUTRAL_DETOUR = 0.25

@@ -6,10 +6,15 @@ from typing import NamedTuple
 import numpy as np
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel
-from wend.engine.graph import Graph
-from wend.engine.polyline import SAMPLE_SPACING_M, find_repeated_samples, list_points, sample_line
-from wend.engine.raster import FAMILIAR_LAYER, Raster, average_raster
-from wend.engine.snapping import Snap
+from wend.engine.network.graph import Graph
+from wend.engine.network.polyline import (
+    SAMPLE_SPACING_M,
+    find_repeated_samples,
+    list_points,
+    sample_line,
+)
+from wend.engine.network.raster import FAMILIAR_LAYER, Raster, average_raster
+from wend.engine.network.snapping import Snap
 
 NEUTRAL = -1
 # Main roads, car parks and tunnels cost more than this per metre.

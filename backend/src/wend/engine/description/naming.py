@@ -2,9 +2,9 @@
 
 from collections import defaultdict
 
-from wend.engine.graph import CATEGORIES, NO_NAME, Graph
 from wend.engine.models import Category
-from wend.engine.path import NEUTRAL, Path, Stop
+from wend.engine.network.graph import CATEGORIES, NO_NAME, Graph
+from wend.engine.planning.path import NEUTRAL, Path, Stop
 
 MAX_NAME_LENGTH = 60
 NEUTRAL_NAME = "Waypoint"

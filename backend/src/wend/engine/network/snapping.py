@@ -6,9 +6,9 @@ from dataclasses import dataclass
 import numpy as np
 
 from wend.engine.arrays import Floats, Integers, Records, compile_kernel
-from wend.engine.geodesy import compute_offsets_m
-from wend.engine.graph import MAX_EDGE_LENGTH_M, Graph, find_in_square
 from wend.engine.models import Coordinate
+from wend.engine.network.geodesy import compute_offsets_m
+from wend.engine.network.graph import MAX_EDGE_LENGTH_M, Graph, find_in_square
 
 SEARCH_RADII_M = (40.0, 750.0)
 # A component that is shorter than the walk ranks as if it were this much further away,

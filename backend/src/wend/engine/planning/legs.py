@@ -3,11 +3,11 @@
 import numpy as np
 
 from wend.engine.arrays import Integers
-from wend.engine.detours import remove_detours
-from wend.engine.path import NEUTRAL, Path, Stop, sample_arcs
-from wend.engine.router import Router
-from wend.engine.search import NO_INDEX, SearchScope
-from wend.engine.selection import Target
+from wend.engine.planning.detours import remove_detours
+from wend.engine.planning.path import NEUTRAL, Path, Stop, sample_arcs
+from wend.engine.planning.router import Router
+from wend.engine.planning.selection import Target
+from wend.engine.search.shortest_path import NO_INDEX, SearchScope
 
 # Relative to the typical cost. Above the cheapest cost, it trades exactness for speed.
 HEURISTIC_FACTOR = 0.8

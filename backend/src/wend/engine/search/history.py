@@ -3,11 +3,11 @@
 import numpy as np
 
 from wend.engine.arrays import Floats
-from wend.engine.cells import get_cell_centres, get_cell_ids
-from wend.engine.geodesy import Projection
 from wend.engine.models import GenerationRequest
-from wend.engine.polyline import sample_line, select_nearby
-from wend.engine.raster import CELL_SIZE_M, FAMILIAR_LAYER, Raster, paint_raster
+from wend.engine.network.cells import get_cell_centres, get_cell_ids
+from wend.engine.network.geodesy import Projection
+from wend.engine.network.polyline import sample_line, select_nearby
+from wend.engine.network.raster import CELL_SIZE_M, FAMILIAR_LAYER, Raster, paint_raster
 
 MAX_RECENT_ROUTES = 8
 NEWEST_ROUTE_FAMILIARITY = 255

@@ -8,13 +8,13 @@ import math
 import numpy as np
 
 from wend.engine.arrays import Floats, Records
-from wend.engine.passed_pois import add_passed_pois
-from wend.engine.path import NEUTRAL, Path, Stop
-from wend.engine.polyline import compute_swept_area_m2
-from wend.engine.router import Router
-from wend.engine.search import NO_INDEX, SearchScope
-from wend.engine.selection import MIN_WAYPOINTS
-from wend.engine.via import ViaGoal, choose_via_node
+from wend.engine.network.polyline import compute_swept_area_m2
+from wend.engine.planning.passed_pois import add_passed_pois
+from wend.engine.planning.path import NEUTRAL, Path, Stop
+from wend.engine.planning.router import Router
+from wend.engine.planning.selection import MIN_WAYPOINTS
+from wend.engine.planning.via import ViaGoal, choose_via_node
+from wend.engine.search.shortest_path import NO_INDEX, SearchScope
 
 # The least ratio of walking distance to straight distance that the searches assume. A short
 # path can be nearly straight; a long one never is.

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 import numpy as np
 
 from wend.engine.arrays import Floats, Integers
-from wend.engine.geodesy import compute_offsets_m
-from wend.engine.graph import Graph
 from wend.engine.models import Geometry
-from wend.engine.polyline import list_points, locate_arcs
-from wend.engine.snapping import Snap
+from wend.engine.network.geodesy import compute_offsets_m
+from wend.engine.network.graph import Graph
+from wend.engine.network.polyline import list_points, locate_arcs
+from wend.engine.network.snapping import Snap
 
 COORDINATE_DECIMALS = 7
 # A point this close to the start along the line is replaced by the start.

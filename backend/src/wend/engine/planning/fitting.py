@@ -5,12 +5,12 @@ import math
 import numpy as np
 
 from wend.engine.arrays import Records
-from wend.engine.objective import Objective
-from wend.engine.path import NEUTRAL, Path
-from wend.engine.polyline import SAMPLE_SPACING_M
-from wend.engine.rerouting import reroute_section
-from wend.engine.router import Router
-from wend.engine.search import accumulate_scenery_m
+from wend.engine.network.polyline import SAMPLE_SPACING_M
+from wend.engine.planning.objective import Objective
+from wend.engine.planning.path import NEUTRAL, Path
+from wend.engine.planning.rerouting import reroute_section
+from wend.engine.planning.router import Router
+from wend.engine.search.shortest_path import accumulate_scenery_m
 
 MAX_CLEAN_STEPS = 6
 MAX_FORCED_STEPS = 2

@@ -8,15 +8,15 @@ import shapely
 
 from wend.engine.arrays import Floats, Integers
 from wend.engine.errors import NoRouteFoundError
-from wend.engine.geodesy import compute_offsets_m
-from wend.engine.graph import MAX_EDGE_LENGTH_M, Graph
-from wend.engine.line import COORDINATE_DECIMALS, MIN_STEP_M, build_line, to_geometry
 from wend.engine.models import Coordinate, GeometryLike, ReturnPath
-from wend.engine.polyline import list_points
-from wend.engine.raster import create_raster
-from wend.engine.search import NO_INDEX, CostModel, SearchScope
-from wend.engine.snapping import Snap, snap_coordinate
-from wend.engine.tree import SearchTree
+from wend.engine.network.geodesy import compute_offsets_m
+from wend.engine.network.graph import MAX_EDGE_LENGTH_M, Graph
+from wend.engine.network.line import COORDINATE_DECIMALS, MIN_STEP_M, build_line, to_geometry
+from wend.engine.network.polyline import list_points
+from wend.engine.network.raster import create_raster
+from wend.engine.network.snapping import Snap, snap_coordinate
+from wend.engine.search.shortest_path import NO_INDEX, CostModel, SearchScope
+from wend.engine.search.tree import SearchTree
 
 SEARCH_LENGTHS_M = (400.0, 1_600.0, 6_000.0, 20_000.0)
 # A generated line lies on the network; a recorded one only runs near it.

@@ -7,12 +7,12 @@ from typing import NamedTuple
 import numpy as np
 
 from wend.engine.arrays import Floats, Records
-from wend.engine.candidates import NEUTRAL_CATEGORY, get_stem_length_m
-from wend.engine.path import NEUTRAL
-from wend.engine.router import Router
-from wend.engine.set_sampling import compute_probabilities, draw_sets
-from wend.engine.set_scoring import order_sets, score_sets
-from wend.engine.signature import compute_signature
+from wend.engine.planning.candidates import NEUTRAL_CATEGORY, get_stem_length_m
+from wend.engine.planning.path import NEUTRAL
+from wend.engine.planning.router import Router
+from wend.engine.planning.set_sampling import compute_probabilities, draw_sets
+from wend.engine.planning.set_scoring import order_sets, score_sets
+from wend.engine.planning.signature import compute_signature
 
 MIN_WAYPOINTS = 2
 MAX_WAYPOINTS = 5

@@ -10,8 +10,8 @@ from dataclasses import dataclass
 import numpy as np
 
 from wend.engine.arrays import Floats, Integers, Records, compile_kernel
-from wend.engine.geodesy import Projection
 from wend.engine.models import Category
+from wend.engine.network.geodesy import Projection
 
 MAX_EDGE_LENGTH_M = 170.0
 GRID_CELL_SIZE_M = 250.0

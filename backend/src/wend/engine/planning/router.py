@@ -5,14 +5,14 @@ from collections.abc import Sequence
 import numpy as np
 
 from wend.engine.arrays import Floats, Integers
-from wend.engine.graph import Graph
-from wend.engine.history import paint_history
 from wend.engine.models import Category, GenerationRequest
-from wend.engine.path import Path, Stop, measure_path
-from wend.engine.raster import USED_LAYER, create_raster, paint_raster
-from wend.engine.search import CostModel, SearchScope
-from wend.engine.snapping import Snap
-from wend.engine.tree import SearchTree, TreePair
+from wend.engine.network.graph import Graph
+from wend.engine.network.raster import USED_LAYER, create_raster, paint_raster
+from wend.engine.network.snapping import Snap
+from wend.engine.planning.path import Path, Stop, measure_path
+from wend.engine.search.history import paint_history
+from wend.engine.search.shortest_path import CostModel, SearchScope
+from wend.engine.search.tree import SearchTree, TreePair
 
 CHOSEN_SCENERY_WEIGHT = 6.0
 DEFAULT_SCENERY_WEIGHT = 0.6

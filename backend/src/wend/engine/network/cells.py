@@ -7,8 +7,8 @@ import numpy as np
 from numpy.typing import NDArray
 
 from wend.engine.arrays import expand_ranges
-from wend.engine.geodesy import METERS_PER_DEGREE, compute_offsets_m
 from wend.engine.models import GeometryLike
+from wend.engine.network.geodesy import METERS_PER_DEGREE, compute_offsets_m
 
 CELL_SIZE_M = 20.0
 SAMPLE_SPACING_M = 5.0

@@ -1,10 +1,10 @@
 """Turn instructions, given only where a walker has a choice."""
 
 from wend.engine.arrays import Integers
-from wend.engine.graph import NO_NAME, Graph
-from wend.engine.junctions import MIN_TURN_DEGREES, find_manoeuvres, find_street_names
-from wend.engine.line import Line
+from wend.engine.description.junctions import MIN_TURN_DEGREES, find_manoeuvres, find_street_names
 from wend.engine.models import Instruction, InstructionType
+from wend.engine.network.graph import NO_NAME, Graph
+from wend.engine.network.line import Line
 
 STRAIGHT_LIMIT_DEGREES = 12.0
 SLIGHT_LIMIT_DEGREES = 55.0

@@ -7,9 +7,9 @@ from queue import Empty, SimpleQueue
 import numpy as np
 
 from wend.engine.arrays import Floats, Integers
-from wend.engine.graph import Graph
-from wend.engine.raster import Raster
-from wend.engine.search import (
+from wend.engine.network.graph import Graph
+from wend.engine.network.raster import Raster
+from wend.engine.search.shortest_path import (
     HEAP_PADDING,
     LABEL_DTYPE,
     CostModel,

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from wend.engine.path import Path
+from wend.engine.planning.path import Path
 
 # Just under the specified 10%, so that rounding the distance cannot move it outside.
 ACCEPTED_ERROR = 0.098

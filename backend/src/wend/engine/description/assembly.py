@@ -3,16 +3,16 @@
 import numpy as np
 
 from wend.engine.arrays import compute_norms
-from wend.engine.graph import CATEGORIES, Graph
-from wend.engine.history import compute_novelty_ratio
-from wend.engine.instructions import build_instructions
-from wend.engine.line import Line, build_line, to_geometry
+from wend.engine.description.instructions import build_instructions
+from wend.engine.description.naming import NEUTRAL_NAME, build_route_name, build_waypoint_name
 from wend.engine.models import GeneratedRoute, GenerationRequest, Waypoint, WaypointCategory
-from wend.engine.naming import NEUTRAL_NAME, build_route_name, build_waypoint_name
-from wend.engine.path import Path
-from wend.engine.selection import MAX_WAYPOINTS, MIN_WAYPOINTS
-from wend.engine.signature import compute_signature
-from wend.engine.snapping import Snap
+from wend.engine.network.graph import CATEGORIES, Graph
+from wend.engine.network.line import Line, build_line, to_geometry
+from wend.engine.network.snapping import Snap
+from wend.engine.planning.path import Path
+from wend.engine.planning.selection import MAX_WAYPOINTS, MIN_WAYPOINTS
+from wend.engine.planning.signature import compute_signature
+from wend.engine.search.history import compute_novelty_ratio
 
 MAX_NEUTRAL_DRAWS = 32
 

@@ -1,0 +1,1 @@
+"""Describes a finished path: waypoints, instructions and name."""

@@ -1,0 +1,1 @@
+"""The walkable network: graph arrays, geometry and snapping."""

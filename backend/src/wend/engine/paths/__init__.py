@@ -1,0 +1,1 @@
+"""Paths to or along a given line."""

@@ -1,0 +1,1 @@
+"""Chooses waypoints, connects them and fits the path to the requested length."""
