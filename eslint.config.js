@@ -9,6 +9,7 @@ const LAYERS = [
   ['hooks'],
   ['store'],
   ['sync', 'database', 'tracking'],
+  ['api'],
 ];
 const FOUNDATION = ['constants', 'i18n', 'theme', 'types', 'utils'];
 
@@ -46,7 +47,7 @@ module.exports = defineConfig([
     '**/.expo/',
     '**/dist/',
     'mobile/{android,ios,screenshots,test-results}/',
-    'mobile/src/store/api/generatedApi.ts',
+    'mobile/src/api/generatedApi.ts',
   ]),
   expoConfig,
   {

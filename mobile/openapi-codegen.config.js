@@ -1,9 +1,9 @@
 /** @type {import('@rtk-query/codegen-openapi').ConfigFile} */
 module.exports = {
   schemaFile: '../backend/openapi.json',
-  apiFile: './src/store/api/baseApi.ts',
+  apiFile: './src/api/baseApi.ts',
   apiImport: 'baseApi',
-  outputFile: './src/store/api/generatedApi.ts',
+  outputFile: './src/api/generatedApi.ts',
   exportName: 'wendApi',
   flattenArg: true,
   hooks: { queries: true, lazyQueries: false, mutations: true },

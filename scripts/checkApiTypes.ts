@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-const GENERATED_PATH = 'mobile/src/store/api/generatedApi.ts';
+const GENERATED_PATH = 'mobile/src/api/generatedApi.ts';
 
 const currentSource = readFileSync(GENERATED_PATH, 'utf8');
 execFileSync('npm', ['run', '--silent', 'generate:api']);

@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Services } from 'services/services';
-import { baseApi } from './api/baseApi';
+import { baseApi } from 'api/baseApi';
 import { createStoreDependencies } from './dependencies';
 import { libraryApi } from './library/libraryApi';
 import { addListeners } from './listeners';

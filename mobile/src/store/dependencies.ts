@@ -4,7 +4,7 @@ import {
 } from 'database/userDatabases';
 import type { Services } from 'services/services';
 import { createTaskQueue, type EnqueueTask } from 'utils/taskQueue';
-import { createApiClient, type ApiClient } from './api/apiClient';
+import { createApiClient, type ApiClient } from 'api/apiClient';
 import type { SyncSession } from './library/syncThunks';
 import {
   createPurchaseClaims,

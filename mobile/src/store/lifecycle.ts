@@ -15,11 +15,6 @@ export const sessionClosed = createAction<{
   reason: 'signedOut' | 'expired' | 'accountDeleted';
 }>('lifecycle/sessionClosed');
 
-/** The server refused both the access token and the refresh token. */
-export const tokensRefused = createAction<{ isAccountDeleted: boolean }>(
-  'lifecycle/tokensRefused',
-);
-
 export const connectivityChanged = createAction<{ isOnline: boolean }>(
   'lifecycle/connectivityChanged',
 );

@@ -1,6 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
-import { baseApi } from './api/baseApi';
+import { baseApi } from 'api/baseApi';
 import { deviceSlice } from './device/deviceSlice';
 import { dialogsSlice } from './dialogs/dialogsSlice';
 import { libraryApi } from './library/libraryApi';

@@ -26,4 +26,4 @@ export type {
   User,
   Waypoint,
   WaypointCategory,
-} from 'store/api/generatedApi';
+} from 'api/generatedApi';

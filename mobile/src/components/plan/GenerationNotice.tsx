@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from 'components/ui/Notice';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppSelector } from 'hooks/common/useStore';
-import { getFailureMessage } from 'store/api/failureMessage';
+import { getFailureMessage } from 'api/failureMessage';
 import { selectGenerationFailure } from 'store/plan/planSlice';
 import { CoveredAreaButtons } from './CoveredAreaButtons';
 

@@ -1,5 +1,5 @@
 import { useAppSelector } from 'hooks/common/useStore';
-import { useListRegionsQuery } from 'store/api/generatedApi';
+import { useListRegionsQuery } from 'api/generatedApi';
 import { selectIsOnline } from 'store/device/deviceSlice';
 import type { Region } from 'types/domain';
 

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { useDelayedValue } from 'hooks/common/useDelayedValue';
 import { useAppSelector } from 'hooks/common/useStore';
-import { getFailureCode } from 'store/api/apiFailure';
-import { getFailureMessage } from 'store/api/failureMessage';
-import { useSearchPlacesQuery } from 'store/api/generatedApi';
+import { getFailureCode } from 'api/apiFailure';
+import { getFailureMessage } from 'api/failureMessage';
+import { useSearchPlacesQuery } from 'api/generatedApi';
 import { selectStart } from 'store/plan/planSelectors';
 import type { Place } from 'types/domain';
 import { normaliseLine } from 'utils/userText';

@@ -6,7 +6,7 @@ import { useAppDispatch } from 'hooks/common/useStore';
 import {
   useRequestCodeMutation,
   useVerifyCodeMutation,
-} from 'store/api/generatedApi';
+} from 'api/generatedApi';
 import { completeSignIn } from 'store/session/sessionThunks';
 import type { SessionTokens } from 'types/domain';
 import { CODE_LENGTH, extractCode } from 'utils/signInCode';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useRequestCodeMutation } from 'store/api/generatedApi';
+import { useRequestCodeMutation } from 'api/generatedApi';
 import { useSignInTask } from './useSignInTask';
 
 // Catches typing slips without a request; the server validates the address in full.

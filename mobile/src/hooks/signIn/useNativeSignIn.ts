@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from 'hooks/common/useStore';
 import { useServices } from 'services/servicesContext';
-import { useSignInNativeMutation } from 'store/api/generatedApi';
+import { useSignInNativeMutation } from 'api/generatedApi';
 import { completeSignIn } from 'store/session/sessionThunks';
 import { useSignInTask } from './useSignInTask';
 

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
 import { i18n } from 'i18n';
-import { getFailureCode, type FailureCode } from 'store/api/apiFailure';
-import { getFailureMessage } from 'store/api/failureMessage';
+import { getFailureCode, type FailureCode } from 'api/apiFailure';
+import { getFailureMessage } from 'api/failureMessage';
 
 export interface SignInTask {
   isRunning: boolean;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
-import { UNTRACKED_MUTATION } from 'store/api/baseApi';
-import { wendApi } from 'store/api/generatedApi';
+import { UNTRACKED_MUTATION } from 'api/baseApi';
+import { wendApi } from 'api/generatedApi';
 import { selectIsOnline } from 'store/device/deviceSlice';
 import {
   getCoordinateAt,

@@ -1,6 +1,6 @@
-import { getFailureCode, type FailureCode } from 'store/api/apiFailure';
-import { UNTRACKED_MUTATION } from 'store/api/baseApi';
-import { wendApi } from 'store/api/generatedApi';
+import { getFailureCode, type FailureCode } from 'api/apiFailure';
+import { UNTRACKED_MUTATION } from 'api/baseApi';
+import { wendApi } from 'api/generatedApi';
 import { selectUserId } from 'store/session/sessionSlice';
 import { eraseLocalAccount } from 'store/session/sessionThunks';
 import type { AppThunk } from 'store/types';

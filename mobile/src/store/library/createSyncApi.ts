@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import { SessionExpiredError, type ApiClient } from 'store/api/apiClient';
-import { createApiFailure } from 'store/api/apiFailure';
+import { SessionExpiredError, type ApiClient } from 'api/apiClient';
+import { createApiFailure } from 'api/apiFailure';
 import { SyncRequestError, type SyncApi } from 'sync/syncApi';
 
 /** A six-hour trace is over 2 MB of JSON, and no screen waits for it. */

@@ -1,7 +1,7 @@
 import type { Database } from 'database/database';
 import { readLibrarySummary } from 'database/library/listQueries';
 import type { Collection } from 'database/library/syncRows';
-import { tokensRefused } from 'store/lifecycle';
+import { sessionExpired } from 'api/baseApi';
 import { syncPreferences } from 'store/preferences/preferencesThunks';
 import { selectUserId } from 'store/session/sessionSlice';
 import { openUserDatabase, refreshUser } from 'store/session/sessionThunks';
@@ -79,7 +79,7 @@ export function startSync(
         apiClient,
         signal,
         onSessionExpired: ({ isAccountDeleted }) =>
-          dispatch(tokensRefused({ isAccountDeleted })),
+          dispatch(sessionExpired({ isAccountDeleted })),
       }),
       clock: services.clock,
       database,

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { FailureCode } from 'store/api/apiFailure';
+import type { FailureCode } from 'api/apiFailure';
 import type { Route } from 'types/domain';
 import type { Coordinate } from 'types/geo';
 

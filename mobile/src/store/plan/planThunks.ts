@@ -1,6 +1,6 @@
-import { getFailureCode } from 'store/api/apiFailure';
-import { UNTRACKED_MUTATION } from 'store/api/baseApi';
-import { wendApi } from 'store/api/generatedApi';
+import { getFailureCode } from 'api/apiFailure';
+import { UNTRACKED_MUTATION } from 'api/baseApi';
+import { wendApi } from 'api/generatedApi';
 import { selectIsOnline } from 'store/device/deviceSlice';
 import { isLocationGranted } from 'store/location/locationSlice';
 import { selectPreferredCategories } from 'store/preferences/preferencesSlice';

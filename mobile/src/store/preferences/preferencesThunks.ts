@@ -1,5 +1,5 @@
-import { FRESH_QUERY, UNTRACKED_MUTATION } from 'store/api/baseApi';
-import { wendApi } from 'store/api/generatedApi';
+import { FRESH_QUERY, UNTRACKED_MUTATION } from 'api/baseApi';
+import { wendApi } from 'api/generatedApi';
 import { selectUserId } from 'store/session/sessionSlice';
 import type { AppThunk } from 'store/types';
 import { computeUpdatedAt } from 'utils/updatedAt';

@@ -1,3 +1,4 @@
+import { sessionExpired } from 'api/baseApi';
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { selectIsOnline } from 'store/device/deviceSlice';
@@ -5,7 +6,6 @@ import {
   appForegrounded,
   appLaunched,
   connectivityChanged,
-  tokensRefused,
 } from 'store/lifecycle';
 import type { StartListening } from 'store/types';
 import {
@@ -21,7 +21,7 @@ import { revokePendingTokens } from './tokenRevocation';
 
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
-    actionCreator: tokensRefused,
+    actionCreator: sessionExpired,
     effect: async ({ payload }, { dispatch, getState }) => {
       const userId = selectUserId(getState());
       if (!userId || selectSessionStatus(getState()) !== 'signedIn') return;

@@ -1,6 +1,6 @@
 import type { Database } from 'database/database';
-import { baseApi, FRESH_QUERY } from 'store/api/baseApi';
-import { wendApi } from 'store/api/generatedApi';
+import { baseApi, FRESH_QUERY } from 'api/baseApi';
+import { wendApi } from 'api/generatedApi';
 import { appLaunched, sessionClosed, sessionOpened } from 'store/lifecycle';
 import { restorePlan } from 'store/plan/planThunks';
 import {

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from 'services/storage/keyValueStorage';
-import { UNTRACKED_MUTATION } from 'store/api/baseApi';
-import { wendApi } from 'store/api/generatedApi';
+import { UNTRACKED_MUTATION } from 'api/baseApi';
+import { wendApi } from 'api/generatedApi';
 import type { AppThunk } from 'store/types';
 
 const PENDING_TOKENS_KEY = 'tokensToRevoke';

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import type { ReceiptSubmission } from 'store/api/generatedApi';
+import type { ReceiptSubmission } from 'api/generatedApi';
 
 interface SubscriptionState {
   /** A receipt of the signed-in user that the server has neither accepted nor refused. */

@@ -1,7 +1,7 @@
 import type { Purchase } from 'services/billing/billing';
-import { getFailureCode, type FailureCode } from 'store/api/apiFailure';
-import { UNTRACKED_MUTATION } from 'store/api/baseApi';
-import { wendApi, type ReceiptSubmission } from 'store/api/generatedApi';
+import { getFailureCode, type FailureCode } from 'api/apiFailure';
+import { UNTRACKED_MUTATION } from 'api/baseApi';
+import { wendApi, type ReceiptSubmission } from 'api/generatedApi';
 import { selectIsOnline } from 'store/device/deviceSlice';
 import { saveFavourite } from 'store/library/libraryThunks';
 import { planOptionsChanged } from 'store/plan/planSlice';

@@ -1,6 +1,6 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
-import { tokensRefused } from 'store/lifecycle';
 import { SessionExpiredError, type ApiClient } from './apiClient';
 import { createApiFailure, type ApiFailure } from './apiFailure';
 
@@ -10,6 +10,11 @@ interface RequestArguments {
   body?: unknown;
   params?: Record<string, unknown>;
 }
+
+/** The server rejected both the access token and the refresh token. */
+export const sessionExpired = createAction<{ isAccountDeleted: boolean }>(
+  'api/sessionExpired',
+);
 
 const sendQuery: BaseQueryFn<RequestArguments, unknown, ApiFailure> = async (
   { url, method, body, params },
@@ -21,7 +26,7 @@ const sendQuery: BaseQueryFn<RequestArguments, unknown, ApiFailure> = async (
     return { data: await apiClient.sendRequest(config) };
   } catch (error) {
     if (error instanceof SessionExpiredError) {
-      dispatch(tokensRefused({ isAccountDeleted: error.isAccountDeleted }));
+      dispatch(sessionExpired({ isAccountDeleted: error.isAccountDeleted }));
       return { error: { code: 'unauthorized', status: 401 } };
     }
     return { error: createApiFailure(error) };
