@@ -10,33 +10,30 @@ import {
 } from './support/walkSteps';
 
 /**
- * Taps `firstName`, then the position of `secondName` as soon as it is exposed.
- * The second tap runs inside the page, so its timing does not depend on the machine's speed.
+ * Taps `firstName`, then `secondName` as soon as it is exposed, `offset` points from the first tap.
+ * Both taps are events with fixed timestamps, so the result does not depend on the machine's speed.
  */
-async function doubleTap(
+async function tapInSuccession(
   page: Page,
   firstName: string,
   secondName: string,
+  offset = 0,
 ): Promise<void> {
-  await getButton(page, firstName).click({ trial: true });
-  await page.evaluate((label) => {
-    new MutationObserver((_records, observer) => {
-      const button = document.querySelector(`[aria-label="${label}"]`);
-      const dialog = document.querySelector('[aria-modal]');
-      const isBehindDialog = dialog && !dialog.contains(button);
-      if (!button?.checkVisibility() || isBehindDialog) return;
-      observer.disconnect();
-      const { x, y, width, height } = button.getBoundingClientRect();
-      document
-        .elementFromPoint(x + width / 2, y + height / 2)!
-        .dispatchEvent(new MouseEvent('click', { bubbles: true }));
-    }).observe(document.body, {
-      attributes: true,
-      childList: true,
-      subtree: true,
-    });
-  }, secondName);
-  await getButton(page, firstName).click();
+  const startMs = await page.evaluate(() => performance.now());
+  const taps = [
+    { name: firstName, timeMs: startMs, clientX: 0 },
+    { name: secondName, timeMs: startMs + 150, clientX: offset },
+  ];
+  for (const tap of taps) {
+    const control = page.getByLabel(tap.name, { exact: true });
+    const visibleControl = control.filter({ visible: true }).last();
+    await visibleControl.click({ trial: true });
+    await visibleControl.evaluate((element, { timeMs, clientX }) => {
+      const event = new MouseEvent('click', { bubbles: true, clientX });
+      Object.defineProperty(event, 'timeStamp', { value: timeMs });
+      element.dispatchEvent(event);
+    }, tap);
+  }
 }
 
 async function expectWalkInProgress(page: Page): Promise<void> {
@@ -51,7 +48,7 @@ test('a double tap on a route’s Start does not press Finish', async ({
 }) => {
   await tapToGenerate(page);
 
-  await doubleTap(page, 'Start', 'Finish');
+  await tapInSuccession(page, 'Start', 'Finish');
 
   await expectWalkInProgress(page);
 });
@@ -61,7 +58,7 @@ test('a double tap on the recorder’s Start does not press Stop', async ({
 }) => {
   await openRecordingTab(page);
 
-  await doubleTap(page, 'Start', 'Stop');
+  await tapInSuccession(page, 'Start', 'Stop');
 
   await expectWalkInProgress(page);
 });
@@ -75,7 +72,7 @@ test.describe('during a recording', () => {
   test('a double tap on Stop does not press Save recording', async ({
     page,
   }) => {
-    await doubleTap(page, 'Stop', 'Save recording');
+    await tapInSuccession(page, 'Stop', 'Save recording');
 
     await getButton(page, 'Discard').click();
     await expect(getButton(page, 'Discard walk')).toBeVisible();
@@ -87,7 +84,7 @@ test.describe('during a recording', () => {
     await getButton(page, 'Add note').click();
     await page.getByRole('textbox', { name: 'Note' }).fill('Heron');
 
-    await doubleTap(page, 'Save note', 'Settings');
+    await tapInSuccession(page, 'Save note', 'Settings');
 
     await expectWalkInProgress(page);
   });
@@ -95,9 +92,17 @@ test.describe('during a recording', () => {
   test('a double tap on Discard does not confirm it', async ({ page }) => {
     await getButton(page, 'Stop').click();
 
-    await doubleTap(page, 'Discard', 'Discard walk');
+    await tapInSuccession(page, 'Discard', 'Discard walk');
 
     await getButton(page, 'Keep it').click();
     await expect(getButton(page, 'Save recording')).toBeEnabled();
+  });
+
+  test('an immediate tap at another position acts', async ({ page }) => {
+    await getButton(page, 'Stop').click();
+
+    await tapInSuccession(page, 'Discard', 'Discard walk', 100);
+
+    await expect(getButton(page, 'Start')).toBeVisible();
   });
 });

@@ -29,7 +29,6 @@ import {
 } from 'store/session/sessionSlice';
 import { usePalette, type Palette } from 'theme';
 import type { StackParams } from 'types/navigation';
-import { DialogCloseGuard } from './DialogCloseGuard';
 import { MainTabs } from './MainTabs';
 import { ShortcutListener } from './ShortcutListener';
 
@@ -101,7 +100,6 @@ export function AppNavigator(): ReactElement {
       {isInMainApp && <ShortcutListener />}
       {isInMainApp && <ReplaceWalkDialog />}
       {isInMainApp && <WalkNoteDialog />}
-      {isInMainApp && <DialogCloseGuard />}
     </NavigationContainer>
   );
 }

@@ -38,6 +38,7 @@ export function TabBar({ activeTab, onSelect }: Props): ReactElement {
         role='tab'
         aria-label={t(`tabs.${tab}`)}
         aria-selected={isActive}
+        isThrottled
         onPress={() => onSelect(tab)}
         style={styles.tab}
       >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from 'components/ui/ConfirmDialog';
 import { Notice } from 'components/ui/Notice';
+import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
 
 interface Props {
   title: string;
@@ -20,13 +21,12 @@ export function DeleteDialog({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<'asking' | 'deleting' | 'failed'>(
-    'asking',
-  );
+  const { isRunning, runExclusive } = useExclusiveAction();
+  const [hasFailed, setHasFailed] = useState(false);
 
   function confirmDeletion(): void {
-    setStatus('deleting');
-    onDelete().then(onClose, () => setStatus('failed'));
+    setHasFailed(false);
+    void runExclusive(() => onDelete().then(onClose, () => setHasFailed(true)));
   }
 
   return (
@@ -35,13 +35,11 @@ export function DeleteDialog({
       title={title}
       message={message}
       confirmLabel={t('common.delete')}
-      isBusy={status === 'deleting'}
+      isBusy={isRunning}
       onConfirm={confirmDeletion}
       onCancel={onClose}
     >
-      {status === 'failed' && (
-        <Notice tone='error' title={t('library.deleteFailed')} />
-      )}
+      {hasFailed && <Notice tone='error' title={t('library.deleteFailed')} />}
     </ConfirmDialog>
   );
 }

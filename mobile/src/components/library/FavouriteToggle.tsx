@@ -41,6 +41,7 @@ export function FavouriteToggle({
         colour={isSaved ? 'action' : 'text'}
         label={t(isSaved ? 'routePreview.unsave' : 'routePreview.save')}
         isDisabled={isDisabled}
+        isThrottled
         onPress={toggleFavourite}
       />
       {isConfirming && (

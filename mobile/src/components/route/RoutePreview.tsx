@@ -81,6 +81,7 @@ export function RoutePreview({
                 icon='shuffle'
                 label={t('routePreview.regenerate')}
                 isBusy={isRegenerating}
+                isThrottled
                 onPress={onRegenerate}
                 style={styles.action}
               />
@@ -88,6 +89,7 @@ export function RoutePreview({
                 icon='navigate'
                 label={t('routePreview.start')}
                 isDisabled={isRegenerating}
+                isThrottled
                 onPress={() => startNavigation(route)}
                 style={styles.startAction}
               />

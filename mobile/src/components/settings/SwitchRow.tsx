@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { Switch, View } from 'react-native';
 
 import { Touchable } from 'components/ui/Touchable';
 import { useServices } from 'services/servicesContext';
+import { usePalette } from 'theme';
 import { RowContent, type RowContentProps } from './RowContent';
-import { SwitchIndicator } from './SwitchIndicator';
 
 interface Props extends RowContentProps {
   isOn: boolean;
@@ -13,6 +14,12 @@ interface Props extends RowContentProps {
 /** The whole row is the control, for touch and for screen readers. */
 export function SwitchRow({ isOn, onChange, ...content }: Props): ReactElement {
   const { haptics } = useServices();
+  const palette = usePalette();
+
+  function toggleSwitch(): void {
+    haptics.playPattern('selection');
+    onChange(!isOn);
+  }
 
   return (
     <Touchable
@@ -20,13 +27,18 @@ export function SwitchRow({ isOn, onChange, ...content }: Props): ReactElement {
       aria-label={content.title}
       aria-checked={isOn}
       accessibilityHint={content.detail}
-      onPress={() => {
-        haptics.playPattern('selection');
-        onChange(!isOn);
-      }}
+      onPress={toggleSwitch}
     >
       <RowContent {...content}>
-        <SwitchIndicator isOn={isOn} />
+        <View aria-hidden>
+          <Switch
+            value={isOn}
+            onValueChange={toggleSwitch}
+            trackColor={{ false: palette.secondaryText, true: palette.action }}
+            ios_backgroundColor={palette.secondaryText}
+            thumbColor={palette.card}
+          />
+        </View>
       </RowContent>
     </Touchable>
   );

@@ -83,6 +83,7 @@ export function PlanCheckout({
         }
         isBusy={isPurchasing}
         isDisabled={pendingOperation === 'restore'}
+        isThrottled
         onPress={() => billing.startPurchase(plan.id)}
       />
       <AppText variant='footnote' colour='secondaryText' style={styles.renewal}>

@@ -27,6 +27,8 @@ interface Props {
   icon?: GlyphName;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** See `Touchable`. */
+  isThrottled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +39,7 @@ export function ActionButton({
   icon,
   isBusy = false,
   isDisabled = false,
+  isThrottled,
   style,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -47,6 +50,7 @@ export function ActionButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isThrottled={isThrottled}
       onPress={onPress}
       style={[
         styles.button,

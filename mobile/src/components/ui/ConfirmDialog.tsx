@@ -44,12 +44,14 @@ export function ConfirmDialog({
           variant={isDestructive ? 'destructive' : 'primary'}
           isBusy={isBusy}
           isDisabled={isConfirmDisabled}
+          isThrottled
           onPress={onConfirm}
         />
         <ActionButton
           label={cancelLabel ?? t('common.cancel')}
           variant='secondary'
           isDisabled={isBusy}
+          isThrottled
           onPress={onCancel}
         />
       </View>

@@ -7,7 +7,6 @@ import {
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -26,7 +25,7 @@ import {
   type Palette,
 } from 'theme';
 import { AppText } from './AppText';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { Touchable } from './Touchable';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -60,7 +59,8 @@ export function DialogFrame({
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior='padding' style={styles.scrim}>
-        <Pressable
+        <Touchable
+          isThrottled
           aria-hidden
           accessible={false}
           tabIndex={-1}
@@ -91,7 +91,6 @@ export function DialogFrame({
             </MaxFontScaleContext>
           </ScrollView>
         </View>
-        <DoubleTapGuard />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -29,6 +29,8 @@ interface Props {
   colour?: ColourRole;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** See `Touchable`. */
+  isThrottled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function IconButton({
   colour = 'text',
   isBusy = false,
   isDisabled = false,
+  isThrottled,
   style,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -50,6 +53,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isThrottled={isThrottled}
       onPress={onPress}
       style={[
         styles.button,

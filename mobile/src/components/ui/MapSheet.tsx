@@ -18,7 +18,6 @@ import {
   useStyles,
   type Palette,
 } from 'theme';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { ExpandingHandle, HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
 interface Props extends PropsWithChildren {
@@ -127,7 +126,6 @@ export function MapSheet({
         <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
           {footer}
         </MaxFontScaleContext>
-        <DoubleTapGuard />
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
 import { SPACE } from 'theme';
 import {
   countCharacters,
@@ -44,8 +45,9 @@ export function TextEntryDialog({
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [status, setStatus] = useState<
-    'editing' | 'saving' | 'failed' | 'confirmingDiscard'
+    'editing' | 'failed' | 'confirmingDiscard'
   >('editing');
+  const { isRunning: isSaving, runExclusive } = useExclusiveAction();
   const normalisedText = isMultiline
     ? normaliseParagraphs(text)
     : normaliseLine(text);
@@ -56,13 +58,15 @@ export function TextEntryDialog({
 
   function changeText(newText: string): void {
     setText(newText);
-    if (status !== 'saving') setStatus('editing');
+    setStatus('editing');
   }
 
   function submitText(): void {
-    if (!isValid || status === 'saving') return;
-    setStatus('saving');
-    onSubmit(normalisedText).then(onClose, () => setStatus('failed'));
+    if (!isValid) return;
+    setStatus('editing');
+    void runExclusive(() =>
+      onSubmit(normalisedText).then(onClose, () => setStatus('failed')),
+    );
   }
 
   function requestClose(): void {
@@ -95,13 +99,15 @@ export function TextEntryDialog({
         <ActionButton
           label={t(isConfirmingDiscard ? 'common.discard' : 'common.cancel')}
           variant={isConfirmingDiscard ? 'destructive' : 'secondary'}
+          isThrottled
           onPress={isConfirmingDiscard ? onClose : requestClose}
           style={styles.action}
         />
         <ActionButton
           label={submitLabel}
           isDisabled={!isValid}
-          isBusy={status === 'saving'}
+          isBusy={isSaving}
+          isThrottled
           onPress={submitText}
           style={styles.action}
         />

@@ -48,6 +48,7 @@ export function SummaryActions({
         label={t('walkSummary.save')}
         isBusy={runningAction === 'save'}
         isDisabled={runningAction === 'discard'}
+        isThrottled
         onPress={() => runAction('save')}
       />
       <View style={styles.links}>

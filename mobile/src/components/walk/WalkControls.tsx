@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from 'components/ui/ActionButton';
-import { DoubleTapGuard } from 'components/ui/DoubleTapGuard';
 import { IconButton } from 'components/ui/IconButton';
 import { useAppDispatch } from 'hooks/common/useStore';
 import { beginWalkNote } from 'store/walk/noteThunks';
@@ -29,6 +28,7 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
     icon: isPaused ? 'play' : 'pause',
     label: t(isPaused ? 'walk.resume' : 'walk.pause'),
     onPress: () => void dispatch(isPaused ? resumeWalk() : pauseWalk()),
+    isThrottled: true,
   } as const;
 
   async function finishAndReport(): Promise<void> {
@@ -42,6 +42,7 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
         variant='secondary'
         icon='create-outline'
         label={t('walk.note.add')}
+        isThrottled
         onPress={() => dispatch(beginWalkNote(status.position))}
         style={styles.button}
       />
@@ -58,10 +59,10 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
       <ActionButton
         icon={status.route ? undefined : 'stop'}
         label={t(status.route ? 'guidance.finish' : 'recorder.stop')}
+        isThrottled
         onPress={finishAndReport}
         style={styles.button}
       />
-      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
 import { useServices } from 'services/servicesContext';
 import type { Route } from 'types/domain';
 import {
@@ -22,19 +22,16 @@ interface GpxExport {
 export function useGpxExport(): GpxExport {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const isSharingRef = useRef(false);
+  const { runExclusive } = useExclusiveAction();
 
-  async function shareGpx(title: string, content: string): Promise<void> {
-    if (isSharingRef.current) return;
-    isSharingRef.current = true;
-    await sharing
-      .shareFile({
+  function shareGpx(title: string, content: string): Promise<void> {
+    return runExclusive(() =>
+      sharing.shareFile({
         fileName: buildGpxFileName(title),
         content,
         mimeType: GPX_MIME_TYPE,
-      })
-      .catch(() => showToast('error', t('library.exportFailed')));
-    isSharingRef.current = false;
+      }),
+    ).catch(() => showToast('error', t('library.exportFailed')));
   }
 
   return {

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
 import { i18n } from 'i18n';
 import { getFailureCode, type FailureCode } from 'api/apiFailure';
 import { getFailureMessage } from 'api/failureMessage';
@@ -29,21 +30,14 @@ function getSignInMessage(code: FailureCode): string {
 
 /** The busy and error state of one sign-in step. */
 export function useSignInTask(): SignInTask {
-  const [isRunning, setIsRunning] = useState(false);
+  const { isRunning, runExclusive } = useExclusiveAction();
   const [failureCode, setFailureCode] = useState<FailureCode | null>(null);
-  const isRunningRef = useRef(false);
 
   function runTask(task: () => Promise<void>): void {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setIsRunning(true);
     setFailureCode(null);
-    void task()
-      .catch((error: unknown) => setFailureCode(getFailureCode(error)))
-      .finally(() => {
-        isRunningRef.current = false;
-        setIsRunning(false);
-      });
+    void runExclusive(() =>
+      task().catch((error: unknown) => setFailureCode(getFailureCode(error))),
+    );
   }
 
   const errorMessage = failureCode && getSignInMessage(failureCode);

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { selectUnconfirmedReceipt } from 'store/subscription/subscriptionSlice';
 import {
@@ -28,27 +29,23 @@ export function useBillingActions(): BillingActions {
   const [pendingOperation, setPendingOperation] =
     useState<BillingOperation | null>(null);
   const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
-  // A second tap can arrive before the render that disables the button.
-  const isRunning = useRef(false);
+  const { runExclusive } = useExclusiveAction();
 
   function runOperation(
     operation: BillingOperation,
     thunk: BillingThunk,
   ): void {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setPendingOperation(operation);
-    if (operation !== 'confirm') setOutcome(null);
-    dispatch(thunk)
-      .then(setOutcome, () =>
-        setOutcome(
-          operation === 'restore' ? 'restoreFailed' : 'purchaseFailed',
-        ),
-      )
-      .finally(() => {
-        isRunning.current = false;
-        setPendingOperation(null);
-      });
+    void runExclusive(() => {
+      setPendingOperation(operation);
+      if (operation !== 'confirm') setOutcome(null);
+      return dispatch(thunk)
+        .then(setOutcome, () =>
+          setOutcome(
+            operation === 'restore' ? 'restoreFailed' : 'purchaseFailed',
+          ),
+        )
+        .finally(() => setPendingOperation(null));
+    });
   }
 
   const isSettledByRetry = outcome === 'unconfirmed' && !unconfirmedReceipt;

@@ -65,6 +65,7 @@ export function OnboardingScreen(): ReactElement {
           <CategoryPicker categories={categories} onChange={setCategories} />
           <ActionButton
             label={t('onboarding.finish')}
+            isThrottled
             onPress={onboarding.finishOnboarding}
           />
         </ArtworkPage>
