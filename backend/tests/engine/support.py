@@ -1,17 +1,21 @@
 """Requests and measurements in the metric frame of `tests.regions.osm`."""
 
 from dataclasses import replace
+from datetime import UTC, datetime
 
 import numpy as np
 import shapely
 from scipy.spatial import KDTree
 
 from tests.regions.osm import ORIGIN, to_coordinate, to_position
-from wend.engine.models import GenerationRequest, WaypointCategory
+from wend.engine.description.models import WaypointCategory
+from wend.engine.models import GenerationRequest, Itinerary
 from wend.regions.catalog import RegionCatalog
 from wend.regions.importer import import_region
 
 SAME_GROUND_M = 12
+# A Wednesday, 12:00 at ORIGIN.
+MIDDAY = datetime(2026, 6, 17, 10, tzinfo=UTC)
 
 
 def import_map(osm_map, directory):
@@ -19,10 +23,16 @@ def import_map(osm_map, directory):
     return RegionCatalog(directory / "regions")
 
 
-def create_request(
-    start=(0, 0), requested_km=3.0, *, loop=True, categories=(), seed="seed", **history
+def create_request(start=(0, 0), requested_km=3.0, **fields):
+    return create_request_at(to_coordinate(*start), requested_km, **fields)
+
+
+def create_request_at(
+    start, requested_km, *, loop=True, categories=(), seed="seed", departure_time=MIDDAY, **fields
 ):
-    return GenerationRequest(to_coordinate(*start), requested_km, loop, categories, seed, **history)
+    """`start` is a Coordinate."""
+    itinerary = Itinerary.create_loop(start) if loop else Itinerary(start)
+    return GenerationRequest(itinerary, requested_km, categories, seed, departure_time, **fields)
 
 
 def generate_routes(catalog, count=8, **options):

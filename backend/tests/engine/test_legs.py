@@ -20,7 +20,7 @@ def test_closing_leg_avoids_the_far_pavement_of_a_wide_street(tmp_path):
         town.add_street((x, 0), (x, 34), (x, 184))
     (region,) = import_map(town, tmp_path).load_regions()
     graph, request = region.graph, create_request()
-    start = snap_coordinate(graph, request.start, 0)
+    start = snap_coordinate(graph, request.itinerary.start, 0)
     far_end = [graph.get_coordinate(node) for node in range(len(graph.nodes))].index(
         pytest.approx(tuple(to_coordinate(1_500, 0)), abs=1e-6)
     )

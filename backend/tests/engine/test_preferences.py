@@ -10,6 +10,7 @@ import shapely
 from tests.engine.support import (
     compute_overlap_ratio,
     create_request,
+    create_request_at,
     generate_routes,
     import_map,
     list_pois,
@@ -17,7 +18,7 @@ from tests.engine.support import (
     to_line,
 )
 from tests.regions.osm import OsmMap, get_rectangle, to_position
-from wend.engine.models import Category, GenerationRequest
+from wend.engine.models import Category
 from wend.engine.network.cells import compute_cells
 
 
@@ -26,8 +27,8 @@ def create_town():
 
 
 def create_helsinki_request(helsinki, requested_km):
-    return GenerationRequest(
-        helsinki.list_regions()[0].centre, requested_km, True, [Category.PARK], "seed"
+    return create_request_at(
+        helsinki.list_regions()[0].centre, requested_km, categories=[Category.PARK]
     )
 
 
@@ -108,7 +109,9 @@ def test_long_place_name_is_shortened_to_a_valid_route_name(tmp_path):
 def test_parks_make_a_route_twice_as_green_as_cafes(helsinki):
     def measure_green_ratio(category):
         start = helsinki.list_regions()[0].centre
-        requests = (GenerationRequest(start, 3, True, [category], str(seed)) for seed in range(20))
+        requests = (
+            create_request_at(start, 3, categories=[category], seed=str(seed)) for seed in range(20)
+        )
         return mean(helsinki.generate_route(request).green_ratio for request in requests)
 
     assert measure_green_ratio(Category.PARK) >= 2 * measure_green_ratio(Category.CAFE)
@@ -152,7 +155,10 @@ def test_five_helsinki_regenerations_overlap_little(helsinki):
     routes = regenerate_routes(helsinki, request, 5)
 
     assert (
-        median(compute_overlap_ratio(*pair, request.start) for pair in combinations(routes, 2))
+        median(
+            compute_overlap_ratio(*pair, request.itinerary.start)
+            for pair in combinations(routes, 2)
+        )
         <= 0.35
     )
 

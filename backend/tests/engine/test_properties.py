@@ -10,9 +10,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from dev.app import BUNDLED_EXTRACT_PATH
-from tests.engine.support import create_request, to_line
+from tests.engine.support import create_request, create_request_at, to_line
 from tests.regions.osm import to_coordinate, to_position
-from wend.engine.models import Category, Coordinate, GenerationRequest
+from wend.engine.models import Category, Coordinate
 from wend.engine.network.cells import compute_cells
 from wend.engine.planning.signature import compute_signature
 from wend.regions.way_rules import classify_way
@@ -23,7 +23,7 @@ seeded = settings(max_examples=60, derandomize=True, deadline=None, database=Non
 
 def build_requests(starts, max_km):
     return st.builds(
-        GenerationRequest,
+        create_request_at,
         start=starts,
         requested_km=st.integers(2, 2 * max_km).map(lambda halves: halves / 2),
         loop=st.booleans(),
@@ -87,7 +87,7 @@ def test_line_lies_on_walkable_ways(helsinki, walkable_area, generation_request)
 def test_line_closes_exactly_when_it_is_a_loop(helsinki, generation_request):
     geometry = helsinki.generate_route(generation_request).geometry
 
-    assert (geometry[0] == geometry[-1]) == generation_request.loop
+    assert (geometry[0] == geometry[-1]) == generation_request.itinerary.is_loop
 
 
 @seeded

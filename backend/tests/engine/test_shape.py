@@ -9,14 +9,16 @@ import shapely
 from tests.engine.support import (
     compute_retraced_ratio,
     create_request,
+    create_request_at,
     generate_routes,
     import_map,
     list_pois,
     to_line,
 )
 from tests.regions.osm import OsmMap, get_rectangle
+from wend.engine.description.models import InstructionType
 from wend.engine.errors import NoWalkableWayError, OutsideCoverageError, RegionTooSmallError
-from wend.engine.models import Category, GenerationRequest, InstructionType
+from wend.engine.models import Category
 from wend.engine.network.geodesy import compute_offsets_m
 
 
@@ -174,7 +176,7 @@ def test_loops_make_no_small_cycles(helsinki):
 
     routes = [
         helsinki.generate_route(
-            GenerationRequest(centre, 3 + seed % 3, True, [Category.PARK], str(seed))
+            create_request_at(centre, 3 + seed % 3, categories=[Category.PARK], seed=str(seed))
         )
         for seed in range(60)
     ]

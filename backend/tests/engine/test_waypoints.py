@@ -1,11 +1,16 @@
 """Which places become waypoints, and what they and the route are called."""
 
-from dataclasses import replace
 from itertools import product
 
 import numpy as np
 
-from tests.engine.support import create_request, generate_routes, import_map, list_pois
+from tests.engine.support import (
+    create_request,
+    create_request_at,
+    generate_routes,
+    import_map,
+    list_pois,
+)
 from tests.regions.osm import OsmMap, get_rectangle
 from wend.engine.models import Category
 from wend.engine.network.geodesy import compute_offsets_m
@@ -59,8 +64,7 @@ def test_waypoints_keep_apart_from_the_start_and_one_another(helsinki):
     centre = helsinki.list_regions()[0].centre
     categories = [Category.CAFE, Category.RESTAURANT, Category.HISTORIC]
     requests = [
-        replace(create_request(categories=categories, seed=str(seed)), start=centre)
-        for seed in range(60)
+        create_request_at(centre, 3, categories=categories, seed=str(seed)) for seed in range(60)
     ]
 
     gaps_m = [get_least_gap_m(helsinki.generate_route(request)) for request in requests]

@@ -17,7 +17,8 @@ import sys
 from pathlib import Path
 from numba.core.dispatcher import Dispatcher
 from wend.engine.network.cells import compute_cells
-from wend.engine.models import Category, GenerationRequest
+from tests.engine.support import create_request_at
+from wend.engine.models import Category
 from wend.regions.catalog import RegionCatalog
 
 def count_signatures():
@@ -31,10 +32,12 @@ count = count_signatures()
 start, history = catalog.list_regions()[0].centre, []
 for requested_km in (1, 2.5, 4):
     for loop in (True, False):
-        request = GenerationRequest(start, requested_km, loop, [Category.CAFE], "", set(), history)
+        request = create_request_at(
+            start, requested_km, loop=loop, categories=[Category.CAFE], recent_geometries=history
+        )
         history.append(catalog.generate_route(request).geometry)
 catalog.find_return_path(start, history[0])
-catalog.generate_route(GenerationRequest(start, 2, True, [], "", set(), [], compute_cells(history)))
+catalog.generate_route(create_request_at(start, 2, walked_cells=compute_cells(history)))
 catalog.search_places("street")
 print(count_signatures() - count)
 """

@@ -7,8 +7,9 @@ import numpy as np
 
 from wend.engine.arrays import Records, compute_norms
 from wend.engine.description.assembly import assemble_route
+from wend.engine.description.models import GeneratedRoute
 from wend.engine.errors import NoRouteFoundError, RegionTooSmallError, RoutingError
-from wend.engine.models import GeneratedRoute, GenerationRequest
+from wend.engine.models import GenerationRequest
 from wend.engine.network.graph import Graph
 from wend.engine.network.snapping import Snap
 from wend.engine.planning.candidates import find_candidates, get_stem_length_m
@@ -18,6 +19,7 @@ from wend.engine.planning.objective import POOR_RETRACED_RATIO, Objective
 from wend.engine.planning.path import NEUTRAL, Path, Stop
 from wend.engine.planning.router import Router
 from wend.engine.planning.selection import select_targets
+from wend.engine.planning.waypoints import build_plan
 from wend.engine.search.shortest_path import SearchScope
 from wend.engine.search.tree import TreePair
 
@@ -38,7 +40,9 @@ def generate_route(
     """
     router = Router(graph, trees, start, request)
     rng = np.random.default_rng(int.from_bytes(hashlib.sha256(request.seed.encode()).digest()[:16]))
-    radius_m = router.requested_m * (1 / math.tau if request.loop else ONE_WAY_RADIUS_RATIO)
+    radius_m = router.requested_m * (
+        1 / math.tau if request.itinerary.is_loop else ONE_WAY_RADIUS_RATIO
+    )
     candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=False)
     objective = _build_objective(router, request, candidates)
     accepted: list[tuple[Path, float]] = []
@@ -66,9 +70,9 @@ def generate_route(
         radius_m *= SHRINK_FACTOR if is_too_long else EXPAND_FACTOR
 
     for path, radius_m in sorted(accepted, key=lambda result: objective.compute_penalty(result[0])):
-        route = assemble_route(graph, start, path, request, radius_m, rng)
-        if route is not None:
-            return route
+        plan = build_plan(graph, start, path, request, radius_m, rng)
+        if plan is not None:
+            return assemble_route(graph, plan, request)
     raise _explain_failure(router)
 
 

@@ -1,12 +1,15 @@
-"""Requests and results of the route engine."""
+"""What a caller asks of the route engine."""
 
 from collections.abc import Sequence, Set
 from dataclasses import dataclass, field
+from datetime import datetime, timedelta
 from enum import StrEnum
-from typing import NamedTuple
+from typing import NamedTuple, Self
 
 import numpy as np
 from numpy.typing import NDArray
+
+WALKING_SPEED_KMH = 4.8
 
 Geometry = list[tuple[float, float]]
 """A polyline of (lat, lon) pairs in degrees."""
@@ -24,27 +27,18 @@ class Category(StrEnum):
     VIEWPOINT = "viewpoint"
 
 
-class WaypointCategory(StrEnum):
-    PARK = "park"
-    HISTORIC = "historic"
-    WATER = "water"
-    CAFE = "cafe"
-    RESTAURANT = "restaurant"
-    VIEWPOINT = "viewpoint"
-    NEUTRAL = "neutral"
+class LightingPreference(StrEnum):
+    """When to keep to lit ways."""
+
+    AFTER_DARK = "after_dark"
+    ALWAYS = "always"
+    NEVER = "never"
 
 
-class InstructionType(StrEnum):
-    DEPART = "depart"
-    STRAIGHT = "straight"
-    SLIGHT_LEFT = "slight_left"
-    LEFT = "left"
-    SHARP_LEFT = "sharp_left"
-    SLIGHT_RIGHT = "slight_right"
-    RIGHT = "right"
-    SHARP_RIGHT = "sharp_right"
-    TURN_AROUND = "turn_around"
-    ARRIVE = "arrive"
+class HillPreference(StrEnum):
+    ANY = "any"
+    FLATTER = "flatter"
+    HILLIER = "hillier"
 
 
 class Coordinate(NamedTuple):
@@ -53,23 +47,42 @@ class Coordinate(NamedTuple):
 
 
 @dataclass(frozen=True, slots=True)
-class Waypoint:
-    """A POI or neutral point. Its coordinate is a point of the route's geometry."""
+class Location:
+    """A point that the user chose, with the name that they know it by."""
 
-    name: str
-    category: WaypointCategory
-    lat: float
-    lon: float
+    coordinate: Coordinate
+    name: str | None = None
 
 
 @dataclass(frozen=True, slots=True)
-class Instruction:
-    """A manoeuvre at `geometry[point_index]`, from `previous_street_name` onto `street_name`."""
+class Itinerary:
+    """The points that a walk must visit, in walking order.
 
-    type: InstructionType
-    point_index: int
-    street_name: str | None
-    previous_street_name: str | None
+    Attributes:
+        end: The start for a loop, or None for a one-way walk whose end the engine draws.
+    """
+
+    start: Coordinate
+    required_stops: Sequence[Location] = ()
+    end: Location | None = None
+
+    @classmethod
+    def create_loop(cls, start: Coordinate, required_stops: Sequence[Location] = ()) -> Self:
+        return cls(start, required_stops, Location(start))
+
+    @property
+    def is_loop(self) -> bool:
+        return self.end is not None and self.end.coordinate == self.start
+
+
+@dataclass(frozen=True, slots=True)
+class WalkOptions:
+    """`step_free` is a hard rule; the other options are strong preferences."""
+
+    step_free: bool = False
+    firm_ground: bool = False
+    lighting: LightingPreference = LightingPreference.AFTER_DARK
+    hills: HillPreference = HillPreference.ANY
 
 
 @dataclass(frozen=True, slots=True)
@@ -78,44 +91,24 @@ class GenerationRequest:
 
     Attributes:
         categories: The chosen categories; empty means all.
+        departure_time: An aware datetime, in any time zone.
         excluded_signatures: Signatures that the result must not have.
         recent_geometries: The user's latest routes, newest first, to steer away from.
+        recent_names: The names of the user's latest routes, newest first.
         walked_cells: Cell ids of recent recordings (see `compute_cells`), in any order.
     """
 
-    start: Coordinate
+    itinerary: Itinerary
     requested_km: float
-    loop: bool
     categories: Sequence[Category]
     seed: str
+    departure_time: datetime
+    options: WalkOptions = WalkOptions()
     excluded_signatures: Set[str] = frozenset()
     recent_geometries: Sequence[GeometryLike] = ()
+    recent_names: Sequence[str] = ()
     walked_cells: NDArray[np.int64] = field(default_factory=lambda: np.empty(0, np.int64))
 
 
-@dataclass(frozen=True, slots=True)
-class GeneratedRoute:
-    """A route whose `geometry` begins at the walkable point nearest to the requested start.
-
-    Attributes:
-        green_ratio: The fraction of the length in or beside green space.
-        novelty_ratio: The fraction of the length outside the request's `walked_cells`.
-    """
-
-    geometry: Geometry
-    actual_km: float
-    waypoints: list[Waypoint]
-    instructions: list[Instruction]
-    signature: str
-    name: str
-    has_preference_match: bool
-    green_ratio: float
-    novelty_ratio: float
-
-
-@dataclass(frozen=True, slots=True)
-class ReturnPath:
-    """The shortest walking path from a position to a route's line."""
-
-    geometry: Geometry
-    distance_km: float
+def estimate_duration(distance_km: float) -> timedelta:
+    return timedelta(hours=distance_km / WALKING_SPEED_KMH)

@@ -5,15 +5,10 @@ import threading
 from contextlib import suppress
 from pathlib import Path
 
+from wend.engine.description.models import GeneratedRoute, ReturnPath
 from wend.engine.errors import NoWalkableWayError, OutsideCoverageError
 from wend.engine.generator import generate_route
-from wend.engine.models import (
-    Coordinate,
-    GeneratedRoute,
-    GenerationRequest,
-    GeometryLike,
-    ReturnPath,
-)
+from wend.engine.models import Coordinate, GenerationRequest, GeometryLike
 from wend.engine.network.snapping import Snap, snap_coordinate
 from wend.engine.paths.return_path import find_return_path
 from wend.regions.errors import RegionError
@@ -48,7 +43,7 @@ class RegionCatalog:
 
     def generate_route(self, request: GenerationRequest) -> GeneratedRoute:
         """Raises a RoutingError that names why there is no route."""
-        region, start = self._locate_start(request.start, request.requested_km * 1000)
+        region, start = self._locate_start(request.itinerary.start, request.requested_km * 1000)
         with region.tree_pool.acquire_trees() as trees:
             return generate_route(region.graph, trees, start, request)
 

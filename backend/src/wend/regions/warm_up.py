@@ -1,9 +1,10 @@
 """Compiles the Numba kernels by routing on a tiny network, whether or not a region exists."""
 
+from datetime import UTC, datetime
 from functools import cache
 
 from wend.engine.generator import generate_route
-from wend.engine.models import Coordinate, GenerationRequest
+from wend.engine.models import Coordinate, GenerationRequest, Itinerary
 from wend.engine.network.snapping import snap_coordinate
 from wend.engine.search.tree import SearchTree
 from wend.regions.extract import Extract
@@ -37,11 +38,11 @@ def compile_kernels() -> None:
 
     start = Coordinate(0.0035, 0.003)
     request = GenerationRequest(
-        start,
+        Itinerary.create_loop(start),
         requested_km=2.0,
-        loop=True,
         categories=(),
         seed="",
+        departure_time=datetime.now(UTC),
         recent_geometries=[[start, (0.0, 0.0)]],
     )
     snap = snap_coordinate(graph, start, 0.0)

@@ -16,7 +16,7 @@ from wend.core.schemas import (
     Schema,
     Timestamp,
 )
-from wend.engine.models import InstructionType, WaypointCategory
+from wend.engine.description.models import InstructionType, WaypointCategory
 from wend.engine.network.geodesy import compute_offsets_m
 from wend.users.schemas import Categories
 

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.engine import errors as engine_errors
-from wend.engine.models import Coordinate, GenerationRequest
+from wend.engine.models import WALKING_SPEED_KMH, Coordinate, GenerationRequest, Itinerary
 from wend.recordings.walked_cells import load_walked_cells
 from wend.routes import repository
 from wend.routes.schemas import GenerateRouteRequest, ReturnPath, ReturnPathRequest, Route
@@ -15,7 +15,6 @@ from wend.subscriptions.service import is_subscriber
 from wend.users.service import begin_user_write
 
 FREE_MAX_REQUESTED_KM = 5
-WALKING_SPEED_KMH = 4.8
 MAX_ATTEMPT_COUNT = 4
 
 _ERROR_CODE_BY_ROUTING_ERROR = {
@@ -47,12 +46,13 @@ def find_return_path(request: ReturnPathRequest) -> ReturnPath:
 
 
 def _compute_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
+    start = Coordinate(request.start.lat, request.start.lon)
     engine_request = GenerationRequest(
-        start=Coordinate(request.start.lat, request.start.lon),
+        itinerary=Itinerary.create_loop(start) if request.loop else Itinerary(start),
         requested_km=request.requested_km,
-        loop=request.loop,
         categories=request.categories,
         seed=secrets.token_hex(8),
+        departure_time=get_current_time(),
         excluded_signatures=repository.list_recent_signatures(user_id),
         recent_geometries=repository.list_recent_geometries(user_id),
         walked_cells=load_walked_cells(user_id),

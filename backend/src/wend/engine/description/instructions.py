@@ -2,7 +2,7 @@
 
 from wend.engine.arrays import Integers
 from wend.engine.description.junctions import MIN_TURN_DEGREES, find_manoeuvres, find_street_names
-from wend.engine.models import Instruction, InstructionType
+from wend.engine.description.models import Instruction, InstructionType
 from wend.engine.network.graph import NO_NAME, Graph
 from wend.engine.network.line import Line
 

@@ -7,8 +7,9 @@ import numpy as np
 import shapely
 
 from wend.engine.arrays import Floats, Integers
+from wend.engine.description.models import ReturnPath
 from wend.engine.errors import NoRouteFoundError
-from wend.engine.models import Coordinate, GeometryLike, ReturnPath
+from wend.engine.models import Coordinate, GeometryLike
 from wend.engine.network.geodesy import compute_offsets_m
 from wend.engine.network.graph import MAX_EDGE_LENGTH_M, Graph
 from wend.engine.network.line import COORDINATE_DECIMALS, MIN_STEP_M, build_line, to_geometry

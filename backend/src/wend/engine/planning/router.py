@@ -33,13 +33,13 @@ class Router:
     ) -> None:
         self.graph = graph
         self.start = start
-        self.loop = request.loop
+        self.loop = request.itinerary.is_loop
         self.requested_m = float(request.requested_km) * 1000
         self.has_several_categories = len(set(request.categories)) != 1
         self.forward_tree, self.backward_tree = trees
         self.model = _build_cost_model(request.categories)
         self.typical_cost = _get_typical_cost(self.model.scenery_weight)
-        self.raster = create_raster(self.requested_m * (0.6 if request.loop else 1.5))
+        self.raster = create_raster(self.requested_m * (0.6 if request.itinerary.is_loop else 1.5))
         self._used_mark = 1
         paint_history(self.raster, graph.projection, start.position, request)
 

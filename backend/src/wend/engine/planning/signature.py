@@ -2,12 +2,12 @@
 
 import hashlib
 import math
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
 UNITS_PER_DEGREE = 10_000
 
 
-def compute_signature(coordinates: Iterable[tuple[float, float]]) -> str:
+def compute_signature(coordinates: Iterable[Sequence[float]]) -> str:
     """Return the hex SHA-256 of (lat, lon) pairs, rounded to 4 decimals and sorted.
 
     The hashed text is `lat,lon;lat,lon;...` in integer units of 0.0001 degrees,
