@@ -1,6 +1,7 @@
 import pytest
 
 from tests.api.support.factories import (
+    complete_route,
     create_favourite,
     create_receipt,
     create_route,
@@ -34,7 +35,7 @@ def test_favourite_is_listed_with_its_whole_route(walker):
 
     walker.put_favourite(favourite)
 
-    route = {**favourite["route"], "userId": user_id}
+    route = complete_route({**favourite["route"], "userId": user_id})
     assert walker.list_items("favourites") == [
         {**favourite, "userId": user_id, "routeId": route["id"], "route": route, "deleted": False}
     ]

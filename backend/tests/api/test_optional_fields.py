@@ -1,6 +1,7 @@
 """Writes that omit the fields which have a default."""
 
 from tests.api.support.factories import (
+    complete_route,
     create_favourite,
     create_note,
     create_point,
@@ -48,7 +49,7 @@ def test_route_of_a_favourite_is_completed(walker):
 
     walker.put_favourite(create_favourite(name="Sunday walk", route=route))
 
-    assert walker.list_items("favourites")[0]["route"] == route | defaults
+    assert walker.list_items("favourites")[0]["route"] == complete_route(route | defaults)
 
 
 def test_recording_is_completed(walker):

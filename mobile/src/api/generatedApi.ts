@@ -282,6 +282,10 @@ export type ErrorCode =
   | 'region_too_small'
   | 'outside_coverage'
   | 'no_walkable_way'
+  | 'distance_too_short'
+  | 'stop_unreachable'
+  | 'end_unreachable'
+  | 'no_step_free_route'
   | 'receipt_invalid'
   | 'receipt_in_use'
   | 'clock_ahead'
@@ -295,7 +299,7 @@ export type ApiError = {
   code: ErrorCode;
   message: string;
   details?: {
-    [key: string]: string[];
+    [key: string]: string[] | number | number;
   } | null;
 };
 export type Health = {
@@ -337,6 +341,109 @@ export type RegionList = {
 export type CodeRequest = {
   email: string;
 };
+export type InstructionType =
+  | 'depart'
+  | 'straight'
+  | 'slight_left'
+  | 'left'
+  | 'sharp_left'
+  | 'slight_right'
+  | 'right'
+  | 'sharp_right'
+  | 'turn_around'
+  | 'arrive';
+export type WayKind =
+  | 'street'
+  | 'pavement'
+  | 'pedestrian_street'
+  | 'service_road'
+  | 'path'
+  | 'cycleway'
+  | 'track'
+  | 'steps'
+  | 'crossing'
+  | 'bridge'
+  | 'tunnel'
+  | 'roundabout';
+export type Landmark = {
+  name: string | null;
+  /** An OpenStreetMap tag value, such as `pond`. */
+  kind: string;
+};
+export type Instruction = {
+  type: InstructionType;
+  pointIndex: number;
+  streetName: string | null;
+  previousStreetName: string | null;
+  /** The way that begins here. */
+  wayKind?: WayKind | null;
+  /** Only without `streetName`. */
+  landmark?: Landmark | null;
+  /** Of a `crossing`. */
+  crossedStreetName?: string | null;
+  /** Of a `roundabout`. */
+  exitNumber?: number | null;
+};
+export type Surface = 'paved' | 'gravel' | 'soft';
+export type Traffic = 'none' | 'quiet' | 'busy';
+export type Section = {
+  startIndex: number;
+  endIndex: number;
+  distanceM: number;
+  wayKind: WayKind | null;
+  surface: Surface | null;
+  traffic: Traffic | null;
+  isLit: boolean | null;
+};
+export type Season = {
+  /** MM-DD. */
+  firstDay: string;
+  /** Sorted [from, until) minutes since Monday 00:00. */
+  openMinutes: [number, number][];
+};
+export type Schedule = {
+  text: string;
+  /** The IANA name. */
+  timeZone: string;
+  seasons: Season[] | null;
+};
+export type ScheduledRange = {
+  startIndex: number;
+  endIndex: number;
+  name: string | null;
+  schedule: Schedule;
+};
+export type WarningType =
+  | 'steps'
+  | 'unlit'
+  | 'fast_road'
+  | 'ford'
+  | 'steep'
+  | 'soft_ground'
+  | 'closing'
+  | 'unknown_hours';
+export type RouteWarning = {
+  startIndex: number;
+  endIndex: number;
+  type: WarningType;
+  distanceM: number;
+  /** The way or place. */
+  name?: string | null;
+  /** Null if already closed. */
+  closesAt?: string | null;
+};
+export type HighlightType =
+  'notable_place' | 'toilets' | 'drinking_water' | 'playground';
+export type Highlight = {
+  type: HighlightType;
+  name: string | null;
+  /** An OpenStreetMap tag value, such as `pond`. */
+  kind: string;
+  lat: number;
+  lon: number;
+  pointIndex: number;
+  offsetM: number;
+};
 export type WaypointCategory =
   | 'park'
   | 'historic'
@@ -350,25 +457,42 @@ export type Waypoint = {
   category: WaypointCategory;
   lat: number;
   lon: number;
+  kind?: string | null;
+  /** From the start. */
+  offsetM?: number | null;
+  schedule?: Schedule | null;
+  /** One of `stops`, or `end`. */
+  isRequired?: boolean;
 };
-export type InstructionType =
-  | 'depart'
-  | 'straight'
-  | 'slight_left'
-  | 'left'
-  | 'sharp_left'
-  | 'slight_right'
-  | 'right'
-  | 'sharp_right'
-  | 'turn_around'
-  | 'arrive';
-export type Instruction = {
-  type: InstructionType;
-  pointIndex: number;
-  streetName: string | null;
-  previousStreetName: string | null;
+export type LightingPreference = 'after_dark' | 'always' | 'never';
+export type HillPreference = 'any' | 'flatter' | 'hillier';
+export type WalkOptions = {
+  stepFree?: boolean;
+  firmGround?: boolean;
+  lighting?: LightingPreference;
+  hills?: HillPreference;
+};
+export type RequiredStop = {
+  lat: number;
+  lon: number;
+  name?: string | null;
 };
 export type Route = {
+  /** [lat, lon] pairs. */
+  geometry: [number, number][];
+  instructions: Instruction[];
+  /** For the reversed `geometry`, which their indices refer to. */
+  reverseInstructions?: Instruction[] | null;
+  /** False if a way is one-way. */
+  isReversible?: boolean;
+  sections?: Section[];
+  scheduledRanges?: ScheduledRange[];
+  warnings?: RouteWarning[];
+  highlights?: Highlight[];
+  ascentM?: number | null;
+  descentM?: number | null;
+  maxGradePercent?: number | null;
+  elevationProfile?: [number, number][] | null;
   id: string;
   userId: string;
   name: string;
@@ -378,13 +502,16 @@ export type Route = {
   actualKm: number;
   estMinutes: number;
   categories: Category[];
-  /** [lat, lon] pairs. */
-  geometry: [number, number][];
   waypoints: Waypoint[];
-  instructions: Instruction[];
   hasPreferenceMatch: boolean;
+  /** The chosen categories that no waypoint has. */
+  missingCategories?: Category[];
   greenRatio: number | null;
   noveltyRatio: number | null;
+  options?: WalkOptions | null;
+  departureTime?: string | null;
+  stops?: RequiredStop[];
+  end?: RequiredStop | null;
   seed: string;
   signature: string;
   createdAt: string;
@@ -501,6 +628,14 @@ export type GenerateRouteRequest = {
   loop: boolean;
   /** Empty means all. */
   categories: Category[];
+  options?: WalkOptions | null;
+  /** Within a year of now, which is the default. */
+  departureTime?: string | null;
+  stops?: RequiredStop[];
+  /** Only with `loop: false`. */
+  end?: RequiredStop | null;
+  /** Random by default. */
+  seed?: string | null;
 };
 export type ReturnPath = {
   geometry: [number, number][];
@@ -513,6 +648,21 @@ export type ReturnPathRequest = {
 };
 export type FavouriteVersion = Favourite | Tombstone;
 export type RouteInput = {
+  /** [lat, lon] pairs. */
+  geometry: [number, number][];
+  instructions?: Instruction[];
+  /** For the reversed `geometry`, which their indices refer to. */
+  reverseInstructions?: Instruction[] | null;
+  /** False if a way is one-way. */
+  isReversible?: boolean;
+  sections?: Section[];
+  scheduledRanges?: ScheduledRange[];
+  warnings?: RouteWarning[];
+  highlights?: Highlight[];
+  ascentM?: number | null;
+  descentM?: number | null;
+  maxGradePercent?: number | null;
+  elevationProfile?: [number, number][] | null;
   id: string;
   /** Ignored: the route is the caller's. */
   userId?: string;
@@ -524,13 +674,16 @@ export type RouteInput = {
   actualKm: number;
   estMinutes: number;
   categories?: Category[];
-  /** [lat, lon] pairs. */
-  geometry: [number, number][];
   waypoints: Waypoint[];
-  instructions?: Instruction[];
   hasPreferenceMatch?: boolean;
+  /** The chosen categories that no waypoint has. */
+  missingCategories?: Category[];
   greenRatio?: number | null;
   noveltyRatio?: number | null;
+  options?: WalkOptions | null;
+  departureTime?: string | null;
+  stops?: RequiredStop[];
+  end?: RequiredStop | null;
   seed: string;
   signature: string;
   createdAt: string;

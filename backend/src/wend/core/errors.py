@@ -27,6 +27,10 @@ class ErrorCode(StrEnum):
     REGION_TOO_SMALL = "region_too_small"
     OUTSIDE_COVERAGE = "outside_coverage"
     NO_WALKABLE_WAY = "no_walkable_way"
+    DISTANCE_TOO_SHORT = "distance_too_short"
+    STOP_UNREACHABLE = "stop_unreachable"
+    END_UNREACHABLE = "end_unreachable"
+    NO_STEP_FREE_ROUTE = "no_step_free_route"
     RECEIPT_INVALID = "receipt_invalid"
     RECEIPT_IN_USE = "receipt_in_use"
     CLOCK_AHEAD = "clock_ahead"
@@ -57,6 +61,10 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.REGION_TOO_SMALL: 422,
     ErrorCode.OUTSIDE_COVERAGE: 422,
     ErrorCode.NO_WALKABLE_WAY: 422,
+    ErrorCode.DISTANCE_TOO_SHORT: 422,
+    ErrorCode.STOP_UNREACHABLE: 422,
+    ErrorCode.END_UNREACHABLE: 422,
+    ErrorCode.NO_STEP_FREE_ROUTE: 422,
     ErrorCode.RECEIPT_INVALID: 400,
     ErrorCode.RECEIPT_IN_USE: 409,
     ErrorCode.CLOCK_AHEAD: 422,
@@ -78,21 +86,25 @@ _ERROR_CODE_BY_FRAMEWORK_STATUS = {
 }
 
 
+ErrorDetails = dict[str, list[str] | int | float]
+
+
 class ApiError(Schema):
-    """`details` maps each invalid field's path to its error messages."""
+    """`details` maps each invalid field's path to its messages, or a name to a number."""
 
     code: ErrorCode
     message: str
-    details: dict[str, list[str]] | None = None
+    details: ErrorDetails | None = None
 
 
 class RequestError(Exception):
-    """Ends the request with `code`, its status and `message`."""
+    """Ends the request with `code`, its status, `message` and `details`."""
 
-    def __init__(self, code: ErrorCode, message: str) -> None:
+    def __init__(self, code: ErrorCode, message: str, details: ErrorDetails | None = None) -> None:
         super().__init__(message)
         self.code = code
         self.message = message
+        self.details = details
 
 
 def register_error_handlers(app: APIFlask) -> None:
@@ -101,7 +113,7 @@ def register_error_handlers(app: APIFlask) -> None:
 
 
 def _handle_request_error(error: RequestError) -> tuple[Response, int]:
-    body = ApiError(code=error.code, message=error.message)
+    body = ApiError(code=error.code, message=error.message, details=error.details)
     return jsonify(body.model_dump(exclude_none=True)), STATUS_BY_ERROR_CODE[error.code]
 
 

@@ -1,8 +1,8 @@
-from typing import Annotated, Self
+from typing import Annotated
 from uuid import UUID
 
 import numpy as np
-from pydantic import Field, StrictBool, field_validator, model_validator
+from pydantic import Field, StrictBool, ValidationInfo, field_validator
 
 from wend.core.schemas import (
     Coordinate,
@@ -10,22 +10,38 @@ from wend.core.schemas import (
     Label,
     Latitude,
     Longitude,
-    NonNegativeInteger,
     NonNegativeNumber,
     Number,
     Schema,
     Timestamp,
 )
-from wend.engine.description.models import InstructionType, WaypointCategory
+from wend.engine.description.models import WaypointCategory
+from wend.engine.models import HillPreference, LightingPreference
 from wend.engine.network.geodesy import compute_offsets_m
+from wend.routes.description_schemas import DescribedLine, Instructions, PlaceKind, Schedule
 from wend.users.schemas import Categories
 
 MIN_REQUESTED_KM = 1
 MAX_REQUESTED_KM = 30
+MAX_STOP_COUNT = 3
 # The search for a return path slows with the length of the line.
 MAX_LINE_LENGTH_KM = 1_000
 
 Ratio = Annotated[Number, Field(ge=0, le=1)]
+
+
+class WalkOptions(Schema):
+    step_free: StrictBool = False
+    firm_ground: StrictBool = False
+    lighting: LightingPreference = LightingPreference.AFTER_DARK
+    hills: HillPreference = HillPreference.ANY
+
+
+class RequiredStop(Coordinate):
+    name: Label | None = None
+
+
+RequiredStops = Annotated[list[RequiredStop], Field(max_length=MAX_STOP_COUNT)]
 
 
 class Waypoint(Schema):
@@ -33,21 +49,13 @@ class Waypoint(Schema):
     category: WaypointCategory
     lat: Latitude
     lon: Longitude
+    kind: PlaceKind | None = None
+    offset_m: NonNegativeNumber | None = Field(default=None, description="From the start.")
+    schedule: Schedule | None = None
+    is_required: StrictBool = Field(default=False, description="One of `stops`, or `end`.")
 
 
-class Instruction(Schema):
-    """A manoeuvre at `geometry[pointIndex]`, from `previousStreetName` onto `streetName`."""
-
-    type: InstructionType
-    point_index: NonNegativeInteger
-    street_name: Label | None
-    previous_street_name: Label | None
-
-
-Instructions = Annotated[list[Instruction], Field(max_length=5_000, fail_fast=True)]
-
-
-class Route(Schema):
+class Route(DescribedLine):
     """`greenRatio` and `noveltyRatio` are null for a route made from a recording."""
 
     id: UUID
@@ -59,22 +67,20 @@ class Route(Schema):
     actual_km: NonNegativeNumber
     est_minutes: NonNegativeNumber
     categories: Categories
-    geometry: Geometry
     waypoints: Annotated[list[Waypoint], Field(max_length=50, fail_fast=True)]
-    instructions: Instructions
     has_preference_match: StrictBool
+    missing_categories: Categories = Field(
+        default_factory=list, description="The chosen categories that no waypoint has."
+    )
     green_ratio: Ratio | None
     novelty_ratio: Ratio | None
+    options: WalkOptions | None = None
+    departure_time: Timestamp | None = None
+    stops: RequiredStops = Field(default_factory=list)
+    end: RequiredStop | None = None
     seed: Label
     signature: Label
     created_at: Timestamp
-
-    @model_validator(mode="after")
-    def check_instruction_indices(self) -> Self:
-        point_count = len(self.geometry)
-        if any(instruction.point_index >= point_count for instruction in self.instructions):
-            raise ValueError(f"every pointIndex must be less than {point_count}")
-        return self
 
 
 class RouteInput(Route):
@@ -94,6 +100,24 @@ class GenerateRouteRequest(Schema):
     requested_km: Annotated[Number, Field(ge=MIN_REQUESTED_KM, le=MAX_REQUESTED_KM)]
     loop: StrictBool
     categories: Annotated[Categories, Field(description="Empty means all.")]
+    options: WalkOptions | None = None
+    departure_time: Timestamp | None = Field(
+        default=None, description="Within a year of now, which is the default."
+    )
+    stops: RequiredStops = Field(default_factory=list)
+    end: RequiredStop | None = Field(default=None, description="Only with `loop: false`.")
+    seed: Annotated[Label, Field(min_length=1)] | None = Field(
+        default=None, description="Random by default."
+    )
+
+    @field_validator("end")
+    @classmethod
+    def check_loop_has_no_end(
+        cls, end: RequiredStop | None, info: ValidationInfo
+    ) -> RequiredStop | None:
+        if end is not None and info.data.get("loop"):
+            raise ValueError("end requires loop to be false")
+        return end
 
 
 class ReturnPathRequest(Schema):

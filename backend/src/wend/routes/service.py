@@ -1,28 +1,33 @@
 import secrets
-from collections.abc import Iterator
-from contextlib import contextmanager
+from dataclasses import fields
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
-from wend.engine import errors as engine_errors
-from wend.engine.models import WALKING_SPEED_KMH, Coordinate, GenerationRequest, Itinerary
+from wend.engine.models import WALKING_SPEED_KMH, GenerationRequest, Itinerary, Location
 from wend.recordings.walked_cells import load_walked_cells
 from wend.routes import repository
-from wend.routes.schemas import GenerateRouteRequest, ReturnPath, ReturnPathRequest, Route
+from wend.routes.engine_conversion import (
+    convert_coordinate,
+    convert_options,
+    translate_routing_errors,
+)
+from wend.routes.schemas import (
+    GenerateRouteRequest,
+    RequiredStop,
+    ReturnPath,
+    ReturnPathRequest,
+    Route,
+    WalkOptions,
+)
 from wend.services.container import get_current_time, get_services
 from wend.subscriptions.service import is_subscriber
 from wend.users.service import begin_user_write
 
 FREE_MAX_REQUESTED_KM = 5
 MAX_ATTEMPT_COUNT = 4
-
-_ERROR_CODE_BY_ROUTING_ERROR = {
-    engine_errors.NoRouteFoundError: ErrorCode.NO_ROUTE_FOUND,
-    engine_errors.RegionTooSmallError: ErrorCode.REGION_TOO_SMALL,
-    engine_errors.OutsideCoverageError: ErrorCode.OUTSIDE_COVERAGE,
-    engine_errors.NoWalkableWayError: ErrorCode.NO_WALKABLE_WAY,
-}
+MAX_DEPARTURE_OFFSET = timedelta(days=366)
 
 
 def generate_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
@@ -39,45 +44,60 @@ def generate_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
 
 
 def find_return_path(request: ReturnPathRequest) -> ReturnPath:
-    position = Coordinate(request.position.lat, request.position.lon)
-    with _translate_routing_errors():
+    position = convert_coordinate(request.position)
+    with translate_routing_errors():
         path = get_services().region_catalog.find_return_path(position, request.geometry)
     return ReturnPath.model_validate(path)
 
 
 def _compute_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
-    start = Coordinate(request.start.lat, request.start.lon)
     engine_request = GenerationRequest(
-        itinerary=Itinerary.create_loop(start) if request.loop else Itinerary(start),
+        itinerary=_build_itinerary(request),
         requested_km=request.requested_km,
         categories=request.categories,
-        seed=secrets.token_hex(8),
-        departure_time=get_current_time(),
+        seed=request.seed or secrets.token_hex(8),
+        departure_time=_resolve_departure_time(request),
+        options=convert_options(request.options),
         excluded_signatures=repository.list_recent_signatures(user_id),
         recent_geometries=repository.list_recent_geometries(user_id),
         walked_cells=load_walked_cells(user_id),
     )
-    with _translate_routing_errors():
+    with translate_routing_errors():
         generated = get_services().region_catalog.generate_route(engine_request)
     return Route.model_validate(
         {
             **dict(request),
+            **{field.name: getattr(generated, field.name) for field in fields(generated)},
             "id": uuid4(),
             "user_id": str(user_id),
-            "name": generated.name,
-            "actual_km": generated.actual_km,
             "est_minutes": generated.actual_km / WALKING_SPEED_KMH * 60,
-            "geometry": generated.geometry,
-            "waypoints": generated.waypoints,
-            "instructions": generated.instructions,
-            "has_preference_match": generated.has_preference_match,
-            "green_ratio": generated.green_ratio,
-            "novelty_ratio": generated.novelty_ratio,
+            "options": request.options or WalkOptions(),
+            "departure_time": engine_request.departure_time,
             "seed": engine_request.seed,
-            "signature": generated.signature,
             "created_at": get_current_time(),
         }
     )
+
+
+def _build_itinerary(request: GenerateRouteRequest) -> Itinerary:
+    start = convert_coordinate(request.start)
+    stops = [_convert_stop(stop) for stop in request.stops]
+    if request.loop:
+        return Itinerary.create_loop(start, stops)
+    return Itinerary(start, stops, _convert_stop(request.end) if request.end else None)
+
+
+def _convert_stop(stop: RequiredStop) -> Location:
+    return Location(convert_coordinate(stop), stop.name or None)
+
+
+def _resolve_departure_time(request: GenerateRouteRequest) -> datetime:
+    now = get_current_time()
+    departure_time = request.departure_time or now
+    if abs(departure_time - now) > MAX_DEPARTURE_OFFSET:
+        message = "departureTime must be within a year of now."
+        raise RequestError(ErrorCode.VALIDATION_FAILED, message, {"departureTime": [message]})
+    return departure_time
 
 
 def _add_to_history(user_id: UUID, route: Route) -> bool:
@@ -89,11 +109,3 @@ def _add_to_history(user_id: UUID, route: Route) -> bool:
         db.session.add(row)
     db.session.commit()
     return is_new
-
-
-@contextmanager
-def _translate_routing_errors() -> Iterator[None]:
-    try:
-        yield
-    except engine_errors.RoutingError as error:
-        raise RequestError(_ERROR_CODE_BY_ROUTING_ERROR[type(error)], str(error)) from error

@@ -58,6 +58,23 @@ def create_route(**overrides):
     }
 
 
+def complete_route(route):
+    """Return `route` from `create_route` with the defaults that the server adds."""
+    instruction_fields = ("wayKind", "landmark", "crossedStreetName", "exitNumber")
+    waypoint_defaults = {"kind": None, "offsetM": None, "schedule": None, "isRequired": False}
+    return {
+        **dict.fromkeys(("reverseInstructions", "options", "departureTime", "end")),
+        **dict.fromkeys(("ascentM", "descentM", "maxGradePercent", "elevationProfile")),
+        **{name: [] for name in ("sections", "scheduledRanges", "warnings", "highlights")},
+        "missingCategories": [],
+        "stops": [],
+        "isReversible": True,
+        **route,
+        "instructions": [dict.fromkeys(instruction_fields) | i for i in route["instructions"]],
+        "waypoints": [waypoint_defaults | waypoint for waypoint in route["waypoints"]],
+    }
+
+
 def create_favourite(**overrides):
     return {
         "id": str(uuid4()),

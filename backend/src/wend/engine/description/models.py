@@ -29,6 +29,51 @@ class InstructionType(StrEnum):
     ARRIVE = "arrive"
 
 
+class WayKind(StrEnum):
+    STREET = "street"
+    PAVEMENT = "pavement"
+    PEDESTRIAN_STREET = "pedestrian_street"
+    SERVICE_ROAD = "service_road"
+    PATH = "path"
+    CYCLEWAY = "cycleway"
+    TRACK = "track"
+    STEPS = "steps"
+    CROSSING = "crossing"
+    BRIDGE = "bridge"
+    TUNNEL = "tunnel"
+    ROUNDABOUT = "roundabout"
+
+
+class Surface(StrEnum):
+    PAVED = "paved"
+    GRAVEL = "gravel"
+    SOFT = "soft"
+
+
+class Traffic(StrEnum):
+    NONE = "none"
+    QUIET = "quiet"
+    BUSY = "busy"
+
+
+class WarningType(StrEnum):
+    STEPS = "steps"
+    UNLIT = "unlit"
+    FAST_ROAD = "fast_road"
+    FORD = "ford"
+    STEEP = "steep"
+    SOFT_GROUND = "soft_ground"
+    CLOSING = "closing"
+    UNKNOWN_HOURS = "unknown_hours"
+
+
+class HighlightType(StrEnum):
+    NOTABLE_PLACE = "notable_place"
+    TOILETS = "toilets"
+    DRINKING_WATER = "drinking_water"
+    PLAYGROUND = "playground"
+
+
 @dataclass(frozen=True, slots=True)
 class Waypoint:
     """A POI or neutral point. Its coordinate is a point of the route's geometry."""
