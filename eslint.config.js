@@ -8,6 +8,7 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['store'],
+  ['walk'],
   ['sync', 'database', 'tracking'],
   ['api'],
 ];

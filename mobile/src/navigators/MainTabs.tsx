@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useUnseenSummary } from 'hooks/walk/useUnseenSummary';
+import { usePendingSummary } from 'hooks/walk/usePendingSummary';
 import { FavouritesScreen } from 'screens/library/FavouritesScreen';
 import { RecordingsScreen } from 'screens/library/RecordingsScreen';
 import { HomeScreen } from 'screens/plan/HomeScreen';
@@ -11,7 +11,7 @@ import { createTabNavigator } from './createTabNavigator';
 const Tab = createTabNavigator();
 
 export function MainTabs(): ReactElement {
-  useUnseenSummary();
+  usePendingSummary();
   return (
     <Tab.Navigator>
       <Tab.Screen name='Home' component={HomeScreen} />

@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { addWalkNote, beginWalkNote } from 'store/walk/noteThunks';
+import { addWalkNote, beginWalkNote } from 'store/walk/walkCommands';
 import {
   noteTargetChanged,
   selectActiveWalk,
@@ -8,7 +8,6 @@ import {
   selectUnsavedWalks,
 } from 'store/walk/walkSlice';
 import type { Preferences } from 'types/domain';
-import type { Coordinate } from 'types/geo';
 import type { LocationFix } from 'types/location';
 import type { TestServices } from './createTestServices';
 import {
@@ -53,8 +52,8 @@ function createWalkApp({ store, services }: TestApp) {
     dispatch: store.dispatch,
     getWalk: () => selectActiveWalk(store.getState()),
     getUnsavedWalks: () => selectUnsavedWalks(store.getState()),
-    async addNote(text: string, position: Coordinate | null) {
-      store.dispatch(beginWalkNote(position));
+    async addNote(text: string) {
+      store.dispatch(beginWalkNote());
       await store.dispatch(
         addWalkNote(text, selectNoteTarget(store.getState())!),
       );
@@ -63,6 +62,7 @@ function createWalkApp({ store, services }: TestApp) {
     async runTick() {
       const [handleTick] = jest.mocked(setInterval).mock.lastCall!;
       await handleTick();
+      await flushTasks();
     },
     walk: (path: string) =>
       deliverEach(
@@ -74,6 +74,8 @@ function createWalkApp({ store, services }: TestApp) {
       ),
   };
 }
+
+export type WalkApp = ReturnType<typeof createWalkApp>;
 
 export async function signInWalkApp(
   preferences?: Partial<Preferences>,

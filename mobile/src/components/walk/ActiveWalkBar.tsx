@@ -19,7 +19,7 @@ import {
 import type { GlyphName } from 'types/common';
 import { joinQuantity } from 'utils/format';
 import { formatWalkTitle } from 'utils/walk/recordingText';
-import { describeWalkFigures, describeWalkState } from 'store/walk/statusText';
+import { describeWalkMetrics, describeWalkState } from 'store/walk/statusText';
 
 interface BarProps {
   icon: GlyphName;
@@ -46,7 +46,7 @@ export function ActiveWalkBar({
       <Bar
         icon={walk.route ? 'navigate' : 'radio-button-on'}
         title={describeWalkState(walk.status)}
-        detail={describeWalkFigures(walk.status, units)}
+        detail={describeWalkMetrics(walk.status, units)}
         actionLabel={t('walk.bar.open')}
         onPress={() =>
           walk.route

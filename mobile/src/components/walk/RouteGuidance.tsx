@@ -6,17 +6,18 @@ import { IconButton } from 'components/ui/IconButton';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useFormat } from 'hooks/common/useFormat';
 import { useGoBack } from 'hooks/common/useGoBack';
+import { useAppDispatch } from 'hooks/common/useStore';
 import { useCourse } from 'hooks/walk/useCourse';
-import { useReturnPath } from 'hooks/walk/useReturnPath';
 import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
-import type { ActiveWalk } from 'store/walk/walkSlice';
+import { findReturnPath } from 'store/walk/walkCommands';
 import type { Route } from 'types/domain';
 import { buildRouteMarkers } from 'utils/routeMarkers';
 import { buildNoteMarkers } from 'utils/walk/noteMarkers';
+import type { ActiveWalk } from 'walk/snapshot';
 import { getBannerContent } from './bannerContent';
 import { GuidanceBanner } from './GuidanceBanner';
 import { LiveMapLayout } from './LiveMapLayout';
-import { NavigationFigures } from './NavigationFigures';
+import { NavigationMetrics } from './NavigationMetrics';
 import { WalkControls } from './WalkControls';
 
 interface Props {
@@ -27,6 +28,7 @@ interface Props {
 
 export function RouteGuidance({ route, walk }: Props): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const { units } = useFormat();
@@ -38,10 +40,7 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
     status?.route,
   );
   const isOffRoute = routeStatus.isOffRoute && status?.state === 'recording';
-  const { returnPath, isFindingPath, findPath } = useReturnPath(
-    line,
-    isOffRoute ? position : null,
-  );
+  const returnPath = (isOffRoute && walk?.returnPath) || undefined;
   const markers = useMemo(
     () => [...buildRouteMarkers(route), ...buildNoteMarkers(notes ?? [])],
     [route, notes],
@@ -77,8 +76,8 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
             <ActionButton
               icon='return-up-back'
               label={t('guidance.returnToRoute')}
-              isBusy={isFindingPath}
-              onPress={findPath}
+              isBusy={walk?.isFindingReturnPath}
+              onPress={() => dispatch(findReturnPath())}
             />
           )}
           {status && (
@@ -92,7 +91,7 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
         </>
       }
     >
-      <NavigationFigures
+      <NavigationMetrics
         speedKmh={status?.speedKmh ?? 0}
         distanceM={status?.distanceM ?? 0}
         totalKm={route.actualKm}

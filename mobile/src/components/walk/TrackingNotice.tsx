@@ -7,8 +7,8 @@ import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
 import { useServices } from 'services/servicesContext';
 import {
   selectActiveWalk,
-  selectHasStorageFailed,
   selectHasUpdatesFailed,
+  selectWriteFailure,
 } from 'store/walk/walkSlice';
 
 /** The most serious condition that keeps a walk from being recorded in full. */
@@ -19,7 +19,7 @@ export function TrackingNotice(): ReactElement | null {
   const signal = useAppSelector(
     (state) => selectActiveWalk(state)?.status.signal,
   );
-  const hasStorageFailed = useAppSelector(selectHasStorageFailed);
+  const writeFailure = useAppSelector(selectWriteFailure);
   const hasUpdatesFailed = useAppSelector(selectHasUpdatesFailed);
 
   const permissionNotice = issue && (
@@ -49,12 +49,12 @@ export function TrackingNotice(): ReactElement | null {
       />
     );
   }
-  if (hasStorageFailed) {
+  if (writeFailure) {
     return (
       <Notice
         tone='error'
-        title={t('walkNotices.storageFailed.title')}
-        detail={t('walkNotices.storageFailed.detail')}
+        title={t('walkNotices.writeFailed.title')}
+        detail={t(`walkNotices.writeFailed.${writeFailure}`)}
       />
     );
   }

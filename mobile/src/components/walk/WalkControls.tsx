@@ -5,8 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from 'components/ui/ActionButton';
 import { IconButton } from 'components/ui/IconButton';
 import { useAppDispatch } from 'hooks/common/useStore';
-import { beginWalkNote } from 'store/walk/noteThunks';
-import { finishWalk, pauseWalk, resumeWalk } from 'store/walk/walkCommands';
+import {
+  beginWalkNote,
+  finishWalk,
+  pauseWalk,
+  resumeWalk,
+} from 'store/walk/walkCommands';
 import { SPACE } from 'theme';
 import type { TrackerStatus } from 'tracking/trackerStatus';
 
@@ -43,7 +47,7 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
         icon='create-outline'
         label={t('walk.note.add')}
         isThrottled
-        onPress={() => dispatch(beginWalkNote(status.position))}
+        onPress={() => dispatch(beginWalkNote())}
         style={styles.button}
       />
       {status.mode === 'manual' &&

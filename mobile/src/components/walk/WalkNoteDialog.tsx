@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextEntryDialog } from 'components/ui/TextEntryDialog';
 import { MAX_NOTE_LENGTH } from 'constants/limits';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
-import { addWalkNote } from 'store/walk/noteThunks';
+import { addWalkNote } from 'store/walk/walkCommands';
 import { noteTargetChanged, selectNoteTarget } from 'store/walk/walkSlice';
 import { showToast } from 'utils/toast';
 
@@ -25,7 +25,14 @@ export function WalkNoteDialog(): ReactElement | null {
         submitLabel={t('walk.note.save')}
         onSubmit={async (text) => {
           await dispatch(addWalkNote(text, target));
-          showToast('success', t('walk.note.added'));
+          showToast(
+            'success',
+            t(
+              target.position
+                ? 'walk.note.added'
+                : 'walk.note.addedWithoutPosition',
+            ),
+          );
         }}
         onClose={() => dispatch(noteTargetChanged(null))}
       />

@@ -1,45 +1,39 @@
 import type { Database, SqlExecutor } from 'database/database';
 import type { TracePoint } from 'tracking/traceStep';
-import type { Tracker } from 'tracking/tracker';
 import type { Note, Route } from 'types/domain';
 
 /** A walk that has not been saved or discarded. Points and notes are append-only. */
 export interface WalkDraft {
   id: string;
   route: Route | null;
-  tracker: Tracker;
+  checkpointJson: string;
   points: TracePoint[];
   notes: Note[];
 }
 
 /** How much of a draft the database holds. */
-export interface StoredCounts {
+export interface StoredExtent {
+  route: Route | null;
   pointCount: number;
   noteCount: number;
 }
 
-export function countDraftRows({ points, notes }: WalkDraft): StoredCounts {
-  return { pointCount: points.length, noteCount: notes.length };
-}
+const EMPTY_EXTENT: StoredExtent = { route: null, pointCount: 0, noteCount: 0 };
 
-export function insertDraftNote(
-  executor: SqlExecutor,
-  note: Note,
-  noteIndex: number,
-): Promise<void> {
-  return executor.runStatement(
-    'INSERT INTO walk_draft_notes (walk_id, note_index, note_json) VALUES (?, ?, ?)',
-    [note.recordingId, noteIndex, JSON.stringify(note)],
-  );
+export function getStoredExtent({
+  route,
+  points,
+  notes,
+}: Omit<WalkDraft, 'checkpointJson'>): StoredExtent {
+  return { route, pointCount: points.length, noteCount: notes.length };
 }
 
 async function appendRows(
   executor: SqlExecutor,
   { id, points, notes }: WalkDraft,
-  from: StoredCounts,
-  to: StoredCounts,
+  from: StoredExtent,
 ): Promise<void> {
-  for (let index = from.pointCount; index < to.pointCount; index += 1) {
+  for (let index = from.pointCount; index < points.length; index += 1) {
     const { lat, lon, timestampMs, speedMps, accuracyM, segmentIndex } =
       points[index];
     await executor.runStatement(
@@ -49,35 +43,34 @@ async function appendRows(
       [id, index, lat, lon, timestampMs, speedMps, accuracyM, segmentIndex],
     );
   }
-  for (let index = from.noteCount; index < to.noteCount; index += 1) {
-    await insertDraftNote(executor, notes[index], index);
+  for (let index = from.noteCount; index < notes.length; index += 1) {
+    await executor.runStatement(
+      'INSERT INTO walk_draft_notes (walk_id, note_index, note_json) VALUES (?, ?, ?)',
+      [id, index, JSON.stringify(notes[index])],
+    );
   }
 }
 
-/** Replaces the checkpoint and appends what `storedCounts` lacks, atomically. Pass null for the first write. */
-export async function writeDraft(
+/** Replaces the checkpoint and writes what `storedExtent` lacks, atomically. */
+export function writeDraft(
   database: Database,
   draft: WalkDraft,
-  storedCounts: StoredCounts | null,
-): Promise<StoredCounts> {
-  const counts = countDraftRows(draft);
-  const trackerJson = JSON.stringify(draft.tracker);
-  await database.runTransaction(async (executor) => {
+  storedExtent = EMPTY_EXTENT,
+): Promise<void> {
+  return database.runTransaction(async (executor) => {
     await executor.runStatement(
       `INSERT INTO walk_drafts (id, tracker_json) VALUES (?, ?)
        ON CONFLICT (id) DO UPDATE SET tracker_json = excluded.tracker_json`,
-      [draft.id, trackerJson],
+      [draft.id, draft.checkpointJson],
     );
-    if (!storedCounts && draft.route) {
+    if (draft.route && draft.route !== storedExtent.route) {
       await executor.runStatement(
-        'INSERT INTO walk_draft_routes (walk_id, route_json) VALUES (?, ?)',
+        'INSERT OR REPLACE INTO walk_draft_routes (walk_id, route_json) VALUES (?, ?)',
         [draft.id, JSON.stringify(draft.route)],
       );
     }
-    const from = storedCounts ?? { pointCount: 0, noteCount: 0 };
-    await appendRows(executor, draft, from, counts);
+    await appendRows(executor, draft, storedExtent);
   });
-  return counts;
 }
 
 interface DraftRow {
@@ -103,7 +96,7 @@ async function readDraft(
   return {
     id: row.id,
     route: row.route_json === null ? null : JSON.parse(row.route_json),
-    tracker: JSON.parse(row.tracker_json),
+    checkpointJson: row.tracker_json,
     points,
     notes: noteRows.map((noteRow) => JSON.parse(noteRow.note_json)),
   };

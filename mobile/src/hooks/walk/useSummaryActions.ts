@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppDispatch } from 'hooks/common/useStore';
 import { useServices } from 'services/servicesContext';
-import { syncTracking } from 'store/walk/trackingThunks';
+import { syncAutoMode } from 'store/walk/walkSessionThunks';
 import { discardWalk, saveWalk } from 'store/walk/walkCommands';
 import { showToast } from 'utils/toast';
 
@@ -27,7 +27,7 @@ export function useSummaryActions(walkId: string): SummaryActions {
   const [failedAction, setFailedAction] = useState<SummaryAction | null>(null);
 
   // Auto mode re-arms when the summary closes, not at the Stop that opened it.
-  useEffect(() => () => void dispatch(syncTracking()), [dispatch]);
+  useEffect(() => () => void dispatch(syncAutoMode()), [dispatch]);
 
   async function runAction(action: SummaryAction): Promise<void> {
     const isSave = action === 'save';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SegmentSwitch } from 'components/ui/SegmentSwitch';
 import { LiveMapLayout } from 'components/walk/LiveMapLayout';
 import { RecorderActions } from 'components/walk/RecorderActions';
-import { RecorderFigures } from 'components/walk/RecorderFigures';
+import { RecorderMetrics } from 'components/walk/RecorderMetrics';
 import { useAppSelector } from 'hooks/common/useStore';
 import { useCoveredAreas } from 'hooks/plan/useCoveredAreas';
 import { useIdlePosition } from 'hooks/walk/useIdlePosition';
@@ -50,7 +50,7 @@ export function RecordingScreen(): ReactElement {
       }
       footer={<RecorderActions mode={mode} status={status} />}
     >
-      {(canTrack || status) && <RecorderFigures status={status} />}
+      {(canTrack || status) && <RecorderMetrics status={status} />}
     </LiveMapLayout>
   );
 }

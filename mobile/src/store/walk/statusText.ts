@@ -20,7 +20,7 @@ export function describeWalkState({ state, route }: TrackerStatus): string {
 }
 
 /** "34:08 · 2.75 km · 1.2 km left". */
-export function describeWalkFigures(
+export function describeWalkMetrics(
   { elapsedMs, distanceM, route }: TrackerStatus,
   units: Units,
 ): string {
@@ -43,7 +43,7 @@ export function buildLiveActivityContent(
 ): LiveActivityContent {
   return {
     title: describeWalkState(status),
-    subtitle: describeWalkFigures(status, units),
+    subtitle: describeWalkMetrics(status, units),
     progress: status.route && getRouteFraction(status.route),
   };
 }

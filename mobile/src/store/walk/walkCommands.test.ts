@@ -1,9 +1,14 @@
 import { saveFavourite } from 'store/library/libraryThunks';
 import { appForegrounded } from 'store/lifecycle';
 import { buildRoute } from 'test/factories';
-import { createGuidedRoute, toGridCoordinate } from 'test/simulatedWalks';
+import { createGuidedRoute } from 'test/simulatedWalks';
 import { expectWithin, parsePath } from 'test/trackerDriver';
-import { flushTasks, relaunchWalkApp, signInWalkApp } from 'test/walkApp';
+import {
+  flushTasks,
+  relaunchWalkApp,
+  signInWalkApp,
+  type WalkApp,
+} from 'test/walkApp';
 import {
   discardWalk,
   finishAndSaveWalk,
@@ -16,8 +21,6 @@ import {
 } from './walkCommands';
 
 const ROUTE = buildRoute(createGuidedRoute(parsePath('0,0 1000,0')));
-
-type WalkApp = Awaited<ReturnType<typeof signInWalkApp>>;
 
 async function startRecording() {
   const app = await signInWalkApp();
@@ -44,6 +47,7 @@ describe('starting', () => {
       app.dispatch(startWalk(null)),
       app.dispatch(startWalk(null)),
     ]);
+    await flushTasks();
     expect(app.services.locationProvider.startUpdates).toHaveBeenCalledTimes(1);
   });
 
@@ -63,7 +67,7 @@ describe('starting', () => {
     expect(app.store.getState().walk.conflictingRoute).toEqual(ROUTE);
   });
 
-  it('T14: holds a route back until approximate location becomes precise', async () => {
+  it('holds a route back until approximate location becomes precise', async () => {
     const app = await signInWalkApp();
     const { permission } = app.services.locationProvider;
     const setIsPrecise = async (isPrecise: boolean) => {
@@ -80,7 +84,7 @@ describe('starting', () => {
     expect(app.getWalk()?.route).toEqual(ROUTE);
   });
 
-  it('T14: asks again after "allow once" has expired', async () => {
+  it('asks again after "allow once" has expired', async () => {
     const app = await signInWalkApp();
     const provider = app.services.locationProvider;
     provider.permission = {
@@ -98,7 +102,7 @@ describe('starting', () => {
 });
 
 describe('finishing', () => {
-  it('T5: yields two segments for a walk with a pause', async () => {
+  it('yields two segments for a walk with a pause', async () => {
     const app = await startRecording();
     await app.walk('0,0 100,0');
     await app.dispatch(pauseWalk());
@@ -128,7 +132,7 @@ describe('finishing', () => {
     await app.dispatch(saveFavourite({ route: ROUTE, name: ROUTE.name }));
     await app.dispatch(startWalk(ROUTE));
     await app.walk('0,0 100,0');
-    await app.dispatch(finishWalk());
+    await app.dispatch(saveWalk((await app.dispatch(finishWalk()))!));
 
     const [{ values }] = getDatabaseFile(app).exec(
       'SELECT last_walked_at_ms FROM favourites',
@@ -160,11 +164,11 @@ describe('finishing', () => {
   );
 });
 
-describe('T12: recovery', () => {
+describe('recovery', () => {
   it('continues a walk with its points and notes', async () => {
     const app = await startRecording();
     await app.walk('0,0 300,0');
-    await app.addNote("Bob's bench; DROP TABLE", toGridCoordinate([300, 0]));
+    await app.addNote("Bob's bench; DROP TABLE");
 
     const relaunchedApp = await relaunchWalkApp(app.services);
 
@@ -204,25 +208,25 @@ describe('T12: recovery', () => {
   it('reopens a walk that was stopped but not saved', async () => {
     const app = await startRecording();
     await app.walk('0,0 300,0');
-    await app.addNote('Heron', null);
+    await app.addNote('Heron');
     const walkId = await app.dispatch(finishWalk());
 
     const relaunchedApp = await relaunchWalkApp(app.services);
 
     expect(relaunchedApp.store.getState().walk).toMatchObject({
-      unseenWalkId: walkId,
+      pendingSummaryWalkId: walkId,
       unsavedWalks: [{ ...app.getUnsavedWalks()[0], ending: 'recovered' }],
     });
   });
 });
 
-describe('a database that refuses writes', () => {
+describe('a database that rejects writes', () => {
   it('is reported while the walk continues', async () => {
     const app = await startRecording();
     setIsReadOnly(app, true);
     await app.walk('0,0 100,0');
     expect(app.store.getState().walk).toMatchObject({
-      hasStorageFailed: true,
+      writeFailure: 'storage',
       active: { status: { state: 'recording' } },
     });
   });

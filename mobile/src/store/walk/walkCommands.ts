@@ -1,43 +1,34 @@
-import { deleteDraft } from 'database/walk/draftRepository';
-import { markRouteWalked, saveRecording } from 'store/library/libraryThunks';
 import { selectLocationPermission } from 'store/location/locationSlice';
 import { requestForegroundPermission } from 'store/location/locationThunks';
-import { selectPreferences } from 'store/preferences/preferencesSlice';
-import { openUserDatabase } from 'store/session/sessionThunks';
 import type { AppThunk } from 'store/types';
-import { finishRecorder, pauseRecorder } from 'tracking/recorder';
-import { createTracker, resumeTracker } from 'tracking/tracker';
 import type { Route } from 'types/domain';
 import { checkCanTrack } from 'utils/walk/trackingPermission';
-import { appendPoints, type LiveWalk } from './liveWalk';
-import { endWalk, enqueueThunk, openWalk } from './trackingThunks';
-import { persistWalk, publishWalk, syncDeviceServices } from './walkOutputs';
-import type { WalkRuntime } from './walkRuntime';
+import type { NoteTarget } from 'walk/draftCommands';
+import type { WalkSession } from 'walk/walkSession';
 import {
   conflictingRouteChanged,
+  noteTargetChanged,
   pendingRouteChanged,
   selectUnsavedWalk,
   selectWalkInProgress,
-  unsavedWalkRemoved,
 } from './walkSlice';
 
-function getWalkInProgress({ walk }: WalkRuntime): LiveWalk | null {
-  return walk?.tracker.recorder.state === 'armed' ? null : walk;
+/** Does nothing while no user is signed in. */
+function sendCommand(
+  command: (session: WalkSession) => Promise<void>,
+): AppThunk {
+  return async (_dispatch, _getState, { walkRuntime: { session } }) => {
+    if (session) await command(session);
+  };
 }
 
 /** Starts navigating `route`, or recording without one. Does nothing during a walk or without permission. */
 export function startWalk(route: Route | null): AppThunk {
-  return enqueueThunk(async (dispatch, getState, { services, walkRuntime }) => {
-    const canTrack = checkCanTrack(selectLocationPermission(getState()));
-    if (!canTrack || getWalkInProgress(walkRuntime)) return;
-    const { autoStartSpeedKmh } = selectPreferences(getState());
-    const nowMs = services.clock.getNowMs();
-    dispatch(
-      openWalk(createTracker('manual', nowMs, autoStartSpeedKmh), route),
-    );
-    await dispatch(syncDeviceServices());
-    if (walkRuntime.walk) await dispatch(persistWalk(walkRuntime.walk));
-  });
+  return async (dispatch, getState) => {
+    if (checkCanTrack(selectLocationPermission(getState()))) {
+      await dispatch(sendCommand((session) => session.startWalk(route)));
+    }
+  };
 }
 
 /** Asks again after an "allow once" has expired. */
@@ -64,66 +55,52 @@ export function requestNavigation(route: Route): AppThunk<boolean> {
   };
 }
 
-/** Does nothing when no walk is in progress. */
-function changeWalk(
-  applyChange: (walk: LiveWalk, nowMs: number) => void,
-): AppThunk {
-  return enqueueThunk(
-    async (dispatch, _getState, { services, walkRuntime }) => {
-      const walk = getWalkInProgress(walkRuntime);
-      if (!walk) return;
-      applyChange(walk, services.clock.getNowMs());
-      dispatch(publishWalk());
-      await dispatch(persistWalk(walk));
-    },
-  );
-}
-
 export function pauseWalk(): AppThunk {
-  return changeWalk((walk, nowMs) =>
-    appendPoints(walk, pauseRecorder(walk.tracker.recorder, nowMs)),
-  );
+  return sendCommand((session) => session.pauseWalk());
 }
 
 export function resumeWalk(): AppThunk {
-  return changeWalk((walk, nowMs) => resumeTracker(walk.tracker, nowMs));
+  return sendCommand((session) => session.resumeWalk());
+}
+
+export function findReturnPath(): AppThunk {
+  return sendCommand((session) => session.findReturnPath());
+}
+
+/** Opens the note dialog. The note stays at the current position, however far the walker moves while typing. */
+export function beginWalkNote(): AppThunk<void> {
+  return (dispatch, _getState, { walkRuntime }) => {
+    const walk = walkRuntime.session?.getSnapshot().active;
+    if (!walk) return;
+    const { position, signal } = walk.status;
+    dispatch(
+      noteTargetChanged({
+        walkId: walk.id,
+        position: signal === 'good' ? position : null,
+      }),
+    );
+  };
+}
+
+export function addWalkNote(text: string, target: NoteTarget): AppThunk {
+  return sendCommand((session) => session.addNote(text, target));
 }
 
 /** Resolves to the id of the unsaved walk, or to null when no walk was in progress. */
 export function finishWalk(): AppThunk<Promise<string | null>> {
-  return enqueueThunk(
-    async (dispatch, _getState, { services, walkRuntime }) => {
-      const walk = getWalkInProgress(walkRuntime);
-      if (!walk) return null;
-      const { recorder } = walk.tracker;
-      appendPoints(walk, finishRecorder(recorder, services.clock.getNowMs()));
-      if (walk.route && recorder.trace.distanceM > 0) {
-        // A failure to date the favourite must not keep the walk from ending.
-        await dispatch(markRouteWalked(walk.route.id)).catch(() => undefined);
-      }
-      await dispatch(endWalk(walk, 'user'));
-      void services.speech.stopSpeaking();
-      void dispatch(syncDeviceServices());
-      return walk.id;
-    },
-  );
+  return async (_dispatch, _getState, { services, walkRuntime }) => {
+    const walkId = await walkRuntime.session?.finishWalk();
+    void services.speech.stopSpeaking();
+    return walkId ?? null;
+  };
 }
 
 export function discardWalk(walkId: string): AppThunk {
-  return async (dispatch) => {
-    await deleteDraft(await dispatch(openUserDatabase()), walkId);
-    dispatch(unsavedWalkRemoved(walkId));
-  };
+  return sendCommand((session) => session.discardWalk(walkId));
 }
 
-/** The draft goes only after the recording is stored, and storing it twice is harmless. */
 export function saveWalk(walkId: string): AppThunk {
-  return async (dispatch, getState) => {
-    const walk = selectUnsavedWalk(getState(), walkId);
-    if (!walk) return;
-    await dispatch(saveRecording(walk.recording));
-    await dispatch(discardWalk(walkId));
-  };
+  return sendCommand((session) => session.saveWalk(walkId));
 }
 
 /** Makes way for a new walk: saves the one in progress, unless it has neither distance nor notes. */

@@ -2,24 +2,24 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { appLaunched, sessionClosed, sessionOpened } from 'store/lifecycle';
 import { permissionRead } from 'store/location/locationSlice';
+import { refreshLocationPermission } from 'store/location/locationThunks';
 import { selectPreferences } from 'store/preferences/preferencesSlice';
 import { selectSessionStatus } from 'store/session/sessionSlice';
 import type { RootState, StartListening } from 'store/types';
-import {
-  closeTracking,
-  receiveFixes,
-  restoreWalks,
-  syncTracking,
-} from './trackingThunks';
 import { startWalk } from './walkCommands';
 import { syncDeviceServices } from './walkOutputs';
+import {
+  closeWalkSession,
+  openWalkSession,
+  syncAutoMode,
+} from './walkSessionThunks';
 import { pendingRouteChanged, selectPendingRoute } from './walkSlice';
 
-function checkIsSignedIn(state: RootState): boolean {
+function isSignedIn(state: RootState): boolean {
   return selectSessionStatus(state) === 'signedIn';
 }
 
-function checkHasAutoModeChanged(
+function hasAutoModeChanged(
   state: RootState,
   previousState: RootState,
 ): boolean {
@@ -34,28 +34,33 @@ function checkHasAutoModeChanged(
 export function addWalkListeners(startListening: StartListening): void {
   startListening({
     actionCreator: sessionOpened,
-    effect: ({ payload }, { dispatch }) =>
-      dispatch(restoreWalks(payload.userId)),
+    effect: async ({ payload }, { dispatch }) => {
+      await Promise.all([
+        dispatch(openWalkSession(payload.userId)),
+        dispatch(refreshLocationPermission()),
+      ]);
+    },
   });
 
   startListening({
     actionCreator: appLaunched,
     effect: async (_action, { dispatch, getState, extra }) => {
-      extra.walkRuntime.attachFixListener((fixes) =>
-        dispatch(receiveFixes(fixes)),
+      // Reading the permission arms Auto mode, which must precede the first fixes.
+      await dispatch(refreshLocationPermission()).finally(
+        extra.walkRuntime.startFixDelivery,
       );
       // Removes the updates and the live activity that an earlier process left.
-      if (!checkIsSignedIn(getState())) await dispatch(syncDeviceServices());
+      if (!isSignedIn(getState())) await dispatch(syncDeviceServices());
     },
   });
 
   // The permission is read at each restore and each return to the foreground.
   startListening({
     predicate: (action, state, previousState) =>
-      checkIsSignedIn(state) &&
+      isSignedIn(state) &&
       (permissionRead.match(action) ||
-        checkHasAutoModeChanged(state, previousState)),
-    effect: (_action, { dispatch }) => dispatch(syncTracking()),
+        hasAutoModeChanged(state, previousState)),
+    effect: (_action, { dispatch }) => dispatch(syncAutoMode()),
   });
 
   startListening({
@@ -70,7 +75,7 @@ export function addWalkListeners(startListening: StartListening): void {
     actionCreator: sessionClosed,
     effect: ({ payload }, { dispatch }) =>
       dispatch(
-        closeTracking({ keepsDraft: payload.reason !== 'accountDeleted' }),
+        closeWalkSession({ keepsDrafts: payload.reason !== 'accountDeleted' }),
       ),
   });
 }

@@ -94,6 +94,7 @@ describe('location updates that fail to start', () => {
       new Error('Disabled'),
     );
     await app.dispatch(startWalk(null));
+    await flushTasks();
     return app;
   }
 

@@ -1,40 +1,36 @@
-import type { FixListener } from 'services/location/locationProvider';
 import type { Services } from 'services/services';
 import { createTaskQueue, type EnqueueTask } from 'utils/taskQueue';
+import type { WalkSession } from 'walk/walkSession';
 import {
   createLiveActivityDriver,
   type LiveActivityDriver,
 } from './liveActivityDriver';
-import type { LiveWalk } from './liveWalk';
 
-/** The walk's state outside Redux. It lives as long as the process. */
+/** Connects the walk session to the device. It lives as long as the process. */
 export interface WalkRuntime {
-  walk: LiveWalk | null;
-  /** Orders fixes, ticks and the user's commands. */
-  enqueueTask: EnqueueTask;
+  /** Null while no user is signed in. */
+  session: WalkSession | null;
   /** Orders the starts and stops of location updates. */
   enqueueLocationTask: EnqueueTask;
   liveActivityDriver: LiveActivityDriver;
-  tickTimer: ReturnType<typeof setInterval> | undefined;
   /** Fixes that arrive earlier, as in a background launch, wait for this call. */
-  attachFixListener: (listener: FixListener) => void;
+  startFixDelivery: () => void;
 }
 
 export function createWalkRuntime(services: Services): WalkRuntime {
-  let resolveListener: (listener: FixListener) => void;
-  const fixListener = new Promise<FixListener>((resolve) => {
-    resolveListener = resolve;
+  let resolveDeliveryStart: () => void;
+  const deliveryStart = new Promise<void>((resolve) => {
+    resolveDeliveryStart = resolve;
   });
-  services.locationProvider.onFixes(async (fixes) =>
-    (await fixListener)(fixes),
-  );
-
-  return {
-    walk: null,
-    enqueueTask: createTaskQueue(),
+  const runtime: WalkRuntime = {
+    session: null,
     enqueueLocationTask: createTaskQueue(),
     liveActivityDriver: createLiveActivityDriver(services),
-    tickTimer: undefined,
-    attachFixListener: (listener) => resolveListener(listener),
+    startFixDelivery: () => resolveDeliveryStart(),
   };
+  services.locationProvider.onFixes(async (fixes) => {
+    await deliveryStart;
+    await runtime.session?.receiveFixes(fixes);
+  });
+  return runtime;
 }

@@ -1,53 +1,30 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { TrackerStatus } from 'tracking/trackerStatus';
-import type { Note, Route } from 'types/domain';
-import type { Coordinate } from 'types/geo';
-import type { RecordingWithPoints } from 'types/library';
-import type { TraceChunk } from 'types/map';
+import type { Route } from 'types/domain';
+import type { NoteTarget } from 'walk/draftCommands';
+import type { ActiveWalk, UnsavedWalk, WalkSnapshot } from 'walk/snapshot';
 
-/** A walk that is armed, recording or paused. */
-export interface ActiveWalk {
-  route: Route | null;
-  status: TrackerStatus;
-  traceChunks: TraceChunk[];
-  notes: Note[];
-}
-
-export interface UnsavedWalk {
-  recording: RecordingWithPoints;
-  /** `recovered` walks come from an earlier process or session. */
-  ending: 'user' | 'timeout' | 'recovered';
-}
-
-export interface NoteTarget {
-  walkId: string;
-  position: Coordinate | null;
-}
-
-interface WalkState {
-  active: ActiveWalk | null;
-  unsavedWalks: UnsavedWalk[];
+/** The walk session's latest snapshot, and the state of the screens around it. */
+interface WalkState extends WalkSnapshot {
   /** A walk that ended without the user, whose summary has yet to open. */
-  unseenWalkId: string | null;
+  pendingSummaryWalkId: string | null;
   /** A route that starts as soon as the location permission allows. */
   pendingRoute: Route | null;
   /** A route that the user asked to start during another walk. */
   conflictingRoute: Route | null;
   /** The `walkId` and `position` for the note dialog; null while it is closed. */
   noteTarget: NoteTarget | null;
-  hasStorageFailed: boolean;
   hasUpdatesFailed: boolean;
 }
 
 const initialState: WalkState = {
   active: null,
   unsavedWalks: [],
-  unseenWalkId: null,
+  writeFailure: null,
+  pendingSummaryWalkId: null,
   pendingRoute: null,
   conflictingRoute: null,
   noteTarget: null,
-  hasStorageFailed: false,
   hasUpdatesFailed: false,
 };
 
@@ -62,28 +39,29 @@ function findUnsavedWalk(
   return unsavedWalks.find(({ recording }) => recording.id === walkId);
 }
 
+function findPendingSummaryWalkId(
+  state: WalkState,
+  { unsavedWalks }: WalkSnapshot,
+): string | null {
+  const walk = unsavedWalks.findLast(
+    ({ recording: { id }, ending }) =>
+      id === state.pendingSummaryWalkId ||
+      (ending !== 'user' && !findUnsavedWalk(state, id)),
+  );
+  return walk?.recording.id ?? null;
+}
+
 export const walkSlice = createSlice({
   name: 'walk',
   initialState,
   reducers: {
-    activeWalkChanged(state, { payload }: PayloadAction<ActiveWalk | null>) {
-      state.active = payload;
-      if (payload?.route) state.pendingRoute = null;
-    },
-    walkEnded(state, { payload }: PayloadAction<UnsavedWalk>) {
-      state.unsavedWalks.push(payload);
-      if (payload.ending !== 'user') state.unseenWalkId = payload.recording.id;
+    snapshotPublished(state, { payload }: PayloadAction<WalkSnapshot>) {
+      state.pendingSummaryWalkId = findPendingSummaryWalkId(state, payload);
+      if (payload.active?.route) state.pendingRoute = null;
+      Object.assign(state, payload);
     },
     summaryOpened(state) {
-      state.unseenWalkId = null;
-    },
-    unsavedWalkNoteAdded(state, { payload: note }: PayloadAction<Note>) {
-      findUnsavedWalk(state, note.recordingId)?.recording.notes.push(note);
-    },
-    unsavedWalkRemoved(state, { payload: walkId }: PayloadAction<string>) {
-      state.unsavedWalks = state.unsavedWalks.filter(
-        ({ recording }) => recording.id !== walkId,
-      );
+      state.pendingSummaryWalkId = null;
     },
     pendingRouteChanged(state, { payload }: PayloadAction<Route | null>) {
       state.pendingRoute = payload;
@@ -93,9 +71,6 @@ export const walkSlice = createSlice({
     },
     noteTargetChanged(state, { payload }: PayloadAction<NoteTarget | null>) {
       state.noteTarget = payload;
-    },
-    draftWriteSettled(state, action: PayloadAction<{ hasFailed: boolean }>) {
-      state.hasStorageFailed = action.payload.hasFailed;
     },
     updatesStartSettled(state, action: PayloadAction<{ hasFailed: boolean }>) {
       state.hasUpdatesFailed = action.payload.hasFailed;
@@ -108,38 +83,34 @@ export const walkSlice = createSlice({
     selectUnsavedWalk: findUnsavedWalk,
     selectHasUnsavedWalk: (state) =>
       getWalkInProgress(state) !== null || state.unsavedWalks.length > 0,
-    selectUnseenWalkId: (state) => state.unseenWalkId,
+    selectPendingSummaryWalkId: (state) => state.pendingSummaryWalkId,
     selectNoteTarget: (state) => state.noteTarget,
     selectPendingRoute: (state) => state.pendingRoute,
     selectConflictingRoute: (state) => state.conflictingRoute,
-    selectHasStorageFailed: (state) => state.hasStorageFailed,
+    selectWriteFailure: (state) => state.writeFailure,
     selectHasUpdatesFailed: (state) => state.hasUpdatesFailed,
   },
 });
 
 export const {
-  activeWalkChanged,
   conflictingRouteChanged,
-  draftWriteSettled,
   noteTargetChanged,
   pendingRouteChanged,
+  snapshotPublished,
   summaryOpened,
-  unsavedWalkNoteAdded,
-  unsavedWalkRemoved,
   updatesStartSettled,
-  walkEnded,
 } = walkSlice.actions;
 
 export const {
   selectActiveWalk,
   selectConflictingRoute,
-  selectHasStorageFailed,
   selectHasUnsavedWalk,
   selectHasUpdatesFailed,
   selectNoteTarget,
   selectPendingRoute,
   selectUnsavedWalk,
   selectUnsavedWalks,
-  selectUnseenWalkId,
+  selectPendingSummaryWalkId,
   selectWalkInProgress,
+  selectWriteFailure,
 } = walkSlice.selectors;

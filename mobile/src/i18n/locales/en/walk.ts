@@ -25,6 +25,7 @@ export const walk = {
     placeholder: 'What’s here?',
     save: 'Save note',
     added: 'Note added',
+    addedWithoutPosition: 'Note added, but not on the map: no GPS signal',
   },
   bar: {
     unsaved: 'Walk not saved yet',
@@ -71,10 +72,11 @@ export const walkNotices = {
     title: 'Weak GPS signal',
     detail: 'Your path continues when it returns.',
   },
-  storageFailed: {
+  writeFailed: {
     title: 'This walk isn’t being stored',
-    detail:
+    storage:
       'Free up space on your phone, and keep Wend open until you’ve saved it.',
+    unexpected: 'Something went wrong. Keep Wend open until you’ve saved it.',
   },
 } as const;
 
@@ -164,6 +166,10 @@ export const walkSummary = {
   recovered: {
     title: 'Walk recovered',
     detail: 'Wend closed before you saved it.',
+  },
+  signOut: {
+    title: 'Walk kept for you',
+    detail: 'You were signed out before you saved it.',
   },
   timeout: {
     title: 'This walk ended by itself',

@@ -15,7 +15,7 @@ import { StateLabel } from './StateLabel';
 const IDLE_FIGURES = { elapsedMs: 0, distanceM: 0, movingMs: 0 };
 
 /** `status` is missing while the recorder is idle. */
-export function RecorderFigures({
+export function RecorderMetrics({
   status,
 }: {
   status: TrackerStatus | undefined;

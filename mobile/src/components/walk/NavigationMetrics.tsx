@@ -16,7 +16,7 @@ interface Props {
   routeStatus: RouteStatus;
 }
 
-export function NavigationFigures({
+export function NavigationMetrics({
   speedKmh,
   distanceM,
   totalKm,

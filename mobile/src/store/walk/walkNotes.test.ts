@@ -1,16 +1,41 @@
+import { toGridCoordinate } from 'test/simulatedWalks';
 import { relaunchWalkApp, signInWalkApp } from 'test/walkApp';
-import { addWalkNote, beginWalkNote } from './noteThunks';
-import { discardWalk } from './walkCommands';
+import { addWalkNote, beginWalkNote, discardWalk } from './walkCommands';
 import { selectNoteTarget } from './walkSlice';
 
 async function timeOutDuringNote() {
   const app = await signInWalkApp({ autoRecord: true });
   await app.walk('0,0 200,0');
-  app.dispatch(beginWalkNote(null));
+  app.dispatch(beginWalkNote());
   app.services.clock.nowMs += 40 * 60_000;
   await app.stand([200, 0], 1);
   return { app, target: selectNoteTarget(app.store.getState())! };
 }
+
+describe('the position of a note', () => {
+  async function addNoteAfterSilence(silenceMs: number) {
+    const app = await signInWalkApp({ autoRecord: true });
+    await app.walk('0,0 200,0');
+    app.services.clock.nowMs += silenceMs;
+    await app.addNote('Heron');
+    return app.getWalk()!.notes[0];
+  }
+
+  it('is that of a recent fix', async () => {
+    const { lat, lon } = toGridCoordinate([195, 0]);
+    expect(await addNoteAfterSilence(1000)).toMatchObject({
+      lat: expect.closeTo(lat, 4),
+      lon: expect.closeTo(lon, 3),
+    });
+  });
+
+  it('is null after two minutes without a fix', async () => {
+    expect(await addNoteAfterSilence(120_000)).toMatchObject({
+      lat: null,
+      lon: null,
+    });
+  });
+});
 
 describe('a note that is open when an Auto walk times out', () => {
   it('is added to the walk that ended', async () => {
@@ -42,7 +67,7 @@ describe('a note that is open when an Auto walk times out', () => {
     ]);
   });
 
-  it('stays in memory when the database refuses the write', async () => {
+  it('stays in memory when the database rejects the write', async () => {
     const { app, target } = await timeOutDuringNote();
     const [database] = app.services.sqliteDriver.files.values();
     database.exec('PRAGMA query_only = true');

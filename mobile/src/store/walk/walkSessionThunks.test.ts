@@ -12,6 +12,7 @@ import {
   relaunchWalkApp,
   setAppState,
   signInWalkApp,
+  type WalkApp,
 } from 'test/walkApp';
 import { finishWalk, startWalk } from './walkCommands';
 import { selectActiveWalk, selectHasUnsavedWalk } from './walkSlice';
@@ -38,7 +39,7 @@ describe('Auto mode', () => {
     expect(app.getWalk()?.status.state).toBe('armed');
   });
 
-  it('T13: records on a locked phone without starting a service or an activity', async () => {
+  it('records on a locked phone without starting a service or an activity', async () => {
     const app = await signInWalkApp({ autoRecord: true });
     setAppState('background');
     jest.clearAllMocks();
@@ -52,7 +53,7 @@ describe('Auto mode', () => {
     expect(app.services.liveActivity.start).not.toHaveBeenCalled();
   });
 
-  it('T13: stays armed when the system relaunches the app in the background', async () => {
+  it('stays armed when the system relaunches the app in the background', async () => {
     const { services } = await signInWalkApp({ autoRecord: true });
     setAppState('background');
 
@@ -88,6 +89,58 @@ describe('Auto mode', () => {
   });
 });
 
+describe('in the background', () => {
+  /** Returns the walk's state at each later store update. */
+  function enterBackground({ store, getWalk }: WalkApp) {
+    setAppState('background');
+    const states: unknown[] = [];
+    let previousState = store.getState();
+    store.subscribe(() => {
+      // RTK Query delays its notifications, so one from the sign-in can arrive with no change.
+      if (store.getState() === previousState) return;
+      previousState = store.getState();
+      states.push(getWalk()?.status.state);
+    });
+    return states;
+  }
+
+  async function startInBackground() {
+    const app = await signInWalkApp();
+    await app.dispatch(startWalk(null));
+    await flushTasks();
+    return { app, states: enterBackground(app) };
+  }
+
+  it('an hour of fixes causes no store update', async () => {
+    const { app, states } = await startInBackground();
+    await app.walk('0,0 5000,0');
+    await app.runTick();
+    expect(states).toHaveLength(0);
+  });
+
+  it('Auto mode updates the store once for each change of state', async () => {
+    const app = await signInWalkApp({ autoRecord: true });
+    const states = enterBackground(app);
+
+    await app.walk('0,0 300,0');
+    await app.stand([300, 0], 300);
+    await app.walk('300,0 600,0');
+
+    expect(states).toEqual(['recording', 'paused', 'recording']);
+  });
+
+  it('the store catches up on return to the app', async () => {
+    const { app } = await startInBackground();
+    await app.walk('0,0 300,0');
+
+    setAppState('active');
+    app.dispatch(appForegrounded());
+    await flushTasks();
+
+    expectWithin(app.getWalk()!.status.distanceM, 290, 15);
+  });
+});
+
 describe('launch', () => {
   it('records a batch that arrives before the session has opened', async () => {
     const { services, dispatch } = await signInWalkApp();
@@ -117,7 +170,7 @@ describe('launch', () => {
   );
 });
 
-describe('T15: location updates stop', () => {
+describe('location updates stop', () => {
   it.each([
     ['a finish', '0,0 100,0', finishWalk()],
     ['disarming', '0,0 5,0', updatePreferences({ autoRecord: false })],
@@ -149,6 +202,11 @@ describe('a sign-out during a walk', () => {
     expect(app.getUnsavedWalks()).toMatchObject([
       { recording: { distanceKm: expect.closeTo(0.1) } },
     ]);
+  });
+
+  it('gives the sign-out as the cause', async () => {
+    const app = await signInWalkApp({}, await signOutDuringWalk());
+    expect(app.getUnsavedWalks()).toMatchObject([{ ending: 'signOut' }]);
   });
 
   it('shows nothing of it to another user', async () => {

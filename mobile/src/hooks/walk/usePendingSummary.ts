@@ -4,15 +4,18 @@ import { useEffect } from 'react';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { selectIsDialogOpen } from 'store/dialogs/dialogsSlice';
-import { selectUnseenWalkId, summaryOpened } from 'store/walk/walkSlice';
+import {
+  selectPendingSummaryWalkId,
+  summaryOpened,
+} from 'store/walk/walkSlice';
 
 /** Opens the summary of a recovered or timed-out walk, once the calling screen has focus and no dialog is open. */
-export function useUnseenSummary(): void {
+export function usePendingSummary(): void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const isDialogOpen = useAppSelector(selectIsDialogOpen);
-  const walkId = useAppSelector(selectUnseenWalkId);
+  const walkId = useAppSelector(selectPendingSummaryWalkId);
 
   useEffect(() => {
     if (walkId && isFocused && !isDialogOpen) {

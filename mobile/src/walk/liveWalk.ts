@@ -1,0 +1,60 @@
+import type { WalkDraft } from 'database/walk/draftRepository';
+import { createCourses, selectCourse, type Courses } from 'tracking/course';
+import type { MeasuredLine } from 'tracking/measuredLine';
+import { finishRecorder } from 'tracking/recorder';
+import {
+  appendToChunks,
+  createTraceChunks,
+  type SegmentChunk,
+} from 'tracking/traceChunks';
+import type { TracePoint } from 'tracking/traceStep';
+import type { Checkpoint, WalkEnding } from './checkpoint';
+import type { ReturnPathRequest } from './returnPath';
+
+export type WalkData = Omit<WalkDraft, 'checkpointJson'> & Checkpoint;
+
+/** A walk in memory, with what is derived from it. Only its session changes it. */
+export interface LiveWalk extends WalkData {
+  /** The active line, from `route`. */
+  courses: Courses | null;
+  traceChunks: SegmentChunk[];
+  /** Null unless a request is in flight. */
+  returnPathRequest: ReturnPathRequest | null;
+}
+
+export function createLiveWalk(data: WalkData): LiveWalk {
+  return {
+    ...data,
+    courses: data.route && createCourses(data.route),
+    traceChunks: createTraceChunks(data.points),
+    returnPathRequest: null,
+  };
+}
+
+/** The active line in the direction of travel, or null for a walk with no route. */
+export function getActiveLine({
+  courses,
+  tracker,
+}: LiveWalk): MeasuredLine | null {
+  const { isReversed } = tracker.guidance.progress;
+  return courses && selectCourse(courses, isReversed).line;
+}
+
+export function appendPoints(walk: LiveWalk, points: TracePoint[]): void {
+  if (points.length > 0) {
+    points.forEach((point) => walk.points.push(point));
+    walk.traceChunks = appendToChunks(walk.traceChunks, points);
+  }
+}
+
+export function endLiveWalk(
+  walk: LiveWalk,
+  ending: WalkEnding,
+  nowMs: number,
+): void {
+  const { recorder } = walk.tracker;
+  if (recorder.state !== 'finished') {
+    appendPoints(walk, finishRecorder(recorder, nowMs));
+  }
+  walk.ending = ending;
+}
