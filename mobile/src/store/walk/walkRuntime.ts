@@ -1,4 +1,5 @@
 import type { Services } from 'services/services';
+import type { LocationFix } from 'types/location';
 import { createTaskQueue, type EnqueueTask } from 'utils/taskQueue';
 import type { WalkSession } from 'walk/walkSession';
 import {
@@ -28,9 +29,12 @@ export function createWalkRuntime(services: Services): WalkRuntime {
     liveActivityDriver: createLiveActivityDriver(services),
     startFixDelivery: () => resolveDeliveryStart(),
   };
+  // Batches that waited become one, since the session evaluates its timeouts after each.
+  const pendingBatches: LocationFix[][] = [];
   services.locationProvider.onFixes(async (fixes) => {
+    pendingBatches.push(fixes);
     await deliveryStart;
-    await runtime.session?.receiveFixes(fixes);
+    await runtime.session?.receiveFixes(pendingBatches.splice(0).flat());
   });
   return runtime;
 }

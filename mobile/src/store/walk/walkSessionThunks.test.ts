@@ -1,4 +1,5 @@
 import { createAppStore } from 'store/createAppStore';
+import { requestSync } from 'store/library/syncThunks';
 import { appForegrounded } from 'store/lifecycle';
 import { updatePreferences } from 'store/preferences/preferencesThunks';
 import { launchApp, signOut } from 'store/session/sessionThunks';
@@ -91,7 +92,9 @@ describe('Auto mode', () => {
 
 describe('in the background', () => {
   /** Returns the walk's state at each later store update. */
-  function enterBackground({ store, getWalk }: WalkApp) {
+  async function enterBackground({ store, getWalk }: WalkApp) {
+    await store.dispatch(requestSync());
+    await flushTasks();
     setAppState('background');
     const states: unknown[] = [];
     let previousState = store.getState();
@@ -107,8 +110,7 @@ describe('in the background', () => {
   async function startInBackground() {
     const app = await signInWalkApp();
     await app.dispatch(startWalk(null));
-    await flushTasks();
-    return { app, states: enterBackground(app) };
+    return { app, states: await enterBackground(app) };
   }
 
   it('an hour of fixes causes no store update', async () => {
@@ -120,7 +122,7 @@ describe('in the background', () => {
 
   it('Auto mode updates the store once for each change of state', async () => {
     const app = await signInWalkApp({ autoRecord: true });
-    const states = enterBackground(app);
+    const states = await enterBackground(app);
 
     await app.walk('0,0 300,0');
     await app.stand([300, 0], 300);
