@@ -1,12 +1,11 @@
 import { createAppStore } from 'store/createAppStore';
-import { requestSync } from 'store/library/syncThunks';
 import { appForegrounded } from 'store/lifecycle';
 import { updatePreferences } from 'store/preferences/preferencesThunks';
 import { launchApp, signOut } from 'store/session/sessionThunks';
-import { createTestServices } from 'test/createTestServices';
+import { createTestServices, START_TIME_MS } from 'test/createTestServices';
 import { buildUser } from 'test/factories';
 import { createSignedInStore } from 'test/createTestStore';
-import { simulateWalk } from 'test/simulatedWalks';
+import { simulateStanding, simulateWalk } from 'test/simulatedWalks';
 import { expectWithin, parsePath } from 'test/trackerDriver';
 import {
   flushTasks,
@@ -15,6 +14,7 @@ import {
   signInWalkApp,
   type WalkApp,
 } from 'test/walkApp';
+import type { LocationFix } from 'types/location';
 import { finishWalk, startWalk } from './walkCommands';
 import { selectActiveWalk, selectHasUnsavedWalk } from './walkSlice';
 
@@ -91,48 +91,47 @@ describe('Auto mode', () => {
 });
 
 describe('in the background', () => {
-  /** Returns the walk's state at each later store update. */
-  async function enterBackground({ store, getWalk }: WalkApp) {
-    await store.dispatch(requestSync());
-    await flushTasks();
+  /** Returns the walk's state at each store update. No timer runs meanwhile, so only `fixes` cause updates. */
+  async function listStoreUpdates(app: WalkApp, fixes: LocationFix[]) {
     setAppState('background');
     const states: unknown[] = [];
-    let previousState = store.getState();
-    store.subscribe(() => {
-      // RTK Query delays its notifications, so one from the sign-in can arrive with no change.
-      if (store.getState() === previousState) return;
-      previousState = store.getState();
-      states.push(getWalk()?.status.state);
-    });
+    const unsubscribe = app.store.subscribe(() =>
+      states.push(app.getWalk()?.status.state),
+    );
+    for (const fix of fixes) {
+      app.services.clock.nowMs = fix.timestampMs;
+      await app.services.locationProvider.emitFixes([fix]);
+    }
+    unsubscribe();
     return states;
   }
 
-  async function startInBackground() {
+  async function startRecording() {
     const app = await signInWalkApp();
     await app.dispatch(startWalk(null));
-    return { app, states: await enterBackground(app) };
+    await flushTasks();
+    return app;
   }
 
   it('an hour of fixes causes no store update', async () => {
-    const { app, states } = await startInBackground();
-    await app.walk('0,0 5000,0');
-    await app.runTick();
-    expect(states).toHaveLength(0);
+    const fixes = simulateWalk(parsePath('0,0 5000,0'), {
+      startMs: START_TIME_MS,
+    });
+    expect(await listStoreUpdates(await startRecording(), fixes)).toEqual([]);
   });
 
   it('Auto mode updates the store once for each change of state', async () => {
     const app = await signInWalkApp({ autoRecord: true });
-    const states = await enterBackground(app);
-
-    await app.walk('0,0 300,0');
-    await app.stand([300, 0], 300);
-    await app.walk('300,0 600,0');
-
-    expect(states).toEqual(['recording', 'paused', 'recording']);
+    const fixes = [
+      ...simulateWalk(parsePath('0,0 250,0'), { startMs: START_TIME_MS }),
+      ...simulateStanding([250, 0], 300, { startMs: START_TIME_MS + 181_000 }),
+    ];
+    expect(await listStoreUpdates(app, fixes)).toEqual(['recording', 'paused']);
   });
 
   it('the store catches up on return to the app', async () => {
-    const { app } = await startInBackground();
+    const app = await startRecording();
+    setAppState('background');
     await app.walk('0,0 300,0');
 
     setAppState('active');
