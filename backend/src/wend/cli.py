@@ -42,10 +42,12 @@ def write_openapi(check: bool) -> None:
 @cli.command("advance-cursors")
 def advance_cursors() -> None:
     """After a restore from backup, move sync cursors past those that phones hold."""
+    from wend.core.database import db
     from wend.users.service import advance_change_counters
 
     with _load_database_app().app_context():
         advance_change_counters()
+        db.session.commit()
 
 
 cli.add_command(regions_group, "regions")

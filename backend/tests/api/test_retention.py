@@ -28,7 +28,7 @@ def test_expired_credentials_are_deleted(app, guest, walker, subscriber, clock):
 
     run_task(app, delete_expired_credentials)
 
-    assert count_rows(app) == {"users": 1}
+    assert count_rows(app) == {"users": 1, "deleted_accounts": 1}
 
 
 def test_credentials_in_use_are_kept(app, guest, walker, clock):
@@ -65,6 +65,69 @@ def test_uploaded_route_is_deleted_after_its_favourite(app, walker):
     run_task(app, delete_unused_routes)
 
     assert list_route_ids(app) == {kept["route"]["id"]}
+
+
+def list_route_contents(app):
+    with app.app_context():
+        query = select(RouteRow.signature, RouteRow.geometry, RouteRow.document)
+        return [tuple(row) for row in db.session.execute(query)]
+
+
+def test_unsaved_route_is_kept_whole_for_thirty_days(app, walker, clock):
+    (route,) = generate_routes(walker, 1)
+    clock.advance(days=29)
+
+    run_task(app, delete_unused_routes)
+
+    assert list_route_ids(app) == {route["id"]}
+
+
+def test_unsaved_route_keeps_only_its_signature_after_thirty_days(app, walker, clock):
+    (route,) = generate_routes(walker, 1)
+    clock.advance(days=30)
+
+    run_task(app, delete_unused_routes)
+
+    assert list_route_contents(app) == [(route["signature"], b"", "")]
+
+
+def test_route_of_a_deleted_favourite_keeps_only_its_signature(app, walker, clock):
+    (route,) = generate_routes(walker, 1)
+    walker.delete_item("favourites", walker.put_favourite(create_favourite(route=route)).json)
+    clock.advance(days=30)
+
+    run_task(app, delete_unused_routes)
+
+    assert list_route_contents(app) == [(route["signature"], b"", "")]
+
+
+def test_route_of_a_favourite_has_no_age_limit(app, walker, clock):
+    (route,) = generate_routes(walker, 1)
+    walker.put_favourite(create_favourite(route=route))
+    clock.advance(days=60)
+    walker.sign_in_again()
+
+    run_task(app, delete_unused_routes)
+
+    assert walker.list_items("favourites")[0]["route"] == route
+
+
+def test_erased_route_can_still_be_saved_as_a_favourite(app, walker, clock):
+    (route,) = generate_routes(walker, 1)
+    clock.advance(days=30)
+    walker.sign_in_again()
+    run_task(app, delete_unused_routes)
+
+    assert walker.put_favourite(create_favourite(route=route)).json["route"] == route
+
+
+def test_generation_avoids_the_signature_of_an_erased_route(app, walker, clock):
+    (erased_route,) = generate_routes(walker, 1)
+    clock.advance(days=30)
+    walker.sign_in_again()
+    run_task(app, delete_unused_routes)
+
+    assert generate_routes(walker, 1)[0]["signature"] != erased_route["signature"]
 
 
 def test_every_task_has_a_periodic_run(app):

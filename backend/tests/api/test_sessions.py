@@ -87,3 +87,13 @@ def test_sign_out_keeps_other_devices_signed_in(guest, walker):
     sign_out(walker)
 
     assert other_device.get("/me").status_code == 200
+
+
+def test_sign_in_beyond_the_session_limit_ends_the_oldest_session(guest, clock, monkeypatch):
+    monkeypatch.setattr("wend.auth.sessions.MAX_SESSION_COUNT", 2)
+    devices = []
+    for _ in range(3):
+        devices.append(guest.sign_in("walker@example.com"))
+        clock.advance(seconds=1)
+
+    assert [device.get("/me").status_code for device in devices] == [401, 200, 200]

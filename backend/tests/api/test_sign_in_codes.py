@@ -143,6 +143,13 @@ def test_code_works_once_under_concurrent_requests(guest):
     assert sorted(response.status_code for response in responses) == [200, 400, 400, 400, 400]
 
 
+def test_retry_after_a_lost_response_is_told_to_request_a_new_code(guest):
+    code = guest.request_code(EMAIL)
+    guest.verify_code(EMAIL, code)
+
+    assert get_error(guest.verify_code(EMAIL, code)) == (400, "code_expired")
+
+
 def test_new_code_works_after_the_attempts_are_used_up(guest):
     wrong_code = create_wrong_code(guest.request_code(EMAIL))
     for _ in range(5):

@@ -170,6 +170,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    findDeletedAccounts: build.mutation<
+      FindDeletedAccountsApiResponse,
+      FindDeletedAccountsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/deleted-accounts`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -251,6 +261,9 @@ export type DeleteRecordingApiArg = {
   id: string;
   updatedAt?: string | null;
 };
+export type FindDeletedAccountsApiResponse =
+  /** status 200 Successful response */ DeletedAccounts;
+export type FindDeletedAccountsApiArg = DeletedAccountsRequest;
 export type Tier = 'free' | 'subscriber';
 export type SubscriptionStatus = 'none' | 'active' | 'past_due' | 'canceled';
 export type SubscriptionPeriod = 'monthly' | 'annual';
@@ -272,6 +285,7 @@ export type ErrorCode =
   | 'code_expired'
   | 'too_many_attempts'
   | 'rate_limited'
+  | 'quota_exceeded'
   | 'email_unavailable'
   | 'native_token_invalid'
   | 'provider_unavailable'
@@ -750,6 +764,12 @@ export type RecordingInput = {
   /** Required on the first upload, and ignored afterwards. */
   points?: RecordingPointInput[] | null;
 };
+export type DeletedAccounts = {
+  deletedUserIds: string[];
+};
+export type DeletedAccountsRequest = {
+  userIds: string[];
+};
 export const {
   useGetMeQuery,
   useDeleteMeMutation,
@@ -773,4 +793,5 @@ export const {
   useGetRecordingQuery,
   usePutRecordingMutation,
   useDeleteRecordingMutation,
+  useFindDeletedAccountsMutation,
 } = injectedRtkApi;

@@ -3,9 +3,10 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from wend.account.schemas import User
+from wend.auth.account_ids import mark_account_deleted
 from wend.auth.models import SignInCodeRow
 from wend.auth.native import schedule_apple_revocations
-from wend.auth.sessions import list_session_ids, mark_account_deleted
+from wend.auth.sessions import list_session_ids
 from wend.auth.tasks import revoke_apple_tokens
 from wend.core.database import db
 from wend.core.events import Event, emit_event

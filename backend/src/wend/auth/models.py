@@ -9,13 +9,21 @@ from wend.users.models import UserId
 
 
 class SignInCodeRow(Base):
-    """The latest code sent to an address."""
+    """The latest code that one client requested for an address.
+
+    Attributes:
+        client_hash: The keyed hash of the requester's network address.
+        attempt_count: The attempts of all clients.
+        requester_attempt_count: The requester's share of `attempt_count`.
+    """
 
     __tablename__ = "sign_in_codes"
 
     email: Mapped[str] = mapped_column(primary_key=True)
+    client_hash: Mapped[str] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
+    requester_attempt_count: Mapped[int]
     expires_at: Mapped[datetime]
 
 
@@ -31,7 +39,7 @@ class SessionRow(Base):
 
 
 class DeletedAccountRow(Base):
-    """Lets a device learn that its account was deleted, for as long as its token could last.
+    """Lets a device learn that its account was deleted, however long it has been offline.
 
     The app erases its walks on that answer. A user row that is merely missing, as after a restore
     from backup, must therefore not produce it.
@@ -40,7 +48,6 @@ class DeletedAccountRow(Base):
     __tablename__ = "deleted_accounts"
 
     user_id_hash: Mapped[str] = mapped_column(primary_key=True)
-    expires_at: Mapped[datetime]
 
 
 class NativeIdentityRow(Base):

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
+from wend.auth.account_ids import derive_user_id
 from wend.auth.email_addresses import normalize_email
 from wend.auth.models import AppleRevocationRow, NativeIdentityRow
 from wend.auth.schemas import NativeSignInRequest, SessionTokens
@@ -66,7 +67,7 @@ def _find_or_create_identity(
     if row := db.session.get(NativeIdentityRow, key):
         begin_user_write(row.user_id)
         return row
-    user_id = _resolve_user(identity)
+    user_id = _resolve_user(provider, identity)
     row = NativeIdentityRow(provider=provider, subject=identity.subject, user_id=user_id)
     db.session.add(row)
     try:
@@ -78,10 +79,10 @@ def _find_or_create_identity(
     return row
 
 
-def _resolve_user(identity: VerifiedIdentity) -> UUID:
+def _resolve_user(provider: NativeProvider, identity: VerifiedIdentity) -> UUID:
     if identity.email is None:
         raise RequestError(ErrorCode.NATIVE_TOKEN_INVALID, "idToken has no email claim.")
     email = normalize_email(identity.email)
     if identity.is_email_verified:
-        return find_or_create_user(email)
-    return create_unverified_user(email)
+        return find_or_create_user(email, derive_user_id(email))
+    return create_unverified_user(email, derive_user_id(provider, identity.subject))

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -33,3 +34,13 @@ class RefreshRequest(Schema):
 class SessionTokens(Schema):
     access_token: str
     refresh_token: str
+
+
+class DeletedAccountsRequest(Schema):
+    user_ids: Annotated[list[UUID], Field(max_length=50)]
+
+
+class DeletedAccounts(Schema):
+    """An account that a restore from backup has lost is not listed."""
+
+    deleted_user_ids: list[UUID]

@@ -5,8 +5,8 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, delete, select, update
 
-from wend.auth.hashing import compute_keyed_hash
-from wend.auth.models import DeletedAccountRow, SessionRow
+from wend.auth.account_ids import is_account_deleted
+from wend.auth.models import SessionRow
 from wend.auth.schemas import SessionTokens
 from wend.auth.tokens import (
     REFRESH_TOKEN_LIFETIME,
@@ -19,12 +19,24 @@ from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.services.container import get_current_time
 
+MAX_SESSION_COUNT = 100
+
 _SELECT_USER_ID = select(SessionRow.user_id).filter_by(id=bindparam("session_id"))
 _SELECT_SESSION_IDS = select(SessionRow.id).filter_by(user_id=bindparam("user_id"))
 
 
 def start_session(user_id: UUID) -> SessionTokens:
-    """Add a session to the current transaction, and return its first tokens."""
+    """Add a session to the current transaction, and return its first tokens.
+
+    Beyond `MAX_SESSION_COUNT`, the user's least recently refreshed session ends.
+    """
+    excess_ids = (
+        select(SessionRow.id)
+        .filter_by(user_id=user_id)
+        .order_by(SessionRow.expires_at.desc())
+        .offset(MAX_SESSION_COUNT - 1)
+    )
+    db.session.execute(delete(SessionRow).where(SessionRow.id.in_(excess_ids)))
     expires_at = get_current_time() + REFRESH_TOKEN_LIFETIME
     session = SessionRow(id=uuid4(), user_id=user_id, generation=0, expires_at=expires_at)
     db.session.add(session)
@@ -63,22 +75,12 @@ def refresh_session(refresh_token: str) -> SessionTokens:
         .returning(SessionRow)
     )
     if session is None:
-        if db.session.get(DeletedAccountRow, compute_keyed_hash(str(claims.user_id))):
+        if is_account_deleted(claims.user_id):
             raise RequestError(ErrorCode.ACCOUNT_DELETED, "The account has been deleted.")
         end_session(refresh_token)
         raise RequestError(ErrorCode.UNAUTHORIZED, "The session of refreshToken has ended.")
     db.session.commit()
     return create_session_tokens(session)
-
-
-def mark_account_deleted(user_id: UUID) -> None:
-    """Make the user's refresh tokens report the deletion, in this transaction."""
-    db.session.add(
-        DeletedAccountRow(
-            user_id_hash=compute_keyed_hash(str(user_id)),
-            expires_at=get_current_time() + REFRESH_TOKEN_LIFETIME,
-        )
-    )
 
 
 def end_session(refresh_token: str) -> None:

@@ -17,6 +17,7 @@ class ErrorCode(StrEnum):
     CODE_EXPIRED = "code_expired"
     TOO_MANY_ATTEMPTS = "too_many_attempts"
     RATE_LIMITED = "rate_limited"
+    QUOTA_EXCEEDED = "quota_exceeded"
     EMAIL_UNAVAILABLE = "email_unavailable"
     NATIVE_TOKEN_INVALID = "native_token_invalid"
     PROVIDER_UNAVAILABLE = "provider_unavailable"
@@ -51,6 +52,7 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.CODE_EXPIRED: 400,
     ErrorCode.TOO_MANY_ATTEMPTS: 429,
     ErrorCode.RATE_LIMITED: 429,
+    ErrorCode.QUOTA_EXCEEDED: 403,
     ErrorCode.EMAIL_UNAVAILABLE: 503,
     ErrorCode.NATIVE_TOKEN_INVALID: 400,
     ErrorCode.PROVIDER_UNAVAILABLE: 503,

@@ -8,12 +8,18 @@ from flask_limiter.util import get_remote_address
 
 from wend.core.redis_options import REDIS_OPTIONS
 
-# Counts only the codes that were sent, so that a mail outage locks nobody out.
-CODES_PER_EMAIL = "5 per 15 minutes; 20 per day"
+# A requester is one client asking for one address. Only these two limits reject by address, so
+# other clients cannot lock its owner out.
+CODES_PER_REQUESTER = "5 per 15 minutes"
 # Bounds the concurrent requests that pass the limit above before any of them is counted.
-CODE_REQUESTS_PER_EMAIL = "10 per minute"
+CODE_REQUESTS_PER_REQUESTER = "10 per minute"
+# These bound the guesses at an address. Over them, the e-mail holds a link instead of a code.
+DAILY_CODES_PER_REQUESTER = "10 per day"
+DAILY_CODES_PER_EMAIL = "30 per day"
+LINKS_PER_EMAIL = "1 per 5 minutes"
 CODES_PER_CLIENT = "20 per minute; 100 per hour"
 SIGN_INS_PER_CLIENT = "30 per minute; 300 per hour"
+SESSION_REQUESTS_PER_CLIENT = "600 per minute"
 ROUTES_PER_USER = "300 per minute"
 
 IPV6_CLIENT_PREFIX_LENGTH = 64

@@ -1,10 +1,18 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Index
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wend.core.database import Base
+from wend.services.container import get_current_time
 from wend.users.models import UserId
+
+
+def _compute_size_bytes(context: DefaultExecutionContext) -> int:
+    values = context.get_current_parameters()  # type: ignore[no-untyped-call]
+    return len(values["geometry"]) + len(values["document"].encode())
 
 
 class RouteRow(Base):
@@ -14,10 +22,16 @@ class RouteRow(Base):
         change_number: Orders the user's generated routes. None for a route that the app uploaded.
         geometry: Little-endian float64 (lat, lon) pairs, which generation reads without parsing.
         document: The route's other fields, as JSON.
+        size_bytes: The size of `geometry` and `document`. It is 0 once `delete_unused_routes` has
+            erased them and left only the signature.
     """
 
     __tablename__ = "routes"
-    __table_args__ = (Index(None, "user_id", "change_number", "signature"),)
+    __table_args__ = (
+        Index(None, "user_id", "change_number", "signature"),
+        # SQLite would read past a row's geometry to reach these columns.
+        Index(None, "user_id", "id", "size_bytes", "stored_at"),
+    )
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -25,3 +39,5 @@ class RouteRow(Base):
     signature: Mapped[str]
     geometry: Mapped[bytes]
     document: Mapped[str]
+    size_bytes: Mapped[int] = mapped_column(default=_compute_size_bytes)
+    stored_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -24,7 +24,11 @@ _SELECT_HISTORY = (
 )
 _SELECT_SIGNATURES = _SELECT_HISTORY.with_only_columns(RouteRow.signature).limit(HISTORY_LENGTH)
 _SELECT_HAS_SIGNATURE = select(bindparam("signature").in_(_SELECT_SIGNATURES))
-_SELECT_GEOMETRIES = _SELECT_HISTORY.with_only_columns(RouteRow.geometry).limit(AVOIDED_ROUTE_COUNT)
+_SELECT_GEOMETRIES = (
+    _SELECT_HISTORY.with_only_columns(RouteRow.geometry)
+    .where(RouteRow.size_bytes > 0)
+    .limit(AVOIDED_ROUTE_COUNT)
+)
 
 
 def create_route_row(user_id: UUID, route: Route) -> RouteRow:

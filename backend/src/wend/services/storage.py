@@ -10,11 +10,18 @@ from botocore.exceptions import BotoCoreError, ClientError
 from pydantic import BaseModel, Field, SecretStr
 
 # An attempt fails inside the app's 10 s timeout. The app and the tasks do the retrying.
-_CLIENT_CONFIG = Config(connect_timeout=2, read_timeout=5, retries={"total_max_attempts": 1})
+_CLIENT_CONFIG = Config(
+    connect_timeout=2,
+    read_timeout=5,
+    retries={"total_max_attempts": 1},
+    # By default, boto3 sends `aws-chunked` checksums, which some S3-compatible stores reject.
+    request_checksum_calculation="when_required",
+    response_checksum_validation="when_required",
+)
 
 
 class StorageError(Exception):
-    """The storage service was unreachable or refused the operation."""
+    """The storage service was unreachable or rejected the operation."""
 
 
 class MissingFileError(StorageError):
@@ -27,6 +34,8 @@ class FileStorage(Protocol):
     def write_file(self, key: str, content: bytes) -> None: ...
 
     def read_file(self, key: str) -> bytes: ...
+
+    def list_keys(self, key_prefix: str) -> Iterator[str]: ...
 
     def delete_files(self, key_prefix: str) -> None:
         """Delete every file whose key starts with `key_prefix`; there may be none."""
@@ -63,12 +72,16 @@ class S3FileStorage:
             except self._client.exceptions.NoSuchKey as error:
                 raise MissingFileError(f"there is no file {key}") from error
 
-    def delete_files(self, key_prefix: str) -> None:
-        with _translate_errors("delete"):
+    def list_keys(self, key_prefix: str) -> Iterator[str]:
+        with _translate_errors("list"):
             paginator = self._client.get_paginator("list_objects_v2")
             for page in paginator.paginate(Bucket=self._bucket, Prefix=key_prefix):
-                for item in page.get("Contents", []):
-                    self._client.delete_object(Bucket=self._bucket, Key=item["Key"])
+                yield from (item["Key"] for item in page.get("Contents", []))
+
+    def delete_files(self, key_prefix: str) -> None:
+        with _translate_errors("delete"):
+            for key in self.list_keys(key_prefix):
+                self._client.delete_object(Bucket=self._bucket, Key=key)
 
 
 @contextmanager

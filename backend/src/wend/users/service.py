@@ -1,5 +1,5 @@
 import time
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import bindparam, select, update
 
@@ -17,15 +17,16 @@ _INCREMENT_COUNTER = (
 )
 
 
-def find_or_create_user(verified_email: str) -> UUID:
+def find_or_create_user(verified_email: str, new_user_id: UUID) -> UUID:
     """Return the id of the address's account, whose row stays locked until the transaction ends."""
     return db.session.scalars(
         create_insert(UserRow)
         .values(
-            id=uuid4(),
+            id=new_user_id,
             email=verified_email,
             verified_email=verified_email,
             created_at=get_current_time(),
+            **_create_epoch_values(),
         )
         .on_conflict_do_update(
             index_elements=["verified_email"], set_={"verified_email": verified_email}
@@ -34,12 +35,14 @@ def find_or_create_user(verified_email: str) -> UUID:
     ).one()
 
 
-def create_unverified_user(email: str) -> UUID:
+def create_unverified_user(email: str, user_id: UUID) -> UUID:
     """Create an account that shows `email`, but that no sign-in can reach through it."""
-    user = UserRow(id=uuid4(), email=email, created_at=get_current_time())
-    db.session.add(user)
-    db.session.flush()
-    return user.id
+    db.session.execute(
+        create_insert(UserRow)
+        .values(id=user_id, email=email, created_at=get_current_time(), **_create_epoch_values())
+        .on_conflict_do_nothing()
+    )
+    return user_id
 
 
 def get_user_row(user_id: UUID) -> UserRow:
@@ -62,11 +65,15 @@ def begin_user_write(user_id: UUID) -> int:
 
 
 def advance_change_counters() -> None:
-    """Start a new sync epoch, with every counter past any value that it can have reached."""
+    """Start a new sync epoch for every account, in this transaction."""
+    db.session.execute(update(UserRow).values(_create_epoch_values()))
+
+
+def _create_epoch_values() -> dict[str, int]:
+    """Return an unused epoch, and a counter past any value that an earlier epoch has reached."""
     # No account makes a thousand writes a second.
     now_ms = time.time_ns() // 1_000_000
-    db.session.execute(update(UserRow).values(change_counter=now_ms, sync_epoch=now_ms))
-    db.session.commit()
+    return {"change_counter": now_ms, "sync_epoch": now_ms}
 
 
 def _create_deleted_error() -> RequestError:

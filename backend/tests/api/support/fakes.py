@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from wend.services.storage import StorageError
+from wend.services.storage import MissingFileError, StorageError
 
 
 class FakeClock:
@@ -29,7 +29,13 @@ class MemoryFileStorage:
 
     def read_file(self, key):
         self._raise_if_failing()
+        if key not in self.files:
+            raise MissingFileError(key)
         return self.files[key]
+
+    def list_keys(self, key_prefix):
+        self._raise_if_failing()
+        return [key for key in self.files if key.startswith(key_prefix)]
 
     def delete_files(self, key_prefix):
         self._raise_if_failing()

@@ -1,0 +1,55 @@
+from uuid import uuid4
+
+from sqlalchemy import delete
+
+from tests.api.support.helpers import run_task
+from wend.core.database import db
+from wend.retention.tasks import delete_expired_credentials
+from wend.users.models import UserRow
+
+
+def find_deleted_ids(guest, *user_ids):
+    return guest.post("/auth/deleted-accounts", {"userIds": user_ids}).json["deletedUserIds"]
+
+
+def remove_accounts_without_deletion(app):
+    with app.app_context():
+        db.session.execute(delete(UserRow))
+        db.session.commit()
+
+
+def test_only_deleted_accounts_are_reported(guest, walker, subscriber):
+    deleted_id, active_id = (client.get("/me").json["id"] for client in (walker, subscriber))
+    walker.delete("/me")
+
+    assert find_deleted_ids(guest, deleted_id, active_id, str(uuid4())) == [deleted_id]
+
+
+def test_deletion_is_reported_years_later(app, guest, walker, clock):
+    user_id = walker.get("/me").json["id"]
+    walker.delete("/me")
+    clock.advance(days=1_000)
+    run_task(app, delete_expired_credentials)
+
+    assert find_deleted_ids(guest, user_id) == [user_id]
+
+
+def test_address_of_a_deleted_account_gets_a_new_user_id(guest, walker):
+    user_id = walker.get("/me").json["id"]
+    walker.delete("/me")
+
+    assert guest.sign_in("walker@example.com").get("/me").json["id"] != user_id
+
+
+def test_address_of_a_lost_account_gets_its_user_id_again(app, guest, walker):
+    user_id = walker.get("/me").json["id"]
+    remove_accounts_without_deletion(app)
+
+    assert guest.sign_in("walker@example.com").get("/me").json["id"] == user_id
+
+
+def test_lost_account_returns_with_a_new_epoch(app, guest, walker):
+    epoch = walker.get("/recordings").json["epoch"]
+    remove_accounts_without_deletion(app)
+
+    assert guest.sign_in("walker@example.com").get("/recordings").json["epoch"] != epoch
