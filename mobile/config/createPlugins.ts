@@ -14,7 +14,7 @@ const PLUGINS: Plugins = [
   '@rnmapbox/maps',
   'expo-apple-authentication',
   [
-    // Only the audio session is used, for spoken directions.
+    // Only the iOS audio session is used, for spoken directions.
     'expo-audio',
     {
       microphonePermission: false,
@@ -29,7 +29,7 @@ const PLUGINS: Plugins = [
       locationAlwaysAndWhenInUsePermission: permissions.locationAlways,
       locationAlwaysPermission: false,
       // Never shown. The module links CMMotionActivityManager, and App Store
-      // Connect refuses such a binary without this string (ITMS-90683).
+      // Connect rejects such a binary without this string (ITMS-90683).
       motionUsagePermission: permissions.motion,
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
@@ -71,21 +71,26 @@ const PLUGINS: Plugins = [
 const FIREBASE_PLUGINS: Plugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    {
-      ios: {
-        useFrameworks: 'static',
-        forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
-      },
-    },
-  ],
 ];
+
+const FIREBASE_IOS_PROPERTIES = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
 
 /**
  * Two installed libraries have no entry. The plugin of expo-live-activity generates a
  * second widget target, and that of Google sign-in serves iOS, where Apple signs in.
  */
 export function createPlugins(hasFirebase: boolean): Plugins {
-  return hasFirebase ? [...PLUGINS, ...FIREBASE_PLUGINS] : PLUGINS;
+  const iosProperties = {
+    // An app built with the iOS 27 SDK stops at launch without a scene manifest.
+    enableSceneSupport: true,
+    ...(hasFirebase && FIREBASE_IOS_PROPERTIES),
+  };
+  return [
+    ...PLUGINS,
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
+    ['expo-build-properties', { ios: iosProperties }],
+  ];
 }

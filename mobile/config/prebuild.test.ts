@@ -113,6 +113,23 @@ describe('iOS', () => {
     ]);
   });
 
+  it('declares the scene delegate that the iOS 27 SDK requires', () => {
+    const { UISceneConfigurations } = readPlist(
+      'ios/Wend/Info.plist',
+    ).UIApplicationSceneManifest;
+
+    expect(
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }]);
+  });
+
+  it('leaves the start of React Native to the scene delegate', () => {
+    const appDelegate = project.readFile('ios/Wend/AppDelegate.swift');
+
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
   it('supports live activities', () => {
     expect(readPlist('ios/Wend/Info.plist').NSSupportsLiveActivities).toBe(
       true,
@@ -167,7 +184,9 @@ describe('iOS', () => {
   it.each([
     '@bacons/apple-targets',
     'expo-apple-authentication',
+    'expo-audio',
     'expo-live-activity',
+    'expo-speech',
   ])('links %s', (name) => {
     expect(iosPackages).toContain(name);
   });
@@ -184,11 +203,14 @@ describe('Android', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
-      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
     ]);
+  });
+
+  it('does not link expo-speech, whose engine ends with the activity', () => {
+    expect(androidPackages).not.toContain('expo-speech');
   });
 
   it('declares the widget provider', () => {
@@ -210,6 +232,7 @@ describe('Android', () => {
   });
 
   it.each([
+    '@mhpdev/react-native-speech',
     '@react-native-google-signin/google-signin',
     'expo-notifications',
     'react-native-android-widget',

@@ -23,6 +23,12 @@ it('starts Firebase on iOS', () => {
   );
 });
 
+it('keeps the scene life cycle on iOS', () => {
+  expect(project.readFile('ios/Wend/AppDelegate.swift')).toContain(
+    'ExpoReactNativeFactoryProvider',
+  );
+});
+
 it('takes Firebase from CocoaPods, which can link it statically', () => {
   expect(project.readFile('ios/Podfile')).toContain(
     '$RNFirebaseDisableSPM = true',

@@ -11,6 +11,8 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // The plugin of expo-audio, which only iOS links.
+  'android.permission.MODIFY_AUDIO_SETTINGS',
   // expo-secure-store.
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',

@@ -9,11 +9,11 @@ import { createSimulatedWalker, type SimulatedWalker } from './simulatedWalker';
 const FIX_INTERVAL_MS = 1000;
 
 const PERMISSIONS = {
-  undetermined: { access: 'undetermined', isPrecise: false, canAskAgain: true },
-  denied: { access: 'denied', isPrecise: false, canAskAgain: false },
-  approximate: { access: 'whileUsing', isPrecise: false, canAskAgain: true },
-  whileUsing: { access: 'whileUsing', isPrecise: true, canAskAgain: true },
-  always: { access: 'always', isPrecise: true, canAskAgain: true },
+  undetermined: { access: 'undetermined', isPrecise: false },
+  denied: { access: 'denied', isPrecise: false },
+  approximate: { access: 'whileUsing', isPrecise: false },
+  whileUsing: { access: 'whileUsing', isPrecise: true },
+  always: { access: 'always', isPrecise: true },
 } satisfies Record<string, LocationPermission>;
 
 const SIGNAL_ACCURACIES_M = { good: 5, weak: 120, none: null };

@@ -9,7 +9,6 @@ import { deviceLocationProvider } from './location/deviceLocationProvider';
 import { noVendorPush } from './push/noVendorPush';
 import type { Services } from './services';
 import { deviceSharing } from './sharing/deviceSharing';
-import { deviceSpeech } from './speech/deviceSpeech';
 import { deviceSecureStorage } from './storage/deviceSecureStorage';
 
 /** The entry point adds the crash reporter, which must start before everything else. */
@@ -27,7 +26,6 @@ export function createDeviceServices(
     push: noVendorPush,
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
-    speech: deviceSpeech,
     systemAppearance: deviceAppearance,
   };
 }

@@ -4,6 +4,7 @@ import { createAndroidHomeWidget } from './homeWidget/androidHomeWidget';
 import { createAndroidLiveActivity } from './liveActivity/androidLiveActivity';
 import { createGoogleSignIn } from './nativeSignIn/googleSignIn';
 import type { SharedServices } from './services';
+import { createAndroidSpeech } from './speech/androidSpeech';
 
 export function createPlatformServices(
   sharedServices: SharedServices,
@@ -13,5 +14,6 @@ export function createPlatformServices(
     homeWidget: createAndroidHomeWidget(sharedServices.settingsStorage),
     liveActivity: createAndroidLiveActivity(),
     nativeSignIn: createGoogleSignIn(settings.googleWebClientId),
+    speech: createAndroidSpeech(),
   };
 }

@@ -3,7 +3,7 @@ import type { Services, SharedServices } from './services';
 
 export type PlatformServices = Pick<
   Services,
-  'homeWidget' | 'liveActivity' | 'nativeSignIn'
+  'homeWidget' | 'liveActivity' | 'nativeSignIn' | 'speech'
 >;
 
 /** Each platform has its own file, since a build links only that platform's libraries. */

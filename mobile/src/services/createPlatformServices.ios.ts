@@ -3,6 +3,7 @@ import { iosHomeWidget } from './homeWidget/iosHomeWidget';
 import { createIosLiveActivity } from './liveActivity/iosLiveActivity';
 import { createAppleSignIn } from './nativeSignIn/appleSignIn';
 import type { SharedServices } from './services';
+import { iosSpeech } from './speech/iosSpeech';
 
 export function createPlatformServices(
   sharedServices: SharedServices,
@@ -11,5 +12,6 @@ export function createPlatformServices(
     homeWidget: iosHomeWidget,
     liveActivity: createIosLiveActivity(sharedServices.settingsStorage),
     nativeSignIn: createAppleSignIn(sharedServices),
+    speech: iosSpeech,
   };
 }

@@ -16,7 +16,7 @@ export function createFakeLocationProvider(): FakeLocationProvider {
   // One slot, so that a relaunched app replaces the listener of the previous one.
   let fixListener: FixListener | null = null;
   const provider: FakeLocationProvider = {
-    permission: { access: 'always', isPrecise: true, canAskAgain: true },
+    permission: { access: 'always', isPrecise: true },
     updateOptions: null,
     emitFixes: async (fixes) => fixListener?.(fixes),
     getPermission: jest.fn(async () => provider.permission),

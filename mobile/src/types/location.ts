@@ -8,7 +8,7 @@ export interface LocationFix extends Coordinate {
 }
 
 export interface LocationPermission {
+  /** `undetermined` can be prompted for; `denied` can change only in system settings. */
   access: 'undetermined' | 'denied' | 'whileUsing' | 'always';
   isPrecise: boolean;
-  canAskAgain: boolean;
 }

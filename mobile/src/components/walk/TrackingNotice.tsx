@@ -10,12 +10,13 @@ import {
   selectHasUpdatesFailed,
   selectWriteFailure,
 } from 'store/walk/walkSlice';
+import { BackgroundLocationDialog } from './BackgroundLocationDialog';
 
 /** The most serious condition that keeps a walk from being recorded in full. */
 export function TrackingNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { locationProvider } = useServices();
-  const { canTrack, issue, resolveIssue } = useTrackingPermission();
+  const { canTrack, issue, resolveIssue, disclosure } = useTrackingPermission();
   const signal = useAppSelector(
     (state) => selectActiveWalk(state)?.status.signal,
   );
@@ -23,16 +24,19 @@ export function TrackingNotice(): ReactElement | null {
   const hasUpdatesFailed = useAppSelector(selectHasUpdatesFailed);
 
   const permissionNotice = issue && (
-    <Notice
-      tone={issue === 'denied' ? 'error' : 'caution'}
-      icon={canTrack ? 'lock-closed' : 'location'}
-      title={t(`walkNotices.${issue}.title`)}
-      detail={t(`walkNotices.${issue}.detail`)}
-      action={{
-        label: t(`walkNotices.${issue}.action`),
-        onPress: resolveIssue,
-      }}
-    />
+    <>
+      <Notice
+        tone={issue === 'denied' ? 'error' : 'caution'}
+        icon={canTrack ? 'lock-closed' : 'location'}
+        title={t(`walkNotices.${issue}.title`)}
+        detail={t(`walkNotices.${issue}.detail`)}
+        action={{
+          label: t(`walkNotices.${issue}.action`),
+          onPress: resolveIssue,
+        }}
+      />
+      <BackgroundLocationDialog disclosure={disclosure} />
+    </>
   );
 
   if (!canTrack || !signal) return permissionNotice;

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { LIGHT_PALETTE } from 'theme/palettes';
 import type { LocationFix, LocationPermission } from 'types/location';
@@ -37,22 +37,37 @@ TaskManager.defineTask<{ locations: Location.LocationObject[] }>(
 );
 
 async function getPermission(): Promise<LocationPermission> {
-  const { status, granted, canAskAgain, ios, android } =
+  const { granted, canAskAgain, ios, android } =
     await Location.getForegroundPermissionsAsync();
   if (!granted) {
-    const isUndetermined = status === Location.PermissionStatus.UNDETERMINED;
+    // After "Only this time" expires, Android reports `denied` and can prompt again.
     return {
-      access: isUndetermined ? 'undetermined' : 'denied',
+      access: canAskAgain ? 'undetermined' : 'denied',
       isPrecise: false,
-      canAskAgain,
     };
   }
   const background = await Location.getBackgroundPermissionsAsync();
   return {
     access: background.granted ? 'always' : 'whileUsing',
     isPrecise: ios?.accuracy === 'full' || android?.accuracy === 'fine',
-    canAskAgain: background.canAskAgain,
   };
+}
+
+/**
+ * iOS shows its "Always" prompt once per install and never after "Allow Once", yet
+ * expo-location reports `canAskAgain` until the first request of each launch.
+ * A prompt is therefore detected by the app state change that it causes.
+ */
+async function requestBackgroundAccess(): Promise<void> {
+  let wasPromptShown = false;
+  const subscription = AppState.addEventListener('change', () => {
+    wasPromptShown = true;
+  });
+  const { granted } =
+    await Location.requestBackgroundPermissionsAsync().finally(() =>
+      subscription.remove(),
+    );
+  if (!granted && !wasPromptShown) await Linking.openSettings();
 }
 
 export const deviceLocationProvider: LocationProvider = {
@@ -62,7 +77,8 @@ export const deviceLocationProvider: LocationProvider = {
     return getPermission();
   },
   async requestBackgroundPermission() {
-    await Location.requestBackgroundPermissionsAsync();
+    const { canAskAgain } = await Location.getBackgroundPermissionsAsync();
+    await (canAskAgain ? requestBackgroundAccess() : Linking.openSettings());
     return getPermission();
   },
   openSystemSettings: () => Linking.openSettings(),

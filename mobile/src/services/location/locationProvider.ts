@@ -15,6 +15,7 @@ export type FixListener = (fixes: LocationFix[]) => Promise<void>;
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
   requestForegroundPermission(): Promise<LocationPermission>;
+  /** Opens system settings when the system has no prompt left to show. */
   requestBackgroundPermission(): Promise<LocationPermission>;
   openSystemSettings(): Promise<void>;
   /** Rejects when the device cannot determine its position. */

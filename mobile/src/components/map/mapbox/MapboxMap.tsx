@@ -1,16 +1,16 @@
 import { Camera, MapView, MarkerView } from '@rnmapbox/maps';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useMapViewport } from 'hooks/map/useMapViewport';
 import { SPACE, usePalette } from 'theme';
 import type { MapViewProps } from 'types/map';
-import { CAMERA_DURATION_MS, CREDIT_HEIGHT } from '../mapAppearance';
+import { CREDIT_HEIGHT } from '../mapAppearance';
 import { MarkerBadge } from '../MarkerBadge';
 import { PositionDot } from '../PositionDot';
 import { Basemap } from './Basemap';
 import { WalkLines } from './WalkLines';
+import { useCameraAnimation } from './useCameraAnimation';
 import { useTileAvailability } from './useTileAvailability';
 
 /**
@@ -38,10 +38,10 @@ export function MapboxMap({
   onTileAvailabilityChange,
 }: MapViewProps): ReactElement {
   const palette = usePalette();
-  const isMotionReduced = useReducedMotion();
+  const cameraAnimation = useCameraAnimation();
   const mapRef = useRef<MapView>(null);
   const { size, viewport, onLayout } = useMapViewport(camera, insets);
-  const { onMapIdle, onMapLoadingError } = useTileAvailability(
+  const tileEventHandlers = useTileAvailability(
     mapRef,
     onTileAvailabilityChange,
   );
@@ -84,14 +84,12 @@ export function MapboxMap({
             const [lon, lat] = geometry.coordinates;
             onLongPress?.({ lat, lon });
           }}
-          onMapIdle={onMapIdle}
-          onMapLoadingError={onMapLoadingError}
+          {...tileEventHandlers}
         >
           <Camera
             {...cameraStop}
+            {...cameraAnimation}
             defaultSettings={cameraStop}
-            animationMode={isMotionReduced ? 'none' : 'easeTo'}
-            animationDuration={isMotionReduced ? 0 : CAMERA_DURATION_MS}
           />
           <Basemap />
           <WalkLines

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import * as Mapbox from '@rnmapbox/maps';
 import {
   act,
@@ -5,20 +6,28 @@ import {
   renderAsync,
   screen,
 } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Provider } from 'react-redux';
 
 import 'i18n';
+import { createAppStore, type AppStore } from 'store/createAppStore';
+import { connectivityChanged } from 'store/lifecycle';
+import { createTestServices } from 'test/createTestServices';
 import type { Geometry } from 'types/geo';
 import type { MapViewProps } from 'types/map';
 import { createMapboxMap } from './createMapboxMap';
 
 const mockQueryFeatures = jest.fn();
+const mockNativeMap = { hasWindow: true, centre: undefined };
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 
 jest.mock('@rnmapbox/maps', () => {
-  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  const { createElement, useEffect, useImperativeHandle } =
+    jest.requireActual('react');
   const componentNames = [
     'BackgroundLayer',
-    'Camera',
     'FillLayer',
     'Images',
     'LineLayer',
@@ -29,6 +38,17 @@ jest.mock('@rnmapbox/maps', () => {
   ];
   return {
     ...Object.fromEntries(componentNames.map((name) => [name, name])),
+    // Camera.tsx sends its stop when a prop changes; iOS cancels an animation without a window.
+    Camera: function Camera(props) {
+      const { centerCoordinate, animationMode } = props;
+      useEffect(() => {
+        const isCancelled =
+          animationMode !== 'none' && !mockNativeMap.hasWindow;
+        if (centerCoordinate && !isCancelled)
+          mockNativeMap.centre = centerCoordinate;
+      }, [centerCoordinate, animationMode]);
+      return createElement('Camera', props);
+    },
     MapView: function MapView({ ref, ...props }) {
       useImperativeHandle(ref, () => ({
         queryRenderedFeaturesInRect: mockQueryFeatures,
@@ -54,9 +74,25 @@ const DEFAULT_PROPS: MapViewProps = {
   insets: { top: 100, bottom: 300 },
 };
 
+let store: AppStore;
+
+function StoreProvider({ children }: { children: ReactElement }) {
+  return <Provider store={store}>{children}</Provider>;
+}
+
+async function setIsOnline(isOnline: boolean) {
+  await act(async () => store.dispatch(connectivityChanged({ isOnline })));
+}
+
+async function finishScreenTransition() {
+  await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
 async function renderMap(props: Partial<MapViewProps> = {}) {
   const MapView = createMapboxMap('pk.test');
-  await renderAsync(<MapView {...DEFAULT_PROPS} {...props} />);
+  await renderAsync(<MapView {...DEFAULT_PROPS} {...props} />, {
+    wrapper: StoreProvider,
+  });
   await fireEventAsync(screen.getByTestId('map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 844 } },
   });
@@ -78,8 +114,14 @@ async function emitMapEvent(handlerName: string, payload?: object) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.useFakeTimers();
   jest.mocked(useReducedMotion).mockReturnValue(false);
+  jest.mocked(useIsFocused).mockReturnValue(true);
+  mockQueryFeatures.mockResolvedValue({ features: [] });
+  mockNativeMap.hasWindow = true;
+  store = createAppStore(createTestServices());
 });
+afterEach(() => jest.useRealTimers());
 
 describe('configuration', () => {
   it('turns telemetry off', async () => {
@@ -168,6 +210,49 @@ describe('tiles', () => {
   });
 });
 
+describe('tiles on Android, which emits no loading error', () => {
+  it('reports unavailable tiles for a blank map that opens offline', async () => {
+    const onChange = jest.fn();
+    await setIsOnline(false);
+    await renderMap({ onTileAvailabilityChange: onChange });
+
+    await emitMapEvent('onDidFinishLoadingStyle');
+
+    expect(onChange).toHaveBeenLastCalledWith(false);
+  });
+
+  it('reports unavailable tiles when a blank map loses the connection', async () => {
+    const onChange = jest.fn();
+    await renderMap({ onTileAvailabilityChange: onChange });
+
+    await setIsOnline(false);
+
+    expect(onChange).toHaveBeenLastCalledWith(false);
+  });
+
+  it('counts cached tiles as available offline', async () => {
+    const onChange = jest.fn();
+    await renderMap({ onTileAvailabilityChange: onChange });
+    mockQueryFeatures.mockResolvedValue({ features: [{}] });
+
+    await setIsOnline(false);
+
+    expect(onChange).not.toHaveBeenCalledWith(false);
+  });
+
+  it('reports available tiles once they load after reconnecting', async () => {
+    const onChange = jest.fn();
+    await renderMap({ onTileAvailabilityChange: onChange });
+    await setIsOnline(false);
+    await setIsOnline(true);
+    mockQueryFeatures.mockResolvedValue({ features: [{}] });
+
+    await emitMapEvent('onMapIdle');
+
+    expect(onChange).toHaveBeenLastCalledWith(true);
+  });
+});
+
 describe('lines', () => {
   it('sends the planned line as [lon, lat] positions', async () => {
     await renderMap({ plannedLine: LINE });
@@ -225,10 +310,37 @@ describe('camera', () => {
     expect(getProps('Camera').centerCoordinate).toBeUndefined();
   });
 
+  it('animates on a focused screen', async () => {
+    await renderMap();
+
+    await finishScreenTransition();
+
+    expect(getProps('Camera').animationMode).toBe('easeTo');
+  });
+
+  it.each([
+    ['while the map is covered', false],
+    ['as focus returns, before the map has a window', true],
+  ])('applies a centre that changes %s', async (_description, isFocused) => {
+    const rerenderMap = await renderMap();
+    await finishScreenTransition();
+    jest.mocked(useIsFocused).mockReturnValue(false);
+    mockNativeMap.hasWindow = false;
+    await rerenderMap({});
+
+    jest.mocked(useIsFocused).mockReturnValue(isFocused);
+    await rerenderMap({
+      camera: { mode: 'centre', centre: { lat: 42, lon: 1.5 }, zoom: 15 },
+    });
+
+    expect(mockNativeMap.centre?.[0]).toBeCloseTo(1.5);
+  });
+
   it('jumps when motion is reduced', async () => {
     jest.mocked(useReducedMotion).mockReturnValue(true);
 
     await renderMap();
+    await finishScreenTransition();
 
     expect(getProps('Camera').animationDuration).toBe(0);
   });

@@ -1,24 +1,30 @@
 import type { MapView } from '@rnmapbox/maps';
-import { useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
+import { useAppSelector } from 'hooks/common/useStore';
+import { selectIsOnline } from 'store/device/deviceSlice';
 import { BASEMAP_GROUND_LAYER_IDS } from './Basemap';
 
 interface TileEventHandlers {
+  onDidFinishLoadingStyle: () => void;
   onMapIdle: () => void;
   onMapLoadingError: () => void;
 }
 
 /**
- * Mapbox reports an error for each failed tile or font, and nothing when it recovers.
- * After an error, tiles count as unavailable for as long as none of their features is on screen.
+ * On iOS, Mapbox reports an error for each failed tile or font, and nothing when it recovers.
+ * On Android it reports no errors. After an error and while offline, tiles count as
+ * unavailable for as long as none of their features is on screen.
  */
 export function useTileAvailability(
   mapRef: RefObject<MapView | null>,
   onChange?: (isAvailable: boolean) => void,
 ): TileEventHandlers {
+  const isOnline = useAppSelector(selectIsOnline);
   const hasErrorRef = useRef(false);
 
-  const checkRenderedFeatures = async (): Promise<void> => {
+  async function checkRenderedFeatures(): Promise<void> {
+    if (isOnline && !hasErrorRef.current) return;
     const result = await mapRef.current
       ?.queryRenderedFeaturesInRect([], [], BASEMAP_GROUND_LAYER_IDS)
       // The query rejects while the native view is being created or removed.
@@ -28,12 +34,14 @@ export function useTileAvailability(
     const isAvailable = result.features.length > 0;
     hasErrorRef.current = !isAvailable;
     onChange?.(isAvailable);
-  };
+  }
+
+  const handleConnectivityChange = useEffectEvent(checkRenderedFeatures);
+  useEffect(() => void handleConnectivityChange(), [isOnline]);
 
   return {
-    onMapIdle() {
-      if (hasErrorRef.current) void checkRenderedFeatures();
-    },
+    onDidFinishLoadingStyle: () => void checkRenderedFeatures(),
+    onMapIdle: () => void checkRenderedFeatures(),
     onMapLoadingError() {
       if (hasErrorRef.current) return;
       hasErrorRef.current = true;

@@ -4,7 +4,12 @@ import { generation, home, routePreview, startSearch } from './plan';
 import { onboarding, signIn } from './signIn';
 import { map } from './map';
 import { favourites, library, recordings } from './library';
-import { homeWidget, liveActivity, wallpapers } from './native';
+import {
+  homeWidget,
+  liveActivity,
+  locationDisclosure,
+  wallpapers,
+} from './native';
 import { account, settings, wallpaperPicker } from './settings';
 import { paywall, subscription } from './subscription';
 import {
@@ -28,6 +33,7 @@ export const en = {
   wallpaperPicker,
   homeWidget,
   liveActivity,
+  locationDisclosure,
   wallpapers,
   categories,
   common,

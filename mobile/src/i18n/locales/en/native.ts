@@ -28,3 +28,11 @@ export const permissions = {
   motion:
     'Wend measures your walks by location, and doesn’t read your motion activity.',
 } as const;
+
+export const locationDisclosure = {
+  title: 'Location in the background',
+  message:
+    'Wend collects your location to guide you and record your walk, even when the app is closed or not in use. With Auto-record on, it also uses it to notice when you start walking. The walks you save are backed up to your account.\n\nOn the next screen, choose “Allow all the time”.',
+  accept: 'Continue',
+  decline: 'Not now',
+} as const;

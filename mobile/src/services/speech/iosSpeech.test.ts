@@ -1,7 +1,7 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as ExpoSpeech from 'expo-speech';
 
-import { deviceSpeech } from './deviceSpeech';
+import { iosSpeech } from './iosSpeech';
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
@@ -16,7 +16,7 @@ jest.mock('expo-speech', () => ({
 beforeEach(() => jest.resetAllMocks());
 
 it('speaks in an audio session that plays behind the lock screen', async () => {
-  await deviceSpeech.speakText('Turn left');
+  await iosSpeech.speakText('Turn left');
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: true,
@@ -33,17 +33,17 @@ it.each([
   'after a cue, with another queued: %p, leaves the session active: %p',
   async (isSpeaking, isActive) => {
     jest.mocked(ExpoSpeech.isSpeakingAsync).mockResolvedValue(isSpeaking);
-    await deviceSpeech.speakText('Turn left');
+    await iosSpeech.speakText('Turn left');
 
     jest.mocked(ExpoSpeech.speak).mock.calls[0][1]?.onDone?.();
-    await deviceSpeech.stopSpeaking();
+    await iosSpeech.stopSpeaking();
 
     expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(isActive);
   },
 );
 
-it('skips a cue when the audio session is refused', async () => {
+it('skips a cue when the audio session cannot be activated', async () => {
   jest.mocked(setIsAudioActiveAsync).mockRejectedValue(new Error('In a call'));
-  await deviceSpeech.speakText('Turn left');
+  await iosSpeech.speakText('Turn left');
   expect(ExpoSpeech.speak).not.toHaveBeenCalled();
 });

@@ -2,13 +2,11 @@ import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as ExpoSpeech from 'expo-speech';
 
 import { createTaskQueue } from 'utils/taskQueue';
-import type { Speech } from './speech';
-
-const CUE_LANGUAGE = 'en';
+import { CUE_LANGUAGE, type Speech } from './speech';
 
 const enqueueTask = createTaskQueue();
 
-/** The audio session refuses changes during a phone call; that cue is skipped. */
+/** The audio session rejects changes during a phone call; that cue is skipped. */
 function runAudioTask(task: () => Promise<void>): Promise<void> {
   return enqueueTask(task).catch(() => undefined);
 }
@@ -22,7 +20,7 @@ function releaseAudioSession(): void {
   });
 }
 
-export const deviceSpeech: Speech = {
+export const iosSpeech: Speech = {
   speakText: (text) =>
     runAudioTask(async () => {
       // iOS speaks behind the lock screen only in the playback category, and
