@@ -38,7 +38,7 @@ for requested_km in (1, 2.5, 4):
         history.append(catalog.generate_route(request).geometry)
 catalog.find_return_path(start, history[0])
 catalog.generate_route(create_request_at(start, 2, walked_cells=compute_cells(history)))
-catalog.search_places("street")
+catalog.search_places("street").places
 print(count_signatures() - count)
 """
 

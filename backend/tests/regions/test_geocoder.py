@@ -3,7 +3,7 @@ import pytest
 from tests.engine.support import import_map
 from tests.regions.osm import OsmMap, get_rectangle, to_coordinate, to_position
 from wend.engine.models import Category
-from wend.regions.models import PlaceKind
+from wend.regions.places.models import PlaceKind
 
 NAMES = [
     "Café Élysée",
@@ -41,7 +41,7 @@ def catalog(tmp_path_factory):
 
 
 def search_names(catalog, query):
-    return [place.name for place in catalog.search_places(query, to_coordinate(0, 0))]
+    return [place.name for place in catalog.search_places(query, to_coordinate(0, 0)).places]
 
 
 @pytest.mark.parametrize(
@@ -67,7 +67,7 @@ def test_search_matches_word_prefixes_ignoring_case_and_accents(catalog, query, 
 
 @pytest.mark.parametrize("query", ["Mill Lane 1", "1 mill lane", "mill 1", "Mill Lane 1, Oldtown"])
 def test_exact_house_number_comes_before_nearer_longer_ones(catalog, query):
-    place = catalog.search_places(query, to_coordinate(0, 0))[0]
+    place = catalog.search_places(query, to_coordinate(0, 0)).places[0]
 
     assert (place.name, place.kind) == ("Mill Lane 1", PlaceKind.ADDRESS)
     assert to_position(place.lat, place.lon) == pytest.approx((1_500, -120), abs=1)
@@ -81,21 +81,26 @@ def test_street_of_several_ways_appears_once(catalog):
     ("near_x", "expected"), [(0, [100, 3_000, 9_000]), (8_000, [9_000, 3_000, 100])]
 )
 def test_nearer_places_come_first(catalog, near_x, expected):
-    places = catalog.search_places("daily", to_coordinate(near_x, 0))
+    places = catalog.search_places("daily", to_coordinate(near_x, 0)).places
 
     assert [round(to_position(place.lat, place.lon)[0]) for place in places] == expected
 
 
 def test_locality_after_the_name_selects_the_place_there(catalog):
     assert (
-        catalog.search_places("daily bread, farfield", to_coordinate(0, 0))[0].detail == "Farfield"
+        catalog.search_places("daily bread, farfield", to_coordinate(0, 0)).places[0].detail
+        == "Farfield"
     )
 
 
 def test_place_has_its_category_and_locality(catalog):
-    (place,) = catalog.search_places("elysee")
+    (place,) = catalog.search_places("elysee").places
 
-    assert (place.kind, place.category, place.detail) == (PlaceKind.POI, Category.CAFE, "Oldtown")
+    assert (place.kind, place.category, place.detail) == (
+        PlaceKind.POI,
+        Category.CAFE,
+        "Oldtown, Town",
+    )
 
 
 @pytest.mark.parametrize(

@@ -322,16 +322,47 @@ export type Health = {
 export type PlaceKind = 'poi' | 'street' | 'address' | 'locality';
 export type Category =
   'park' | 'historic' | 'water' | 'cafe' | 'restaurant' | 'viewpoint';
+export type PlaceType =
+  | 'station'
+  | 'bus_stop'
+  | 'tram_stop'
+  | 'ferry'
+  | 'toilets'
+  | 'drinking_water'
+  | 'playground'
+  | 'park'
+  | 'beach'
+  | 'viewpoint'
+  | 'castle'
+  | 'museum'
+  | 'church'
+  | 'place_of_worship'
+  | 'library'
+  | 'cafe'
+  | 'restaurant'
+  | 'pub'
+  | 'bakery'
+  | 'supermarket'
+  | 'pharmacy'
+  | 'hospital'
+  | 'school'
+  | 'hotel'
+  | 'car_park';
 export type Place = {
   name: string;
   detail: string | null;
   kind: PlaceKind;
   category: Category | null;
+  placeType: PlaceType | null;
   lat: number;
   lon: number;
+  /** From the query's `lat` and `lon`. */
+  distanceM: number | null;
 };
 export type PlaceList = {
   items: Place[];
+  /** The city that `q` names, if no region contains it. */
+  uncoveredCity: string | null;
 };
 export type Coordinate = {
   lat: number;

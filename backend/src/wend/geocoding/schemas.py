@@ -4,11 +4,11 @@ from pydantic import Field, model_validator
 
 from wend.core.schemas import Coordinate, Schema, Text
 from wend.engine.models import Category
-from wend.regions.models import PlaceKind
+from wend.regions.places.models import PlaceKind, PlaceType
 
 
 class PlaceQuery(Schema):
-    q: Annotated[Text, Field(max_length=200)]
+    q: Annotated[Text, Field(max_length=500)]
     lat: Annotated[float, Field(ge=-90, le=90)] | None = None
     lon: Annotated[float, Field(ge=-180, le=180)] | None = None
 
@@ -24,12 +24,17 @@ class Place(Schema):
     detail: str | None
     kind: PlaceKind
     category: Category | None
+    place_type: PlaceType | None
     lat: float
     lon: float
+    distance_m: Annotated[float | None, Field(description="From the query's `lat` and `lon`.")]
 
 
 class PlaceList(Schema):
     items: list[Place]
+    uncovered_city: Annotated[
+        str | None, Field(description="The city that `q` names, if no region contains it.")
+    ]
 
 
 class Bounds(Schema):

@@ -13,10 +13,12 @@ blueprint = APIBlueprint("geocoding", __name__)
 @blueprint.input(PlaceQuery, location="query", arg_name="query")
 @blueprint.output(PlaceList)
 def search_places(query: PlaceQuery) -> PlaceList:
-    """Suggest start points by name prefix, nearer to `lat` and `lon` first."""
+    """Find places by name, kind or coordinate; important ones near `lat` and `lon` come first."""
     near = None if query.lat is None or query.lon is None else Coordinate(query.lat, query.lon)
-    places = get_services().region_catalog.search_places(query.q, near)
-    return PlaceList.model_validate({"items": places})
+    result = get_services().region_catalog.search_places(query.q, near)
+    return PlaceList.model_validate(
+        {"items": result.places, "uncovered_city": result.uncovered_city}
+    )
 
 
 @blueprint.get("/regions")

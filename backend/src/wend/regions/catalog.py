@@ -12,8 +12,9 @@ from wend.engine.models import Coordinate, GenerationRequest, GeometryLike
 from wend.engine.network.snapping import Snap, snap_coordinate
 from wend.engine.paths.return_path import find_return_path
 from wend.regions.errors import RegionError
-from wend.regions.geocoder import search_places
-from wend.regions.models import Place, RegionSummary
+from wend.regions.models import RegionSummary
+from wend.regions.places.geocoder import SearchableRegion, search_places
+from wend.regions.places.models import SearchResult
 from wend.regions.region import Region
 from wend.regions.storage import list_manifest_paths
 from wend.regions.warm_up import compile_kernels
@@ -53,12 +54,11 @@ class RegionCatalog:
         with region.tree_pool.acquire_trees() as (tree, _):
             return find_return_path(region.graph, tree, position, start, geometry)
 
-    def search_places(self, query: str, near: Coordinate | None = None) -> list[Place]:
-        """Return start suggestions, nearest to `near` or else to their region's centre first."""
-        return search_places(
-            ((region.geocoder, near or region.summary.centre) for region in self.load_regions()),
-            query,
-        )
+    def search_places(self, query: str, near: Coordinate | None = None) -> SearchResult:
+        regions = [
+            SearchableRegion(region.summary, region.place_index) for region in self.load_regions()
+        ]
+        return search_places(regions, query, near)
 
     def load_regions(self) -> list[Region]:
         """Return the current regions, opening new ones and skipping unusable ones."""

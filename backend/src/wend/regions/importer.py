@@ -18,9 +18,9 @@ from wend.regions.errors import RegionError
 from wend.regions.extract import Feature
 from wend.regions.graph_builder import build_graph
 from wend.regions.models import Bounds, RegionSummary
-from wend.regions.place_writer import PlaceWriter
+from wend.regions.places.terms import split_terms
+from wend.regions.places.writer import PlaceWriter
 from wend.regions.reader import FILE_EXTENSIONS, read_extract
-from wend.regions.search_terms import split_terms
 from wend.regions.storage import (
     DATABASE_FILE_NAME,
     FORMAT_VERSION,

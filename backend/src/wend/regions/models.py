@@ -1,10 +1,9 @@
-"""Descriptions of regions and geocoding results."""
+"""Descriptions of regions."""
 
 from dataclasses import dataclass
-from enum import StrEnum
 from typing import NamedTuple
 
-from wend.engine.models import Category, Coordinate
+from wend.engine.models import Coordinate
 
 
 class Bounds(NamedTuple):
@@ -12,6 +11,11 @@ class Bounds(NamedTuple):
     west: float
     north: float
     east: float
+
+    def contains(self, coordinate: Coordinate) -> bool:
+        return (
+            self.south <= coordinate.lat <= self.north and self.west <= coordinate.lon <= self.east
+        )
 
 
 @dataclass(frozen=True, slots=True)
@@ -22,22 +26,3 @@ class RegionSummary:
     name: str
     centre: Coordinate
     bounds: Bounds
-
-
-class PlaceKind(StrEnum):
-    POI = "poi"
-    STREET = "street"
-    ADDRESS = "address"
-    LOCALITY = "locality"
-
-
-@dataclass(frozen=True, slots=True)
-class Place:
-    """A start suggestion. `detail` tells places of the same name apart."""
-
-    name: str
-    detail: str | None
-    kind: PlaceKind
-    category: Category | None
-    lat: float
-    lon: float

@@ -1,5 +1,6 @@
 """Streams an OpenStreetMap file into an Extract and a place index."""
 
+import math
 import re
 from collections.abc import Callable, Iterable
 from itertools import groupby, islice
@@ -11,10 +12,11 @@ import shapely
 from osmium.osm import Area, Node, NodeRef, TagList, Way
 
 from wend.engine.arrays import Floats
+from wend.engine.network.geodesy import METERS_PER_DEGREE
 from wend.regions.errors import RegionError
 from wend.regions.extract import UNITS_PER_DEGREE, Extract, Feature
 from wend.regions.feature_rules import FEATURE_KEYS, FeatureProfile, classify_feature
-from wend.regions.place_writer import PLACE_KEYS, PlaceWriter
+from wend.regions.places.writer import PLACE_KEYS, PlaceWriter
 from wend.regions.way_rules import Tags, classify_way, is_blocking_node
 
 RELEVANT_KEYS = (*FEATURE_KEYS, *PLACE_KEYS, "highway", "barrier", "entrance")
@@ -163,7 +165,8 @@ def _add_geometry_place(
 ) -> None:
     if places.is_searchable(tags):
         lat, lon = shapely.get_coordinates(shapely.point_on_surface(geometry))[0].tolist()
-        places.add_feature(tags, profile, lat, lon)
+        area_m2 = shapely.area(geometry) * METERS_PER_DEGREE**2 * math.cos(math.radians(lat))
+        places.add_feature(tags, profile, lat, lon, area_m2)
 
 
 def _add_outline_place(way: Way, tags: Tags, places: PlaceWriter) -> None:

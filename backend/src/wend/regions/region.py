@@ -2,7 +2,6 @@
 
 import math
 import sqlite3
-import weakref
 from pathlib import Path
 
 import numpy as np
@@ -12,7 +11,7 @@ from wend.engine.network.geodesy import METERS_PER_DEGREE
 from wend.engine.network.graph import find_in_square
 from wend.engine.search.tree import TreePool
 from wend.regions.errors import RegionError
-from wend.regions.geocoder import Geocoder
+from wend.regions.places.index import PlaceIndex
 from wend.regions.storage import DATABASE_FILE_NAME, load_graph, read_manifest
 
 BOUNDS_MARGIN_M = 150.0
@@ -32,13 +31,12 @@ class Region:
         )
         try:
             self.graph = load_graph(data_directory, manifest.projection)
-            connection = sqlite3.connect(self.database_uri, uri=True, check_same_thread=False)
+            sqlite3.connect(self.database_uri, uri=True).close()
         except (OSError, ValueError, EOFError, sqlite3.Error) as error:
             raise RegionError(
                 f"Region {manifest_path.stem} has damaged files; import it again."
             ) from error
-        weakref.finalize(self, connection.close)
-        self.geocoder = Geocoder(connection)
+        self.place_index = PlaceIndex(data_directory / DATABASE_FILE_NAME)
         self.tree_pool = TreePool(self.graph)
 
     def compute_depth_m(self, coordinate: Coordinate) -> float:

@@ -13,6 +13,8 @@ const ENDPOINT = 'GET /geocode';
 const PLACE = {
   name: 'Kaivokatu',
   kind: 'street',
+  placeType: null,
+  distanceM: null,
   lat: 60.17,
   lon: 24.94,
   category: null,

@@ -21,6 +21,19 @@ def compute_distance_m(lat: float, lon: float, other_lat: float, other_lon: floa
     )
 
 
+def compute_great_circle_distance_m(
+    lat: float, lon: float, other_lat: float, other_lon: float
+) -> float:
+    """Return the distance between any two points."""
+    haversine = (
+        math.sin(math.radians(other_lat - lat) / 2) ** 2
+        + math.cos(math.radians(lat))
+        * math.cos(math.radians(other_lat))
+        * math.sin(math.radians(other_lon - lon) / 2) ** 2
+    )
+    return 2 * EARTH_RADIUS_M * math.asin(min(math.sqrt(haversine), 1.0))
+
+
 @compile_kernel
 def compute_distances_m(origins: Floats, destinations: Floats) -> Floats:
     """Return the distances between nearby (lat, lon) rows, pair by pair."""

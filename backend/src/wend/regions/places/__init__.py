@@ -1,0 +1,1 @@
+"""Place search: the index of each region, and the geocoder that queries them."""
