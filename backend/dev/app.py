@@ -18,6 +18,7 @@ from wend.regions.catalog import RegionCatalog
 from wend.regions.importer import import_region
 from wend.services.container import Services
 from wend.settings import BACKEND_DIRECTORY, DataSettings
+from wend.sync.server_time import SERVER_TIME_HEADER
 
 BUNDLED_EXTRACT_PATH = BACKEND_DIRECTORY / "data" / "Helsinki.osm.pbf"
 BUNDLED_REGION_ID = "helsinki"
@@ -47,7 +48,7 @@ def create_dev_app(settings: DataSettings) -> Flask:
     )
     app = create_app(config, services)
     app.register_blueprint(create_dev_blueprint(inbox, identity_provider))
-    CORS(app, max_age=3600)
+    CORS(app, max_age=3600, expose_headers=[SERVER_TIME_HEADER])
     with app.app_context():
         seed_test_logins()
     return app

@@ -18,6 +18,7 @@ from wend.files.tasks import purge_files
 from wend.retention.tasks import delete_expired_credentials, delete_unused_routes
 from wend.services.container import SERVICES_EXTENSION_KEY, Services
 from wend.subscriptions.tasks import LAPSE_CHECK_INTERVAL, announce_lapses
+from wend.sync.server_time import add_server_time_header
 
 TASK_INTERVALS = {
     announce_lapses: LAPSE_CHECK_INTERVAL,
@@ -52,6 +53,7 @@ def create_app(config: AppConfig, services: Services) -> Flask:
     app.secret_key = config.secret_key
     app.extensions[SERVICES_EXTENSION_KEY] = services
     init_request_logging(app)
+    app.after_request(add_server_time_header)
     init_database(app, config.database_url)
     init_rate_limits(app, is_enabled=config.has_rate_limits, redis_url=config.redis_url)
     init_task_queue(app, config.redis_url, TASK_INTERVALS)

@@ -36,8 +36,9 @@ def test_favourite_is_listed_with_its_whole_route(walker):
     walker.put_favourite(favourite)
 
     route = complete_route({**favourite["route"], "userId": user_id})
+    server_fields = {"userId": user_id, "routeId": route["id"], "routeUpdatedAt": None}
     assert walker.list_items("favourites") == [
-        {**favourite, "userId": user_id, "routeId": route["id"], "route": route, "deleted": False}
+        {**favourite, **server_fields, "route": route, "deleted": False}
     ]
 
 
@@ -70,7 +71,7 @@ def test_name_must_have_one_to_sixty_characters(walker, name):
     assert list(walker.put_favourite(create_favourite(name=name)).json["details"]) == ["name"]
 
 
-def test_instruction_outside_the_geometry_is_refused(walker):
+def test_instruction_outside_the_geometry_is_rejected(walker):
     route = create_route()
     route["instructions"][0]["pointIndex"] = len(route["geometry"])
 
@@ -96,7 +97,7 @@ def test_free_user_at_the_limit_can_rename(walker):
     assert walker.put_favourite(edit_item(favourite, name="Renamed")).json["name"] == "Renamed"
 
 
-def test_deletion_makes_room_for_another(walker):
+def test_deletion_frees_the_limit_for_another(walker):
     walker.delete_item("favourites", store_favourites(walker, 3)[0])
 
     assert walker.put_favourite(create_favourite()).status_code == 200
@@ -154,3 +155,9 @@ def test_postdating_an_editable_favourite_unlocks_no_other(subscriber, lapsed_fa
     response = subscriber.put_favourite(edit_item(lapsed_favourites[3], name="Renamed"))
 
     assert get_error(response) == (403, "favourite_read_only")
+
+
+def test_route_of_a_read_only_favourite_cannot_be_replaced(subscriber, lapsed_favourites):
+    replacement = {**lapsed_favourites[-1], "routeUpdatedAt": create_timestamp(minutes=1)}
+
+    assert get_error(subscriber.put_favourite(replacement)) == (403, "favourite_read_only")

@@ -30,7 +30,14 @@ def list_note_texts(client, recording):
 
 
 def test_detail_has_everything_that_was_uploaded(walker, recording):
-    expected = {**recording, "userId": walker.get("/me").json["id"], "deleted": False}
+    expected = {
+        **recording,
+        "userId": walker.get("/me").json["id"],
+        "name": None,
+        "nameUpdatedAt": None,
+        "needsPoints": False,
+        "deleted": False,
+    }
 
     assert get_detail(walker, recording).json == expected
 
@@ -197,3 +204,23 @@ def test_merge_beyond_the_note_limit_is_refused(walker, recording):
 
     assert walker.put_recording(edit_item(recording, notes=notes)).status_code == 422
     assert list_note_texts(walker, recording) == ["Bench by pond"]
+
+
+def test_read_of_a_missing_file_asks_the_phones_for_the_points(walker, storage):
+    recording = create_recording()
+    walker.put_recording(recording)
+    cursor = walker.get("/recordings").json["nextCursor"]
+    storage.files.clear()
+
+    assert walker.get(f"/recordings/{recording['id']}").status_code == 404
+    assert [item["needsPoints"] for item in walker.list_items("recordings", cursor)] == [True]
+
+
+def test_upload_of_requested_points_repairs_the_recording(walker, storage):
+    recording = create_recording()
+    walker.put_recording(recording)
+    storage.files.clear()
+    walker.get(f"/recordings/{recording['id']}")
+
+    assert walker.put_recording(recording).json["needsPoints"] is False
+    assert walker.get(f"/recordings/{recording['id']}").json["points"] == recording["points"]

@@ -106,7 +106,7 @@ def test_deletion_time_may_come_in_the_body(collection, offset_ms, is_deleted):
     assert collection.client.delete(path, body).json["deleted"] is is_deleted
 
 
-def test_deletion_with_an_invalid_body_is_refused(collection):
+def test_deletion_with_an_invalid_body_is_rejected(collection):
     path = f"/{collection.name}/{collection.store_item()['id']}"
 
     response = collection.client.delete(path, {"updatedAt": "yesterday"})
@@ -145,7 +145,7 @@ def test_newer_put_replaces_a_tombstone(collection):
     assert [item["deleted"] for item in collection.list_items()] == [False]
 
 
-def test_version_over_a_day_ahead_is_refused(collection):
+def test_version_over_a_day_ahead_is_rejected(collection):
     item = collection.create_item(updatedAt=create_timestamp(hours=25, milliseconds=1))
 
     assert get_error(collection.put_item(item)) == (422, "clock_ahead")
@@ -205,3 +205,7 @@ def test_tombstone_belongs_to_one_collection(walker):
 
     assert walker.put_recording(recording).json["deleted"] is False
     assert len(walker.list_items("recordings")) == 1
+
+
+def test_response_has_the_servers_time(walker):
+    assert walker.get("/favourites").headers["Server-Time"] == create_timestamp(hours=1)

@@ -564,9 +564,11 @@ export type Route = {
 export type Favourite = {
   name: string;
   savedAt: string;
+  /** The time of the save or of the last rename. */
   updatedAt: string;
   lastWalkedAt: string | null;
   route: Route;
+  routeUpdatedAt: string | null;
   id: string;
   userId: string;
   routeId: string;
@@ -602,6 +604,10 @@ export type Recording = {
   distanceKm: number;
   movingSeconds: number;
   updatedAt: string;
+  name: string | null;
+  nameUpdatedAt: string | null;
+  /** The points are lost; upload them again. */
+  needsPoints: boolean;
   routeId: string | null;
   endedAt: string | null;
   notes: Note[];
@@ -639,6 +645,12 @@ export type RefreshRequest = {
 };
 export type Units = 'km' | 'mi';
 export type ThemeChoice = 'system' | 'light' | 'dark';
+export type PreferredWalkOptions = {
+  stepFree: boolean;
+  firmGround: boolean;
+  lighting: LightingPreference;
+  hills: HillPreference;
+};
 export type Preferences = {
   categories: Category[];
   units: Units;
@@ -647,6 +659,12 @@ export type Preferences = {
   autoStartSpeedKmh: number;
   widgetWallpaperId: string;
   voiceCuesEnabled: boolean;
+  walkOptions: PreferredWalkOptions;
+  weeklyGoalKm: number | null;
+  /** The time of each setting's last edit. A setting never edited is absent. */
+  settingUpdatedAt: {
+    [key: string]: string;
+  };
   updatedAt: string;
   userId: string;
 };
@@ -657,10 +675,20 @@ export type PreferencesInput = {
   autoRecord: boolean;
   autoStartSpeedKmh: number;
   widgetWallpaperId: string;
-  /** Defaults to the stored value. */
   voiceCuesEnabled?: boolean | null;
+  walkOptions?: PreferredWalkOptions | null;
+  /** Null clears the goal. */
+  weeklyGoalKm?: number | null;
+  /** The settings to apply, each with the time of its edit. Without it, the body is one version, which applies if `updatedAt` is newer than the stored one. */
+  editedAt?: {
+    [key: string]: string;
+  } | null;
   /** Defaults to now. */
   updatedAt?: string | null;
+  /** Marks a body copied from a response. Without `editedAt`, its `walkOptions` and `weeklyGoalKm` are ignored, since they may be stale. */
+  settingUpdatedAt?: {
+    [key: string]: string;
+  } | null;
 };
 export type ReceiptSubmission = {
   receipt: string;
@@ -736,9 +764,13 @@ export type RouteInput = {
 export type FavouriteInput = {
   name: string;
   savedAt: string;
+  /** The time of the save or of the last rename. */
   updatedAt: string;
+  /** The later value is kept, whatever `updatedAt` says. */
   lastWalkedAt?: string | null;
   route: RouteInput;
+  /** If later than the stored value, `route` replaces the stored route, even under the same id and whatever `updatedAt` says. */
+  routeUpdatedAt?: string | null;
 };
 export type RecordingPoint = {
   lat: number;
@@ -755,6 +787,10 @@ export type RecordingDetail = {
   distanceKm: number;
   movingSeconds: number;
   updatedAt: string;
+  name: string | null;
+  nameUpdatedAt: string | null;
+  /** The points are lost; upload them again. */
+  needsPoints: boolean;
   routeId: string | null;
   endedAt: string | null;
   notes: Note[];
@@ -789,10 +825,13 @@ export type RecordingInput = {
   distanceKm: number;
   movingSeconds: number;
   updatedAt: string;
+  name?: string | null;
+  /** Defaults to `updatedAt` if `name` is set. With neither, the name is kept. */
+  nameUpdatedAt?: string | null;
   routeId?: string | null;
   endedAt?: string | null;
   notes?: NoteInput[];
-  /** Required on the first upload, and ignored afterwards. */
+  /** Required on the first upload, and for `needsPoints`. */
   points?: RecordingPointInput[] | null;
 };
 export type DeletedAccounts = {

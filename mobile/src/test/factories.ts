@@ -41,6 +41,14 @@ export function buildPreferences(
     autoStartSpeedKmh: 2.5,
     voiceCuesEnabled: true,
     widgetWallpaperId: 'meadow',
+    walkOptions: {
+      stepFree: false,
+      firmGround: false,
+      lighting: 'after_dark',
+      hills: 'any',
+    },
+    weeklyGoalKm: null,
+    settingUpdatedAt: {},
     updatedAt: '1970-01-01T00:00:00.000Z',
     ...overrides,
   };

@@ -8,8 +8,14 @@ export type BackupStatus =
   'backedUp' | 'pending' | 'needsSubscription' | 'refused';
 
 /** The database file belongs to one user, so stored items carry no user id. */
-export type StoredFavourite = Omit<Favourite, 'userId' | 'deleted'>;
-export type StoredRecording = Omit<Recording, 'userId' | 'deleted'>;
+export type StoredFavourite = Omit<
+  Favourite,
+  'userId' | 'deleted' | 'routeUpdatedAt'
+>;
+export type StoredRecording = Omit<
+  Recording,
+  'userId' | 'deleted' | 'name' | 'nameUpdatedAt' | 'needsPoints'
+>;
 
 export interface RecordingWithPoints extends StoredRecording {
   points: RecordingPoint[];

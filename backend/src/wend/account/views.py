@@ -40,7 +40,7 @@ def get_preferences() -> Preferences:
 @blueprint.input(PreferencesInput, arg_name="body")
 @blueprint.output(Preferences)
 def put_preferences(body: PreferencesInput) -> Preferences:
-    """Store the preferences if they are the newest version, and return the stored version."""
+    """Merge the preferences, and return the stored version."""
     return preferences.save_preferences(get_current_user_id(), body)
 
 

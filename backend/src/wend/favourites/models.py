@@ -9,6 +9,13 @@ from wend.sync.models import SyncedRow
 
 
 class FavouriteRow(SyncedRow):
+    """A saved route.
+
+    Attributes:
+        updated_at: The time of the user's last edit: saving or renaming.
+        route_updated_at: The time of the route's last replacement, or None for the original.
+    """
+
     __tablename__ = "favourites"
     __table_args__ = (
         ForeignKeyConstraint(
@@ -26,5 +33,6 @@ class FavouriteRow(SyncedRow):
     name: Mapped[str]
     saved_at: Mapped[datetime]
     last_walked_at: Mapped[datetime | None]
+    route_updated_at: Mapped[datetime | None]
 
     route: Mapped[RouteRow] = relationship(lazy="joined", innerjoin=True)

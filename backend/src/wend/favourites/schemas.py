@@ -1,22 +1,29 @@
-from typing import Annotated, Self
+from typing import Self
 from uuid import UUID
 
 from pydantic import Field, RootModel, model_validator
 
-from wend.core.schemas import Schema, Text, Timestamp
+from wend.core.schemas import Schema, Timestamp
 from wend.routes.schemas import Route, RouteInput
-from wend.sync.schemas import NotDeleted, Page, Tombstone
+from wend.sync.schemas import ItemName, NotDeleted, Page, Tombstone
 
 
 class FavouriteFields(Schema):
-    name: Annotated[Text, Field(min_length=1, max_length=60)]
+    name: ItemName
     saved_at: Timestamp
-    updated_at: Timestamp
+    updated_at: Timestamp = Field(description="The time of the save or of the last rename.")
 
 
 class FavouriteInput(FavouriteFields):
-    last_walked_at: Timestamp | None = None
+    last_walked_at: Timestamp | None = Field(
+        default=None, description="The later value is kept, whatever `updatedAt` says."
+    )
     route: RouteInput
+    route_updated_at: Timestamp | None = Field(
+        default=None,
+        description="If later than the stored value, `route` replaces the stored route, even "
+        "under the same id and whatever `updatedAt` says.",
+    )
 
     @model_validator(mode="after")
     def complete_route_name(self) -> Self:
@@ -27,6 +34,7 @@ class FavouriteInput(FavouriteFields):
 class Favourite(FavouriteFields):
     last_walked_at: Timestamp | None
     route: Route
+    route_updated_at: Timestamp | None
     id: UUID
     user_id: UUID
     route_id: UUID

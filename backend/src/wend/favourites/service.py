@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from wend.core.clock_skew import check_clock_skew
+from wend.core.clock_skew import MAX_CLOCK_SKEW, check_clock_skew, is_later
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.favourites.models import FavouriteRow
@@ -13,6 +13,7 @@ from wend.routes.repository import convert_route_row, create_route_row
 from wend.services.container import get_current_time
 from wend.subscriptions.service import is_subscriber
 from wend.sync.collection import SyncedCollection
+from wend.sync.models import TombstoneRow
 from wend.sync.schemas import Tombstone
 from wend.users.service import begin_user_write
 
@@ -30,6 +31,7 @@ def _convert_row(row: FavouriteRow) -> Favourite:
         last_walked_at=row.last_walked_at,
         updated_at=row.updated_at,
         route=convert_route_row(row.route),
+        route_updated_at=row.route_updated_at,
         deleted=False,
     )
 
@@ -50,35 +52,79 @@ def delete_favourite(
 def save_favourite(
     user_id: UUID, favourite_id: UUID, favourite: FavouriteInput
 ) -> Favourite | Tombstone:
-    check_clock_skew(favourite.updated_at, get_current_time())
+    """Merge the name, the route and the last walk, each by its own time."""
+    now = get_current_time()
+    check_clock_skew(max(favourite.updated_at, favourite.route_updated_at or now), now)
     uploaded_route = create_route_row(user_id, favourite.route)
     change_number = begin_user_write(user_id)
     stored = _favourites.find_version(user_id, favourite_id)
-    if stored is not None and favourite.updated_at <= stored.updated_at:
+    if isinstance(stored, TombstoneRow) and favourite.updated_at <= stored.updated_at:
         return _favourites.convert_version(stored)
 
     if isinstance(stored, FavouriteRow):
         row = stored
-        is_editable = _is_editable(row)
+        has_edits = _merge_edits(row, favourite, uploaded_route)
     else:
         _check_favourite_limit(user_id)
-        row = FavouriteRow(user_id=user_id, id=favourite_id, saved_at=favourite.saved_at)
-        is_editable = True
         if stored is not None:
             db.session.delete(stored)
+        row = FavouriteRow(
+            user_id=user_id,
+            id=favourite_id,
+            name=favourite.name,
+            saved_at=favourite.saved_at,
+            updated_at=favourite.updated_at,
+        )
+        _set_route(row, uploaded_route, favourite.route_updated_at)
+        has_edits = True
 
-    if is_editable:
-        row.route = db.session.get(RouteRow, (user_id, favourite.route.id)) or uploaded_route
-        row.name = favourite.name
-    elif (row.name, row.route_id) != (favourite.name, favourite.route.id):
+    has_new_walk = _merge_last_walk(row, favourite.last_walked_at, now)
+    if not has_edits and not has_new_walk:
+        return _convert_row(row)
+    row.change_number = change_number
+    return _favourites.commit_version(row)
+
+
+def _merge_edits(row: FavouriteRow, favourite: FavouriteInput, uploaded_route: RouteRow) -> bool:
+    """Apply the name and the route where they are newer. Return whether `row` changed."""
+    is_newer = favourite.updated_at > row.updated_at
+    is_renamed = is_newer and favourite.name != row.name
+    if favourite.route_updated_at or row.route_updated_at:
+        is_route_replaced = is_later(favourite.route_updated_at, row.route_updated_at)
+    else:
+        is_route_replaced = is_newer and uploaded_route.id != row.route_id
+    if (is_renamed or is_route_replaced) and not _is_editable(row):
         raise RequestError(
             ErrorCode.FAVOURITE_READ_ONLY,
             f"The free tier can edit only its {FREE_FAVOURITE_LIMIT} oldest favourites.",
         )
-    row.last_walked_at = favourite.last_walked_at
-    row.updated_at = favourite.updated_at
-    row.change_number = change_number
-    return _favourites.commit_version(row)
+
+    if is_route_replaced:
+        _set_route(row, uploaded_route, favourite.route_updated_at)
+    if is_newer:
+        row.name, row.updated_at = favourite.name, favourite.updated_at
+    return is_newer or is_route_replaced
+
+
+def _set_route(
+    row: FavouriteRow, uploaded_route: RouteRow, route_updated_at: datetime | None
+) -> None:
+    """Reference the route. Only a replacement overwrites a stored route of the same id."""
+    route = db.session.get(RouteRow, (row.user_id, uploaded_route.id)) or uploaded_route
+    if route_updated_at is not None:
+        route.geometry, route.document = uploaded_route.geometry, uploaded_route.document
+    row.route, row.route_updated_at = route, route_updated_at
+
+
+def _merge_last_walk(row: FavouriteRow, walked_at: datetime | None, now: datetime) -> bool:
+    """Keep the later of `walked_at` and the stored time. Return whether `row` changed."""
+    # A time far in the future would supersede every later walk.
+    if is_later(walked_at, now + MAX_CLOCK_SKEW):
+        walked_at = now
+    if not is_later(walked_at, row.last_walked_at):
+        return False
+    row.last_walked_at = walked_at
+    return True
 
 
 def _check_favourite_limit(user_id: UUID) -> None:

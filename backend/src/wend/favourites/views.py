@@ -27,7 +27,7 @@ def list_favourites(query: PageQuery) -> FavouritePage:
 @blueprint.input(FavouriteInput, arg_name="body")
 @blueprint.output(FavouriteVersion)
 def put_favourite(id: UUID, body: FavouriteInput) -> FavouriteVersion:
-    """Store the favourite if it is the newest version, and return the stored version."""
+    """Merge the favourite field by field, and return the stored version."""
     return FavouriteVersion(service.save_favourite(get_current_user_id(), id, body))
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKeyConstraint, Index
+from sqlalchemy import ForeignKeyConstraint, Index, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wend.core.database import Base
@@ -33,6 +33,8 @@ class RecordingRow(SyncedRow):
 
     Attributes:
         route_id: Not a foreign key: the route may have been cleaned up before the upload.
+        name_updated_at: The time of the last rename, or None before the first.
+        needs_points: True while the points' file is missing, until a phone uploads them again.
         points_key: The key of the points' file in the file storage.
         walked_cells: The grid cells that the points cover, from `encode_cells`.
     """
@@ -44,12 +46,15 @@ class RecordingRow(SyncedRow):
     )
 
     route_id: Mapped[UUID | None]
+    name: Mapped[str | None]
+    name_updated_at: Mapped[datetime | None]
     mode: Mapped[RecordingMode]
     started_at: Mapped[datetime]
     ended_at: Mapped[datetime | None]
     distance_km: Mapped[float]
     moving_seconds: Mapped[int]
     points_key: Mapped[str]
+    needs_points: Mapped[bool] = mapped_column(server_default=false())
     walked_cells: Mapped[bytes] = mapped_column(deferred=True)
 
     notes: Mapped[list[NoteRow]] = relationship(lazy="selectin", cascade="all, delete-orphan")

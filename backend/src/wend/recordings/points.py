@@ -30,7 +30,11 @@ def write_points(user_id: UUID, points: list[RecordingPointInput]) -> str:
 
 
 def read_points(key: str) -> object:
-    """Return the points as plain JSON data. They were validated when they were written."""
+    """Return the points as plain JSON data. They were validated when they were written.
+
+    Raises:
+        MissingFileError: The file storage has no file under `key`.
+    """
     with _translate_storage_errors():
         content = get_services().file_storage.read_file(key)
     return from_json(gzip.decompress(content))
@@ -40,9 +44,8 @@ def read_points(key: str) -> object:
 def _translate_storage_errors() -> Iterator[None]:
     try:
         yield
-    except MissingFileError as error:
-        logger.exception("The file storage lacks a recording's points")
-        raise RequestError(ErrorCode.NOT_FOUND, "The recording's points are missing.") from error
+    except MissingFileError:
+        raise
     except StorageError as error:
         logger.exception("The file storage failed")
         raise RequestError(

@@ -15,7 +15,7 @@ from wend.core.schemas import (
     Text,
     Timestamp,
 )
-from wend.sync.schemas import NotDeleted, Page, Tombstone
+from wend.sync.schemas import ItemName, NotDeleted, Page, Tombstone
 
 MAX_NOTE_COUNT = 1_000
 
@@ -79,16 +79,24 @@ class RecordingFields(Schema):
 
 
 class RecordingInput(RecordingFields):
+    name: ItemName | None = None
+    name_updated_at: Timestamp | None = Field(
+        default=None,
+        description="Defaults to `updatedAt` if `name` is set. With neither, the name is kept.",
+    )
     route_id: UUID | None = None
     ended_at: Timestamp | None = None
     notes: list[NoteInput] = Field(default_factory=list, max_length=MAX_NOTE_COUNT, fail_fast=True)
     points: (
         Annotated[list[RecordingPointInput], Field(max_length=MAX_POINT_COUNT, fail_fast=True)]
         | None
-    ) = Field(default=None, description="Required on the first upload, and ignored afterwards.")
+    ) = Field(default=None, description="Required on the first upload, and for `needsPoints`.")
 
 
 class Recording(RecordingFields):
+    name: ItemName | None
+    name_updated_at: Timestamp | None
+    needs_points: bool = Field(description="The points are lost; upload them again.")
     route_id: UUID | None
     ended_at: Timestamp | None
     notes: list[Note]

@@ -1,8 +1,11 @@
+import logging
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from wend.core.clock_skew import check_clock_skew
+from sqlalchemy import select
+
+from wend.core.clock_skew import check_clock_skew, is_later
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.core.task_queue import enqueue_task
@@ -14,12 +17,15 @@ from wend.recordings.points import read_points, write_points
 from wend.recordings.schemas import Note, Recording, RecordingInput, RecordingPage
 from wend.recordings.walked_cells import encode_walked_cells
 from wend.services.container import get_current_time
+from wend.services.storage import MissingFileError
 from wend.sync.collection import SyncedCollection
 from wend.sync.models import TombstoneRow
 from wend.sync.schemas import Tombstone
 from wend.users.service import begin_user_write
 
 PAGE_SIZE = 100
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -33,6 +39,9 @@ def _convert_row(row: RecordingRow) -> Recording:
     return Recording(
         id=row.id,
         user_id=row.user_id,
+        name=row.name,
+        name_updated_at=row.name_updated_at,
+        needs_points=row.needs_points,
         route_id=row.route_id,
         mode=row.mode,
         started_at=row.started_at,
@@ -63,14 +72,32 @@ def get_recording(user_id: UUID, recording_id: UUID) -> dict[str, object]:
     if row is None:
         raise RequestError(ErrorCode.NOT_FOUND, f"There is no recording {recording_id}.")
     fields = _convert_row(row).model_dump(mode="json", by_alias=True)
-    return {**fields, "points": read_points(row.points_key)}
+    try:
+        return {**fields, "points": read_points(row.points_key)}
+    except MissingFileError as error:
+        logger.exception("The file storage lacks a recording's points")
+        request_points(user_id, row.points_key)
+        raise RequestError(ErrorCode.NOT_FOUND, "The recording's points are missing.") from error
+
+
+def request_points(user_id: UUID, missing_key: str) -> None:
+    """Set `needs_points` on the recording whose file is `missing_key`, and notify the phones."""
+    change_number = begin_user_write(user_id)
+    row = db.session.scalar(
+        select(RecordingRow).filter_by(user_id=user_id, points_key=missing_key, needs_points=False)
+    )
+    if row is None:
+        db.session.rollback()
+        return
+    row.needs_points, row.change_number = True, change_number
+    _recordings.commit_version(row)
 
 
 def delete_recording(
     user_id: UUID, recording_id: UUID, updated_at: datetime | None
 ) -> Recording | Tombstone:
     version = _recordings.delete_item(user_id, recording_id, updated_at)
-    # A refused deletion still holds the user's lock.
+    # A rejected deletion still holds the user's lock.
     db.session.rollback()
     enqueue_task(purge_files)
     return version
@@ -79,9 +106,10 @@ def delete_recording(
 def save_recording(
     user_id: UUID, recording_id: UUID, recording: RecordingInput
 ) -> Recording | Tombstone:
-    note_times = [note.updated_at for note in recording.notes if note.updated_at]
-    check_clock_skew(max([recording.updated_at, *note_times]), get_current_time())
-    trace = _upload_trace_if_new(user_id, recording_id, recording)
+    """Merge the name and each note by its own time, and the other fields by `updated_at`."""
+    edit_times = [recording.name_updated_at, *(note.updated_at for note in recording.notes)]
+    check_clock_skew(max([recording.updated_at, *filter(None, edit_times)]), get_current_time())
+    trace = _upload_trace_if_needed(user_id, recording_id, recording)
 
     change_number = begin_user_write(user_id)
     stored = _recordings.find_version(user_id, recording_id)
@@ -90,37 +118,55 @@ def save_recording(
         if not is_newer:
             return _recordings.convert_version(stored)
         db.session.delete(stored)
-    row = stored if isinstance(stored, RecordingRow) else _create_row(user_id, recording_id, trace)
+    if isinstance(stored, RecordingRow):
+        row = stored
+    elif trace is not None:
+        row = RecordingRow(user_id=user_id, id=recording_id, needs_points=True)
+    else:
+        raise RequestError(
+            ErrorCode.POINTS_REQUIRED, f"The first upload of recording {recording_id} needs points."
+        )
 
     if is_newer:
-        for name, value in recording.model_dump(exclude={"notes", "points"}).items():
+        separate_fields = {"name", "name_updated_at", "notes", "points"}
+        for name, value in recording.model_dump(exclude=separate_fields).items():
             setattr(row, name, value)
-    has_note_changes = merge_notes(row, recording)
-    if not is_newer and not has_note_changes:
+    changes = [_merge_trace(row, trace), _merge_name(row, recording), merge_notes(row, recording)]
+    if not is_newer and not any(changes):
         return _convert_row(row)
     row.change_number = change_number
     return _recordings.commit_version(row)
 
 
-def _upload_trace_if_new(
+def _upload_trace_if_needed(
     user_id: UUID, recording_id: UUID, recording: RecordingInput
 ) -> _UploadedTrace | None:
-    """Store the points of a new recording. This is slow, so it runs before the lock is taken."""
-    if recording.points is None or _recordings.has_row(user_id, recording_id):
+    """Store the points if the server lacks them. This is slow, so it runs before the lock."""
+    if recording.points is None or _has_points(user_id, recording_id):
         return None
     walked_cells = encode_walked_cells(recording.points)
     return _UploadedTrace(write_points(user_id, recording.points), walked_cells)
 
 
-def _create_row(user_id: UUID, recording_id: UUID, trace: _UploadedTrace | None) -> RecordingRow:
-    if trace is None:
-        raise RequestError(
-            ErrorCode.POINTS_REQUIRED, f"The first upload of recording {recording_id} needs points."
-        )
+def _has_points(user_id: UUID, recording_id: UUID) -> bool:
+    query = select(RecordingRow.id).filter_by(user_id=user_id, id=recording_id, needs_points=False)
+    return db.session.scalar(query) is not None
+
+
+def _merge_trace(row: RecordingRow, trace: _UploadedTrace | None) -> bool:
+    """Attach `trace` if `row` needs points. Return whether `row` changed."""
+    if trace is None or not row.needs_points:
+        return False
     retain_file(trace.points_key)
-    return RecordingRow(
-        user_id=user_id,
-        id=recording_id,
-        points_key=trace.points_key,
-        walked_cells=trace.walked_cells,
-    )
+    row.points_key, row.walked_cells, row.needs_points = trace.points_key, trace.walked_cells, False
+    return True
+
+
+def _merge_name(row: RecordingRow, recording: RecordingInput) -> bool:
+    """Keep the newer name. Return whether `row` changed."""
+    default_time = recording.updated_at if recording.name else None
+    name_updated_at = recording.name_updated_at or default_time
+    if not is_later(name_updated_at, row.name_updated_at):
+        return False
+    row.name, row.name_updated_at = recording.name, name_updated_at
+    return True

@@ -41,7 +41,7 @@ def get_recording(id: UUID) -> Response:
 @blueprint.input(RecordingInput, arg_name="body")
 @blueprint.output(RecordingVersion)
 def put_recording(id: UUID, body: RecordingInput) -> RecordingVersion:
-    """Merge the recording and its notes by `updatedAt`, and return the stored version."""
+    """Merge the recording, its name and its notes, and return the stored version."""
     return RecordingVersion(service.save_recording(get_current_user_id(), id, body))
 
 

@@ -16,7 +16,7 @@ def _compute_size_bytes(context: DefaultExecutionContext) -> int:
 
 
 class RouteRow(Base):
-    """An immutable route.
+    """A route. Only the replacement of a favourite's route modifies it.
 
     Attributes:
         change_number: Orders the user's generated routes. None for a route that the app uploaded.

@@ -44,10 +44,6 @@ class SyncedCollection(Generic[RowT, ItemT]):
     convert_row: Callable[[RowT], ItemT]
     before_delete: Callable[[RowT], None] | None = None
 
-    def has_row(self, user_id: UUID, item_id: UUID) -> bool:
-        query = select(self.model.id).filter_by(user_id=user_id, id=item_id)
-        return db.session.scalar(query) is not None
-
     def find_version(self, user_id: UUID, item_id: UUID) -> RowT | TombstoneRow | None:
         return db.session.get(self.model, (user_id, item_id)) or db.session.get(
             TombstoneRow, (user_id, item_id, self.model.__tablename__)
@@ -59,7 +55,7 @@ class SyncedCollection(Generic[RowT, ItemT]):
         return self.convert_row(version)
 
     def commit_version(self, version: RowT | TombstoneRow) -> ItemT | Tombstone:
-        """Commit `version`, tell the user's devices, and return it as the API's item."""
+        """Commit `version`, notify the user's devices, and return it as the API's item."""
         db.session.add(version)
         db.session.commit()
         publish_event(version.user_id, Event.SYNC)
@@ -70,7 +66,7 @@ class SyncedCollection(Generic[RowT, ItemT]):
     ) -> ItemT | Tombstone:
         """Store a tombstone unless a newer version exists. Without `updated_at`, it always wins.
 
-        An unknown id gets a tombstone too, which defeats an older PUT that is still on its way.
+        An unknown id gets a tombstone too, which supersedes an older PUT that is in flight.
         """
         now = get_current_time()
         check_clock_skew(updated_at or now, now)

@@ -3,10 +3,12 @@ from uuid import UUID
 
 from pydantic import Field, WithJsonSchema
 
-from wend.core.schemas import Schema, Timestamp
+from wend.core.schemas import Schema, Text, Timestamp
 
 # The app's type generator widens `const: false` to boolean, but keeps a one-value enum.
 NotDeleted = Annotated[Literal[False], WithJsonSchema({"type": "boolean", "enum": [False]})]
+
+ItemName = Annotated[Text, Field(min_length=1, max_length=60)]
 
 
 class Tombstone(Schema):

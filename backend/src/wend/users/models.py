@@ -43,4 +43,7 @@ class PreferencesRow(Base):
     auto_start_speed_kmh: Mapped[float]
     widget_wallpaper_id: Mapped[str]
     voice_cues_enabled: Mapped[bool]
+    walk_options: Mapped[dict[str, object]] = mapped_column(JSON)
+    weekly_goal_km: Mapped[float | None]
+    setting_updated_at: Mapped[dict[str, str]] = mapped_column(JSON)
     updated_at: Mapped[datetime]

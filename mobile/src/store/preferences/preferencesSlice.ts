@@ -4,7 +4,10 @@ import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
 import { DEFAULT_WALLPAPER_ID } from 'constants/wallpapers';
 import type { Preferences } from 'types/domain';
 
-export type PreferenceValues = Omit<Preferences, 'userId'>;
+export type PreferenceValues = Omit<
+  Preferences,
+  'userId' | 'walkOptions' | 'weeklyGoalKm' | 'settingUpdatedAt'
+>;
 
 export interface PreferencesState {
   values: PreferenceValues;
