@@ -89,7 +89,7 @@ def test_nearer_places_come_first(catalog, near_x, expected):
 def test_locality_after_the_name_selects_the_place_there(catalog):
     assert (
         catalog.search_places("daily bread, farfield", to_coordinate(0, 0)).places[0].detail
-        == "Farfield"
+        == "Farfield, Town"
     )
 
 
