@@ -21,6 +21,7 @@ import { WallpaperScreen } from 'screens/settings/WallpaperScreen';
 import { SignInScreen } from 'screens/signIn/SignInScreen';
 import { PaywallScreen } from 'screens/subscription/PaywallScreen';
 import { SubscriptionScreen } from 'screens/subscription/SubscriptionScreen';
+import { FavouriteLineScreen } from 'screens/walk/FavouriteLineScreen';
 import { NavigationScreen } from 'screens/walk/NavigationScreen';
 import { WalkSummaryScreen } from 'screens/walk/WalkSummaryScreen';
 import {
@@ -75,6 +76,10 @@ export function AppNavigator(): ReactElement {
             />
             <Stack.Screen name='Navigation' component={NavigationScreen} />
             <Stack.Screen name='WalkSummary' component={WalkSummaryScreen} />
+            <Stack.Screen
+              name='FavouriteLine'
+              component={FavouriteLineScreen}
+            />
             <Stack.Screen
               name='Paywall'
               component={PaywallScreen}

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Route } from './domain';
+import type { RecordingWithPoints } from './library';
 
 /** The action that opened the Paywall, which resumes it after a purchase. */
 export type LockedAction =
@@ -25,6 +26,8 @@ export type StackParams = {
   RoutePreview: { favouriteId?: string } | undefined;
   Navigation: undefined;
   WalkSummary: { walkId: string };
+  /** Shows the `route` made from `recording` before it becomes a favourite. */
+  FavouriteLine: { route: Route; recording: RecordingWithPoints };
   RecordingDetail: { recordingId: string };
   Paywall: { lockedAction?: LockedAction } | undefined;
   Subscription: undefined;

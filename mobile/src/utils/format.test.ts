@@ -12,6 +12,11 @@ import {
 it.each([
   ['5.0 km', formatDistance(5, 'km')],
   ['3.1 mi', formatDistance(5, 'mi')],
+  ['33 m', formatDistance(0.033, 'km')],
+  ['108 ft', formatDistance(0.033, 'mi')],
+  ['0.03 km', formatDistance(0.033, 'km', 2)],
+  ['0.0 km', formatDistance(0, 'km')],
+  ['24 s', formatDuration(0.4)],
   ['230 m', formatShortDistance(228, 'km')],
   ['1.0 km', formatShortDistance(997, 'km')],
   ['330 ft', formatShortDistance(100, 'mi')],

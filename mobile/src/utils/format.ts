@@ -10,6 +10,8 @@ export const KM_PER_UNIT: Record<Units, number> = { km: 1, mi: 1.609344 };
 
 const METRES_PER_FOOT = 0.3048;
 const MAX_SHORT_DISTANCE = 1000;
+/** In kilometres or miles. One decimal cannot show a shorter distance. */
+const MIN_DECIMAL_DISTANCE = 0.1;
 const MAX_PACE_SECONDS = 100 * 60;
 const UNKNOWN_PACE = '–:––';
 
@@ -21,20 +23,33 @@ export function joinQuantity({ value, unit }: Quantity): string {
   return `${value} ${unit}`;
 }
 
+function convertToShortUnit(distanceM: number, units: Units): number {
+  return units === 'km' ? distanceM : distanceM / METRES_PER_FOOT;
+}
+
+/** Without `fractionDigits`: one decimal, or whole metres or feet below a tenth of the unit. */
 export function formatDistance(
   distanceKm: number,
   units: Units,
-  fractionDigits = 1,
+  fractionDigits?: number,
 ): Quantity {
+  const distance = distanceKm / KM_PER_UNIT[units];
+  const isShort = distance > 0 && distance < MIN_DECIMAL_DISTANCE;
+  if (isShort && fractionDigits === undefined) {
+    return {
+      value: convertToShortUnit(distanceKm * 1000, units).toFixed(0),
+      unit: i18n.t(`units.shortDistance.${units}`),
+    };
+  }
   return {
-    value: (distanceKm / KM_PER_UNIT[units]).toFixed(fractionDigits),
+    value: distance.toFixed(fractionDigits ?? 1),
     unit: i18n.t(`units.distance.${units}`),
   };
 }
 
 /** Metres or feet in tens; kilometres or miles from 1,000 of those. */
 export function formatShortDistance(distanceM: number, units: Units): Quantity {
-  const length = units === 'km' ? distanceM : distanceM / METRES_PER_FOOT;
+  const length = convertToShortUnit(distanceM, units);
   const roundedLength = Math.round(length / 10) * 10;
   if (roundedLength >= MAX_SHORT_DISTANCE) {
     return formatDistance(distanceM / 1000, units);
@@ -72,8 +87,12 @@ export function formatStopwatch(durationSeconds: number): string {
   return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
 }
 
-/** "38 min" or "1:02 h", for a metric. */
+/** "24 s", "38 min" or "1:02 h", for a metric. */
 export function formatDuration(durationMinutes: number): Quantity {
+  const seconds = Math.round(durationMinutes * 60);
+  if (seconds > 0 && seconds < 60) {
+    return { value: String(seconds), unit: i18n.t('units.seconds') };
+  }
   const minutes = Math.round(durationMinutes);
   if (minutes < 60) {
     return { value: String(minutes), unit: i18n.t('units.minutes') };
@@ -89,7 +108,7 @@ export function formatDurationText(durationMinutes: number): string {
   const totalMinutes = Math.round(durationMinutes);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return joinQuantity(formatDuration(minutes));
+  if (hours === 0) return joinQuantity(formatDuration(durationMinutes));
   if (minutes === 0) return `${hours} ${i18n.t('units.hours')}`;
   return i18n.t('units.hoursAndMinutes', { hours, minutes });
 }

@@ -16,6 +16,8 @@ const WAYPOINT_COUNT = 5;
 const SIMPLIFY_TOLERANCE_M = 5;
 /** A longer gap at a pause was probably not walked, so a straight line over it is no route. */
 const MAX_JOINED_GAP_M = 500;
+/** A shorter gap or dropped part is within the position error. */
+const MIN_REPORTED_LENGTH_M = 30;
 const MAX_LOOP_GAP_M = 100;
 /** A short straight walk also ends near its start. */
 const MAX_LOOP_GAP_FRACTION = 0.1;
@@ -35,25 +37,57 @@ function computeLengthM(geometry: Geometry): number {
   return computeCumulativeDistancesM(geometry).at(-1) ?? 0;
 }
 
-/** Joins the segments across short gaps, and returns the longest resulting line. */
-function buildLongestLine(points: RecordingPoint[]): Geometry {
-  const lines: Geometry[] = [];
-  splitIntoSegments(points).forEach((segment, index, segments) => {
-    const previousPoint = index > 0 ? segments[index - 1].at(-1) : undefined;
-    const isJoined =
-      previousPoint &&
-      computeDistanceM(previousPoint, segment[0]) <= MAX_JOINED_GAP_M;
-    const line = simplifyLine(
+interface JoinedLine {
+  geometry: Geometry;
+  /** The length of the straight lines that cross gaps of at least `MIN_REPORTED_LENGTH_M`. */
+  straightLengthM: number;
+}
+
+/** The line that a route takes from a trace, and how it differs from the trace. */
+export interface TraceLine extends JoinedLine {
+  /** The parts of the trace that a long gap separates from `geometry`. */
+  droppedLines: Geometry[];
+  droppedLengthM: number;
+}
+
+function joinSegments(points: RecordingPoint[]): JoinedLine[] {
+  const lines: JoinedLine[] = [];
+  for (const segment of splitIntoSegments(points)) {
+    const geometry = simplifyLine(
       segment.map(convertToLatLon),
       SIMPLIFY_TOLERANCE_M,
     );
-    lines.push([...((isJoined && lines.pop()) || []), ...line]);
-  });
-  return lines.reduce(
-    (longest, line) =>
-      computeLengthM(line) > computeLengthM(longest) ? line : longest,
-    [],
-  );
+    const line = lines.at(-1);
+    const gapM = line
+      ? computeLengthM([...line.geometry.slice(-1), geometry[0]])
+      : Infinity;
+    if (line && gapM <= MAX_JOINED_GAP_M) {
+      line.geometry = [...line.geometry, ...geometry];
+      if (gapM >= MIN_REPORTED_LENGTH_M) line.straightLengthM += gapM;
+    } else {
+      lines.push({ geometry, straightLengthM: 0 });
+    }
+  }
+  return lines;
+}
+
+/** Joins the segments across short gaps, and takes the longest resulting line. */
+export function buildTraceLine(points: RecordingPoint[]): TraceLine {
+  const [longestLine = { geometry: [], straightLengthM: 0 }, ...otherLines] =
+    joinSegments(points).sort(
+      (a, b) => computeLengthM(b.geometry) - computeLengthM(a.geometry),
+    );
+  const droppedLines = otherLines
+    .map(({ geometry }) => geometry)
+    .filter((geometry) => computeLengthM(geometry) >= MIN_REPORTED_LENGTH_M);
+  return {
+    ...longestLine,
+    droppedLines,
+    droppedLengthM: droppedLines.reduce(
+      (sumM, geometry) => sumM + computeLengthM(geometry),
+      0,
+    ),
+  };
 }
 
 /** Divides the line into `WAYPOINT_COUNT + 1` parts of equal length. */
@@ -85,7 +119,7 @@ export async function createRouteFromTrace({
   name,
   computeSha256,
 }: TraceInput): Promise<Route | null> {
-  const geometry = buildLongestLine(recording.points);
+  const { geometry } = buildTraceLine(recording.points);
   const lengthM = computeLengthM(geometry);
   if (lengthM < MIN_ROUTE_LENGTH_M) return null;
 
@@ -115,4 +149,13 @@ export async function createRouteFromTrace({
     signature: await computeSignature(waypoints, computeSha256),
     createdAt: recording.startedAt,
   };
+}
+
+/** When the walk that `route` was made from began. Null for a generated route. */
+export function getTraceWalkedAtMs({
+  id,
+  seed,
+  createdAt,
+}: Route): number | null {
+  return seed === id ? Date.parse(createdAt) : null;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FavouriteStar } from 'components/library/FavouriteStar';
+import { FLOATING_BUTTON_INSET } from 'components/map/mapAppearance';
 import { WalkMap } from 'components/map/WalkMap';
 import { GenerationNotice } from 'components/plan/GenerationNotice';
 import { ActionButton } from 'components/ui/ActionButton';
@@ -15,7 +16,7 @@ import { useGoBack } from 'hooks/common/useGoBack';
 import { useGpxExport } from 'hooks/library/useGpxExport';
 import { useFitCamera } from 'hooks/map/useFitCamera';
 import { useStartNavigation } from 'hooks/walk/useStartNavigation';
-import { SIZE, SPACE } from 'theme';
+import { SPACE } from 'theme';
 import type { Route } from 'types/domain';
 import { buildRouteMarkers } from 'utils/routeMarkers';
 import { RouteMetrics } from './RouteMetrics';
@@ -48,7 +49,7 @@ export function RoutePreview({
       <WalkMap
         {...cameraProps}
         insets={{
-          top: controlsTop + SIZE.touchTarget / 2,
+          top: controlsTop + FLOATING_BUTTON_INSET,
           bottom: sheetHeight,
         }}
         plannedLine={route.geometry}

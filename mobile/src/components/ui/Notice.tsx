@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE, usePalette, type ColourRole } from 'theme';
@@ -6,6 +7,7 @@ import type { GlyphName } from 'types/common';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
@@ -27,6 +29,7 @@ interface Props {
   detail?: string;
   icon?: GlyphName;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
 /** An inline message within a sheet or page. */
@@ -36,7 +39,9 @@ export function Notice({
   detail,
   icon,
   action,
+  onDismiss,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const palette = usePalette();
   const { fill, accent, icon: toneIcon } = TONES[tone];
   useAnnouncement(title);
@@ -58,6 +63,15 @@ export function Notice({
           <ActionButton variant='link' style={styles.action} {...action} />
         )}
       </View>
+      {onDismiss && (
+        <IconButton
+          icon='close'
+          colour='secondaryText'
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
     </View>
   );
 }
@@ -70,6 +84,7 @@ const styles = StyleSheet.create({
     padding: SPACE.x3,
     borderRadius: CORNER.button,
   },
+  dismiss: { margin: -SPACE.x3 },
   body: { flex: 1, gap: 2 },
   action: {
     alignSelf: 'flex-start',

@@ -32,6 +32,8 @@ interface Props extends PropsWithChildren {
   /** Floats under the header's left edge. */
   backButton?: ReactNode;
   isAboveTabBar?: boolean;
+  /** Limits the sheet to half of the screen, with notices below the metrics. */
+  isSheetCompact?: boolean;
 }
 
 /** A map that follows the walker, between a floating header and a sheet of figures and notices. */
@@ -42,6 +44,7 @@ export function LiveMapLayout({
   footer,
   backButton,
   isAboveTabBar,
+  isSheetCompact = false,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -49,12 +52,15 @@ export function LiveMapLayout({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const { camera, isFollowing, releaseCamera, recentreCamera } =
-    useFollowCamera(centre);
+    useFollowCamera(centre, mapContent.returnPath?.geometry);
   const headerBottom = headerTop + headerHeight;
   const { canTrack } = useTrackingPermission();
   // In large text a notice fills the sheet, and would hide the figures for a whole walk.
-  const isNoticeLast = useIsLargeText() && canTrack;
+  const isNoticeLast = (useIsLargeText() || isSheetCompact) && canTrack;
   const belowHeaderTop = headerBottom + SPACE.x3;
+  // A fitted path must also clear the back button.
+  const mapTop =
+    headerBottom + (camera.mode === 'fit' ? SIZE.touchTarget / 2 : 0);
   useToastArea({ top: belowHeaderTop });
 
   return (
@@ -62,7 +68,7 @@ export function LiveMapLayout({
       <WalkMap
         {...mapContent}
         camera={camera}
-        insets={{ top: headerBottom, bottom: sheetHeight }}
+        insets={{ top: mapTop, bottom: sheetHeight }}
         onUserPan={releaseCamera}
       />
       <View
@@ -83,7 +89,7 @@ export function LiveMapLayout({
       )}
       <MapSheet
         isAboveTabBar={isAboveTabBar}
-        maxRestingFraction={0.68}
+        maxRestingFraction={isSheetCompact ? 0.5 : 0.68}
         topClearance={SPACE.x2 + headerHeight + MIN_MAP_HEIGHT}
         footer={footer}
         onHeightChange={setSheetHeight}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton } from 'components/ui/ActionButton';
 import { AppText } from 'components/ui/AppText';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
+import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
 import { useAppDispatch } from 'hooks/common/useStore';
 import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
 import { requestMissingPermission, startWalk } from 'store/walk/walkCommands';
@@ -24,10 +25,9 @@ export function RecorderActions({ mode, status }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { canTrack, issue } = useTrackingPermission();
+  const { runExclusive } = useExclusiveAction();
 
   async function startRecording(): Promise<void> {
-    // Start takes the place of Stop, so the second tap of a double tap can reach it.
-    if (!navigation.isFocused()) return;
     await dispatch(requestMissingPermission());
     await dispatch(startWalk(null));
   }
@@ -69,11 +69,15 @@ export function RecorderActions({ mode, status }: Props): ReactElement {
       icon='play'
       label={t('recorder.start')}
       isDisabled={!canTrack && issue !== 'undetermined'}
-      onPress={startRecording}
+      isThrottled
+      onPress={() => runExclusive(startRecording)}
+      style={styles.start}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Leaves the `FINISH_COLUMN_WIDTH` on each side free.
+  start: { alignSelf: 'center', width: '42%' },
   hint: { textAlign: 'center', paddingHorizontal: SPACE.x2 },
 });

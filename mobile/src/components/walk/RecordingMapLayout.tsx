@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FLOATING_BUTTON_INSET } from 'components/map/mapAppearance';
 import { WalkMap } from 'components/map/WalkMap';
 import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
@@ -16,13 +17,15 @@ import { useGoBack } from 'hooks/common/useGoBack';
 import { useFitCamera } from 'hooks/map/useFitCamera';
 import { SPACE } from 'theme';
 import { createTraceChunks } from 'tracking/traceChunks';
-import type { Coordinate } from 'types/geo';
 import type { RecordingWithPoints } from 'types/library';
+import type { MapViewProps } from 'types/map';
 import { convertToLatLon } from 'utils/geo';
 import { buildNoteMarkers } from 'utils/walk/noteMarkers';
 
 interface Props extends PropsWithChildren {
   recording: Pick<RecordingWithPoints, 'id' | 'points' | 'notes'>;
+  /** Replaces what the map draws. The camera still fits `recording`. */
+  mapContent?: Pick<MapViewProps, 'markers' | 'plannedLine' | 'traceChunks'>;
   footer: ReactNode;
   /** Floats over the map's top right corner. */
   corner?: ReactNode;
@@ -31,30 +34,37 @@ interface Props extends PropsWithChildren {
 /** A finished walk's trace and notes on the map, over a sheet. */
 export function RecordingMapLayout({
   recording: { id, points, notes },
+  mapContent,
   footer,
   corner,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const insets = useSafeAreaInsets();
+  const controlsTop = useSafeAreaInsets().top + SPACE.x2;
   const [sheetHeight, setSheetHeight] = useState(0);
   const traceChunks = useMemo(() => createTraceChunks(points), [points]);
   const markers = buildNoteMarkers(notes);
-  // Until the trace has downloaded, only the notes have positions.
-  const coordinates: Coordinate[] = points.length > 0 ? points : markers;
-  const cameraProps = useFitCamera(id, coordinates.map(convertToLatLon));
+  // A note can lie off the trace, as when it was written during a pause.
+  const cameraProps = useFitCamera(
+    id,
+    [...points, ...markers].map(convertToLatLon),
+  );
 
   return (
     <View style={styles.screen}>
       <WalkMap
         {...cameraProps}
-        insets={{ top: insets.top, bottom: sheetHeight }}
+        insets={{
+          top: controlsTop + FLOATING_BUTTON_INSET,
+          bottom: sheetHeight,
+        }}
         traceChunks={traceChunks}
         markers={markers}
         position={points.length === 1 ? points[0] : undefined}
+        {...mapContent}
       />
-      <View style={[styles.controls, { top: insets.top + SPACE.x2 }]}>
+      <View style={[styles.controls, { top: controlsTop }]}>
         <IconButton
           variant='floating'
           icon='chevron-back'

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from 'components/ui/ConfirmDialog';
+import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { useStartNavigation } from 'hooks/walk/useStartNavigation';
 import { finishAndSaveWalk } from 'store/walk/walkCommands';
@@ -18,15 +19,13 @@ export function ReplaceWalkDialog(): ReactElement | null {
   const dispatch = useAppDispatch();
   const startNavigation = useStartNavigation();
   const conflictingRoute = useAppSelector(selectConflictingRoute);
-  const [isBusy, setIsBusy] = useState(false);
+  const { isRunning, runExclusive } = useExclusiveAction();
 
   function closeDialog(): void {
-    setIsBusy(false);
     dispatch(conflictingRouteChanged(null));
   }
 
   async function replaceWalk(route: Route): Promise<void> {
-    setIsBusy(true);
     // A walk that cannot be saved stays among the unsaved walks.
     await dispatch(finishAndSaveWalk()).catch(() =>
       showToast('error', t('errors.saveFailed')),
@@ -42,8 +41,8 @@ export function ReplaceWalkDialog(): ReactElement | null {
         message={t('walk.replace.message')}
         confirmLabel={t('walk.replace.confirm')}
         cancelLabel={t('walk.replace.cancel')}
-        isBusy={isBusy}
-        onConfirm={() => replaceWalk(conflictingRoute)}
+        isBusy={isRunning}
+        onConfirm={() => runExclusive(() => replaceWalk(conflictingRoute))}
         onCancel={closeDialog}
       />
     )

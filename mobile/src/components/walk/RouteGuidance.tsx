@@ -48,6 +48,7 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
 
   return (
     <LiveMapLayout
+      isSheetCompact={isOffRoute}
       centre={position ?? line.origin}
       mapContent={{
         // Off route, the way back may lead to a part that is already walked.

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from 'components/ui/Notice';
-import { useAppSelector } from 'hooks/common/useStore';
+import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
 import { useServices } from 'services/servicesContext';
 import {
+  backgroundNoticeDismissed,
   selectActiveWalk,
   selectHasUpdatesFailed,
+  selectIsBackgroundNoticeDismissed,
   selectWriteFailure,
 } from 'store/walk/walkSlice';
 import { BackgroundLocationDialog } from './BackgroundLocationDialog';
@@ -15,6 +17,7 @@ import { BackgroundLocationDialog } from './BackgroundLocationDialog';
 /** The most serious condition that keeps a walk from being recorded in full. */
 export function TrackingNotice(): ReactElement | null {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { locationProvider } = useServices();
   const { canTrack, issue, resolveIssue, disclosure } = useTrackingPermission();
   const signal = useAppSelector(
@@ -22,22 +25,27 @@ export function TrackingNotice(): ReactElement | null {
   );
   const writeFailure = useAppSelector(selectWriteFailure);
   const hasUpdatesFailed = useAppSelector(selectHasUpdatesFailed);
+  const isDismissed = useAppSelector(selectIsBackgroundNoticeDismissed);
 
-  const permissionNotice = issue && (
-    <>
-      <Notice
-        tone={issue === 'denied' ? 'error' : 'caution'}
-        icon={canTrack ? 'lock-closed' : 'location'}
-        title={t(`walkNotices.${issue}.title`)}
-        detail={t(`walkNotices.${issue}.detail`)}
-        action={{
-          label: t(`walkNotices.${issue}.action`),
-          onPress: resolveIssue,
-        }}
-      />
-      <BackgroundLocationDialog disclosure={disclosure} />
-    </>
-  );
+  const permissionNotice =
+    !issue || (canTrack && isDismissed) ? null : (
+      <>
+        <Notice
+          tone={issue === 'denied' ? 'error' : 'caution'}
+          icon={canTrack ? 'lock-closed' : 'location'}
+          title={t(`walkNotices.${issue}.title`)}
+          detail={t(`walkNotices.${issue}.detail`)}
+          action={{
+            label: t(`walkNotices.${issue}.action`),
+            onPress: resolveIssue,
+          }}
+          onDismiss={
+            canTrack ? () => dispatch(backgroundNoticeDismissed()) : undefined
+          }
+        />
+        <BackgroundLocationDialog disclosure={disclosure} />
+      </>
+    );
 
   if (!canTrack || !signal) return permissionNotice;
   if (hasUpdatesFailed) {

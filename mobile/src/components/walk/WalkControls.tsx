@@ -16,13 +16,15 @@ import type { TrackerStatus } from 'tracking/trackerStatus';
 
 /** Three labelled buttons need this width at the default text size. */
 const MIN_LABELLED_WIDTH = 384;
+/** Finish and Stop take this left part of the footer. No Start or Save button enters it. */
+export const FINISH_COLUMN_WIDTH = '28%';
 
 interface Props {
   status: TrackerStatus;
   onFinished: (walkId: string) => void;
 }
 
-/** Add note, Pause or Resume, and Finish. Auto mode pauses itself, so it has no Pause. */
+/** Finish or Stop, Pause or Resume, and Add note. Auto mode pauses itself, so it has no Pause. */
 export function WalkControls({ status, onFinished }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -43,12 +45,11 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <ActionButton
-        variant='secondary'
-        icon='create-outline'
-        label={t('walk.note.add')}
+        icon={status.route ? undefined : 'stop'}
+        label={t(status.route ? 'guidance.finish' : 'recorder.stop')}
         isThrottled
-        onPress={() => dispatch(beginWalkNote())}
-        style={styles.button}
+        onPress={finishAndReport}
+        style={styles.finishButton}
       />
       {status.mode === 'manual' &&
         (width / fontScale >= MIN_LABELLED_WIDTH ? (
@@ -61,10 +62,11 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
           <IconButton {...pauseButton} variant='filled' />
         ))}
       <ActionButton
-        icon={status.route ? undefined : 'stop'}
-        label={t(status.route ? 'guidance.finish' : 'recorder.stop')}
+        variant='secondary'
+        icon='create-outline'
+        label={t('walk.note.add')}
         isThrottled
-        onPress={finishAndReport}
+        onPress={() => dispatch(beginWalkNote())}
         style={styles.button}
       />
     </View>
@@ -73,5 +75,6 @@ export function WalkControls({ status, onFinished }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
+  finishButton: { minWidth: FINISH_COLUMN_WIDTH },
   button: { flexGrow: 1 },
 });

@@ -45,6 +45,7 @@ export function WalkReport({
   );
   const totalMs = Date.parse(endedAt ?? startedAt) - Date.parse(startedAt);
   const stopMinutes = totalMs / 60_000 - movingSeconds / 60;
+  const hasTwoDecimals = distanceKm >= 0.1 && distanceKm < 1;
   const speedKmh = movingSeconds > 0 ? (distanceKm * 3600) / movingSeconds : 0;
 
   function describeNoteDistance(
@@ -68,7 +69,7 @@ export function WalkReport({
       {children}
       <MetricRow>
         <Metric
-          {...formatDistance(distanceKm, distanceKm < 1 ? 2 : 1)}
+          {...formatDistance(distanceKm, hasTwoDecimals ? 2 : undefined)}
           label={t('walk.distance')}
         />
         <Metric

@@ -2,10 +2,7 @@ import { useCallback, useEffect } from 'react';
 
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
-import {
-  locateDevice,
-  refreshLocationPermission,
-} from 'store/location/locationThunks';
+import { refreshLocationPermission } from 'store/location/locationThunks';
 import {
   selectIsGenerating,
   selectIsShortcutPending,
@@ -32,9 +29,7 @@ export function useGeneration(): {
   useEffect(() => {
     if (!isShortcutPending) return;
     dispatch(shortcutHandled());
-    void dispatch(refreshLocationPermission())
-      .then(() => dispatch(locateDevice()))
-      .then(generateAndPreview);
+    void dispatch(refreshLocationPermission()).then(generateAndPreview);
   }, [dispatch, generateAndPreview, isShortcutPending]);
 
   return { isGenerating, generateAndPreview };

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import type { Coordinate } from 'types/geo';
+import type { Coordinate, Geometry } from 'types/geo';
 import type { MapCamera } from 'types/map';
+import { computeBounds, convertToLatLon } from 'utils/geo';
 
 const FOLLOW_ZOOM = 16;
 
@@ -12,14 +13,30 @@ interface FollowCamera {
   recentreCamera: () => void;
 }
 
-/** Keeps `centre` in view until the user pans the map. */
-export function useFollowCamera(centre: Coordinate | null): FollowCamera {
+/** Keeps `centre`, and all of `path`, in view until the user pans the map. A new path ends the pan. */
+export function useFollowCamera(
+  centre: Coordinate | null,
+  path?: Geometry,
+): FollowCamera {
   const [isFollowing, setIsFollowing] = useState(true);
+  const [hadPath, setHadPath] = useState(false);
+  if (hadPath !== Boolean(path)) {
+    setHadPath(Boolean(path));
+    if (path) setIsFollowing(true);
+  }
+
+  function getCamera(): MapCamera {
+    if (!isFollowing || !centre) return { mode: 'free' };
+    return path
+      ? {
+          mode: 'fit',
+          bounds: computeBounds([...path, convertToLatLon(centre)]),
+        }
+      : { mode: 'centre', centre, zoom: FOLLOW_ZOOM };
+  }
+
   return {
-    camera:
-      isFollowing && centre
-        ? { mode: 'centre', centre, zoom: FOLLOW_ZOOM }
-        : { mode: 'free' },
+    camera: getCamera(),
     isFollowing,
     releaseCamera: () => setIsFollowing(false),
     recentreCamera: () => setIsFollowing(true),

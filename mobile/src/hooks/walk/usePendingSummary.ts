@@ -19,7 +19,7 @@ export function usePendingSummary(): void {
 
   useEffect(() => {
     if (walkId && isFocused && !isDialogOpen) {
-      dispatch(summaryOpened());
+      dispatch(summaryOpened(walkId));
       navigation.navigate('WalkSummary', { walkId });
     }
   }, [dispatch, isDialogOpen, isFocused, navigation, walkId]);

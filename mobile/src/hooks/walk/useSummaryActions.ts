@@ -2,15 +2,17 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
-import { useAppDispatch } from 'hooks/common/useStore';
+import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
+import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { useServices } from 'services/servicesContext';
-import { syncAutoMode } from 'store/walk/walkSessionThunks';
 import { discardWalk, saveWalk } from 'store/walk/walkCommands';
+import { selectUnsavedWalk } from 'store/walk/walkSlice';
 import { showToast } from 'utils/toast';
 
 type SummaryAction = 'save' | 'discard';
 
 interface SummaryActions {
+  /** After a success it stays set while the screen closes. */
   runningAction: SummaryAction | null;
   failedAction: SummaryAction | null;
   runAction: (action: SummaryAction) => Promise<void>;
@@ -21,13 +23,18 @@ export function useSummaryActions(walkId: string): SummaryActions {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { haptics } = useServices();
+  const { runExclusive } = useExclusiveAction();
   const [runningAction, setRunningAction] = useState<SummaryAction | null>(
     null,
   );
   const [failedAction, setFailedAction] = useState<SummaryAction | null>(null);
+  const isSavedAutomatically =
+    !useAppSelector((state) => selectUnsavedWalk(state, walkId)) &&
+    !runningAction;
 
-  // Auto mode re-arms when the summary closes, not at the Stop that opened it.
-  useEffect(() => () => void dispatch(syncAutoMode()), [dispatch]);
+  useEffect(() => {
+    if (isSavedAutomatically) navigation.popTo('Tabs');
+  }, [isSavedAutomatically, navigation]);
 
   async function runAction(action: SummaryAction): Promise<void> {
     const isSave = action === 'save';
@@ -48,5 +55,9 @@ export function useSummaryActions(walkId: string): SummaryActions {
     navigation.popTo('Tabs', isSave ? { screen: 'Recordings' } : undefined);
   }
 
-  return { runningAction, failedAction, runAction };
+  return {
+    runningAction,
+    failedAction,
+    runAction: (action) => runExclusive(() => runAction(action)),
+  };
 }

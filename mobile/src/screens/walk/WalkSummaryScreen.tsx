@@ -1,23 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from 'components/ui/Notice';
 import { RecordingMapLayout } from 'components/walk/RecordingMapLayout';
 import { SummaryActions } from 'components/walk/SummaryActions';
 import { WalkReport } from 'components/walk/WalkReport';
-import { useAppSelector } from 'hooks/common/useStore';
-import { selectUnsavedWalk } from 'store/walk/walkSlice';
+import { useSummaryWalk } from 'hooks/walk/useSummaryWalk';
 import type { StackParams } from 'types/navigation';
 
 export function WalkSummaryScreen({
   route: { params },
 }: NativeStackScreenProps<StackParams, 'WalkSummary'>): ReactElement | null {
   const { t } = useTranslation();
-  // The walk leaves the store on Save, and stays on screen during the closing transition.
-  const [walk] = useState(
-    useAppSelector((state) => selectUnsavedWalk(state, params.walkId)),
-  );
+  const walk = useSummaryWalk(params.walkId);
   if (!walk) return null;
 
   const { recording, ending } = walk;

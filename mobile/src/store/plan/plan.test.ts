@@ -1,4 +1,5 @@
 import { connectivityChanged } from 'store/lifecycle';
+import { locateDevice } from 'store/location/locationThunks';
 import { createSignedInStore, launchStore } from 'test/createTestStore';
 import { buildRoute } from 'test/factories';
 import { createErrorResponse } from 'test/fakeServer';
@@ -35,6 +36,21 @@ it('requests the chosen start, distance, shape and categories', async () => {
     loop: false,
     categories: ['park'],
   });
+});
+
+it('starts at a fresh position after the user has moved', async () => {
+  const { store, server, services } = await createPlanningStore();
+  store.dispatch(planOptionsChanged({ manualStart: null }));
+  await store.dispatch(locateDevice());
+  const fix = await services.locationProvider.getCurrentFix();
+  services.locationProvider.getCurrentFix.mockResolvedValue({
+    ...fix,
+    lat: 60.1744,
+  });
+
+  await store.dispatch(generateRoute());
+
+  expect(server.getRequests(ENDPOINT)[0].body.start.lat).toBe(60.1744);
 });
 
 it('holds a distance chosen before a lapse to the free limit', async () => {

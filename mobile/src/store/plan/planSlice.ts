@@ -47,6 +47,9 @@ export const planSlice = createSlice({
       state.isGenerating = true;
       state.failure = null;
     },
+    startLocated(state) {
+      state.isGenerating = false;
+    },
     generationSucceeded(state, action: PayloadAction<Route>) {
       state.isGenerating = false;
       state.route = action.payload;
@@ -82,6 +85,7 @@ export const {
   planOptionsChanged,
   shortcutHandled,
   shortcutOpened,
+  startLocated,
 } = planSlice.actions;
 
 export const {

@@ -3,6 +3,7 @@ import { UNTRACKED_MUTATION } from 'api/baseApi';
 import { wendApi } from 'api/generatedApi';
 import { selectIsOnline } from 'store/device/deviceSlice';
 import { isLocationGranted } from 'store/location/locationSlice';
+import { locateDevice } from 'store/location/locationThunks';
 import { selectPreferredCategories } from 'store/preferences/preferencesSlice';
 import { selectUserId } from 'store/session/sessionSlice';
 import type { AppThunk } from 'store/types';
@@ -16,6 +17,7 @@ import {
   planOptionsChanged,
   selectIsGenerating,
   selectPlanOptions,
+  startLocated,
   type PlanOptions,
 } from './planSlice';
 
@@ -67,9 +69,22 @@ function requestRoute(request: GenerationOptions): GenerationThunk {
   };
 }
 
+/** The user can move while Home stays open. The reading counts as part of the generation. */
+function refreshStartPosition(): AppThunk {
+  return async (dispatch, getState) => {
+    const state = getState();
+    if (selectPlanOptions(state).manualStart || !selectIsOnline(state)) return;
+    dispatch(generationStarted());
+    await dispatch(locateDevice());
+    dispatch(startLocated());
+  };
+}
+
 /** Generates a route from the options on Home. */
 export function generateRoute(): GenerationThunk {
   return async (dispatch, getState) => {
+    if (selectIsGenerating(getState())) return false;
+    await dispatch(refreshStartPosition());
     const state = getState();
     const start = selectStart(state);
     if (!start) return false;

@@ -1,11 +1,14 @@
 import { saveFavourite } from 'store/library/libraryThunks';
+import { requestSync } from 'store/library/syncThunks';
 import { appForegrounded } from 'store/lifecycle';
 import { buildRoute } from 'test/factories';
+import { pullEmptyLibrary } from 'test/libraryServer';
 import { createGuidedRoute } from 'test/simulatedWalks';
 import { expectWithin, parsePath } from 'test/trackerDriver';
 import {
   flushTasks,
   relaunchWalkApp,
+  setAppState,
   signInWalkApp,
   type WalkApp,
 } from 'test/walkApp';
@@ -19,6 +22,7 @@ import {
   saveWalk,
   startWalk,
 } from './walkCommands';
+import { summaryClosed, summaryOpened } from './walkSlice';
 
 const ROUTE = buildRoute(createGuidedRoute(parsePath('0,0 1000,0')));
 
@@ -126,17 +130,20 @@ describe('finishing', () => {
     expect(walkIds).toEqual([expect.any(String), null]);
   });
 
-  it('dates the favourite whose route was walked', async () => {
+  it.each([
+    ['dates the favourite of a saved walk', saveWalk, expect.any(Number)],
+    ['does not date the favourite of a discarded walk', discardWalk, null],
+  ])('%s', async (_, resolveWalk, expectedWalkedAtMs) => {
     const app = await signInWalkApp();
     await app.dispatch(saveFavourite({ route: ROUTE, name: ROUTE.name }));
     await app.dispatch(startWalk(ROUTE));
     await app.walk('0,0 100,0');
-    await app.dispatch(saveWalk((await app.dispatch(finishWalk()))!));
+    await app.dispatch(resolveWalk((await app.dispatch(finishWalk()))!));
 
     const [{ values }] = getDatabaseFile(app).exec(
       'SELECT last_walked_at_ms FROM favourites',
     );
-    expect(values).toEqual([[app.services.clock.nowMs]]);
+    expect(values).toEqual([[expectedWalkedAtMs]]);
   });
 
   it('drops a replaced walk that has neither distance nor notes', async () => {
@@ -161,6 +168,66 @@ describe('finishing', () => {
       expect(countRecordings(relaunchedApp)).toBe(expectedCount);
     },
   );
+});
+
+describe('an unsaved walk', () => {
+  async function timeOutAutoWalk() {
+    const app = await signInWalkApp({ autoRecord: true });
+    await app.walk('0,0 200,0');
+    app.services.clock.nowMs += 40 * 60_000;
+    await app.stand([200, 0], 1);
+    return { app, walkId: app.getUnsavedWalks()[0].recording.id };
+  }
+
+  it('is listed and uploaded when the next Auto walk starts', async () => {
+    const { app, walkId } = await timeOutAutoWalk();
+    await pullEmptyLibrary(app);
+
+    await app.walk('200,0 300,0');
+    await app.dispatch(requestSync());
+
+    expect(countRecordings(app)).toBe(1);
+    expect(
+      app.services.server.getRequests(`PUT /recordings/${walkId}`),
+    ).not.toEqual([]);
+  });
+
+  it('is saved when a manual walk starts', async () => {
+    const app = await startRecording();
+    await app.walk('0,0 100,0');
+    await app.dispatch(finishWalk());
+
+    await app.dispatch(startWalk(null));
+    await flushTasks();
+
+    expect([countRecordings(app), app.getUnsavedWalks()]).toEqual([1, []]);
+  });
+
+  it('is not saved while the user reads its summary', async () => {
+    const { app, walkId } = await timeOutAutoWalk();
+    app.dispatch(summaryOpened(walkId));
+    await app.walk('200,0 300,0');
+    expect(countRecordings(app)).toBe(0);
+  });
+
+  it('is saved when its summary closes during the next walk', async () => {
+    const { app, walkId } = await timeOutAutoWalk();
+    app.dispatch(summaryOpened(walkId));
+    await app.walk('200,0 300,0');
+
+    app.dispatch(summaryClosed());
+    await flushTasks();
+
+    expect(countRecordings(app)).toBe(1);
+  });
+
+  it('is saved when its summary is open on a locked phone', async () => {
+    const { app, walkId } = await timeOutAutoWalk();
+    app.dispatch(summaryOpened(walkId));
+    setAppState('background');
+    await app.walk('200,0 300,0');
+    expect(countRecordings(app)).toBe(1);
+  });
 });
 
 describe('recovery', () => {

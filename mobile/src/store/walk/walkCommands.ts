@@ -1,14 +1,20 @@
+import { AppState } from 'react-native';
+
 import { selectLocationPermission } from 'store/location/locationSlice';
 import { requestForegroundPermission } from 'store/location/locationThunks';
 import type { AppThunk } from 'store/types';
 import type { Route } from 'types/domain';
 import { checkCanTrack } from 'utils/walk/trackingPermission';
 import type { NoteTarget } from 'walk/draftCommands';
+import type { UnsavedWalk } from 'walk/snapshot';
 import type { WalkSession } from 'walk/walkSession';
 import {
   conflictingRouteChanged,
   noteTargetChanged,
   pendingRouteChanged,
+  selectNoteTarget,
+  selectSummaryWalkId,
+  selectSupersededWalks,
   selectUnsavedWalk,
   selectWalkInProgress,
 } from './walkSlice';
@@ -103,14 +109,35 @@ export function saveWalk(walkId: string): AppThunk {
   return sendCommand((session) => session.saveWalk(walkId));
 }
 
-/** Makes way for a new walk: saves the one in progress, unless it has neither distance nor notes. */
+/** Discards a walk that has neither distance nor notes. */
+function saveNonEmptyWalk({ recording }: UnsavedWalk): AppThunk {
+  const { id, distanceKm, notes } = recording;
+  return distanceKm === 0 && notes.length === 0
+    ? discardWalk(id)
+    : saveWalk(id);
+}
+
 export function finishAndSaveWalk(): AppThunk {
   return async (dispatch, getState) => {
     const walkId = await dispatch(finishWalk());
     const walk = walkId && selectUnsavedWalk(getState(), walkId);
-    if (!walk) return;
-    const { id, distanceKm, notes } = walk.recording;
-    const isEmpty = distanceKm === 0 && notes.length === 0;
-    await dispatch(isEmpty ? discardWalk(id) : saveWalk(id));
+    if (walk) await dispatch(saveNonEmptyWalk(walk));
+  };
+}
+
+/** Skips a walk while the user is writing a note for it or reading its summary. */
+export function saveSupersededWalks(): AppThunk {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const isInBackground = AppState.currentState === 'background';
+    const walkIdsInUse = [
+      selectNoteTarget(state)?.walkId,
+      isInBackground ? null : selectSummaryWalkId(state),
+    ];
+    for (const walk of selectSupersededWalks(state)) {
+      if (walkIdsInUse.includes(walk.recording.id)) continue;
+      // After a failure the walk keeps its draft, and the next change of state retries.
+      await dispatch(saveNonEmptyWalk(walk)).catch(() => undefined);
+    }
   };
 }

@@ -6,7 +6,7 @@ import { refreshLocationPermission } from 'store/location/locationThunks';
 import { selectPreferences } from 'store/preferences/preferencesSlice';
 import { selectSessionStatus } from 'store/session/sessionSlice';
 import type { RootState, StartListening } from 'store/types';
-import { startWalk } from './walkCommands';
+import { saveSupersededWalks, startWalk } from './walkCommands';
 import { syncDeviceServices } from './walkOutputs';
 import {
   closeWalkSession,
@@ -28,6 +28,18 @@ function hasAutoModeChanged(
   return (
     current.autoRecord !== previous.autoRecord ||
     current.autoStartSpeedKmh !== previous.autoStartSpeedKmh
+  );
+}
+
+function hasWalkUsageChanged(
+  { walk }: RootState,
+  { walk: previous }: RootState,
+): boolean {
+  return (
+    walk.active?.status.state !== previous.active?.status.state ||
+    walk.unsavedWalks !== previous.unsavedWalks ||
+    walk.summaryWalkId !== previous.summaryWalkId ||
+    walk.noteTarget !== previous.noteTarget
   );
 }
 
@@ -69,6 +81,12 @@ export function addWalkListeners(startListening: StartListening): void {
       const route = selectPendingRoute(getState());
       if (route) await dispatch(startWalk(route));
     },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      hasWalkUsageChanged(state, previousState),
+    effect: (_action, { dispatch }) => dispatch(saveSupersededWalks()),
   });
 
   startListening({

@@ -8,6 +8,8 @@ import type { ActiveWalk, UnsavedWalk, WalkSnapshot } from 'walk/snapshot';
 interface WalkState extends WalkSnapshot {
   /** A walk that ended without the user, whose summary has yet to open. */
   pendingSummaryWalkId: string | null;
+  /** The walk whose summary is open. */
+  summaryWalkId: string | null;
   /** A route that starts as soon as the location permission allows. */
   pendingRoute: Route | null;
   /** A route that the user asked to start during another walk. */
@@ -15,6 +17,8 @@ interface WalkState extends WalkSnapshot {
   /** The `walkId` and `position` for the note dialog; null while it is closed. */
   noteTarget: NoteTarget | null;
   hasUpdatesFailed: boolean;
+  /** Lasts until the next walk ends. */
+  isBackgroundNoticeDismissed: boolean;
 }
 
 const initialState: WalkState = {
@@ -22,10 +26,12 @@ const initialState: WalkState = {
   unsavedWalks: [],
   writeFailure: null,
   pendingSummaryWalkId: null,
+  summaryWalkId: null,
   pendingRoute: null,
   conflictingRoute: null,
   noteTarget: null,
   hasUpdatesFailed: false,
+  isBackgroundNoticeDismissed: false,
 };
 
 function getWalkInProgress({ active }: WalkState): ActiveWalk | null {
@@ -58,10 +64,20 @@ export const walkSlice = createSlice({
     snapshotPublished(state, { payload }: PayloadAction<WalkSnapshot>) {
       state.pendingSummaryWalkId = findPendingSummaryWalkId(state, payload);
       if (payload.active?.route) state.pendingRoute = null;
+      if (payload.unsavedWalks.length > state.unsavedWalks.length) {
+        state.isBackgroundNoticeDismissed = false;
+      }
       Object.assign(state, payload);
     },
-    summaryOpened(state) {
+    summaryOpened(state, { payload: walkId }: PayloadAction<string>) {
+      state.summaryWalkId = walkId;
       state.pendingSummaryWalkId = null;
+    },
+    summaryClosed(state) {
+      state.summaryWalkId = null;
+    },
+    backgroundNoticeDismissed(state) {
+      state.isBackgroundNoticeDismissed = true;
     },
     pendingRouteChanged(state, { payload }: PayloadAction<Route | null>) {
       state.pendingRoute = payload;
@@ -84,6 +100,14 @@ export const walkSlice = createSlice({
     selectHasUnsavedWalk: (state) =>
       getWalkInProgress(state) !== null || state.unsavedWalks.length > 0,
     selectPendingSummaryWalkId: (state) => state.pendingSummaryWalkId,
+    /** The unsaved walks that a later walk has replaced in the bar above the tabs. */
+    selectSupersededWalks: (state) =>
+      getWalkInProgress(state)
+        ? state.unsavedWalks
+        : state.unsavedWalks.slice(0, -1),
+    selectSummaryWalkId: (state) => state.summaryWalkId,
+    selectIsBackgroundNoticeDismissed: (state) =>
+      state.isBackgroundNoticeDismissed,
     selectNoteTarget: (state) => state.noteTarget,
     selectPendingRoute: (state) => state.pendingRoute,
     selectConflictingRoute: (state) => state.conflictingRoute,
@@ -93,10 +117,12 @@ export const walkSlice = createSlice({
 });
 
 export const {
+  backgroundNoticeDismissed,
   conflictingRouteChanged,
   noteTargetChanged,
   pendingRouteChanged,
   snapshotPublished,
+  summaryClosed,
   summaryOpened,
   updatesStartSettled,
 } = walkSlice.actions;
@@ -106,8 +132,11 @@ export const {
   selectConflictingRoute,
   selectHasUnsavedWalk,
   selectHasUpdatesFailed,
+  selectIsBackgroundNoticeDismissed,
   selectNoteTarget,
   selectPendingRoute,
+  selectSummaryWalkId,
+  selectSupersededWalks,
   selectUnsavedWalk,
   selectUnsavedWalks,
   selectPendingSummaryWalkId,

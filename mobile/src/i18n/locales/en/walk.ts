@@ -159,6 +159,16 @@ export const walkSummary = {
   saved: 'Walk saved',
   saveAsFavourite: 'Save as favourite route',
   savedAsFavourite: 'Saved as favourite',
+  favouriteLine: {
+    title: 'Save this route?',
+    detail: 'The orange line is what will be saved: {{distance}}.',
+    dropped: '{{distance}} is left out',
+    droppedDetail: 'A long gap separates it from the rest. It’s shown in blue.',
+    straight: '{{distance}} is a straight line',
+    straightDetail:
+      'It crosses a gap in your recording, and may not follow a path.',
+    save: 'Save this route',
+  },
   noMovement: {
     title: 'No movement recorded',
     detail: 'You stayed in one spot, or your phone had no GPS signal.',

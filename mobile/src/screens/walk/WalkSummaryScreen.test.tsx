@@ -1,0 +1,95 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { selectFavouriteCount } from 'store/library/librarySlice';
+import {
+  finishWalk,
+  pauseWalk,
+  resumeWalk,
+  startWalk,
+} from 'store/walk/walkCommands';
+import { renderWithApp } from 'test/renderWithApp';
+import { setAppState, signInWalkApp, type WalkApp } from 'test/walkApp';
+import { findMapProps, tapButton } from 'test/walkScreens';
+import { computeCumulativeDistancesM } from 'utils/geo';
+
+/** Records `paths` with a pause between each two, and opens the summary. */
+async function openSummary(...paths: string[]) {
+  const app = await signInWalkApp();
+  await app.dispatch(startWalk(null));
+  for (const path of paths) {
+    await app.dispatch(resumeWalk());
+    await app.walk(path);
+    await app.dispatch(pauseWalk());
+    app.services.clock.nowMs += 60_000;
+  }
+  return showSummary(app);
+}
+
+async function showSummary(app: WalkApp) {
+  await app.dispatch(finishWalk());
+  await renderWithApp(app);
+  await tapButton(/Review/);
+  return app;
+}
+
+function countFavourites({ store }: WalkApp) {
+  return selectFavouriteCount(store.getState());
+}
+
+it('gives a short walk in metres', async () => {
+  await openSummary('0,0 33,0');
+  expect(screen.getByLabelText(/^Distance: 3\d m$/)).toBeTruthy();
+});
+
+it('closes when the next Auto walk saves it on a locked phone', async () => {
+  const app = await signInWalkApp({ autoRecord: true });
+  await app.walk('0,0 200,0');
+  app.services.clock.nowMs += 40 * 60_000;
+  await app.stand([200, 0], 1);
+  await renderWithApp(app);
+  await screen.findByText('This walk ended by itself');
+
+  setAppState('background');
+  await act(() => app.walk('200,0 300,0'));
+
+  expect(screen.queryByText('This walk ended by itself')).toBeNull();
+});
+
+describe('Save as favourite route', () => {
+  it('saves a line without gaps at once', async () => {
+    await openSummary('0,0 300,0');
+    await tapButton('Save as favourite route');
+    expect(await screen.findByText('Saved as favourite')).toBeTruthy();
+  });
+
+  it.each([
+    ['a straight line', '600,0 1000,0', '0.3 km is a straight line'],
+    ['a dropped part', '2000,0 2400,0', '0.3 km is left out'],
+  ])('announces %s before it saves', async (_, secondPath, expectedText) => {
+    const app = await openSummary('0,0 300,0', secondPath);
+    await tapButton('Save as favourite route');
+    expect(await screen.findByText(expectedText)).toBeTruthy();
+    expect(countFavourites(app)).toBe(0);
+  });
+
+  it('draws the line that will be saved', async () => {
+    const app = await openSummary('0,0 300,0', '2000,0 2400,0');
+    await tapButton('Save as favourite route');
+    await screen.findByText('Save this route?');
+
+    const { plannedLine } = findMapProps(app, (props) => props.plannedLine);
+    expect(computeCumulativeDistancesM(plannedLine!).at(-1)).toBeCloseTo(
+      400,
+      -1,
+    );
+  });
+
+  it('returns to the summary after the line is confirmed', async () => {
+    await openSummary('0,0 300,0', '600,0 1000,0');
+    await tapButton('Save as favourite route');
+    await tapButton('Save this route');
+    expect(
+      await screen.findByRole('button', { name: 'Saved as favourite' }),
+    ).toBeTruthy();
+  });
+});
