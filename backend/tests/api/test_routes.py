@@ -170,3 +170,11 @@ def test_return_path_to_a_line_over_a_thousand_kilometres_is_refused(walker):
     body = {"position": HELSINKI_START, "geometry": [[60.16, 24.93], [60.18, 24.96]] * 200}
 
     assert list(walker.post("/routes/return-path", body).json["details"]) == ["geometry"]
+
+
+def test_engine_receives_the_names_of_recent_routes(walker, catalog_spy):
+    names = [generate_route(walker).json["name"] for _ in range(2)]
+
+    generate_route(walker)
+
+    assert get_engine_request(catalog_spy).recent_names == names[::-1]

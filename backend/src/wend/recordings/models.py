@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from wend.core.database import Base
 from wend.recordings.schemas import RecordingMode
 from wend.sync.models import SyncedRow
+from wend.users.models import UserId
 
 
 class NoteRow(Base):
@@ -58,3 +59,21 @@ class RecordingRow(SyncedRow):
     walked_cells: Mapped[bytes] = mapped_column(deferred=True)
 
     notes: Mapped[list[NoteRow]] = relationship(lazy="selectin", cascade="all, delete-orphan")
+
+
+class WalkedTileRow(Base):
+    """A square of grid cells, derived from the user's recent recordings.
+
+    Attributes:
+        last_day: The greatest of `days`.
+        days: Per cell, the day since 1970 on which it was last walked, or 0. A zlib-compressed
+            matrix of little-endian uint16.
+    """
+
+    __tablename__ = "walked_tiles"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    tile_row: Mapped[int] = mapped_column(primary_key=True)
+    tile_column: Mapped[int] = mapped_column(primary_key=True)
+    last_day: Mapped[int]
+    days: Mapped[bytes]

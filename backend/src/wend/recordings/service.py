@@ -16,6 +16,7 @@ from wend.recordings.notes import merge_notes
 from wend.recordings.points import read_points, write_points
 from wend.recordings.schemas import Note, Recording, RecordingInput, RecordingPage
 from wend.recordings.walked_cells import encode_walked_cells
+from wend.recordings.walked_tiles import add_walked_cells, drop_walked_tiles
 from wend.services.container import get_current_time
 from wend.services.storage import MissingFileError
 from wend.sync.collection import SyncedCollection
@@ -54,12 +55,12 @@ def _convert_row(row: RecordingRow) -> Recording:
     )
 
 
-_recordings = SyncedCollection(
-    RecordingRow,
-    PAGE_SIZE,
-    _convert_row,
-    before_delete=lambda row: schedule_file_deletion(row.points_key),
-)
+def _delete_trace(row: RecordingRow) -> None:
+    schedule_file_deletion(row.points_key)
+    drop_walked_tiles(row.user_id)
+
+
+_recordings = SyncedCollection(RecordingRow, PAGE_SIZE, _convert_row, before_delete=_delete_trace)
 
 
 def list_recordings(user_id: UUID, cursor: str) -> RecordingPage:
@@ -159,6 +160,7 @@ def _merge_trace(row: RecordingRow, trace: _UploadedTrace | None) -> bool:
         return False
     retain_file(trace.points_key)
     row.points_key, row.walked_cells, row.needs_points = trace.points_key, trace.walked_cells, False
+    add_walked_cells(row)
     return True
 
 

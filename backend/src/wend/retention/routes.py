@@ -31,7 +31,9 @@ def remove_expired_routes(user_id: UUID) -> None:
             # The new id frees the old one, under which a phone can still upload the whole route.
             erased_values = {"id": uuid4(), "geometry": b"", "document": "", "size_bytes": 0}
             db.session.execute(
-                update(RouteRow).filter_by(user_id=user_id, id=route_id).values(erased_values)
+                update(RouteRow)
+                .filter_by(user_id=user_id, id=route_id)
+                .values(name=None, **erased_values)
             )
         else:
             db.session.execute(delete(RouteRow).filter_by(user_id=user_id, id=route_id))

@@ -20,6 +20,7 @@ class RouteRow(Base):
 
     Attributes:
         change_number: Orders the user's generated routes. None for a route that the app uploaded.
+        name: A copy from `document`, which generation reads without parsing.
         geometry: Little-endian float64 (lat, lon) pairs, which generation reads without parsing.
         document: The route's other fields, as JSON.
         size_bytes: The size of `geometry` and `document`. It is 0 once `delete_unused_routes` has
@@ -28,7 +29,7 @@ class RouteRow(Base):
 
     __tablename__ = "routes"
     __table_args__ = (
-        Index(None, "user_id", "change_number", "signature"),
+        Index(None, "user_id", "change_number", "signature", "name"),
         # SQLite would read past a row's geometry to reach these columns.
         Index(None, "user_id", "id", "size_bytes", "stored_at"),
     )
@@ -37,6 +38,7 @@ class RouteRow(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     change_number: Mapped[int | None] = mapped_column(BigInteger)
     signature: Mapped[str]
+    name: Mapped[str | None]
     geometry: Mapped[bytes]
     document: Mapped[str]
     size_bytes: Mapped[int] = mapped_column(default=_compute_size_bytes)

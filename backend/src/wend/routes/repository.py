@@ -1,5 +1,6 @@
 """Storage of routes, and each user's history of generated routes."""
 
+from typing import NamedTuple
 from uuid import UUID
 
 import numpy as np
@@ -23,6 +24,7 @@ _SELECT_HISTORY = (
     .order_by(RouteRow.change_number.desc())
 )
 _SELECT_SIGNATURES = _SELECT_HISTORY.with_only_columns(RouteRow.signature).limit(HISTORY_LENGTH)
+_SELECT_LABELS = _SELECT_SIGNATURES.add_columns(RouteRow.name)
 _SELECT_HAS_SIGNATURE = select(bindparam("signature").in_(_SELECT_SIGNATURES))
 _SELECT_GEOMETRIES = (
     _SELECT_HISTORY.with_only_columns(RouteRow.geometry)
@@ -31,11 +33,20 @@ _SELECT_GEOMETRIES = (
 )
 
 
+class RouteHistory(NamedTuple):
+    """What a new route must differ from. The lists are newest first."""
+
+    signatures: set[str]
+    names: list[str]
+    geometries: list[NDArray[np.float64]]
+
+
 def create_route_row(user_id: UUID, route: Route) -> RouteRow:
     return RouteRow(
         user_id=user_id,
         id=route.id,
         signature=route.signature,
+        name=route.name,
         geometry=np.array(route.geometry, _COORDINATE_DTYPE).tobytes(),
         document=route.model_dump_json(exclude={"id", "user_id", "signature", "geometry"}),
     )
@@ -51,19 +62,19 @@ def convert_route_row(row: RouteRow) -> Route:
     )
 
 
-def list_recent_signatures(user_id: UUID) -> set[str]:
-    return set(db.session.scalars(_SELECT_SIGNATURES, {"user_id": user_id}))
+def load_history(user_id: UUID) -> RouteHistory:
+    labels = db.session.execute(_SELECT_LABELS, {"user_id": user_id}).all()
+    geometries = db.session.scalars(_SELECT_GEOMETRIES, {"user_id": user_id})
+    return RouteHistory(
+        signatures={signature for signature, _ in labels},
+        names=[name for _, name in labels if name],
+        geometries=[_decode_geometry(geometry) for geometry in geometries],
+    )
 
 
 def is_recent_signature(user_id: UUID, signature: str) -> bool:
     parameters = {"user_id": user_id, "signature": signature}
     return bool(db.session.scalar(_SELECT_HAS_SIGNATURE, parameters))
-
-
-def list_recent_geometries(user_id: UUID) -> list[NDArray[np.float64]]:
-    """Return the geometries of the routes to steer away from, newest first."""
-    geometries = db.session.scalars(_SELECT_GEOMETRIES, {"user_id": user_id})
-    return [_decode_geometry(geometry) for geometry in geometries]
 
 
 def _decode_geometry(geometry: bytes) -> NDArray[np.float64]:

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.engine.models import WALKING_SPEED_KMH, GenerationRequest, Itinerary, Location
-from wend.recordings.walked_cells import load_walked_cells
+from wend.recordings.walked_tiles import load_walked_cells
 from wend.routes import repository
 from wend.routes.engine_conversion import (
     convert_coordinate,
@@ -51,16 +51,20 @@ def find_return_path(request: ReturnPathRequest) -> ReturnPath:
 
 
 def _compute_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
+    itinerary = _build_itinerary(request)
+    history = repository.load_history(user_id)
+    reach_m = request.requested_km * 1000 / (2 if request.loop else 1)
     engine_request = GenerationRequest(
-        itinerary=_build_itinerary(request),
+        itinerary=itinerary,
         requested_km=request.requested_km,
         categories=request.categories,
         seed=request.seed or secrets.token_hex(8),
         departure_time=_resolve_departure_time(request),
         options=convert_options(request.options),
-        excluded_signatures=repository.list_recent_signatures(user_id),
-        recent_geometries=repository.list_recent_geometries(user_id),
-        walked_cells=load_walked_cells(user_id),
+        excluded_signatures=history.signatures,
+        recent_geometries=history.geometries,
+        recent_names=history.names,
+        walked_cells=load_walked_cells(user_id, itinerary.start, reach_m),
     )
     with translate_routing_errors():
         generated = get_services().region_catalog.generate_route(engine_request)

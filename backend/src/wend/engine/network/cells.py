@@ -1,5 +1,6 @@
 """A worldwide grid that stores compactly where a user has walked."""
 
+import math
 import zlib
 from collections.abc import Iterable
 
@@ -7,7 +8,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from wend.engine.arrays import expand_ranges
-from wend.engine.models import GeometryLike
+from wend.engine.models import Coordinate, GeometryLike
 from wend.engine.network.geodesy import METERS_PER_DEGREE, compute_offsets_m
 
 CELL_SIZE_M = 20.0
@@ -41,6 +42,26 @@ def get_cell_ids(lat: NDArray[np.float64], lon: NDArray[np.float64]) -> NDArray[
     columns = np.floor(lon / _get_cell_width_degrees(rows)) + _COLUMN_COUNT // 2
     cell_ids: NDArray[np.int64] = (rows * _COLUMN_COUNT + columns).astype(np.int64)
     return cell_ids
+
+
+def split_cell_ids(cell_ids: NDArray[np.int64]) -> tuple[NDArray[np.int64], NDArray[np.int64]]:
+    """Return the rows and the columns of the cells."""
+    return cell_ids // _COLUMN_COUNT, cell_ids % _COLUMN_COUNT
+
+
+def join_cell_ids(rows: NDArray[np.int64], columns: NDArray[np.int64]) -> NDArray[np.int64]:
+    """Invert `split_cell_ids`."""
+    return rows * _COLUMN_COUNT + columns
+
+
+def find_cell_bounds(centre: Coordinate, radius_m: float) -> tuple[int, int, int, int]:
+    """Return the first row and column, then the last, of the cells within `radius_m`."""
+    lat_margin = radius_m / METERS_PER_DEGREE
+    lon_margin = lat_margin / math.cos(math.radians(centre.lat))
+    lat = centre.lat + lat_margin * np.array([-1, -1, 1, 1])
+    lon = centre.lon + lon_margin * np.array([-1, 1, -1, 1])
+    rows, columns = (part.tolist() for part in split_cell_ids(get_cell_ids(lat, lon)))
+    return min(rows), min(columns), max(rows), max(columns)
 
 
 def get_cell_centres(cell_ids: NDArray[np.int64]) -> NDArray[np.float64]:
