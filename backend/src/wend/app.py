@@ -11,6 +11,7 @@ from wend.auth.sockets import authenticate_socket
 from wend.auth.tasks import revoke_apple_tokens
 from wend.core.database import init_database
 from wend.core.events import init_events
+from wend.core.large_transfers import init_large_transfers
 from wend.core.logs import init_request_logging
 from wend.core.rate_limits import init_rate_limits
 from wend.core.task_queue import init_task_queue
@@ -54,6 +55,7 @@ def create_app(config: AppConfig, services: Services) -> Flask:
     app.extensions[SERVICES_EXTENSION_KEY] = services
     init_request_logging(app)
     app.after_request(add_server_time_header)
+    init_large_transfers(app)
     init_database(app, config.database_url)
     init_rate_limits(app, is_enabled=config.has_rate_limits, redis_url=config.redis_url)
     init_task_queue(app, config.redis_url, TASK_INTERVALS)

@@ -1,4 +1,6 @@
-"""The `wend` command. None of its subcommands needs a secret."""
+"""The `wend` command. Only `backup` and `restore` need the secret settings."""
+
+from pathlib import Path
 
 import click
 from flask import Flask
@@ -21,7 +23,7 @@ def _load_database_app() -> Flask:
 
 @click.group(context_settings={"obj": ScriptInfo(create_app=_load_database_app)})
 def cli() -> None:
-    """Manage Wend's regions, database and API description."""
+    """Manage Wend's regions, database, backups and API description."""
 
 
 @cli.command("openapi")
@@ -39,14 +41,37 @@ def write_openapi(check: bool) -> None:
         raise click.ClickException(f"{path.name} is out of date; run `poetry run wend openapi`.")
 
 
+@cli.command("backup")
+@click.argument("directory", type=click.Path(file_okay=False, path_type=Path))
+def create_backup(directory: Path) -> None:
+    """Copy the database and the stored files into a new DIRECTORY, while the server runs."""
+    from wend.backup.commands import run_backup
+
+    run_backup(directory.resolve())
+
+
+@cli.command("restore")
+@click.argument("directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
+@click.option(
+    "--without-manifest",
+    is_flag=True,
+    help="Accept a directory that `wend backup` did not write. Its files are not verified.",
+)
+def restore_backup(directory: Path, without_manifest: bool) -> None:
+    """Verify the backup in DIRECTORY, and replace the database and the stored files with it."""
+    from wend.backup.commands import run_restore
+
+    run_restore(directory.resolve(), has_manifest=not without_manifest)
+
+
 @cli.command("advance-cursors")
 def advance_cursors() -> None:
-    """After a restore from backup, move sync cursors past those that phones hold."""
+    """After a restore by other means, advance the sync cursors and end every session."""
+    from wend.backup.reconciliation import start_new_epoch
     from wend.core.database import db
-    from wend.users.service import advance_change_counters
 
     with _load_database_app().app_context():
-        advance_change_counters()
+        start_new_epoch()
         db.session.commit()
 
 

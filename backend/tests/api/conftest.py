@@ -1,39 +1,23 @@
-import os
 from datetime import UTC, datetime
-from uuid import uuid4
 
 import pytest
-from sqlalchemy import create_engine, make_url, text
 
 from dev.identity import DevAppleTokenClient, DevIdentityProvider
 from dev.inbox import DevInbox
 from dev.purchases import FakePurchaseVerifier
 from tests.api.support.client import ApiClient
+from tests.api.support.databases import create_database
 from tests.api.support.factories import create_receipt
 from tests.api.support.fakes import FakeClock, MemoryFileStorage
 from wend.app import AppConfig, create_app
 from wend.core.database import db
-from wend.migration import upgrade_database
 from wend.services.container import Services
 
 
 @pytest.fixture(scope="session")
 def database_url(tmp_path_factory):
-    """A migrated database: SQLite, or a new one on the PostgreSQL server at TEST_DATABASE_URL."""
-    server_url = os.environ.get("TEST_DATABASE_URL")
-    if not server_url:
-        url = f"sqlite:///{tmp_path_factory.mktemp('database') / 'wend.sqlite3'}"
-        upgrade_database(url)
+    with create_database(tmp_path_factory.mktemp("database")) as url:
         yield url
-        return
-
-    name = f"wend_test_{uuid4().hex}"
-    url = make_url(server_url).set(database=name).render_as_string(hide_password=False)
-    with create_engine(server_url, isolation_level="AUTOCOMMIT").connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
-        upgrade_database(url)
-        yield url
-        connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
 
 
 @pytest.fixture(scope="session")

@@ -31,15 +31,15 @@ def advance_cursors(database_url, data_directory):
     CliRunner().invoke(cli, ["advance-cursors"], env=environment, catch_exceptions=False)
 
 
-def test_restore_starts_a_new_epoch(walker, database_url, tmp_path):
+def test_advance_cursors_starts_a_new_epoch(guest, walker, database_url, tmp_path):
     epoch = walker.get("/recordings").json["epoch"]
 
     advance_cursors(database_url, tmp_path)
 
-    assert walker.get("/recordings").json["epoch"] != epoch
+    assert guest.sign_in("walker@example.com").get("/recordings").json["epoch"] != epoch
 
 
-def test_cursor_from_before_a_restore_sees_later_writes(app, walker, database_url, tmp_path):
+def test_cursor_from_before_a_restore_sees_later_writes(app, guest, walker, database_url, tmp_path):
     walker.put_favourite(create_favourite())
     cursor = walker.get("/favourites").json["nextCursor"]
     with app.app_context():
@@ -48,6 +48,7 @@ def test_cursor_from_before_a_restore_sees_later_writes(app, walker, database_ur
 
     advance_cursors(database_url, tmp_path)
 
+    walker = guest.sign_in("walker@example.com")
     favourite = walker.put_favourite(create_favourite()).json
     assert walker.list_items("favourites", cursor) == [favourite]
 

@@ -69,7 +69,7 @@ def test_uploaded_route_is_deleted_after_its_favourite(app, walker):
 
 def list_route_contents(app):
     with app.app_context():
-        query = select(RouteRow.signature, RouteRow.geometry, RouteRow.document)
+        query = select(RouteRow.signature, RouteRow.name, RouteRow.geometry, RouteRow.document)
         return [tuple(row) for row in db.session.execute(query)]
 
 
@@ -88,7 +88,7 @@ def test_unsaved_route_keeps_only_its_signature_after_thirty_days(app, walker, c
 
     run_task(app, delete_unused_routes)
 
-    assert list_route_contents(app) == [(route["signature"], b"", "")]
+    assert list_route_contents(app) == [(route["signature"], None, b"", "")]
 
 
 def test_route_of_a_deleted_favourite_keeps_only_its_signature(app, walker, clock):
@@ -98,7 +98,7 @@ def test_route_of_a_deleted_favourite_keeps_only_its_signature(app, walker, cloc
 
     run_task(app, delete_unused_routes)
 
-    assert list_route_contents(app) == [(route["signature"], b"", "")]
+    assert list_route_contents(app) == [(route["signature"], None, b"", "")]
 
 
 def test_route_of_a_favourite_has_no_age_limit(app, walker, clock):

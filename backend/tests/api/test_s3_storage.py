@@ -93,3 +93,32 @@ def test_recording_whose_file_is_missing_is_not_found(walker, bucket):
     bucket.objects.delete()
 
     assert get_error(walker.get(f"/recordings/{recording['id']}")) == (404, "not_found")
+
+
+def test_upload_has_no_optional_checksum(storage):
+    header_names = []
+    storage._client.meta.events.register(
+        "before-send.s3.PutObject", lambda request, **_: header_names.extend(request.headers)
+    )
+
+    storage.write_file("key", b"content")
+
+    assert header_names
+    assert [name for name in header_names if "checksum" in name.lower()] == []
+
+
+def test_keys_are_listed_by_prefix(storage):
+    for key in ("users/a", "users/b", "other"):
+        storage.write_file(key, b"")
+
+    assert list(storage.list_keys("users/")) == ["users/a", "users/b"]
+
+
+def test_upload_of_the_points_repairs_a_missing_file(walker, bucket):
+    recording = create_recording()
+    walker.put_recording(recording)
+    bucket.objects.delete()
+
+    walker.put_recording(recording)
+
+    assert walker.get(f"/recordings/{recording['id']}").json["points"] == recording["points"]

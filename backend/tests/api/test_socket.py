@@ -91,3 +91,35 @@ def test_lapse_is_announced_just_after_the_period_ends(
     run_task(app, announce_lapses)
 
     assert list_event_names(socket_client) == expected_events
+
+
+def test_user_has_at_most_ten_connections(walker):
+    socket_clients = [walker.connect_socket() for _ in range(11)]
+
+    assert [client.is_connected() for client in socket_clients] == [True] * 10 + [False]
+
+
+def test_connections_of_one_user_do_not_limit_another(walker, subscriber):
+    for _ in range(11):
+        walker.connect_socket()
+
+    assert subscriber.connect_socket().is_connected()
+
+
+def test_closed_connection_no_longer_counts(walker):
+    socket_clients = [walker.connect_socket() for _ in range(10)]
+
+    socket_clients[0].disconnect()
+
+    assert walker.connect_socket().is_connected()
+
+
+def test_connections_of_one_client_are_limited_across_users(walker, subscriber, monkeypatch):
+    monkeypatch.setattr("wend.auth.sockets.MAX_CLIENT_SOCKET_COUNT", 1)
+    walker.connect_socket()
+
+    assert not subscriber.connect_socket().is_connected()
+
+
+def test_polling_transport_is_rejected(guest):
+    assert guest.get("/socket.io/?EIO=4&transport=polling").status_code == 400

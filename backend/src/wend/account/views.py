@@ -3,6 +3,7 @@ from apiflask import APIBlueprint
 from wend.account import preferences, service
 from wend.account.schemas import User
 from wend.auth.bearer import bearer_auth, get_current_user_id
+from wend.quotas.write_rates import limit_writes
 from wend.subscriptions import service as subscription_service
 from wend.subscriptions.schemas import ReceiptSubmission
 from wend.users.schemas import Preferences, PreferencesInput
@@ -37,6 +38,7 @@ def get_preferences() -> Preferences:
 
 @blueprint.put("/preferences")
 @blueprint.auth_required(bearer_auth)
+@limit_writes
 @blueprint.input(PreferencesInput, arg_name="body")
 @blueprint.output(Preferences)
 def put_preferences(body: PreferencesInput) -> Preferences:
@@ -46,6 +48,7 @@ def put_preferences(body: PreferencesInput) -> Preferences:
 
 @blueprint.post("/subscription")
 @blueprint.auth_required(bearer_auth)
+@limit_writes
 @blueprint.input(ReceiptSubmission, arg_name="body")
 @blueprint.output(User)
 def submit_receipt(body: ReceiptSubmission) -> User:

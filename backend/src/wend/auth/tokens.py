@@ -46,7 +46,7 @@ def decode_token(token: str, token_type: TokenType) -> TokenClaims | None:
     return claims if get_current_time().timestamp() < claims.expiry_timestamp else None
 
 
-# A phone sends the same token with every request. A refused token raises, so it is not cached.
+# A phone sends the same token with every request. A rejected token raises, so it is not cached.
 @lru_cache(maxsize=4096)
 def _verify_signature(token: str, secret: str) -> TokenClaims:
     """Return the claims of `token`, whether or not it has expired."""

@@ -5,12 +5,13 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from flask import Flask, current_app
+from flask import Flask, current_app, request
 from flask_socketio import SocketIO
 from socketio import RedisManager
 
 from wend.core.redis_options import REDIS_OPTIONS
 from wend.core.request_bodies import DEFAULT_MAX_BODY_BYTES
+from wend.core.socket_handshakes import HandshakeLimiter, close_connection
 
 
 class Event(StrEnum):
@@ -26,8 +27,22 @@ def init_events(
         "client_manager": redis_url and RedisManager(redis_url, redis_options=REDIS_OPTIONS),
         "cors_allowed_origins": origins,
         "max_http_buffer_size": DEFAULT_MAX_BODY_BYTES,
+        # A polling connection would hold a thread outside the limits on handshakes.
+        "transports": ["websocket"],
+        # Clients send no events, so none needs a thread of its own.
+        "async_handlers": False,
     }
-    SocketIO(app, **options).on_event("connect", on_connect)
+    socketio = SocketIO(app, **options)
+    socketio.on_event("connect", on_connect)
+    # A client can leave its rooms, in which it is counted, and keep the WebSocket open.
+    socketio.on_event("disconnect", lambda _reason: close_connection(request.environ))
+    app.wsgi_app = HandshakeLimiter(app.wsgi_app)  # type: ignore[method-assign]
+
+
+def count_connections(room: str) -> int:
+    """Return the number of this process's connections in `room`."""
+    manager = current_app.extensions["socketio"].server.manager
+    return len(list(manager.get_participants("/", room)))
 
 
 def get_room(session_id: UUID) -> str:

@@ -26,8 +26,11 @@ IPV6_CLIENT_PREFIX_LENGTH = 64
 
 
 def get_client_key() -> str:
-    """Return the client's IPv4 address, or the IPv6 network that one subscriber controls."""
-    address = get_remote_address()
+    return convert_address_to_key(get_remote_address())
+
+
+def convert_address_to_key(address: str) -> str:
+    """Return an IPv4 `address`, or the IPv6 network around it that one subscriber controls."""
     if "." in address or ":" not in address:
         return address
     return str(ip_network((address, IPV6_CLIENT_PREFIX_LENGTH), strict=False))

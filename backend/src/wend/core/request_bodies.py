@@ -10,6 +10,7 @@ from pydantic_core import from_json, to_json
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from wend.core.errors import ErrorCode, RequestError
+from wend.core.large_transfers import reserve_transfer
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 MAX_ROUTE_BODY_BYTES = 8 * 1024 * 1024
@@ -37,10 +38,10 @@ class StrictJsonProvider(JSONProvider):
 
 class JsonRequest(Request):
     def on_json_loading_failed(self, e: ValueError | None) -> Any:
-        # A chunked body has no declared length, so it is cut off at the limit instead of refused.
+        # A chunked body has no declared length, so it is cut off at the limit instead of rejected.
         if self.content_length is None and len(self.get_data()) == self.max_content_length:
             raise RequestEntityTooLarge
-        raise RequestError(ErrorCode.VALIDATION_FAILED, f"The body was refused as JSON: {e}.")
+        raise RequestError(ErrorCode.VALIDATION_FAILED, f"The body was rejected as JSON: {e}.")
 
 
 def limit_body_size(max_bytes: int) -> Callable[[Callable[P, R]], Callable[P, R]]:
@@ -50,7 +51,10 @@ def limit_body_size(max_bytes: int) -> Callable[[Callable[P, R]], Callable[P, R]
         @wraps(view)
         def call_view(*args: P.args, **kwargs: P.kwargs) -> R:
             request.max_content_length = max_bytes
-            return view(*args, **kwargs)
+            # A body over the limit is rejected unread.
+            size_bytes = request.content_length
+            with reserve_transfer(0 if (size_bytes or 0) > max_bytes else size_bytes):
+                return view(*args, **kwargs)
 
         return call_view
 

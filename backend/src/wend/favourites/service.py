@@ -8,6 +8,7 @@ from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
 from wend.favourites.models import FavouriteRow
 from wend.favourites.schemas import Favourite, FavouriteInput, FavouritePage
+from wend.quotas.storage import Quota, check_quota, sum_user_bytes
 from wend.routes.models import RouteRow
 from wend.routes.repository import convert_route_row, create_route_row
 from wend.services.container import get_current_time
@@ -36,7 +37,15 @@ def _convert_row(row: FavouriteRow) -> Favourite:
     )
 
 
-_favourites = SyncedCollection(FavouriteRow, PAGE_SIZE, _convert_row)
+_favourites = SyncedCollection(
+    FavouriteRow,
+    PAGE_SIZE,
+    _convert_row,
+    size_bytes=select(RouteRow.size_bytes)
+    .where(RouteRow.user_id == FavouriteRow.user_id, RouteRow.id == FavouriteRow.route_id)
+    .scalar_subquery(),
+    count_quota=Quota.FAVOURITES,
+)
 
 
 def list_favourites(user_id: UUID, cursor: str) -> FavouritePage:
@@ -66,6 +75,7 @@ def save_favourite(
         has_edits = _merge_edits(row, favourite, uploaded_route)
     else:
         _check_favourite_limit(user_id)
+        _favourites.check_new_item(user_id)
         if stored is not None:
             db.session.delete(stored)
         row = FavouriteRow(
@@ -113,6 +123,8 @@ def _set_route(
     route = db.session.get(RouteRow, (row.user_id, uploaded_route.id)) or uploaded_route
     if route_updated_at is not None:
         route.geometry, route.document = uploaded_route.geometry, uploaded_route.document
+    db.session.add(route)
+    check_quota(Quota.ROUTE_BYTES, sum_user_bytes(RouteRow.size_bytes, row.user_id))
     row.route, row.route_updated_at = route, route_updated_at
 
 

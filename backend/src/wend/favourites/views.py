@@ -6,6 +6,7 @@ from wend.auth.bearer import bearer_auth, get_current_user_id
 from wend.core.request_bodies import MAX_ROUTE_BODY_BYTES, limit_body_size
 from wend.favourites import service
 from wend.favourites.schemas import FavouriteInput, FavouritePage, FavouriteVersion
+from wend.quotas.write_rates import limit_writes
 from wend.sync.deletion_time import read_deletion_time
 from wend.sync.schemas import DeletionQuery, PageQuery
 
@@ -24,6 +25,7 @@ def list_favourites(query: PageQuery) -> FavouritePage:
 @blueprint.put("/<uuid:id>")
 @blueprint.auth_required(bearer_auth)
 @limit_body_size(MAX_ROUTE_BODY_BYTES)
+@limit_writes
 @blueprint.input(FavouriteInput, arg_name="body")
 @blueprint.output(FavouriteVersion)
 def put_favourite(id: UUID, body: FavouriteInput) -> FavouriteVersion:
@@ -33,6 +35,7 @@ def put_favourite(id: UUID, body: FavouriteInput) -> FavouriteVersion:
 
 @blueprint.delete("/<uuid:id>")
 @blueprint.auth_required(bearer_auth)
+@limit_writes
 @blueprint.input(DeletionQuery, location="query", arg_name="query")
 @blueprint.output(FavouriteVersion)
 def delete_favourite(id: UUID, query: DeletionQuery) -> FavouriteVersion:

@@ -7,11 +7,12 @@ from wend.core.database import db
 from wend.files.models import FileDeletionRow
 from wend.services.container import get_current_time, get_services
 
+USER_KEY_PREFIX = "users/"
 PROVISIONAL_FILE_LIFETIME = timedelta(hours=1)
 
 
 def get_user_key_prefix(user_id: UUID) -> str:
-    return f"users/{user_id}/"
+    return f"{USER_KEY_PREFIX}{user_id}/"
 
 
 def write_provisional_file(user_id: UUID, suffix: str, content: bytes) -> str:

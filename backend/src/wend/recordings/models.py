@@ -37,6 +37,8 @@ class RecordingRow(SyncedRow):
         name_updated_at: The time of the last rename, or None before the first.
         needs_points: True while the points' file is missing, until a phone uploads them again.
         points_key: The key of the points' file in the file storage.
+        points_bytes: The size of that file and of `walked_cells`.
+        notes_bytes: The approximate size of the notes in a response.
         walked_cells: The grid cells that the points cover, from `encode_cells`.
     """
 
@@ -44,6 +46,7 @@ class RecordingRow(SyncedRow):
     __table_args__ = (
         Index(None, "user_id", "change_number"),
         Index(None, "user_id", "started_at"),
+        Index(None, "user_id", "points_bytes", "notes_bytes"),
     )
 
     route_id: Mapped[UUID | None]
@@ -56,6 +59,8 @@ class RecordingRow(SyncedRow):
     moving_seconds: Mapped[int]
     points_key: Mapped[str]
     needs_points: Mapped[bool] = mapped_column(server_default=false())
+    points_bytes: Mapped[int] = mapped_column(server_default="0")
+    notes_bytes: Mapped[int] = mapped_column(server_default="0")
     walked_cells: Mapped[bytes] = mapped_column(deferred=True)
 
     notes: Mapped[list[NoteRow]] = relationship(lazy="selectin", cascade="all, delete-orphan")

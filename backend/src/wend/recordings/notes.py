@@ -1,6 +1,11 @@
+from pydantic_core import to_json
+
 from wend.core.errors import ErrorCode, RequestError
 from wend.recordings.models import NoteRow, RecordingRow
 from wend.recordings.schemas import MAX_NOTE_COUNT, RecordingInput
+
+# The ids, times and position of a note.
+NOTE_OVERHEAD_BYTES = 250
 
 
 def merge_notes(recording: RecordingRow, upload: RecordingInput) -> bool:
@@ -24,3 +29,7 @@ def merge_notes(recording: RecordingRow, upload: RecordingInput) -> bool:
             ErrorCode.VALIDATION_FAILED, f"A recording has at most {MAX_NOTE_COUNT} notes."
         )
     return has_changed
+
+
+def compute_notes_bytes(recording: RecordingRow) -> int:
+    return sum(NOTE_OVERHEAD_BYTES + len(to_json(note.text)) for note in recording.notes)

@@ -22,11 +22,20 @@ _points_adapter = TypeAdapter(list[RecordingPointInput])
 logger = logging.getLogger(__name__)
 
 
-def write_points(user_id: UUID, points: list[RecordingPointInput]) -> str:
-    """Store `points` as a provisional file, and return its key."""
+def write_points(user_id: UUID, points: list[RecordingPointInput]) -> tuple[str, int]:
+    """Store `points` as a provisional file, and return its key and its size in bytes."""
     content = gzip.compress(_points_adapter.dump_json(points, by_alias=True), COMPRESSION_LEVEL)
     with _translate_storage_errors():
-        return write_provisional_file(user_id, ".points.json.gz", content)
+        return write_provisional_file(user_id, ".points.json.gz", content), len(content)
+
+
+def is_file_stored(key: str) -> bool:
+    with _translate_storage_errors():
+        try:
+            get_services().file_storage.read_file(key)
+        except MissingFileError:
+            return False
+    return True
 
 
 def read_points(key: str) -> object:

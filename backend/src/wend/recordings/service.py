@@ -11,9 +11,10 @@ from wend.core.errors import ErrorCode, RequestError
 from wend.core.task_queue import enqueue_task
 from wend.files.service import retain_file, schedule_file_deletion
 from wend.files.tasks import purge_files
+from wend.quotas.storage import Quota, check_quota, sum_user_bytes
 from wend.recordings.models import RecordingRow
-from wend.recordings.notes import merge_notes
-from wend.recordings.points import read_points, write_points
+from wend.recordings.notes import compute_notes_bytes, merge_notes
+from wend.recordings.points import is_file_stored, read_points, write_points
 from wend.recordings.schemas import Note, Recording, RecordingInput, RecordingPage
 from wend.recordings.walked_cells import encode_walked_cells
 from wend.recordings.walked_tiles import add_walked_cells, drop_walked_tiles
@@ -32,6 +33,7 @@ logger = logging.getLogger(__name__)
 @dataclass(frozen=True)
 class _UploadedTrace:
     points_key: str
+    points_bytes: int
     walked_cells: bytes
 
 
@@ -60,7 +62,14 @@ def _delete_trace(row: RecordingRow) -> None:
     drop_walked_tiles(row.user_id)
 
 
-_recordings = SyncedCollection(RecordingRow, PAGE_SIZE, _convert_row, before_delete=_delete_trace)
+_recordings = SyncedCollection(
+    RecordingRow,
+    PAGE_SIZE,
+    _convert_row,
+    size_bytes=RecordingRow.notes_bytes,
+    count_quota=Quota.RECORDINGS,
+    before_delete=_delete_trace,
+)
 
 
 def list_recordings(user_id: UUID, cursor: str) -> RecordingPage:
@@ -122,7 +131,8 @@ def save_recording(
     if isinstance(stored, RecordingRow):
         row = stored
     elif trace is not None:
-        row = RecordingRow(user_id=user_id, id=recording_id, needs_points=True)
+        _recordings.check_new_item(user_id)
+        row = RecordingRow(user_id=user_id, id=recording_id, needs_points=True, notes_bytes=0)
     else:
         raise RequestError(
             ErrorCode.POINTS_REQUIRED, f"The first upload of recording {recording_id} needs points."
@@ -136,7 +146,15 @@ def save_recording(
     if not is_newer and not any(changes):
         return _convert_row(row)
     row.change_number = change_number
+    _update_notes_size(row)
     return _recordings.commit_version(row)
+
+
+def _update_notes_size(row: RecordingRow) -> None:
+    previous_bytes, row.notes_bytes = row.notes_bytes, compute_notes_bytes(row)
+    if row.notes_bytes > previous_bytes:
+        db.session.add(row)
+        check_quota(Quota.NOTE_BYTES, sum_user_bytes(RecordingRow.notes_bytes, row.user_id))
 
 
 def _upload_trace_if_needed(
@@ -145,13 +163,25 @@ def _upload_trace_if_needed(
     """Store the points if the server lacks them. This is slow, so it runs before the lock."""
     if recording.points is None or _has_points(user_id, recording_id):
         return None
+    check_quota(Quota.POINT_BYTES, sum_user_bytes(RecordingRow.points_bytes, user_id))
     walked_cells = encode_walked_cells(recording.points)
-    return _UploadedTrace(write_points(user_id, recording.points), walked_cells)
+    points_key, file_bytes = write_points(user_id, recording.points)
+    return _UploadedTrace(points_key, file_bytes + len(walked_cells), walked_cells)
 
 
 def _has_points(user_id: UUID, recording_id: UUID) -> bool:
-    query = select(RecordingRow.id).filter_by(user_id=user_id, id=recording_id, needs_points=False)
-    return db.session.scalar(query) is not None
+    """Return whether the recording's file is stored. If it has been lost, set `needs_points`."""
+    key = db.session.scalar(
+        select(RecordingRow.points_key).filter_by(
+            user_id=user_id, id=recording_id, needs_points=False
+        )
+    )
+    if key is None:
+        return False
+    if is_file_stored(key):
+        return True
+    request_points(user_id, key)
+    return False
 
 
 def _merge_trace(row: RecordingRow, trace: _UploadedTrace | None) -> bool:
@@ -160,6 +190,7 @@ def _merge_trace(row: RecordingRow, trace: _UploadedTrace | None) -> bool:
         return False
     retain_file(trace.points_key)
     row.points_key, row.walked_cells, row.needs_points = trace.points_key, trace.walked_cells, False
+    row.points_bytes = trace.points_bytes
     add_walked_cells(row)
     return True
 

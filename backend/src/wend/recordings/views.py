@@ -5,6 +5,7 @@ from flask import Response, jsonify
 
 from wend.auth.bearer import bearer_auth, get_current_user_id
 from wend.core.request_bodies import MAX_RECORDING_BODY_BYTES, limit_body_size
+from wend.quotas.write_rates import limit_writes
 from wend.recordings import service
 from wend.recordings.schemas import (
     RecordingDetail,
@@ -38,6 +39,7 @@ def get_recording(id: UUID) -> Response:
 @blueprint.put("/<uuid:id>")
 @blueprint.auth_required(bearer_auth)
 @limit_body_size(MAX_RECORDING_BODY_BYTES)
+@limit_writes
 @blueprint.input(RecordingInput, arg_name="body")
 @blueprint.output(RecordingVersion)
 def put_recording(id: UUID, body: RecordingInput) -> RecordingVersion:
@@ -47,6 +49,7 @@ def put_recording(id: UUID, body: RecordingInput) -> RecordingVersion:
 
 @blueprint.delete("/<uuid:id>")
 @blueprint.auth_required(bearer_auth)
+@limit_writes
 @blueprint.input(DeletionQuery, location="query", arg_name="query")
 @blueprint.output(RecordingVersion)
 def delete_recording(id: UUID, query: DeletionQuery) -> RecordingVersion:

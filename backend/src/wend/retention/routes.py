@@ -15,6 +15,8 @@ from wend.services.container import get_current_time
 
 UNSAVED_ROUTE_LIFETIME = timedelta(days=30)
 
+_ERASED_VALUES = {"name": None, "geometry": b"", "document": "", "size_bytes": 0}
+
 
 def list_users_with_expired_routes() -> Sequence[UUID]:
     expired_routes = _select_expired_routes().subquery()
@@ -29,7 +31,7 @@ def remove_expired_routes(user_id: UUID) -> None:
     for _, route_id, is_in_history in db.session.execute(_select_expired_routes(user_id)).all():
         if is_in_history:
             # The new id frees the old one, under which a phone can still upload the whole route.
-            erased_values = {"id": uuid4(), "geometry": b"", "document": "", "size_bytes": 0}
+            erased_values = {"id": uuid4(), **_ERASED_VALUES}
             db.session.execute(
                 update(RouteRow)
                 .filter_by(user_id=user_id, id=route_id)

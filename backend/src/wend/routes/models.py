@@ -1,18 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index
-from sqlalchemy.engine.default import DefaultExecutionContext
+from sqlalchemy import BigInteger, Index, event
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wend.core.database import Base
 from wend.services.container import get_current_time
 from wend.users.models import UserId
-
-
-def _compute_size_bytes(context: DefaultExecutionContext) -> int:
-    values = context.get_current_parameters()  # type: ignore[no-untyped-call]
-    return len(values["geometry"]) + len(values["document"].encode())
 
 
 class RouteRow(Base):
@@ -41,5 +35,11 @@ class RouteRow(Base):
     name: Mapped[str | None]
     geometry: Mapped[bytes]
     document: Mapped[str]
-    size_bytes: Mapped[int] = mapped_column(default=_compute_size_bytes)
+    size_bytes: Mapped[int]
     stored_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+@event.listens_for(RouteRow, "before_insert")
+@event.listens_for(RouteRow, "before_update")
+def _update_size(_mapper: object, _connection: object, row: RouteRow) -> None:
+    row.size_bytes = len(row.geometry) + len(row.document.encode())

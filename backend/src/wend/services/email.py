@@ -12,7 +12,7 @@ SMTP_TIMEOUT_SECONDS = 5
 
 
 class EmailDeliveryError(Exception):
-    """The mail server was unreachable or refused the message."""
+    """The mail server was unreachable or rejected the message."""
 
 
 class EmailSender(Protocol):

@@ -1,22 +1,28 @@
 """Versions, deletions and cursor pages of one synced table."""
 
+from bisect import bisect_right
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cached_property
+from itertools import accumulate
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, select
 
 from wend.auth.sockets import publish_event
 from wend.core.clock_skew import check_clock_skew, compute_next_updated_at
 from wend.core.database import db
 from wend.core.events import Event
+from wend.quotas.storage import Quota, check_quota, count_user_rows, is_over_quota
 from wend.services.container import get_current_time
 from wend.sync.models import SyncedRow, TombstoneRow
 from wend.sync.schemas import Tombstone
 from wend.users.service import begin_user_write, get_user_row
+
+# By stored size. A geometry takes up to 2.5 times as much in JSON.
+MAX_PAGE_BYTES = 1_000_000
 
 RowT = TypeVar("RowT", bound=SyncedRow)
 ItemT = TypeVar("ItemT")
@@ -36,12 +42,16 @@ class SyncedCollection(Generic[RowT, ItemT]):
 
     Attributes:
         convert_row: Builds the API's item from a row.
+        size_bytes: The size of the variable part of a row's item.
+        count_quota: Limits the number of a user's rows.
         before_delete: Runs in the transaction that deletes a row.
     """
 
     model: type[RowT]
     page_size: int
     convert_row: Callable[[RowT], ItemT]
+    size_bytes: SQLColumnExpression[int]
+    count_quota: Quota
     before_delete: Callable[[RowT], None] | None = None
 
     def find_version(self, user_id: UUID, item_id: UUID) -> RowT | TombstoneRow | None:
@@ -53,6 +63,11 @@ class SyncedCollection(Generic[RowT, ItemT]):
         if isinstance(version, TombstoneRow):
             return Tombstone(id=version.id, updated_at=version.updated_at, deleted=True)
         return self.convert_row(version)
+
+    def check_new_item(self, user_id: UUID) -> None:
+        """Reject a new item over the quotas. Deletions are never rejected, so they count here."""
+        check_quota(self.count_quota, count_user_rows(self.model, user_id) + 1)
+        check_quota(Quota.TOMBSTONES, count_user_rows(TombstoneRow, user_id))
 
     def commit_version(self, version: RowT | TombstoneRow) -> ItemT | Tombstone:
         """Commit `version`, notify the user's devices, and return it as the API's item."""
@@ -67,6 +82,7 @@ class SyncedCollection(Generic[RowT, ItemT]):
         """Store a tombstone unless a newer version exists. Without `updated_at`, it always wins.
 
         An unknown id gets a tombstone too, which supersedes an older PUT that is in flight.
+        Over the quota of tombstones, that one is returned but not stored.
         """
         now = get_current_time()
         check_clock_skew(updated_at or now, now)
@@ -76,6 +92,10 @@ class SyncedCollection(Generic[RowT, ItemT]):
             updated_at = compute_next_updated_at(stored.updated_at, now) if stored else now
         if stored is not None and updated_at <= stored.updated_at:
             return self.convert_version(stored)
+        if stored is None and is_over_quota(
+            Quota.TOMBSTONES, count_user_rows(TombstoneRow, user_id)
+        ):
+            return Tombstone(id=item_id, updated_at=updated_at, deleted=True)
 
         if isinstance(stored, self.model):
             if self.before_delete:
@@ -96,22 +116,31 @@ class SyncedCollection(Generic[RowT, ItemT]):
         parameters = {
             "user_id": user_id,
             "previous_number": previous_number,
-            # Both queries share this bound, so a write that commits between them is not skipped.
+            # The queries share this bound, so a write that commits between them is not skipped.
             "last_number": user.change_counter,
         }
+        sizes = db.session.execute(self._size_query, parameters).all()
+        row_count = _count_page_rows([size_bytes for _, size_bytes in sizes])
+        is_truncated = row_count < len(sizes)
+        if is_truncated:
+            parameters["last_number"] = sizes[row_count - 1][0]
         versions: list[RowT | TombstoneRow] = [
-            *db.session.scalars(self._row_query, parameters),
+            *(db.session.scalars(self._row_query, parameters) if sizes else []),
             *db.session.scalars(self._tombstone_query, parameters),
         ]
         page = sorted(versions, key=lambda version: version.change_number)[: self.page_size]
         return ChangePage(
             items=[self.convert_version(version) for version in page],
             next_cursor=str(page[-1].change_number if page else previous_number),
-            has_more=len(versions) > self.page_size,
+            has_more=is_truncated or len(versions) > self.page_size,
             epoch=user.sync_epoch,
         )
 
     # Building a query takes longer than running it, and most pulls find nothing.
+    @cached_property
+    def _size_query(self) -> Select[int, int]:
+        return self._row_query.with_only_columns(self.model.change_number, self.size_bytes)
+
     @cached_property
     def _row_query(self) -> Select[RowT]:
         return _select_changes(self.model).limit(self.page_size + 1)
@@ -120,6 +149,11 @@ class SyncedCollection(Generic[RowT, ItemT]):
     def _tombstone_query(self) -> Select[TombstoneRow]:
         query = _select_changes(TombstoneRow).filter_by(collection=self.model.__tablename__)
         return query.limit(self.page_size + 1)
+
+
+def _count_page_rows(sizes_bytes: list[int]) -> int:
+    """Return how many of the first rows fit in `MAX_PAGE_BYTES`. The first one always does."""
+    return max(1, bisect_right(list(accumulate(sizes_bytes)), MAX_PAGE_BYTES))
 
 
 def _select_changes(model: type[RowT]) -> Select[RowT]:

@@ -49,7 +49,7 @@ def list_event_names(socket_client):
 @contextmanager
 def serve_app(app):
     """Serve a WSGI application on loopback, and yield its origin."""
-    server = make_server("127.0.0.1", 0, app)
+    server = make_server("127.0.0.1", 0, app, threaded=True)
     Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
     try:
         yield f"http://127.0.0.1:{server.port}"

@@ -1,0 +1,1 @@
+"""What one account may store, and how fast it may write."""
