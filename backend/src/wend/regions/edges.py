@@ -1,151 +1,136 @@
-"""Merges runs of segments into edges, and lays them out as the arrays of a Graph."""
+"""Merges a tile's segments into edges, each with the facts of its forward arc."""
 
 from dataclasses import dataclass
 
 import numpy as np
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records
-from wend.engine.network.graph import (
-    ARC_DTYPE,
-    MAX_EDGE_LENGTH_M,
-    NODE_DTYPE,
-    SHAPE_DTYPE,
-    compute_grid_keys,
-)
+from wend.engine.network.facts import FIRST_ROAD_KIND, Lighting, WayKind
+from wend.engine.network.graph import ARC_DTYPE, MAX_EDGE_LENGTH_M, SHAPE_DTYPE
 from wend.engine.network.raster import compute_raster_cells
-from wend.regions.segments import Segments
+from wend.regions.roadside import Roadside
+from wend.regions.surroundings import Surroundings
+from wend.regions.tile import NO_VERTEX, Tile
 
 # Long edges are cut into pieces of about this length, so that a route can turn around,
 # or be steered away, part of the way along them.
 PIECE_LENGTH_M = 70.0
-# Only this many edges at the tip of a longer dead end are flagged.
-MAX_DEAD_END_EDGES = 8
+FULL_FRACTION = 255
+HALF_TURN = 128
+TRAFFIC_FREE_KINDS = (
+    WayKind.FOOTWAY, WayKind.PATH, WayKind.PEDESTRIAN_STREET, WayKind.TRACK, WayKind.BRIDLEWAY,
+    WayKind.SHARED_CYCLEWAY,
+)  # fmt: skip
+UNLIT_IN_GREEN_KINDS = (
+    WayKind.FOOTWAY, WayKind.PATH, WayKind.STEPS, WayKind.TRACK, WayKind.BRIDLEWAY,
+    WayKind.SHARED_CYCLEWAY, WayKind.CYCLEWAY,
+)  # fmt: skip
+MIN_UNLIT_GREEN_FRACTION = 0.3
+MIN_PROMENADE_WATER_FRACTION = 0.5
+MAX_PROMENADE_TRAFFIC_FRACTION = 0.5
 
 
 @dataclass(frozen=True, slots=True)
-class SegmentAttributes:
-    """Arrays per segment; `profiles` has the fields of WayProfile."""
+class SegmentFacts:
+    """Arrays per point of a tile; `profiles` has the fields of WayProfile."""
 
     profiles: Records
-    names: Integers
-    is_bridge: Booleans
-    green: Floats
-    waterside: Floats
+    schedules: Integers
+    roadside: Roadside
+    surroundings: Surroundings
 
 
-@dataclass(frozen=True, slots=True)
-class Edges:
-    nodes: Records
-    arcs: Records
-    shapes: Records
-    node_vertices: Integers
-    vertex_nodes: Integers
-    point_vertices: Integers
+def find_nodes(tile: Tile, facts: SegmentFacts) -> Booleans:
+    """Flag the ends of chains, access points, changes of facts and the cuts of long edges."""
+    is_node: Booleans = tile.vertices != NO_VERTEX
+    is_node[facts.surroundings.candidates["vertex"]] = True
+    for values in (facts.profiles, facts.schedules):
+        is_node[1:] |= values[1:] != values[:-1]
 
-
-def build_edges(
-    segments: Segments, positions: Floats, attributes: SegmentAttributes, access_vertices: Integers
-) -> Edges:
-    is_node = _find_nodes(segments, access_vertices)
-    node_vertices = np.flatnonzero(is_node)
-    node_vertices = node_vertices[
-        np.argsort(compute_grid_keys(positions[node_vertices]), kind="stable")
-    ]
-    vertex_nodes = np.full(len(positions), -1, np.int32)
-    vertex_nodes[node_vertices] = np.arange(len(node_vertices))
-
-    firsts = np.flatnonzero(is_node[segments.tails])
-    lasts = np.append(firsts[1:], len(segments.tails)) - 1
-    arcs = _build_arcs(segments, positions, attributes, firsts, lasts)
-    arcs["head"] = vertex_nodes[np.concatenate((segments.heads[lasts], segments.tails[firsts]))]
-
-    # An edge's points are its first tail followed by the heads of its segments.
-    point_vertices = np.insert(segments.heads, firsts, segments.tails[firsts])
-    first_points, last_points = firsts + np.arange(len(firsts)), lasts + np.arange(len(firsts)) + 1
-    shapes = np.zeros(len(arcs), SHAPE_DTYPE)
-    shapes["first_point"] = np.concatenate((first_points, last_points))
-    shapes["last_point"] = np.concatenate((last_points, first_points))
-    shapes["name"] = np.tile(attributes.names[(firsts + lasts) // 2], 2)
-    shapes["is_road"] = np.tile(attributes.profiles["is_road"][firsts], 2)
-
-    tails = np.roll(arcs["head"], len(firsts))
-    arcs["enters_dead_end"] = _find_dead_end_arcs(tails, arcs["head"])
-    order = np.argsort(tails, kind="stable")
-    arcs["twin"] = np.roll(np.argsort(order), len(firsts))
-    nodes = np.zeros(len(node_vertices), NODE_DTYPE)
-    nodes["x"], nodes["y"] = positions[node_vertices].T
-    degrees = np.bincount(tails)
-    nodes["end_arc"] = degrees.cumsum()
-    nodes["first_arc"] = nodes["end_arc"] - degrees
-    return Edges(nodes, arcs[order], shapes[order], node_vertices, vertex_nodes, point_vertices)
-
-
-def _find_dead_end_arcs(tails: Integers, heads: Integers) -> Booleans:
-    """Peel leaves off the graph, and flag the arcs that lead towards them."""
-    degrees = np.bincount(tails)
-    is_flagged = np.zeros(len(heads), np.bool_)
-    for _ in range(MAX_DEAD_END_EDGES):
-        # The twin of a flagged arc has been peeled with it.
-        is_peeled = is_flagged | np.roll(is_flagged, len(heads) // 2)
-        leaf_arcs = np.flatnonzero(~is_peeled & (degrees[heads] == 1) & (degrees[tails] > 1))
-        is_flagged[leaf_arcs] = True
-        degrees -= np.bincount(tails[leaf_arcs], minlength=len(degrees))
-    return is_flagged
-
-
-def _find_nodes(segments: Segments, access_vertices: Integers) -> Booleans:
-    """Flag junctions, ends of ways, access points and the cuts of long edges."""
-    tails, heads = segments.tails, segments.heads
-    continues = (heads[:-1] == tails[1:]) & (segments.ways[:-1] == segments.ways[1:])
-    is_node: Booleans = np.bincount(np.concatenate((tails, heads))) != 2
-    is_node[tails[np.append(True, ~continues)]] = True
-    is_node[heads[np.append(~continues, True)]] = True
-    is_node[access_vertices] = True
-
-    is_first = is_node[tails]
-    edge_indices = np.cumsum(is_first) - 1
-    edge_lengths_m = np.bincount(edge_indices, segments.lengths_m)[edge_indices]
-    offsets_m = np.cumsum(segments.lengths_m) - segments.lengths_m
-    pieces = (offsets_m - offsets_m[is_first][edge_indices]) // PIECE_LENGTH_M
-    is_node[tails[(edge_lengths_m > MAX_EDGE_LENGTH_M) & (np.diff(pieces, prepend=0) != 0)]] = True
+    edge_indices = np.cumsum(is_node) - 1
+    edge_lengths_m = np.bincount(edge_indices, tile.lengths_m)[edge_indices]
+    offsets_m = np.cumsum(tile.lengths_m) - tile.lengths_m
+    pieces = (offsets_m - offsets_m[is_node][edge_indices]) // PIECE_LENGTH_M
+    is_node |= (edge_lengths_m > MAX_EDGE_LENGTH_M) & (np.diff(pieces, prepend=0) != 0)
     return is_node
 
 
-def _build_arcs(
-    segments: Segments,
-    positions: Floats,
-    attributes: SegmentAttributes,
-    firsts: Integers,
-    lasts: Integers,
-) -> Records:
-    """Return the forward arc of every edge, followed by all the backward arcs."""
-    lengths_m = np.add.reduceat(segments.lengths_m, firsts)
+def build_edges(tile: Tile, facts: SegmentFacts, is_node: Booleans) -> tuple[Records, Records]:
+    """Return forward arcs and their shapes, without the fields that need the whole network."""
+    nodes = np.flatnonzero(is_node)
+    is_first = tile.has_segment[nodes]
+    firsts, lasts = nodes[is_first], nodes[1:][is_first[:-1]]
+    lengths_m = np.add.reduceat(tile.lengths_m, firsts)
+    offsets_m = np.cumsum(tile.lengths_m)
+    middles = offsets_m.searchsorted(offsets_m[lasts - 1] - lengths_m / 2).clip(firsts, lasts - 1)
 
-    def compute_share(fractions: Floats) -> Floats:
-        covered_m = np.add.reduceat(segments.lengths_m * fractions, firsts)
-        return np.asarray(np.round(255 * covered_m / np.maximum(lengths_m, 1e-6)))
+    def average_segments(fractions: Floats) -> Floats:
+        covered_m = np.add.reduceat(tile.lengths_m * fractions, firsts)
+        return np.asarray(covered_m / np.maximum(lengths_m, 1e-6))
 
-    def compute_bearings(indices: Integers) -> Integers:
-        x, y = (positions[segments.heads[indices]] - positions[segments.tails[indices]]).T
-        return np.asarray(np.round(np.arctan2(x, y) * 128 / np.pi), np.int64) & 255
+    profiles, roadside, surroundings = facts.profiles[firsts], facts.roadside, facts.surroundings
+    green = average_segments(tile.average_ends(surroundings.is_green))
+    waterside = average_segments(tile.average_ends(surroundings.is_waterside))
+    open_water = average_segments(tile.average_ends(surroundings.is_by_open_water))
+    traffic = average_segments(roadside.traffic)
 
-    offsets_m = np.cumsum(segments.lengths_m)
-    middles = np.clip(offsets_m.searchsorted(offsets_m[lasts] - lengths_m / 2), firsts, lasts)
-    cells = compute_raster_cells(
-        (positions[segments.tails[middles]] + positions[segments.heads[middles]]) / 2
-    )
-    profiles = attributes.profiles[firsts]
-
-    arcs = np.zeros((2, len(firsts)), ARC_DTYPE)
-    arcs["length_m"] = lengths_m
-    arcs["cost"] = lengths_m * profiles["cost_factor"]
+    arcs = _copy_fields(profiles, ARC_DTYPE)
+    arcs["length_m"], arcs["schedule"] = lengths_m, facts.schedules[firsts]
+    arcs["is_open"], arcs["is_twin_open"] = profiles["allows_forward"], profiles["allows_backward"]
+    cells = compute_raster_cells(tile.get_segment_positions(0.5)[middles])
     arcs["raster_column"], arcs["raster_row"] = cells.T & 0xFFFF
-    arcs["green"] = compute_share(attributes.green)
-    arcs["waterside"] = compute_share(attributes.waterside)
-    arcs["is_bridge"] = attributes.is_bridge[firsts]
-    start_bearings, end_bearings = compute_bearings(firsts), compute_bearings(lasts)
-    arcs["start_bearing"] = (start_bearings, end_bearings ^ 128)
-    arcs["end_bearing"] = (end_bearings, start_bearings ^ 128)
-    arcs["is_open"] = (profiles["allows_forward"], profiles["allows_backward"])
-    arcs["is_twin_open"] = arcs["is_open"][::-1]
-    return arcs.reshape(-1)
+    arcs["start_bearing"] = _compute_bearings(tile.positions, firsts)
+    arcs["end_bearing"] = _compute_bearings(tile.positions, lasts - 1)
+    for field, fractions in (("green", green), ("waterside", waterside), ("traffic", traffic)):
+        arcs[field] = np.round(FULL_FRACTION * fractions)
+    arcs["busy_contacts"] = np.add.reduceat(roadside.busy_contacts, firsts)
+    arcs["is_promenade"] = (
+        np.isin(arcs["kind"], TRAFFIC_FREE_KINDS)
+        & (open_water >= MIN_PROMENADE_WATER_FRACTION)
+        & (traffic <= MAX_PROMENADE_TRAFFIC_FRACTION)
+    )
+    is_park_path = np.isin(arcs["kind"], UNLIT_IN_GREEN_KINDS) & (green >= MIN_UNLIT_GREEN_FRACTION)
+    arcs["lighting"][is_park_path & (arcs["lighting"] == Lighting.UNKNOWN)] = Lighting.UNLIT
+    arcs["cost"] = lengths_m * _compute_cost_factors(arcs)
+
+    shapes = _copy_fields(profiles, SHAPE_DTYPE)
+    shapes["first_point"], shapes["last_point"] = firsts, lasts
+    shapes["name"] = roadside.names[middles]
+    shapes["crossed_name"] = np.maximum.reduceat(roadside.crossed_names, firsts)
+    shapes["is_road"] = arcs["kind"] >= FIRST_ROAD_KIND
+    return arcs, shapes
+
+
+def reverse_edges(arcs: Records, shapes: Records) -> tuple[Records, Records]:
+    """Return the backward arcs and shapes of the edges that `build_edges` returned."""
+    reversed_arcs, reversed_shapes = arcs.copy(), shapes.copy()
+    reversed_arcs["start_bearing"] = arcs["end_bearing"] ^ HALF_TURN
+    reversed_arcs["end_bearing"] = arcs["start_bearing"] ^ HALF_TURN
+    for first, second in (("is_open", "is_twin_open"), ("ascent_dm", "descent_dm")):
+        reversed_arcs[first], reversed_arcs[second] = arcs[second], arcs[first]
+    reversed_shapes["first_point"] = shapes["last_point"]
+    reversed_shapes["last_point"] = shapes["first_point"]
+    return reversed_arcs, reversed_shapes
+
+
+def _copy_fields(profiles: Records, dtype: np.dtype[np.void]) -> Records:
+    records = np.zeros(len(profiles), dtype)
+    for field in set(dtype.names or ()).intersection(profiles.dtype.names or ()):
+        records[field] = profiles[field]
+    return records
+
+
+def _compute_bearings(positions: Floats, segments: Integers) -> Integers:
+    x, y = (positions[segments + 1] - positions[segments]).T
+    return np.asarray(np.round(np.arctan2(x, y) * HALF_TURN / np.pi), np.int64) & 255
+
+
+def _compute_cost_factors(arcs: Records) -> Floats:
+    factors = np.array(
+        [1, 1, 1, 1.3, 1.15, 2.2, 1.5, 1.05, 1.1, 1.05, 1.6, 2, 4, 1.05, 1.15, 1.3, 1.5, 1.6, 3, 6,
+         1.5, 1.9, 2.3, 3]
+    )[arcs["kind"]]  # fmt: skip
+    factors = np.where(arcs["pavement"] == 1, 1 + (factors - 1) * 0.6, factors)
+    factors *= np.where((arcs["pavement"] > 1) & (arcs["kind"] >= WayKind.TERTIARY), 1.6, 1)
+    is_avoided = arcs["is_ford"] | arcs["is_fast_road"] | arcs["is_restricted"]
+    return np.asarray(factors * (1 + arcs["is_tunnel"]) * (1 + 2 * is_avoided))

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from typing import NamedTuple
 
+from wend.engine.arrays import Floats
 from wend.engine.models import Coordinate
 
 
@@ -11,6 +12,11 @@ class Bounds(NamedTuple):
     west: float
     north: float
     east: float
+
+    @classmethod
+    def from_points(cls, coordinates: Floats) -> "Bounds":
+        """Return the bounds of (lat, lon) rows."""
+        return cls(*coordinates.min(axis=0).tolist(), *coordinates.max(axis=0).tolist())
 
     def contains(self, coordinate: Coordinate) -> bool:
         return (
@@ -26,3 +32,5 @@ class RegionSummary:
     name: str
     centre: Coordinate
     bounds: Bounds
+    has_elevation: bool
+    has_way_attributes: bool

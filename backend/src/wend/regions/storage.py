@@ -6,20 +6,18 @@ manifest is the single atomic step that publishes an import.
 
 import os
 import shutil
-from dataclasses import fields
 from pathlib import Path
 
-import numpy as np
 from pydantic import BaseModel, Field, ValidationError
 
 from wend.engine.network.geodesy import Projection
-from wend.engine.network.graph import Graph
 from wend.regions.errors import RegionError
 from wend.regions.models import RegionSummary
 
-FORMAT_VERSION = 6
+FORMAT_VERSION = 7
 DATABASE_FILE_NAME = "places.sqlite"
-ARRAY_NAMES = [field.name for field in fields(Graph) if field.name != "projection"]
+GRAPH_FILE_NAME = "graph.bin"
+SOURCE_FILE_NAME = "source.osm.pbf"
 
 
 class ManifestHeader(BaseModel):
@@ -77,20 +75,6 @@ def remove_region(directory: Path, region_id: str) -> None:
     paths[region_id].unlink()
     if data_directory is not None:
         shutil.rmtree(data_directory, ignore_errors=True)
-
-
-def save_graph(graph: Graph, data_directory: Path) -> None:
-    for name in ARRAY_NAMES:
-        np.save(data_directory / f"{name}.npy", getattr(graph, name))
-
-
-def load_graph(data_directory: Path, projection: Projection) -> Graph:
-    # np.asarray drops the memmap subclass, whose indexing is several times slower.
-    arrays = {
-        name: np.asarray(np.load(data_directory / f"{name}.npy", mmap_mode="r"))
-        for name in ARRAY_NAMES
-    }
-    return Graph(projection=projection, **arrays)
 
 
 def _find_data_directory(manifest_path: Path) -> Path | None:

@@ -1,15 +1,26 @@
 """Compiles the Numba kernels by routing on a tiny network, whether or not a region exists."""
 
+from contextlib import closing
 from datetime import UTC, datetime
 from functools import cache
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import numpy as np
 
 from wend.engine.generator import generate_route
 from wend.engine.models import Coordinate, GenerationRequest, Itinerary
+from wend.engine.network.facts import WayKind
+from wend.engine.network.graph import Graph
 from wend.engine.network.snapping import snap_coordinate
 from wend.engine.search.tree import SearchTree
-from wend.regions.extract import Extract
-from wend.regions.graph_builder import build_graph
-from wend.regions.storage import ARRAY_NAMES
+from wend.regions.chains import build_chains
+from wend.regions.elevation import ElevationRasters
+from wend.regions.extract import Dictionaries, Extract
+from wend.regions.geometry_store import GeometryStore
+from wend.regions.graph_builder import write_graph
+from wend.regions.graph_file import GraphWriter, load_graph
+from wend.regions.tile_builder import build_tiles
 from wend.regions.way_rules import WayProfile
 
 STREET_COUNT = 8
@@ -18,24 +29,7 @@ STREET_SPACING_UNITS = 10_000
 
 @cache
 def compile_kernels() -> None:
-    extract = Extract()
-    profile = WayProfile(
-        1.0, is_road=True, is_pavement=False, allows_forward=True, allows_backward=True
-    )
-    rows = [
-        [
-            (row * STREET_COUNT + column, row * STREET_SPACING_UNITS, column * STREET_SPACING_UNITS)
-            for column in range(STREET_COUNT)
-        ]
-        for row in range(STREET_COUNT)
-    ]
-    for street in (*rows, *zip(*rows, strict=True)):
-        extract.add_way(list(street), profile, "")
-    graph = build_graph(extract, lambda _message: None)
-    # Numba compiles separately for read-only arrays, which is what a region maps.
-    for name in ARRAY_NAMES:
-        getattr(graph, name).setflags(write=False)
-
+    graph = _build_grid_graph()
     start = Coordinate(0.0035, 0.003)
     request = GenerationRequest(
         Itinerary.create_loop(start),
@@ -48,3 +42,26 @@ def compile_kernels() -> None:
     snap = snap_coordinate(graph, start, 0.0)
     if snap is not None:
         generate_route(graph, (SearchTree(graph), SearchTree(graph)), snap, request)
+
+
+def _build_grid_graph() -> Graph:
+    """Build and map a region's graph, since Numba compiles separately for read-only arrays."""
+    rows, columns = np.indices((STREET_COUNT, STREET_COUNT), np.int64)
+    nodes = np.dstack(
+        (rows * STREET_COUNT + columns, rows * STREET_SPACING_UNITS, columns * STREET_SPACING_UNITS)
+    )
+    dictionaries = Dictionaries()
+    extract = Extract(dictionaries)
+    for street in (*nodes, *nodes.swapaxes(0, 1)):
+        extract.add_way(street, WayProfile(WayKind.RESIDENTIAL))
+    with TemporaryDirectory(ignore_cleanup_errors=True) as name:
+        directory = Path(name)
+        with closing(GeometryStore(directory / "geometries")) as store:
+            chains = build_chains(extract)
+            tiles = build_tiles(
+                chains, dictionaries, store, ElevationRasters(), directory / "tiles"
+            )
+        writer = GraphWriter(directory)
+        write_graph(tiles, dictionaries.names.values, writer, has_elevation=False)
+        writer.write_file(directory / "graph")
+        return load_graph(directory / "graph", tiles.projection, has_way_attributes=True)
