@@ -1,8 +1,6 @@
 """A region's own streets, parks and water as GeoJSON, for the browser preview's map."""
 
-import sqlite3
 from collections.abc import Iterator
-from contextlib import closing
 from typing import Any
 
 import numpy as np
@@ -10,14 +8,15 @@ import shapely
 from shapely.geometry import mapping
 from shapely.geometry.base import BaseGeometry
 
+from wend.engine.network.facts import WayKind
 from wend.engine.network.graph import NO_NAME
 from wend.regions.catalog import RegionCatalog
 from wend.regions.models import Bounds
 from wend.regions.region import Region
+from wend.regions.scenery import OutlineKind
 
 # A wide view drops the minor ranks to stay under this many edges.
 MAX_EDGE_COUNT = 40_000
-MAIN_ROAD_COST_FACTOR = 1.45
 SIMPLIFY_DEGREES = 2e-6
 
 GeoJson = dict[str, Any]
@@ -39,9 +38,9 @@ def build_basemap(catalog: RegionCatalog, bounds: Bounds) -> GeoJson:
 
 def _list_seas(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
     """Close the coastline along the region's bounds; the sea lies to its right."""
-    with closing(sqlite3.connect(region.database_uri, uri=True)) as connection:
-        rows = connection.execute("SELECT wkb FROM scenery WHERE kind = 'coastline'").fetchall()
-    parts = shapely.get_parts([shapely.from_wkb(wkb) for (wkb,) in rows]).tolist()
+    outlines = region.find_outlines(region.summary.bounds)
+    lines = [outline.geometry for outline in outlines if outline.kind == OutlineKind.COASTLINE]
+    parts = shapely.get_parts(lines).tolist()
     coasts = shapely.get_parts(shapely.line_merge(shapely.MultiLineString(parts), directed=True))
     frame = shapely.box(*region.summary.bounds).exterior
     links = [shapely.shortest_line(end, frame) for coast in coasts for end in coast.boundary.geoms]
@@ -56,14 +55,7 @@ def _list_seas(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
 
 
 def _list_scenery(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
-    with closing(sqlite3.connect(region.database_uri, uri=True)) as connection:
-        rows = connection.execute(
-            "SELECT kind, wkb FROM scenery"
-            " WHERE north >= ? AND east >= ? AND south <= ? AND west <= ?",
-            bounds,
-        ).fetchall()
-    for kind, wkb in rows:
-        geometry = shapely.from_wkb(wkb)
+    for kind, _, _, geometry in region.find_outlines(bounds):
         if geometry.area > 0:
             yield _build_feature(geometry, layer=kind)
         elif kind == "water" and geometry.length > 0:
@@ -82,7 +74,7 @@ def _list_ways(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
         & (lon <= bounds.east)
     )
     is_named = graph.shapes["name"][arcs] != NO_NAME
-    is_main = graph.arcs["cost"][arcs] >= MAIN_ROAD_COST_FACTOR * graph.arcs["length_m"][arcs]
+    is_main = graph.arcs["kind"][arcs] >= WayKind.TERTIARY
     ranks = graph.shapes["is_road"][arcs] * (1 + is_named + (is_named & is_main))
 
     edge_count = 0

@@ -379,6 +379,10 @@ export type Region = {
   name: string;
   centre: Coordinate;
   bounds: Bounds;
+  /** `hills` has an effect here. */
+  hasElevation: boolean;
+  /** `stepFree`, `firmGround` and `lighting` have an effect here. */
+  hasWayAttributes: boolean;
 };
 export type RegionList = {
   items: Region[];

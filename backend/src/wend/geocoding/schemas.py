@@ -51,6 +51,10 @@ class Region(Schema):
     name: str
     centre: Coordinate
     bounds: Bounds
+    has_elevation: Annotated[bool, Field(description="`hills` has an effect here.")]
+    has_way_attributes: Annotated[
+        bool, Field(description="`stepFree`, `firmGround` and `lighting` have an effect here.")
+    ]
 
 
 class RegionList(Schema):

@@ -9,7 +9,7 @@ from tempfile import TemporaryDirectory
 from wend.regions.centre import find_centre
 from wend.regions.chains import build_chains
 from wend.regions.elevation import ElevationRasters
-from wend.regions.extract import WAY_DTYPE, Dictionaries, Town
+from wend.regions.extract import Dictionaries, Town
 from wend.regions.geometry_store import GeometryStore
 from wend.regions.graph_builder import write_graph
 from wend.regions.graph_file import GraphWriter, load_graph
@@ -77,7 +77,7 @@ def _write_database_and_tiles(
         places = PlaceWriter(connection)
         source_path = data_directory / SOURCE_FILE_NAME
         extract = read_extract(source_path, dictionaries, store, places, report_progress)
-        report_progress(f"Connecting {len(extract.ways) // len(WAY_DTYPE):,} walkable ways")
+        report_progress(f"Connecting {len(extract.get_ways()):,} walkable ways")
         chains, towns = build_chains(extract), extract.towns
         del extract
 

@@ -26,7 +26,7 @@ def find_centre(graph: Graph, towns: list[Town]) -> Coordinate:
     town_position = _find_main_town(graph, towns)
     if town_position is None:
         access_points = graph.access_points
-        nodes = np.arange(len(graph.nodes), dtype=np.int32)
+        nodes: Integers = np.arange(len(graph.nodes), dtype=np.int32)
     else:
         nearby = find_in_square(graph.access_keys, town_position, TOWN_RADIUS_M)
         access_points = graph.access_points[nearby]

@@ -10,7 +10,6 @@ from wend.regions.errors import RegionError
 from wend.regions.extract import (
     TAGGED_NODE_DTYPE,
     UNITS_PER_DEGREE,
-    WAY_DTYPE,
     Extract,
     tabulate_profiles,
 )
@@ -54,7 +53,7 @@ class Chains:
 
 def build_chains(extract: Extract) -> Chains:
     """Raises RegionError if no component is MIN_COMPONENT_LENGTH_M long."""
-    ways = np.frombuffer(extract.ways, WAY_DTYPE)
+    ways = extract.get_ways()
     units = np.frombuffer(extract.node_units, np.int32).reshape(-1, 2)
     tagged_nodes, entry_tagged_nodes = _match_tagged_nodes(extract)
     node_profiles = tabulate_profiles(extract.dictionaries.node_profiles.values, NodeProfile)

@@ -72,6 +72,9 @@ class Extract:
     """Rows of TAGGED_NODE_DTYPE."""
     towns: list[Town] = field(default_factory=list)
 
+    def get_ways(self) -> Records:
+        return np.frombuffer(self.ways, WAY_DTYPE)
+
     def add_way(
         self, nodes: Integers, profile: WayProfile, name: str = "", hours: Hours = ALWAYS_OPEN
     ) -> None:

@@ -272,8 +272,7 @@ def _compute_notability(kind: PoiKind, tags: Tags) -> float:
     notability = (
         KIND_NOTABILITIES.get(kind, 0.0)
         + ENCYCLOPAEDIA_NOTABILITY * _has_encyclopaedia_entry(tags)
-        + ATTRACTION_NOTABILITY
-        * (tags.get("tourism") == "attraction" and kind != PoiKind.ATTRACTION)
+        + ATTRACTION_NOTABILITY * is_attraction
         + HERITAGE_NOTABILITY * ("heritage" in tags)
     )
     return min(round(notability, 2), 1.0)

@@ -9,6 +9,7 @@ from typing import NamedTuple
 import numpy as np
 import shapely
 from numpy.typing import NDArray
+from shapely.geometry.base import BaseGeometry
 
 from wend.engine.arrays import Integers, Records
 from wend.regions.models import Bounds
@@ -38,10 +39,10 @@ class Attributes(NamedTuple):
 
 ROW_DTYPE = np.dtype(
     [
-        ("id", "i4"),
-        *((name, "?" if kind is bool else "i4") for name, kind in Attributes.__annotations__.items()),
+        (name, "?" if kind is bool else "i4")
+        for name, kind in {"id": int, **Attributes.__annotations__}.items()
     ]
-)  # fmt: skip
+)
 
 
 class GeometryStore:
@@ -49,7 +50,7 @@ class GeometryStore:
 
     def __init__(self, path: Path) -> None:
         self._connection = sqlite3.connect(path)
-        self._pending: list[tuple[Layer, shapely.Geometry, Attributes]] = []
+        self._pending: list[tuple[Layer, BaseGeometry, Attributes]] = []
         self._row_count = 0
         self._connection.executescript(
             f"""
@@ -64,7 +65,7 @@ class GeometryStore:
     def close(self) -> None:
         self._connection.close()
 
-    def add_geometry(self, layer: Layer, geometry: shapely.Geometry, values: Attributes) -> None:
+    def add_geometry(self, layer: Layer, geometry: BaseGeometry, values: Attributes) -> None:
         self._pending.append((layer, geometry, values))
         if len(self._pending) >= BATCH_SIZE:
             self.write_pending()

@@ -34,9 +34,9 @@ def compute_node_heights_m(
 ) -> Floats:
     """Return a height per node. `raster_heights_m` is per node, and NaN where there is none."""
     is_known = ~np.isnan(raster_heights_m)
-    ground_m = network.lengths_m * is_on_ground / 2
-    weights_m = np.bincount(network.tails, ground_m, network.node_count)
-    weights_m += np.bincount(network.heads, ground_m, network.node_count)
+    weights_m = np.zeros(network.node_count)
+    for ends in (network.tails, network.heads):
+        np.add.at(weights_m, ends, network.lengths_m * is_on_ground / 2)
     weights_m = weights_m * is_known + MIN_WEIGHT_M
     targets_m = np.where(is_known, raster_heights_m, np.nanmedian(raster_heights_m))
     lengths_m = np.maximum(network.lengths_m, MIN_EDGE_LENGTH_M)
@@ -76,7 +76,7 @@ def interpolate_point_heights_m(
     node_heights_m[shapes["first_point"]] = tail_heights_m
     node_heights_m[shapes["last_point"]] = head_heights_m
     is_node = ~np.isnan(node_heights_m)
-    return np.interp(offsets_m, offsets_m[is_node], node_heights_m[is_node]).astype(np.float32)
+    return np.asarray(np.interp(offsets_m, offsets_m[is_node], node_heights_m[is_node]), np.float32)
 
 
 def _solve_heights_m(

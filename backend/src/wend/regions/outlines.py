@@ -4,6 +4,7 @@ from itertools import groupby
 
 import numpy as np
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from wend.engine.arrays import Floats, Integers
 from wend.regions.extract import UNITS_PER_DEGREE
@@ -20,23 +21,23 @@ def split_at_missing_nodes(nodes: Integers) -> list[Integers]:
     return [nodes[before + 1 : stop] for before, stop in ranges if stop - before > 2]
 
 
-def build_line(ways: list[Integers]) -> shapely.Geometry:
+def build_line(ways: list[Integers]) -> BaseGeometry:
     lines = [
-        shapely.linestrings(run[:, 1:] / UNITS_PER_DEGREE)
+        shapely.LineString(run[:, 1:] / UNITS_PER_DEGREE)
         for nodes in ways
         for run in split_at_missing_nodes(nodes)
     ]
     return lines[0] if len(lines) == 1 else shapely.MultiLineString(lines)
 
 
-def build_way_area(nodes: Integers) -> shapely.Geometry:
+def build_way_area(nodes: Integers) -> BaseGeometry:
     """Return the area inside a way, with a straight line across any missing nodes."""
     return _build_polygon(nodes[nodes[:, 1] != MISSING_UNITS, 1:] / UNITS_PER_DEGREE)
 
 
 def build_relation_area(
     outer_ways: list[Integers], inner_ways: list[Integers], *, closes_cuts: bool
-) -> shapely.Geometry:
+) -> BaseGeometry:
     """Return the area of a multipolygon.
 
     A ring that the extract cuts is closed by straight lines if `closes_cuts`. Otherwise the
@@ -50,7 +51,7 @@ def build_relation_area(
     polygons = [(_build_polygon(ring), True) for ring in rings + _join_cut_lines(cut_lines)]
     polygons += [(_build_polygon(hole), False) for hole in holes]
     polygons.sort(key=lambda entry: -entry[0].area)
-    area: shapely.Geometry = shapely.Polygon()
+    area: BaseGeometry = shapely.Polygon()
     for is_outer, group in groupby(polygons, key=lambda entry: entry[1]):
         operand = shapely.union_all([polygon for polygon, _ in group])
         area = shapely.union(area, operand) if is_outer else shapely.difference(area, operand)
@@ -60,7 +61,9 @@ def build_relation_area(
 def _merge_ways(ways: list[Integers]) -> tuple[list[Floats], list[Floats]]:
     """Return the closed rings and the open lines that `ways` form."""
     closed_ways = [nodes for nodes in ways if nodes[0, 0] == nodes[-1, 0]]
-    rings = [nodes[nodes[:, 1] != MISSING_UNITS, 1:] / UNITS_PER_DEGREE for nodes in closed_ways]
+    rings: list[Floats] = [
+        nodes[nodes[:, 1] != MISSING_UNITS, 1:] / UNITS_PER_DEGREE for nodes in closed_ways
+    ]
     open_ways = [nodes for nodes in ways if nodes[0, 0] != nodes[-1, 0]]
     # Rings that touch at a node stop line_merge, and `_join_cut_lines` then completes them.
     lines = [
@@ -88,10 +91,10 @@ def _join_cut_lines(lines: list[Floats]) -> list[Floats]:
     return rings
 
 
-def _build_polygon(coordinates: Floats) -> shapely.Geometry:
+def _build_polygon(coordinates: Floats) -> BaseGeometry:
     if len(coordinates) < MIN_RING_SIZE:
         return shapely.Polygon()
-    polygon = shapely.polygons(coordinates)
+    polygon = shapely.Polygon(coordinates)
     if shapely.is_valid(polygon):
         return polygon
     return shapely.make_valid(polygon, method="structure", keep_collapsed=False)

@@ -77,7 +77,7 @@ def select_access_candidates(candidates: Records) -> Records:
     # A park or shore that can be passed on a cycle is not entered by its dead ends.
     features_on_cycles = candidates["feature"][candidates["is_on_cycle"]]
     is_on_any_cycle = np.isin(candidates["feature"], features_on_cycles)
-    return candidates[candidates["is_on_cycle"] | ~is_on_any_cycle]
+    return np.asarray(candidates[candidates["is_on_cycle"] | ~is_on_any_cycle])
 
 
 def build_access_points(

@@ -10,6 +10,7 @@ import numpy as np
 import osmium
 import shapely
 from osmium.osm import NODE, RELATION, Node, Relation, TagList, Way
+from shapely.geometry.base import BaseGeometry
 
 from wend.engine.arrays import Integers
 from wend.engine.network.facts import PoiKind
@@ -64,7 +65,8 @@ def read_extract(
             reader.index_members(entity)
 
     # Untagged ways pass the filter, since they can be members of multipolygons.
-    key_filter = osmium.filter.KeyFilter(*RELEVANT_KEYS).enable_for(NODE | RELATION)
+    key_filter = osmium.filter.KeyFilter(*RELEVANT_KEYS)
+    key_filter.enable_for(NODE | RELATION)
     entities = osmium.FileProcessor(path, thread_pool=thread_pool).with_filter(key_filter)
     for count, entity in enumerate(entities.with_locations(LOCATION_INDEX), start=1):
         if isinstance(entity, Node):
@@ -177,9 +179,7 @@ class _Reader:
             attributes = Attributes(name=name, is_busy=is_busy, is_on_bridge=is_bridge(tags))
             self._store.add_geometry(Layer.ROAD if is_road else Layer.RAILWAY, line, attributes)
 
-    def _add_area(
-        self, geometry: shapely.Geometry, profile: FeatureProfile | None, tags: Tags
-    ) -> None:
+    def _add_area(self, geometry: BaseGeometry, profile: FeatureProfile | None, tags: Tags) -> None:
         """Store a way or relation in each layer to which it belongs."""
         if shapely.is_empty(geometry):
             return
@@ -195,7 +195,7 @@ class _Reader:
             area_m2 = shapely.area(geometry) * METERS_PER_DEGREE**2 * math.cos(math.radians(lat))
             self._places.add_feature(tags, profile, lat, lon, area_m2)
 
-    def _add_feature(self, profile: FeatureProfile, tags: Tags, geometry: shapely.Geometry) -> None:
+    def _add_feature(self, profile: FeatureProfile, tags: Tags, geometry: BaseGeometry) -> None:
         dictionaries = self._dictionaries
         # A coastline carries the name of its island or country, not of the shore.
         name = "" if profile.kind == PoiKind.COAST else tags.get("name", "")
@@ -242,7 +242,7 @@ def _can_close_cuts(profile: FeatureProfile | None, tags: Tags) -> bool:
 
 def _build_way_geometry(
     nodes: Integers, profile: FeatureProfile | None, tags: Tags
-) -> shapely.Geometry:
+) -> BaseGeometry:
     is_linear = not LINEAR_FEATURES.isdisjoint((tags.get("waterway"), tags.get("natural")))
     is_closed = nodes[0, 0] == nodes[-1, 0]
     is_cut_area = "highway" not in tags and _can_close_cuts(profile, tags)

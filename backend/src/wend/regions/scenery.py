@@ -6,6 +6,7 @@ from enum import StrEnum, auto
 from typing import NamedTuple
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from wend.engine.network.facts import PoiKind
 from wend.engine.network.geodesy import Projection
@@ -28,7 +29,7 @@ class Outline(NamedTuple):
     kind: OutlineKind
     poi_kind: PoiKind
     name: str | None
-    geometry: shapely.Geometry
+    geometry: BaseGeometry
 
 
 def write_outlines(connection: sqlite3.Connection, outlines: Iterable[Outline]) -> None:

@@ -22,7 +22,8 @@ def build_segment_profiles(
     tile: Tile, dictionaries: Dictionaries, closed_grounds: Geometries
 ) -> Records:
     """Return, per point, the WayProfile of its segment with the facts of nodes and grounds."""
-    profiles = tabulate_profiles(dictionaries.way_profiles.values, WayProfile)[tile.ways["profile"]]
+    profiles = tabulate_profiles(dictionaries.way_profiles.values, WayProfile)
+    profiles = profiles[tile.ways["profile"]]
     nodes = tabulate_profiles(dictionaries.node_profiles.values, NodeProfile)
     nodes = nodes[tile.tagged_nodes["profile"]]
     is_road = profiles["kind"] >= FIRST_ROAD_KIND
@@ -74,7 +75,7 @@ def _find_segments_inside(
 ) -> tuple[Integers, Integers]:
     """Return (area, segment) for each tested segment whose midpoint is inside an area."""
     tested = np.flatnonzero(is_tested & tile.has_segment & (len(areas) > 0))
-    midpoints = shapely.points(tile.get_segment_positions(0.5)[tested])
+    midpoints = np.asarray(shapely.points(tile.get_segment_positions(0.5)[tested]))
     interiors = shapely.buffer(areas, -AREA_INSET_M, join_style="mitre")
     area_indices, matches = shapely.STRtree(midpoints).query(interiors, "contains")
     return area_indices, tested[matches]

@@ -26,7 +26,8 @@ def write_source(extract_path: Path, source_path: Path) -> None:
     """Write the nodes, ways and relevant relations of `extract_path`, without editor metadata."""
     extensions = FILE_EXTENSIONS.search(extract_path.name.lower())
     extract = osmium.io.File(extract_path, extensions[0][1:] if extensions else "")
-    relation_filter = osmium.filter.TagFilter(*RELATION_TAGS).enable_for(osmium.osm.RELATION)
+    relation_filter = osmium.filter.TagFilter(*RELATION_TAGS)
+    relation_filter.enable_for(osmium.osm.RELATION)
     thread_pool = create_thread_pool()
     source = osmium.io.File(source_path, "pbf,add_metadata=false")
     with (

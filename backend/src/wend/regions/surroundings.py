@@ -217,10 +217,10 @@ def _find_visitable_points(tile: Tile, profiles: Records) -> Booleans:
 
 
 def _compute_way_penalties_m(profiles: Records, traffic: Floats) -> Floats:
-    kind_penalties_m = np.array(
-        [KIND_PENALTIES_M.get(kind, 0) + ROAD_PENALTY_M * (kind >= FIRST_ROAD_KIND) for kind in WayKind]
-    )  # fmt: skip
-    return np.asarray(kind_penalties_m[profiles["kind"]] + TRAFFIC_PENALTY_M * traffic)
+    kinds = profiles["kind"]
+    penalties_m = np.array([KIND_PENALTIES_M.get(kind, 0) for kind in WayKind])[kinds]
+    penalties_m += ROAD_PENALTY_M * (kinds >= FIRST_ROAD_KIND) + TRAFFIC_PENALTY_M * traffic
+    return np.asarray(penalties_m)
 
 
 def _build_candidates(tile: Tile, points: Integers, rows: Records, distances_m: Floats) -> Records:

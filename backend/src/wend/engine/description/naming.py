@@ -22,7 +22,7 @@ GENERIC_NAMES = {
 
 def build_poi_name(graph: Graph, plan: RoutePlan, access_point: int, point_index: int) -> str:
     """Return the POI's name, or else its kind and the street at `point_index`."""
-    _, _, name_index, _, category_index = graph.access_points.item(access_point)
+    *_, name_index, _, category_index = graph.access_points.item(access_point)
     if name := graph.get_name(name_index):
         return name
     generic_name = GENERIC_NAMES[CATEGORIES[category_index]]
@@ -54,7 +54,7 @@ def _find_best_poi_name(graph: Graph, plan: RoutePlan) -> str | None:
     ]
     ranked_names = [
         (weight * (BUSINESS_WEIGHT if CATEGORIES[category] in BUSINESSES else 1.0), name)
-        for _, _, name, weight, category in records
+        for *_, name, weight, category in records
         if name != NO_NAME
     ]
     return graph.get_name(max(ranked_names)[1]) if ranked_names else None

@@ -122,7 +122,7 @@ def _list_candidates(
     Neutral points come last, with the category `len(is_chosen)`.
     """
     rows = [
-        (access_points[index]["node"], index, access_points[index]["poi"], category)
+        (access_points[index]["node"], index, access_points[index]["group"], category)
         for category in range(len(is_chosen))
         if is_chosen[category]
         for index in nearby_indices

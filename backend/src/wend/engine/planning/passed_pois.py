@@ -22,7 +22,7 @@ def add_passed_pois(
 
     graph = router.graph
     visited = [graph.access_points.item(stop.access_point) for stop in poi_stops]
-    pois = {poi for _, poi, *_ in visited}
+    pois = {poi for _, _, poi, *_ in visited}
     categories = {category for *_, category in visited}
     offsets_m = [0.0, *graph.arcs["length_m"][arcs].cumsum().tolist()]
     taken_offsets_m = [0.0, offsets_m[-1], *(offsets_m[stop.arc_index] for stop in poi_stops)]
