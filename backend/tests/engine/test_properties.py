@@ -47,7 +47,7 @@ def walkable_area():
     for entity in (
         osmium.FileProcessor(BUNDLED_EXTRACT_PATH)
         .with_areas()
-        .with_filter(osmium.filter.KeyFilter("highway"))
+        .with_filter(osmium.filter.KeyFilter("highway", "railway", "public_transport"))
     ):
         if (entity.is_way() or entity.is_area()) and classify_way(dict(entity.tags)):
             rings = (
