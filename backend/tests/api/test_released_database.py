@@ -55,6 +55,12 @@ def test_response_keeps_every_released_value(walker, path):
     assert remove_added_fields(walker.get(path).json, expected_body) == expected_body
 
 
+def test_each_setting_takes_the_time_of_the_preferences(walker):
+    preferences = walker.get("/me/preferences").json
+
+    assert set(preferences["settingUpdatedAt"].values()) == {preferences["updatedAt"]}
+
+
 def test_session_can_be_refreshed(walker):
     assert walker.refresh_tokens().status_code == 200
 

@@ -31,12 +31,8 @@ def remove_expired_routes(user_id: UUID) -> None:
     for _, route_id, is_in_history in db.session.execute(_select_expired_routes(user_id)).all():
         if is_in_history:
             # The new id frees the old one, under which a phone can still upload the whole route.
-            erased_values = {"id": uuid4(), **_ERASED_VALUES}
-            db.session.execute(
-                update(RouteRow)
-                .filter_by(user_id=user_id, id=route_id)
-                .values(name=None, **erased_values)
-            )
+            query = update(RouteRow).filter_by(user_id=user_id, id=route_id)
+            db.session.execute(query.values(id=uuid4(), **_ERASED_VALUES))
         else:
             db.session.execute(delete(RouteRow).filter_by(user_id=user_id, id=route_id))
 
