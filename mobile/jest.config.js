@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs',
   '@rnmapbox',
   'immer',
+  'p-timeout',
   'react-redux',
   'uuid',
 ];

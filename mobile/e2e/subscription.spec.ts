@@ -156,24 +156,39 @@ test('a purchase whose confirmation was lost is recovered after a relaunch', asy
   await expectTier(page, 'subscriber');
 });
 
-test('a second account cannot restore the purchase of the first', async ({
-  app,
-  page,
-}) => {
-  await app.launchSignedIn();
-  await subscribeFromSettings(page);
-  await tapButton(page, 'Sign out');
-  await confirmDialog(page, 'Sign out');
-  await expect(
-    page.getByRole('button', { name: 'Send me a code' }),
-  ).toBeVisible();
-  await app.launchSignedIn({ email: `second-${app.email}` });
-  await tapButton(page, /Up to 30 km/);
+test.describe('a second account on one store account', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.launchSignedIn();
+    await subscribeFromSettings(page);
+    await tapButton(page, 'Sign out');
+    await confirmDialog(page, 'Sign out');
+    await expect(
+      page.getByRole('button', { name: 'Send me a code' }),
+    ).toBeVisible();
+    await app.launchSignedIn({ email: `second-${app.email}` });
+    await tapButton(page, /Up to 30 km/);
+  });
 
-  await tapButton(page, 'Restore purchase');
+  test('cannot restore the purchase of the first', async ({ page }) => {
+    await tapButton(page, 'Restore purchase');
 
-  await expect(
-    page.getByText('This purchase belongs to another Wend account'),
-  ).toBeVisible();
-  await expectTier(page, 'free');
+    await expect(
+      page.getByText('This purchase belongs to another Wend account'),
+    ).toBeVisible();
+    await expectTier(page, 'free');
+  });
+
+  test('can subscribe only after the purchase of the first has ended', async ({
+    page,
+  }) => {
+    await tapButton(page, /^Subscribe/);
+    await expect(
+      page.getByText('This store account already has Wend Plus'),
+    ).toBeVisible();
+
+    await page.evaluate(() => wendDev.billing.lapseSubscription());
+    await buyMonthlyPlan(page);
+
+    await expectTier(page, 'subscriber');
+  });
 });

@@ -65,6 +65,7 @@ def create_requests(owner):
             None,
             {"receipt": create_receipt(currentPeriodEnd=create_timestamp())},
         ),
+        "POST /me/subscription/prepare": (None, {"receipt": create_receipt()}),
         "POST /routes/generate": (None, create_generation_request(userId=user_id)),
         "PUT /favourites/{id}": (
             favourite["id"],

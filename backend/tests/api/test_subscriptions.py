@@ -85,10 +85,75 @@ def test_receipt_is_released_when_its_account_is_deleted(subscriber, walker):
     assert walker.submit_receipt(create_receipt()).json["tier"] == "subscriber"
 
 
+class TestSecondAccountOnOneStoreAccount:
+    @pytest.fixture
+    def ended_receipt(self):
+        return create_receipt(status="canceled", currentPeriodEnd=create_timestamp(days=-1))
+
+    @staticmethod
+    def prepare_purchase(client, receipt):
+        return client.post("/me/subscription/prepare", {"receipt": receipt})
+
+    def test_preparation_rejects_an_active_purchase(self, subscriber, walker):
+        assert get_error(self.prepare_purchase(walker, create_receipt())) == (409, "receipt_in_use")
+
+    def test_preparation_requires_no_payment_for_an_unbound_active_purchase(self, walker):
+        assert self.prepare_purchase(walker, create_receipt()).json == {"isPaymentRequired": False}
+
+    def test_preparation_leaves_the_second_account_unchanged(
+        self, subscriber, walker, ended_receipt
+    ):
+        response = self.prepare_purchase(walker, ended_receipt)
+
+        assert response.json == {"isPaymentRequired": True}
+        assert walker.get("/me").json["subscriptionStatus"] == "none"
+
+    @pytest.mark.parametrize("status", ["active", "past_due", "canceled"])
+    def test_ended_purchase_moves_with_the_payment(self, subscriber, walker, status):
+        ended_at = create_timestamp(days=-1)
+        self.prepare_purchase(walker, create_receipt(status=status, currentPeriodEnd=ended_at))
+
+        assert walker.submit_receipt(create_receipt()).json["tier"] == "subscriber"
+        first_user = subscriber.get("/me").json
+        assert (first_user["tier"], first_user["currentPeriodEnd"]) == ("free", ended_at)
+
+    def test_first_account_does_not_receive_the_payment_as_a_renewal(
+        self, subscriber, walker, ended_receipt
+    ):
+        self.prepare_purchase(walker, ended_receipt)
+        subscriber.submit_receipt(ended_receipt)
+
+        subscriber.post("/me/subscription", {"receipt": create_receipt(), "isRenewal": True})
+
+        assert walker.submit_receipt(create_receipt()).json["tier"] == "subscriber"
+
+    def test_first_account_can_resubscribe_after_a_cancelled_payment(
+        self, subscriber, walker, ended_receipt
+    ):
+        self.prepare_purchase(walker, ended_receipt)
+
+        assert subscriber.submit_receipt(create_receipt()).json["tier"] == "subscriber"
+
+    def test_cancelled_ended_purchase_moves_without_preparation(
+        self, subscriber, walker, ended_receipt
+    ):
+        subscriber.submit_receipt(ended_receipt)
+
+        assert walker.submit_receipt(create_receipt()).json["tier"] == "subscriber"
+
+    def test_unreported_renewal_does_not_move(self, subscriber, walker):
+        subscriber.submit_receipt(create_receipt(currentPeriodEnd=create_timestamp(days=-1)))
+
+        assert get_error(walker.submit_receipt(create_receipt())) == (409, "receipt_in_use")
+
+    def test_restoring_an_ended_purchase_changes_nothing(self, subscriber, walker, ended_receipt):
+        assert walker.submit_receipt(ended_receipt).json["subscriptionStatus"] == "none"
+
+
 class TestWithoutStore:
     @pytest.fixture
     def services(self, services):
         return replace(services, purchase_verifier=NoStorePurchaseVerifier())
 
-    def test_every_receipt_is_refused(self, walker):
+    def test_every_receipt_is_rejected(self, walker):
         assert get_error(walker.submit_receipt(create_receipt())) == (400, "receipt_invalid")

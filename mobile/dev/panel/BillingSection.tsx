@@ -4,8 +4,14 @@ import type { DevControls } from '../devControls';
 import { PanelButton, PanelSection } from './PanelSection';
 import { usePolledValue } from './usePolledValue';
 
-const PURCHASE_BEHAVIOURS = ['succeed', 'cancel', 'fail', 'defer'] as const;
-const PLANS_BEHAVIOURS = ['succeed', 'fail'] as const;
+const PURCHASE_BEHAVIOURS = [
+  'succeed',
+  'cancel',
+  'fail',
+  'defer',
+  'hang',
+] as const;
+const PLANS_BEHAVIOURS = ['succeed', 'fail', 'hang'] as const;
 
 export function BillingSection({
   controls: { billing, push },

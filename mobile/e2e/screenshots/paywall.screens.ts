@@ -1,7 +1,11 @@
 import { expect, test } from '../support/fixtures';
 import { tapButton } from '../support/librarySteps';
 import { dragSliderTo } from '../support/planSteps';
-import { buyMonthlyPlan } from '../support/settingsSteps';
+import {
+  buyMonthlyPlan,
+  confirmDialog,
+  subscribeFromSettings,
+} from '../support/settingsSteps';
 
 test('Paywall, from the offer to the purchase', async ({
   app,
@@ -67,4 +71,34 @@ test('Paywall, while the store or the server does not answer', async ({
   await tapButton(page, /^Subscribe/);
   await expect(page.getByText('Your purchase is safe')).toBeVisible();
   await capture('unconfirmed');
+});
+
+test('Paywall, with a deferred purchase', async ({ app, page, capture }) => {
+  await app.launchSignedIn();
+  await page.evaluate(() =>
+    wendDev.billing.setBehaviours({ purchase: 'defer' }),
+  );
+  await tapButton(page, /Up to 30 km/);
+  await tapButton(page, /^Subscribe/);
+  await expect(page.getByText('Waiting for your store')).toBeVisible();
+  await capture('deferred');
+});
+
+test('Paywall, on the store account of another user', async ({
+  app,
+  page,
+  capture,
+}) => {
+  await app.launchSignedIn();
+  await subscribeFromSettings(page);
+  await tapButton(page, 'Sign out');
+  await confirmDialog(page, 'Sign out');
+  await expect(
+    page.getByRole('button', { name: 'Send me a code' }),
+  ).toBeVisible();
+  await app.launchSignedIn({ email: `second-${app.email}` });
+  await tapButton(page, /Up to 30 km/);
+  await tapButton(page, /^Subscribe/);
+  await expect(page.getByText(/already has Wend Plus/)).toBeVisible();
+  await capture('store-account-in-use');
 });

@@ -180,6 +180,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    preparePurchase: build.mutation<
+      PreparePurchaseApiResponse,
+      PreparePurchaseApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/subscription/prepare`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -264,6 +274,9 @@ export type DeleteRecordingApiArg = {
 export type FindDeletedAccountsApiResponse =
   /** status 200 Successful response */ DeletedAccounts;
 export type FindDeletedAccountsApiArg = DeletedAccountsRequest;
+export type PreparePurchaseApiResponse =
+  /** status 200 Successful response */ PurchasePreparation;
+export type PreparePurchaseApiArg = StoreReceipt;
 export type Tier = 'free' | 'subscriber';
 export type SubscriptionStatus = 'none' | 'active' | 'past_due' | 'canceled';
 export type SubscriptionPeriod = 'monthly' | 'annual';
@@ -844,6 +857,13 @@ export type DeletedAccounts = {
 export type DeletedAccountsRequest = {
   userIds: string[];
 };
+export type PurchasePreparation = {
+  /** False if the purchase is active: submit its receipt in place of a payment. */
+  isPaymentRequired: boolean;
+};
+export type StoreReceipt = {
+  receipt: string;
+};
 export const {
   useGetMeQuery,
   useDeleteMeMutation,
@@ -868,4 +888,5 @@ export const {
   usePutRecordingMutation,
   useDeleteRecordingMutation,
   useFindDeletedAccountsMutation,
+  usePreparePurchaseMutation,
 } = injectedRtkApi;

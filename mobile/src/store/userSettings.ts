@@ -1,6 +1,11 @@
 import type { KeyValueStorage } from 'services/storage/keyValueStorage';
 
-const SETTING_NAMES = ['onboarding', 'plan', 'preferences'] as const;
+const SETTING_NAMES = [
+  'onboarding',
+  'pendingPurchase',
+  'plan',
+  'preferences',
+] as const;
 
 type SettingName = (typeof SETTING_NAMES)[number];
 

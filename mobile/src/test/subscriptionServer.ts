@@ -1,7 +1,9 @@
 import type { TestServices } from './createTestServices';
 import { buildSubscriber } from './factories';
+import { PURCHASE } from './fakeBilling';
 
 export const RECEIPT_ENDPOINT = 'POST /me/subscription';
+export const PREPARE_ENDPOINT = 'POST /me/subscription/prepare';
 
 /** Accepts every receipt; from then on the account is `user`. */
 export function acceptReceipts(
@@ -12,6 +14,14 @@ export function acceptReceipts(
     server.setHandler('GET /me', () => ({ data: user }));
     return { data: user };
   });
+}
+
+/** Gives the store account an ended purchase, whose transaction id the next payment reuses. */
+export function serveEndedPurchase({ billing, server }: TestServices) {
+  billing.restore.mockResolvedValue({ ...PURCHASE, receipt: 'ended' });
+  server.setHandler(PREPARE_ENDPOINT, () => ({
+    data: { isPaymentRequired: true },
+  }));
 }
 
 export function listSubmittedReceipts({ server }: TestServices): string[] {

@@ -5,7 +5,7 @@ from wend.account.schemas import User
 from wend.auth.bearer import bearer_auth, get_current_user_id
 from wend.quotas.write_rates import limit_writes
 from wend.subscriptions import service as subscription_service
-from wend.subscriptions.schemas import ReceiptSubmission
+from wend.subscriptions.schemas import PurchasePreparation, ReceiptSubmission, StoreReceipt
 from wend.users.schemas import Preferences, PreferencesInput
 
 blueprint = APIBlueprint("account", __name__, url_prefix="/me")
@@ -57,3 +57,12 @@ def submit_receipt(body: ReceiptSubmission) -> User:
         get_current_user_id(), body.receipt, is_renewal=body.is_renewal
     )
     return service.get_user(get_current_user_id())
+
+
+@blueprint.post("/subscription/prepare")
+@blueprint.auth_required(bearer_auth)
+@blueprint.input(StoreReceipt, arg_name="body")
+@blueprint.output(PurchasePreparation)
+def prepare_purchase(body: StoreReceipt) -> PurchasePreparation:
+    """Check the store account's latest receipt before a payment, and release it if it has ended."""
+    return subscription_service.prepare_purchase(get_current_user_id(), body.receipt)

@@ -1,5 +1,5 @@
-from dataclasses import asdict
-from uuid import UUID
+from dataclasses import asdict, replace
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -8,9 +8,9 @@ from wend.core.database import create_insert, db
 from wend.core.errors import ErrorCode, RequestError
 from wend.core.events import Event
 from wend.services.container import get_current_time, get_services
-from wend.services.purchases import VerifiedPurchase
+from wend.services.purchases import SubscriptionStatus, VerifiedPurchase
 from wend.subscriptions.models import SubscriptionRow
-from wend.subscriptions.schemas import Tier
+from wend.subscriptions.schemas import PurchasePreparation, Tier
 from wend.users.service import begin_user_write
 
 
@@ -26,7 +26,7 @@ def find_subscription(user_id: UUID) -> SubscriptionRow | None:
 
 def compute_tier(subscription: SubscriptionRow | None) -> Tier:
     """A paid period counts until its end, whatever the status."""
-    if subscription is not None and get_current_time() < subscription.current_period_end:
+    if subscription is not None and not _has_ended(subscription):
         return Tier.SUBSCRIBER
     return Tier.FREE
 
@@ -37,22 +37,82 @@ def is_subscriber(user_id: UUID) -> bool:
 
 def apply_receipt(user_id: UUID, receipt: str, *, is_renewal: bool = False) -> None:
     """Store the receipt's purchase. A renewal never binds a new purchase to the account."""
+    purchase = _verify_receipt(receipt)
+    begin_user_write(user_id)
+    row = _lock_row(purchase.transaction_id)
+    if row is not None and row.user_id == user_id:
+        _update_row(row, purchase)
+        return
+    if is_renewal:
+        raise _create_in_use_error()
+    if _has_ended(purchase):
+        db.session.rollback()
+        return
+
+    if row is not None:
+        # Unless it was cancelled, a row past its period's end may have renewed for its account.
+        if row.status is not SubscriptionStatus.CANCELED or not _has_ended(row):
+            raise _create_in_use_error()
+        _release_row(row)
+    if not _insert_if_unclaimed(user_id, purchase):
+        raise _create_in_use_error()
+    db.session.commit()
+    publish_event(user_id, Event.USER)
+
+
+def prepare_purchase(user_id: UUID, receipt: str) -> PurchasePreparation:
+    """Judge the store account's latest `receipt` before the user pays.
+
+    A new payment can reuse its transaction id, so an ended purchase is released from its account.
+    """
+    purchase = _verify_receipt(receipt)
+    begin_user_write(user_id)
+    row = _lock_row(purchase.transaction_id)
+    has_ended = _has_ended(purchase)
+    if row is not None and row.user_id != user_id:
+        if not has_ended:
+            raise _create_in_use_error()
+        _release_row(row)
+        _update_row(row, replace(purchase, status=SubscriptionStatus.CANCELED))
+    db.session.commit()
+    return PurchasePreparation(is_payment_required=has_ended)
+
+
+def _verify_receipt(receipt: str) -> VerifiedPurchase:
     purchase = get_services().purchase_verifier.verify_receipt(receipt)
     if purchase is None:
         raise RequestError(ErrorCode.RECEIPT_INVALID, "The receipt could not be verified.")
+    return purchase
 
-    begin_user_write(user_id)
-    inserted_row = None if is_renewal else _insert_if_unclaimed(user_id, purchase)
-    row = inserted_row or db.session.get(SubscriptionRow, purchase.transaction_id)
-    if row is None or row.user_id != user_id:
-        raise RequestError(ErrorCode.RECEIPT_IN_USE, "The receipt is not this account's.")
+
+def _create_in_use_error() -> RequestError:
+    return RequestError(ErrorCode.RECEIPT_IN_USE, "The receipt is not this account's.")
+
+
+def _has_ended(subscription: SubscriptionRow | VerifiedPurchase) -> bool:
+    return subscription.current_period_end <= get_current_time()
+
+
+def _lock_row(transaction_id: str) -> SubscriptionRow | None:
+    return db.session.get(SubscriptionRow, transaction_id, with_for_update=True)
+
+
+def _update_row(row: SubscriptionRow, purchase: VerifiedPurchase) -> None:
+    """Commit the state of `purchase` to `row`, and publish an event if it differs."""
+    user_id = row.user_id
     row.status = purchase.status
     row.period = purchase.period
     row.current_period_end = purchase.current_period_end
-    has_changed = inserted_row is not None or db.session.is_modified(row)
+    has_changed = db.session.is_modified(row)
     db.session.commit()
     if has_changed:
         publish_event(user_id, Event.USER)
+
+
+def _release_row(row: SubscriptionRow) -> None:
+    """Free the transaction id. The row stays, so that its account still reads when Plus ended."""
+    row.transaction_id = f"released:{uuid4()}"
+    db.session.flush()
 
 
 def _insert_if_unclaimed(user_id: UUID, purchase: VerifiedPurchase) -> SubscriptionRow | None:

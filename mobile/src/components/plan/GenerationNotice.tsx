@@ -4,15 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from 'components/ui/Notice';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppSelector } from 'hooks/common/useStore';
+import { useDistanceUpgrade } from 'hooks/subscription/useDistanceUpgrade';
 import { getFailureMessage } from 'api/failureMessage';
 import { selectGenerationFailure } from 'store/plan/planSlice';
 import { CoveredAreaButtons } from './CoveredAreaButtons';
 
+interface Props {
+  /** The distance that the screen generates for. */
+  requestedKm: number;
+  /** Repeats the generation, after a purchase has lifted the distance limit. */
+  onRetry: () => void;
+}
+
 /** Explains why the last generation failed, and what to do next. */
-export function GenerationNotice(): ReactElement | null {
+export function GenerationNotice({
+  requestedKm,
+  onRetry,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const failure = useAppSelector(selectGenerationFailure);
+  const openPaywall = useDistanceUpgrade(requestedKm, onRetry);
 
   switch (failure) {
     case null:
@@ -67,7 +79,7 @@ export function GenerationNotice(): ReactElement | null {
           title={t('generation.distanceLimit')}
           action={{
             label: t('generation.seePlans'),
-            onPress: () => navigation.navigate('Paywall'),
+            onPress: openPaywall,
           }}
         />
       );

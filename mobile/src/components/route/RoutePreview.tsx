@@ -18,6 +18,7 @@ import { useFitCamera } from 'hooks/map/useFitCamera';
 import { useStartNavigation } from 'hooks/walk/useStartNavigation';
 import { SPACE } from 'theme';
 import type { Route } from 'types/domain';
+import { roundToDistanceStep } from 'utils/distanceScale';
 import { buildRouteMarkers } from 'utils/routeMarkers';
 import { RouteMetrics } from './RouteMetrics';
 import { WaypointGroups } from './WaypointGroups';
@@ -74,7 +75,10 @@ export function RoutePreview({
         onHeightChange={setSheetHeight}
         footer={
           <>
-            <GenerationNotice />
+            <GenerationNotice
+              requestedKm={roundToDistanceStep(route.requestedKm)}
+              onRetry={onRegenerate}
+            />
             <View style={styles.actions}>
               <FavouriteStar route={route} />
               <ActionButton

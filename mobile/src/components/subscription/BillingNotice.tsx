@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from 'components/ui/Notice';
-import type { BillingOutcome } from 'store/subscription/subscriptionThunks';
+import type { BillingOutcome } from 'store/subscription/billingOutcome';
 
 const INFORMATIVE_OUTCOMES: readonly BillingOutcome[] = [
   'deferred',
   'expired',
   'nothingToRestore',
+  'purchaseTimedOut',
   'unconfirmed',
 ];
 

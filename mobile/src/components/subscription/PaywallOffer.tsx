@@ -18,7 +18,7 @@ export function PaywallOffer({
   lockedAction: LockedAction | undefined;
 }): ReactElement {
   const { t } = useTranslation();
-  const billing = useBillingActions();
+  const billing = useBillingActions(lockedAction);
   const reason = useLockedActionText(lockedAction, 'reason');
 
   return (

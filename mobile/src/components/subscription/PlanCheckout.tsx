@@ -39,6 +39,20 @@ export function PlanCheckout({
     );
   }
 
+  if (outcome === 'deferred') {
+    return (
+      <View style={styles.checkout}>
+        <BillingNotice outcome={outcome} />
+        <ActionButton
+          isThrottled
+          variant='secondary'
+          label={t('paywall.chooseAgain')}
+          onPress={billing.dismissDeferredPurchase}
+        />
+      </View>
+    );
+  }
+
   if (plans === null) {
     return (
       <View style={[styles.loading, { backgroundColor: palette.control }]}>

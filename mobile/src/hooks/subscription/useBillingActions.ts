@@ -2,58 +2,71 @@ import { useState } from 'react';
 
 import { useExclusiveAction } from 'hooks/common/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
-import { selectUnconfirmedReceipt } from 'store/subscription/subscriptionSlice';
+import type {
+  BillingOutcome,
+  BillingThunk,
+} from 'store/subscription/billingOutcome';
 import {
   purchasePlan,
   restorePurchase,
-  retryConfirmation,
-  type BillingOutcome,
-  type BillingThunk,
-} from 'store/subscription/subscriptionThunks';
+} from 'store/subscription/purchaseThunks';
+import { retryConfirmation } from 'store/subscription/receiptThunks';
+import {
+  pendingPurchaseChanged,
+  selectPendingOutcome,
+} from 'store/subscription/subscriptionSlice';
+import type { LockedAction } from 'types/navigation';
 
 type BillingOperation = 'purchase' | 'restore' | 'confirm';
 
 export interface BillingActions {
   pendingOperation: BillingOperation | null;
-  /** The result of the last operation. */
+  /** The state of a pending purchase, or else the result of the last operation. */
   outcome: BillingOutcome | null;
   startPurchase(planId: string): void;
   startRestore(): void;
   startConfirmation(): void;
+  /** A store sends no event when it declines a deferred purchase. */
+  dismissDeferredPurchase(): void;
 }
 
-/** Runs one store operation at a time. */
-export function useBillingActions(): BillingActions {
+/** Runs one store operation at a time. `lockedAction` is performed once a purchase completes. */
+export function useBillingActions(lockedAction?: LockedAction): BillingActions {
   const dispatch = useAppDispatch();
-  const unconfirmedReceipt = useAppSelector(selectUnconfirmedReceipt);
+  const pendingOutcome = useAppSelector(selectPendingOutcome);
+  const { runExclusive } = useExclusiveAction();
   const [pendingOperation, setPendingOperation] =
     useState<BillingOperation | null>(null);
-  const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
-  const { runExclusive } = useExclusiveAction();
+  const [lastOutcome, setLastOutcome] = useState<BillingOutcome | null>(null);
 
   function runOperation(
     operation: BillingOperation,
     thunk: BillingThunk,
   ): void {
-    void runExclusive(() => {
+    void runExclusive(async () => {
       setPendingOperation(operation);
-      if (operation !== 'confirm') setOutcome(null);
-      return dispatch(thunk)
-        .then(setOutcome, () =>
-          setOutcome(
-            operation === 'restore' ? 'restoreFailed' : 'purchaseFailed',
-          ),
-        )
-        .finally(() => setPendingOperation(null));
+      setLastOutcome(null);
+      const outcome = await dispatch(thunk).catch((): BillingOutcome =>
+        operation === 'restore' ? 'storeUnreachable' : 'purchaseFailed',
+      );
+      // These two are read from the store, where they outlive this screen.
+      const isPending = outcome === 'deferred' || outcome === 'unconfirmed';
+      setLastOutcome(isPending ? null : outcome);
+      setPendingOperation(null);
     });
   }
 
-  const isSettledByRetry = outcome === 'unconfirmed' && !unconfirmedReceipt;
+  // Each receipt is unconfirmed for the duration of its first request.
+  const isFirstRequest =
+    pendingOutcome === 'unconfirmed' &&
+    (pendingOperation === 'purchase' || pendingOperation === 'restore');
   return {
     pendingOperation,
-    outcome: isSettledByRetry ? null : outcome,
-    startPurchase: (planId) => runOperation('purchase', purchasePlan(planId)),
-    startRestore: () => runOperation('restore', restorePurchase()),
+    outcome: isFirstRequest ? null : (pendingOutcome ?? lastOutcome),
+    startPurchase: (planId) =>
+      runOperation('purchase', purchasePlan(planId, lockedAction)),
+    startRestore: () => runOperation('restore', restorePurchase(lockedAction)),
     startConfirmation: () => runOperation('confirm', retryConfirmation()),
+    dismissDeferredPurchase: () => dispatch(pendingPurchaseChanged(null)),
   };
 }

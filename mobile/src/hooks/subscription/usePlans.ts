@@ -1,10 +1,11 @@
+import pTimeout from 'p-timeout';
 import { useEffect, useState } from 'react';
 
-import type { Plan } from 'services/billing/billing';
+import { STORE_TIMEOUT_MS, type Plan } from 'services/billing/billing';
 import { useServices } from 'services/servicesContext';
 
 interface PlanList {
-  /** Annual first. Null while loading; empty when the store fails or offers none. */
+  /** Annual first. Null while loading; empty when the store fails, times out or offers none. */
   plans: Plan[] | null;
   reloadPlans(): void;
 }
@@ -23,7 +24,7 @@ export function usePlans(): PlanList {
 
   useEffect(() => {
     if (!isLoading) return;
-    billing.getPlans().then(
+    pTimeout(billing.getPlans(), { milliseconds: STORE_TIMEOUT_MS }).then(
       (storePlans) => setPlans(sortAnnualFirst(storePlans)),
       () => setPlans([]),
     );

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch } from 'hooks/common/useStore';
-import { resumeLockedAction } from 'store/subscription/subscriptionThunks';
+import { resumeLockedAction } from 'store/subscription/lockedActionThunks';
 import type { LockedAction } from 'types/navigation';
 
 /** Performs `action` on mount. */

@@ -7,6 +7,7 @@ import {
   getSubscriptionPhase,
   type SubscriptionPhase,
 } from 'store/subscription/subscriptionPhase';
+import { useHasPeriodEnded } from './useHasPeriodEnded';
 
 const UNBROKEN_DATE_FORMAT = 'D\u00a0MMM\u00a0YYYY';
 
@@ -20,7 +21,8 @@ interface SubscriptionStatusText {
 export function useSubscriptionStatus(): SubscriptionStatusText {
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);
-  const phase = user ? getSubscriptionPhase(user) : 'free';
+  const hasPeriodEnded = useHasPeriodEnded(user?.currentPeriodEnd);
+  const phase = user ? getSubscriptionPhase(user, hasPeriodEnded) : 'free';
   const period = user?.tier === 'subscriber' ? user.subscriptionPeriod : null;
 
   return {
@@ -31,6 +33,6 @@ export function useSubscriptionStatus(): SubscriptionStatusText {
     summary: t(`subscription.summary.${phase}`, {
       date: dayjs(user?.currentPeriodEnd).format(UNBROKEN_DATE_FORMAT),
     }),
-    hasPaymentFailed: user?.subscriptionStatus === 'past_due',
+    hasPaymentFailed: phase === 'pastDue' || phase === 'suspended',
   };
 }

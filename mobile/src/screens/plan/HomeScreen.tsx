@@ -13,10 +13,12 @@ import { ActionButton } from 'components/ui/ActionButton';
 import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
+import { useAppSelector } from 'hooks/common/useStore';
 import { useCurrentLocation } from 'hooks/plan/useCurrentLocation';
 import { useGeneration } from 'hooks/plan/useGeneration';
 import { useHomeMap } from 'hooks/plan/useHomeMap';
 import { useStartPoint } from 'hooks/plan/useStartPoint';
+import { selectPlanOptions } from 'store/plan/planSlice';
 import { SPACE } from 'theme';
 
 export function HomeScreen(): ReactElement {
@@ -28,6 +30,7 @@ export function HomeScreen(): ReactElement {
   const currentLocation = useCurrentLocation();
   const { mapProps, recentreMap } = useHomeMap();
   const { isGenerating, generateAndPreview } = useGeneration();
+  const { requestedKm } = useAppSelector(selectPlanOptions);
   const startBarBottom = insets.top + SPACE.x2 + START_BAR_HEIGHT;
   useToastArea({ top: startBarBottom + SPACE.x3, left: SPACE.x4 });
 
@@ -64,7 +67,10 @@ export function HomeScreen(): ReactElement {
         onHeightChange={setSheetHeight}
         footer={
           <>
-            <GenerationNotice />
+            <GenerationNotice
+              requestedKm={requestedKm}
+              onRetry={generateAndPreview}
+            />
             {start.status === 'missing' ? (
               <ActionButton
                 icon='search'

@@ -1,15 +1,21 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NavigationContainer } from '@react-navigation/native';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import {
+  STORE_TIMEOUT_MS,
+  type PurchaseResult,
+} from 'services/billing/billing';
 import { noVendorBilling } from 'services/billing/noVendorBilling';
 import { selectLibrarySummary } from 'store/library/librarySlice';
 import { selectRequestedKm } from 'store/plan/planSelectors';
 import { selectActiveWallpaperId } from 'store/widget/widgetSelectors';
 import { createSignedInStore, type TestApp } from 'test/createTestStore';
 import { buildRoute } from 'test/factories';
+import { PURCHASE } from 'test/fakeBilling';
+import { createErrorResponse } from 'test/fakeServer';
 import { renderWithApp } from 'test/renderWithApp';
-import { acceptReceipts } from 'test/subscriptionServer';
+import { acceptReceipts, PREPARE_ENDPOINT } from 'test/subscriptionServer';
 import type { LockedAction, StackParams } from 'types/navigation';
 import { PaywallScreen } from './PaywallScreen';
 
@@ -83,12 +89,16 @@ it('purchases the plan that the user selected', async () => {
 
 it('opens one payment sheet for a double tap', async () => {
   const app = await createSignedInStore();
-  app.services.billing.purchase.mockReturnValue(new Promise(() => undefined));
+  let closeSheet!: (result: PurchaseResult) => void;
+  app.services.billing.purchase.mockReturnValue(
+    new Promise((resolve) => (closeSheet = resolve)),
+  );
   await renderPaywall(app);
   const button = await screen.findByRole('button', { name: /^Subscribe/ });
 
   await userEvent.press(button);
   await userEvent.press(button);
+  await act(async () => closeSheet({ status: 'cancelled' }));
 
   expect(app.services.billing.purchase).toHaveBeenCalledTimes(1);
 });
@@ -151,6 +161,64 @@ it('retries an unconfirmed purchase without a second payment', async () => {
 
   expect(await screen.findByText('Welcome to Plus')).toBeOnTheScreen();
   expect(app.services.billing.purchase).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['Your purchase is safe', { status: 'purchased', purchase: PURCHASE }],
+  ['Waiting for your store', { status: 'deferred' }],
+] as const)('reopens with "%s" and no Subscribe', async (notice, result) => {
+  const app = await createSignedInStore();
+  app.services.billing.purchase.mockResolvedValue(result);
+  await renderPaywall(app);
+  await pressButton(/^Subscribe/);
+  await screen.findByText(notice);
+  await screen.unmountAsync();
+
+  await renderPaywall(app);
+
+  expect(screen.getByText(notice)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
+});
+
+it('offers the plans again after a deferred purchase is dismissed', async () => {
+  const app = await createSignedInStore();
+  app.services.billing.purchase.mockResolvedValue({ status: 'deferred' });
+  await renderPaywall(app);
+  await pressButton(/^Subscribe/);
+
+  await pressButton('Choose a plan again');
+
+  expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeEnabled();
+});
+
+it('says that the store account subscribes for another Wend account', async () => {
+  const app = await createSignedInStore();
+  app.services.billing.restore.mockResolvedValue(PURCHASE);
+  app.services.server.setHandler(PREPARE_ENDPOINT, () =>
+    createErrorResponse(409, 'receipt_in_use'),
+  );
+  await renderPaywall(app);
+
+  await pressButton(/^Subscribe/);
+
+  expect(
+    await screen.findByText('This store account already has Wend Plus'),
+  ).toBeOnTheScreen();
+});
+
+describe('with a store that does not answer', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('offers a retry after STORE_TIMEOUT_MS', async () => {
+    const app = await createSignedInStore();
+    app.services.billing.getPlans.mockReturnValue(new Promise(() => undefined));
+    await renderPaywall(app);
+
+    await act(() => jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS));
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
 });
 
 it('says that there is nothing to restore', async () => {

@@ -10,6 +10,7 @@ import { PaywallOffer } from 'components/subscription/PaywallOffer';
 import { IconButton } from 'components/ui/IconButton';
 import { useGoBack } from 'hooks/common/useGoBack';
 import { useAppSelector } from 'hooks/common/useStore';
+import { usePaywallAction } from 'hooks/subscription/usePaywallAction';
 import { selectIsSubscriber } from 'store/session/sessionSlice';
 import { CORNER, SIZE, SPACE, useStyles, type Palette } from 'theme';
 import type { StackParams } from 'types/navigation';
@@ -26,6 +27,7 @@ export function PaywallScreen({
   const isSubscriber = useAppSelector(selectIsSubscriber);
   const lockedAction = route.params?.lockedAction;
   const closePaywall = useGoBack();
+  usePaywallAction(lockedAction);
 
   return (
     <View style={styles.page} onAccessibilityEscape={closePaywall}>

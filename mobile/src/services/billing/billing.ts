@@ -1,6 +1,10 @@
 import type { Unsubscribe } from 'types/common';
 import type { SubscriptionPeriod } from 'types/domain';
 
+export const STORE_TIMEOUT_MS = 15_000;
+/** Includes the time that the user spends on the payment sheet. */
+export const PAYMENT_TIMEOUT_MS = 90_000;
+
 /** Prices are formatted by the store, in the currency of the user's store account. */
 export interface Plan {
   id: string;
@@ -25,7 +29,7 @@ export interface Billing {
   getPlans(): Promise<Plan[]>;
   /** Shows the store's payment sheet. Rejects when the payment fails. */
   purchase(planId: string): Promise<PurchaseResult>;
-  /** Resolves to the store account's latest purchase, or null when it has none. */
+  /** Resolves to the store account's latest purchase, or null when it has none. Precedes each `purchase`. */
   restore(): Promise<Purchase | null>;
   /**
    * Calls `listener` with the store account's latest purchase, if it has one, and again

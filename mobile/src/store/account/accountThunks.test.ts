@@ -5,7 +5,7 @@ import { createUserDatabases } from 'database/userDatabases';
 import { saveRecording } from 'store/library/libraryThunks';
 import { selectSessionStatus } from 'store/session/sessionSlice';
 import { refreshUser } from 'store/session/sessionThunks';
-import { purchasePlan } from 'store/subscription/subscriptionThunks';
+import { purchasePlan } from 'store/subscription/purchaseThunks';
 import type { TestServices } from 'test/createTestServices';
 import { createSignedInStore } from 'test/createTestStore';
 import { USER_ID } from 'test/factories';

@@ -21,7 +21,11 @@ const NO_CLAIMS: StoredClaims = {
 export interface PurchaseClaims {
   addBuyer(userId: string): Promise<void>;
   removeBuyer(userId: string): Promise<void>;
-  addClaimant(transactionId: string, userId: string): Promise<void>;
+  /** Resolves to the previous claimants. */
+  replaceClaimantIds(
+    transactionId: string,
+    userIds: string[],
+  ): Promise<string[]>;
   /**
    * Assigns a new `transactionId` to the sole buyer, and otherwise to nobody. The assignment
    * is stored, so a later buyer cannot inherit a purchase that was made on another phone.
@@ -60,14 +64,12 @@ export function createPurchaseClaims(storage: KeyValueStorage): PurchaseClaims {
       updateClaims((claims) => {
         claims.buyerIds = excludeId(claims.buyerIds, userId);
       }),
-    addClaimant: (transactionId, userId) =>
+    replaceClaimantIds: (transactionId, userIds) =>
       updateClaims((claims) => {
         const claimantIds = claims.claimantIdsByTransactionId;
-        claimantIds[transactionId] = [
-          ...excludeId(claimantIds[transactionId], userId),
-          userId,
-        ];
-        claims.buyerIds = excludeId(claims.buyerIds, userId);
+        const previousIds = claimantIds[transactionId] ?? [];
+        claimantIds[transactionId] = userIds;
+        return previousIds;
       }),
     resolveClaimantIds: (transactionId) =>
       updateClaims((claims) => {

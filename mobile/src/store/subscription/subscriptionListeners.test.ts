@@ -1,4 +1,5 @@
 import { connectivityChanged } from 'store/lifecycle';
+import { selectRequestedKm } from 'store/plan/planSelectors';
 import { selectIsSubscriber } from 'store/session/sessionSlice';
 import {
   completeSignIn,
@@ -23,9 +24,10 @@ import {
   acceptReceipts,
   listSubmittedReceipts,
   RECEIPT_ENDPOINT,
+  serveEndedPurchase,
 } from 'test/subscriptionServer';
 import type { User } from 'types/domain';
-import { purchasePlan } from './subscriptionThunks';
+import { purchasePlan } from './purchaseThunks';
 
 const HOUR_MS = 3_600_000;
 const OTHER_USER = buildUser({ id: 'other-user' });
@@ -210,6 +212,77 @@ describe('a status change', () => {
     await switchAccount(app, formerSubscriber);
 
     expect(countSubmissionsBy(app, formerSubscriber)).toBe(0);
+  });
+});
+
+describe('an ended purchase of the first account', () => {
+  async function startSecondPurchase(status: 'deferred' | 'cancelled') {
+    const app = await createSignedInStore();
+    acceptReceipts(app.services);
+    await app.store.dispatch(purchasePlan('monthly'));
+    await switchAccount(app, OTHER_USER);
+    serveEndedPurchase(app.services);
+    app.services.billing.purchase.mockResolvedValue({ status });
+    await app.store.dispatch(purchasePlan('monthly'));
+    return app;
+  }
+
+  it('goes to the second account when its deferred payment is approved', async () => {
+    const app = await startSecondPurchase('deferred');
+
+    app.services.billing.emitStatusChange(PURCHASE);
+    await flushPromises();
+
+    expect(countSubmissionsBy(app, OTHER_USER)).toBe(1);
+  });
+
+  it('does not go to a second account that cancelled the payment sheet', async () => {
+    const app = await startSecondPurchase('cancelled');
+
+    app.services.billing.emitStatusChange(PURCHASE);
+    await flushPromises();
+
+    expect(countSubmissionsBy(app, OTHER_USER)).toBe(0);
+  });
+});
+
+describe('the locked action of a deferred purchase', () => {
+  async function deferPurchase() {
+    const app = await createSignedInStore();
+    acceptReceipts(app.services);
+    app.services.billing.purchase.mockResolvedValue({ status: 'deferred' });
+    await app.store.dispatch(
+      purchasePlan('monthly', { type: 'distance', requestedKm: 8 }),
+    );
+    return app;
+  }
+
+  it('is performed at the approval', async () => {
+    const { store, services } = await deferPurchase();
+
+    services.billing.emitStatusChange(PURCHASE);
+    await flushPromises();
+
+    expect(selectRequestedKm(store.getState())).toBe(8);
+  });
+
+  it('is performed after a relaunch', async () => {
+    const { services } = await deferPurchase();
+    const billing = createBillingMock();
+    billing.emitStatusChange(PURCHASE);
+
+    const { store } = await launchStore({ ...services, billing });
+    await flushPromises();
+
+    expect(selectRequestedKm(store.getState())).toBe(8);
+  });
+
+  it('is not performed for another account', async () => {
+    const app = await deferPurchase();
+
+    await switchAccount(app, buildSubscriber({ id: OTHER_USER.id }));
+
+    expect(selectRequestedKm(app.store.getState())).not.toBe(8);
   });
 });
 

@@ -6,12 +6,24 @@ import {
   sessionClosed,
   sessionOpened,
 } from 'store/lifecycle';
-import { selectUser, userUpdated } from 'store/session/sessionSlice';
+import {
+  selectIsSubscriber,
+  selectUser,
+  selectUserId,
+  userUpdated,
+} from 'store/session/sessionSlice';
 import { refreshUser } from 'store/session/sessionThunks';
 import type { StartListening } from 'store/types';
 import { computeBackoffMs } from 'utils/backoff';
-import { receiptReceived, selectUnconfirmedReceipt } from './subscriptionSlice';
-import { handleStatusChange, retryConfirmation } from './subscriptionThunks';
+import { completePendingPurchase } from './lockedActionThunks';
+import { handleStatusChange, retryConfirmation } from './receiptThunks';
+import {
+  pendingPurchaseChanged,
+  receiptReceived,
+  selectPendingPurchase,
+  selectUnconfirmedReceipt,
+  type PendingPurchase,
+} from './subscriptionSlice';
 
 /** A timeout above 24.8 days overflows and fires at once. */
 const MAX_RECHECK_DELAY_MS = 24 * 60 * 60 * 1000;
@@ -34,6 +46,43 @@ export function addSubscriptionListeners(startListening: StartListening): void {
       );
       await condition(sessionClosed.match);
       unsubscribe();
+    },
+  });
+
+  // A deferred purchase can complete days later, in another process.
+  startListening({
+    actionCreator: pendingPurchaseChanged,
+    effect: async ({ payload }, { extra, getState }) => {
+      const userId = selectUserId(getState());
+      if (userId)
+        await extra.userSettings.writeSetting(
+          userId,
+          'pendingPurchase',
+          payload,
+        );
+    },
+  });
+
+  startListening({
+    actionCreator: sessionOpened,
+    effect: async ({ payload: { userId } }, { dispatch, extra, getState }) => {
+      const pendingPurchase =
+        await extra.userSettings.readSetting<PendingPurchase>(
+          userId,
+          'pendingPurchase',
+        );
+      if (pendingPurchase && userId === selectUserId(getState())) {
+        dispatch(pendingPurchaseChanged(pendingPurchase));
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(userUpdated, pendingPurchaseChanged),
+    effect: async (_action, { dispatch, getState }) => {
+      if (selectIsSubscriber(getState()) && selectPendingPurchase(getState())) {
+        await dispatch(completePendingPurchase());
+      }
     },
   });
 

@@ -23,6 +23,7 @@ export const paywall = {
     monthly: 'Subscribe for {{billedPrice}} a month',
   },
   purchasing: 'Completing your purchase…',
+  chooseAgain: 'Choose a plan again',
   renewal: 'Renews until you cancel in your store account.',
   purchasedTitle: 'Welcome to Plus',
   resumed: {
@@ -53,6 +54,7 @@ export const subscription = {
     canceled: 'Cancelled. Plus ends on {{date}}',
     pastDue: 'Payment failed. Plus ends on {{date}}',
     suspended: 'Payment failed. Plus ended on {{date}}',
+    unverified: 'Paid period ended on {{date}}',
     ended: 'Plus ended on {{date}}',
   },
   explanation: {
@@ -63,6 +65,8 @@ export const subscription = {
     pastDue: 'Update your payment method in your store account to keep Plus.',
     suspended:
       'Update your payment method in your store account to get Plus back.',
+    unverified:
+      'Wend hasn’t been able to check your subscription since. Plus keeps working until it can.',
     ended: 'Your favourites are still here, and you can walk them all.',
   },
   action: {
@@ -71,6 +75,7 @@ export const subscription = {
     canceled: 'Renew in store',
     pastDue: 'Update payment method',
     suspended: 'Update payment method',
+    unverified: 'Manage in store',
     ended: 'See plans',
   },
   restore: 'Restore purchase',
@@ -78,7 +83,8 @@ export const subscription = {
   outcome: {
     deferred: {
       title: 'Waiting for your store',
-      detail: 'Plus starts as soon as the payment is approved.',
+      detail:
+        'Plus starts as soon as the payment is approved. If it was declined, you can choose a plan again.',
     },
     offline: {
       title: 'No connection, try again',
@@ -89,7 +95,12 @@ export const subscription = {
       detail:
         'Check your payment method in your store account, then try again.',
     },
-    restoreFailed: {
+    purchaseTimedOut: {
+      title: 'Your store hasn’t answered',
+      detail:
+        'If you’ve paid, Plus starts by itself. Trying again won’t charge you twice.',
+    },
+    storeUnreachable: {
       title: 'Couldn’t reach your store',
       detail: 'Check that you’re signed in to it, then try again.',
     },
@@ -105,6 +116,11 @@ export const subscription = {
     expired: {
       title: 'Nothing to restore',
       detail: 'The subscription on this store account has ended.',
+    },
+    storeAccountInUse: {
+      title: 'This store account already has Wend Plus',
+      detail:
+        'It belongs to another Wend account. Sign in to that one, or subscribe here once it has ended. You haven’t been charged.',
     },
     receiptInUse: {
       title: 'This purchase belongs to another Wend account',
