@@ -1,104 +1,89 @@
-"""A region's own streets, parks and water as GeoJSON, for the browser preview's map."""
+"""A region's own streets, buildings, parks and water as GeoJSON, for the browser preview's map."""
 
+from collections import defaultdict
 from collections.abc import Iterator
+from functools import lru_cache
+from pathlib import Path
 from typing import Any
 
-import numpy as np
 import shapely
 from shapely.geometry import mapping
 from shapely.geometry.base import BaseGeometry
 
-from wend.engine.network.facts import WayKind
-from wend.engine.network.graph import NO_NAME
+from dev.basemap_features import BasemapFeature, read_features
 from wend.regions.catalog import RegionCatalog
 from wend.regions.models import Bounds
-from wend.regions.region import Region
-from wend.regions.scenery import OutlineKind
 
-# A wide view drops the minor ranks to stay under this many edges.
-MAX_EDGE_COUNT = 40_000
-SIMPLIFY_DEGREES = 2e-6
+# A view with more features than this leaves out MINOR_KINDS, in order, until it has fewer.
+MAX_FEATURE_COUNT = 40_000
+MINOR_KINDS = ("pavement", "building", "service", "steps", "path", "street")
+SEA_PROBE_OFFSET_DEGREES = 2e-6
 
 GeoJson = dict[str, Any]
 
 
 def build_basemap(catalog: RegionCatalog, bounds: Bounds) -> GeoJson:
-    """Return a FeatureCollection; a road's `rank` is 1 (service), 2 (street) or 3 (main)."""
-    features = [
-        feature
-        for region in catalog.load_regions()
-        for feature in (
-            *_list_seas(region, bounds),
-            *_list_scenery(region, bounds),
-            *_list_ways(region, bounds),
-        )
-    ]
-    return {"type": "FeatureCollection", "features": features}
+    """Return a FeatureCollection in the form of the app's `BasemapFeatures`."""
+    view = _build_box(bounds)
+    features: list[BasemapFeature] = []
+    for region in catalog.load_regions():
+        if region.summary.has_way_attributes and view.intersects(_build_box(region.summary.bounds)):
+            region_features, tree = _index_features(region.source_path, region.summary.bounds)
+            features += [region_features[index] for index in tree.query(view)]
+    for kind in MINOR_KINDS:
+        if len(features) > MAX_FEATURE_COUNT:
+            features = [feature for feature in features if feature.kind != kind]
+    return {"type": "FeatureCollection", "features": list(_merge_features(features))}
 
 
-def _list_seas(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
+@lru_cache(maxsize=4)
+def _index_features(
+    source_path: Path, bounds: Bounds
+) -> tuple[list[BasemapFeature], shapely.STRtree]:
+    features = list(read_features(source_path))
+    coastlines = [feature.geometry for feature in features if feature.kind == "coastline"]
+    features = [feature for feature in features if feature.kind != "coastline"]
+    features += [BasemapFeature("water", None, sea) for sea in _build_seas(coastlines, bounds)]
+    return features, shapely.STRtree([feature.geometry for feature in features])
+
+
+def _build_seas(coastlines: list[BaseGeometry], bounds: Bounds) -> Iterator[BaseGeometry]:
     """Close the coastline along the region's bounds; the sea lies to its right."""
-    outlines = region.find_outlines(region.summary.bounds)
-    lines = [outline.geometry for outline in outlines if outline.kind == OutlineKind.COASTLINE]
-    parts = shapely.get_parts(lines).tolist()
-    coasts = shapely.get_parts(shapely.line_merge(shapely.MultiLineString(parts), directed=True))
-    frame = shapely.box(*region.summary.bounds).exterior
+    coasts = shapely.get_parts(
+        shapely.line_merge(shapely.GeometryCollection(coastlines), directed=True)
+    )
+    frame = _build_box(bounds).exterior
     links = [shapely.shortest_line(end, frame) for coast in coasts for end in coast.boundary.geoms]
-    # Coordinates are (lat, lon), a mirror image, so the sea is on the left.
     probes = [
-        coast.offset_curve(SIMPLIFY_DEGREES).interpolate(0.5, normalized=True) for coast in coasts
+        coast.offset_curve(-SEA_PROBE_OFFSET_DEGREES).interpolate(0.5, normalized=True)
+        for coast in coasts
     ]
     edges = shapely.get_parts(shapely.union_all([frame, *coasts, *links], grid_size=1e-7))
     for face in shapely.get_parts(shapely.polygonize(edges.tolist())):
-        if any(map(face.contains, probes)) and face.intersects(shapely.box(*bounds)):
-            yield _build_feature(face, layer="water")
+        if any(map(face.contains, probes)):
+            yield face
 
 
-def _list_scenery(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
-    for kind, _, _, geometry in region.find_outlines(bounds):
-        if geometry.area > 0:
-            yield _build_feature(geometry, layer=kind)
-        elif kind == "water" and geometry.length > 0:
-            yield _build_feature(geometry, layer="waterway")
+def _merge_features(features: list[BasemapFeature]) -> Iterator[GeoJson]:
+    """Join the lines of one street, so that its label has room, and the areas of one kind."""
+    groups: dict[tuple[str, str | None], list[BaseGeometry]] = defaultdict(list)
+    for kind, name, geometry in features:
+        groups[kind, name].append(geometry)
+    for (kind, name), geometries in groups.items():
+        parts = shapely.get_parts(geometries)
+        dimension = shapely.get_dimensions(parts[0])
+        merged = (
+            shapely.line_merge(shapely.multilinestrings(parts))
+            if dimension == 1
+            else (shapely.multipolygons if dimension == 2 else shapely.multipoints)(parts)
+        )
+        rounded = shapely.transform(merged, lambda coordinates: coordinates.round(6))
+        yield {
+            "type": "Feature",
+            "properties": {"kind": kind, "name": name},
+            "geometry": mapping(rounded),
+        }
 
 
-def _list_ways(region: Region, bounds: Bounds) -> Iterator[GeoJson]:
-    graph = region.graph
-    first_points, last_points = graph.shapes["first_point"], graph.shapes["last_point"]
-    lat, lon = graph.point_coordinates[first_points].T
-    arcs = np.flatnonzero(
-        (first_points < last_points)
-        & (lat >= bounds.south)
-        & (lat <= bounds.north)
-        & (lon >= bounds.west)
-        & (lon <= bounds.east)
-    )
-    is_named = graph.shapes["name"][arcs] != NO_NAME
-    is_main = graph.arcs["kind"][arcs] >= WayKind.TERTIARY
-    ranks = graph.shapes["is_road"][arcs] * (1 + is_named + (is_named & is_main))
-
-    edge_count = 0
-    for rank in (3, 2, 1, 0):
-        selected = arcs[ranks == rank]
-        edge_count += len(selected)
-        if edge_count > MAX_EDGE_COUNT and rank < 3:
-            return
-        if len(selected):
-            starts, stops = first_points[selected], last_points[selected] + 1
-            lines = [
-                graph.point_coordinates[start:stop]
-                for start, stop in zip(starts, stops, strict=True)
-            ]
-            merged = shapely.line_merge(shapely.MultiLineString(lines)).simplify(SIMPLIFY_DEGREES)
-            yield (
-                _build_feature(merged, layer="road", rank=rank)
-                if rank
-                else _build_feature(merged, layer="path")
-            )
-
-
-def _build_feature(geometry: BaseGeometry, **properties: str | int) -> GeoJson:
-    lon_lat_geometry = shapely.transform(
-        geometry, lambda coordinates: coordinates[:, ::-1].round(6)
-    )
-    return {"type": "Feature", "properties": properties, "geometry": mapping(lon_lat_geometry)}
+def _build_box(bounds: Bounds) -> shapely.Polygon:
+    return shapely.box(bounds.west, bounds.south, bounds.east, bounds.north)

@@ -3,8 +3,14 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
+import { ARROW_SIZE, drawArrow } from 'components/artwork/drawing/arrow';
 import type { Markup } from 'components/artwork/drawing/svg';
+import {
+  ARROW_ROLES,
+  getArrowImageName,
+} from 'components/map/style/lineLayers';
 import { WALLPAPER_SIZE, WALLPAPERS } from 'constants/wallpapers';
+import { DARK_PALETTE, LIGHT_PALETTE } from 'theme/palettes';
 import {
   ADAPTIVE_BACKGROUND,
   ADAPTIVE_FOREGROUND,
@@ -41,12 +47,22 @@ async function renderAssets(): Promise<void> {
       WALLPAPER_WIDTH_PX,
     ).removeAlpha();
   }
+  for (const palette of [LIGHT_PALETTE, DARK_PALETTE]) {
+    for (const role of ARROW_ROLES) {
+      const name = `arrows/${getArrowImageName(palette, role)}`;
+      for (const scale of [1, 2, 3]) {
+        images[scale === 1 ? name : `${name}@${scale}x`] = rasterise(
+          drawArrow(palette, role),
+          ARROW_SIZE * scale,
+        );
+      }
+    }
+  }
 
-  await mkdir(path.join(ASSET_DIRECTORY, 'wallpapers'), { recursive: true });
   for (const [name, image] of Object.entries(images)) {
-    await image
-      .png({ compressionLevel: 9 })
-      .toFile(path.join(ASSET_DIRECTORY, `${name}.png`));
+    const imagePath = path.join(ASSET_DIRECTORY, `${name}.png`);
+    await mkdir(path.dirname(imagePath), { recursive: true });
+    await image.png({ compressionLevel: 9 }).toFile(imagePath);
   }
 }
 

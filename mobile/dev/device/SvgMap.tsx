@@ -5,10 +5,10 @@ import Svg, { Polyline } from 'react-native-svg';
 import { MarkerBadge } from 'components/map/MarkerBadge';
 import { PositionDot } from 'components/map/PositionDot';
 import {
-  DIRECT_LINE_DASHES,
-  LINE_WIDTH,
-  getLineColours,
-} from 'components/map/mapAppearance';
+  LINE_IDS,
+  LINE_STYLES,
+  selectLines,
+} from 'components/map/style/lineLayers';
 import { useMapViewport } from 'hooks/map/useMapViewport';
 import { usePalette } from 'theme';
 import type { Coordinate, Geometry } from 'types/geo';
@@ -22,13 +22,12 @@ const MARKER_BOX_SIZE = 48;
 export function SvgMap({
   camera,
   insets,
-  plannedLine,
-  traceChunks = [],
-  returnPath,
   markers = [],
   position,
+  heading,
+  ...lineProps
 }: MapViewProps): ReactElement {
-  const colours = getLineColours(usePalette());
+  const palette = usePalette();
   const {
     size,
     viewport: requestedViewport,
@@ -55,37 +54,20 @@ export function SvgMap({
 
   return (
     <View testID='map' style={StyleSheet.absoluteFill} onLayout={onLayout}>
-      <Svg
-        {...size}
-        fill='none'
-        strokeWidth={LINE_WIDTH}
-        strokeLinejoin='round'
-      >
-        {plannedLine && (
-          <Polyline
-            points={formatPoints(plannedLine)}
-            stroke={colours.planned}
-          />
-        )}
-        {traceChunks.map((chunk) => (
-          <Polyline
-            key={chunk.id}
-            points={formatPoints(chunk.geometry)}
-            stroke={colours.trace}
-            strokeLinecap='round'
-          />
-        ))}
-        {returnPath && (
-          <Polyline
-            points={formatPoints(returnPath.geometry)}
-            stroke={colours.returnPath}
-            strokeDasharray={
-              returnPath.isDirect
-                ? DIRECT_LINE_DASHES.map((length) => length * LINE_WIDTH)
-                : undefined
-            }
-          />
-        )}
+      <Svg {...size} fill='none' strokeLinejoin='round'>
+        {LINE_IDS.flatMap((id) => {
+          const { colour, width, opacity, dashes } = LINE_STYLES[id];
+          return selectLines(id, lineProps).map((line, index) => (
+            <Polyline
+              key={`${id}-${index}`}
+              points={formatPoints(line)}
+              stroke={palette[colour]}
+              strokeWidth={width}
+              strokeOpacity={opacity}
+              strokeDasharray={dashes?.map((length) => length * width)}
+            />
+          ));
+        })}
       </Svg>
       {markers.map((marker) => (
         <CentredAt key={marker.id} {...projectCoordinate(marker)}>
@@ -94,7 +76,7 @@ export function SvgMap({
       ))}
       {position && (
         <CentredAt {...projectCoordinate(position)}>
-          <PositionDot />
+          <PositionDot heading={heading} mapBearing={viewport.bearing} />
         </CentredAt>
       )}
     </View>

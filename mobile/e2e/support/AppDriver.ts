@@ -5,7 +5,7 @@ import {
   type Page,
 } from '@playwright/test';
 
-import type { LineId } from '../../dev/browser/map/mapLayers';
+import type { LineId } from 'components/map/style/lineLayers';
 import type { SimulatedPermission } from '../../dev/location/locationSimulator';
 import { UNHANDLED_ERROR_PREFIX } from '../../dev/standIns/consoleCrashReporter';
 import { STANDARD_PHONE, type Device } from './devices';
@@ -119,7 +119,7 @@ export class AppDriver {
     return this.page.getByTestId('map').filter({ visible: true }).last();
   }
 
-  async expectLineOnMap(lineId: LineId): Promise<void> {
+  async expectLineOnMap(lineId: LineId | 'savedBasemap'): Promise<void> {
     await expect(this.getMap()).toHaveAttribute(
       'data-drawn-lines',
       new RegExp(`\\b${lineId}\\b`),

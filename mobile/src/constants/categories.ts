@@ -12,7 +12,7 @@ export const CATEGORIES: readonly Category[] = [
 
 export const CATEGORY_ICONS: Record<Category, GlyphName> = {
   park: 'leaf',
-  historic: 'library',
+  historic: 'monument',
   water: 'water',
   cafe: 'cafe',
   restaurant: 'restaurant',

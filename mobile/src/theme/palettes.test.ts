@@ -31,13 +31,14 @@ const TEXT_PAIRS = [
   ...pairRoles(['destructive'], ['page', 'card', 'control', 'destructiveFill']),
   ...pairRoles(['caution'], ['page', 'card', 'cautionFill']),
   ...pairRoles(CATEGORIES, ['page', 'card']),
+  ...pairRoles(['mapLabel', 'park', 'water'], ['mapLand']),
 ];
 
 const GRAPHIC_PAIRS = [
   ...pairRoles(CATEGORIES, ['control', 'selected']),
   ...pairRoles(
     ['plannedLine', 'trace'],
-    ['card', 'control', 'mapLand', 'mapGreen', 'mapRoad'],
+    ['card', 'control', 'mapLand', 'mapPark', 'mapStreet'],
   ),
 ];
 

@@ -23,9 +23,17 @@ export interface Palette {
   restaurant: string;
   viewpoint: string;
   mapLand: string;
-  mapGreen: string;
+  mapPark: string;
+  mapWood: string;
   mapWater: string;
-  mapRoad: string;
+  mapBuilding: string;
+  mapStreet: string;
+  mapStreetCasing: string;
+  mapBusyRoad: string;
+  mapBusyRoadCasing: string;
+  mapPath: string;
+  mapRailway: string;
+  mapLabel: string;
 }
 
 export type ColourRole = Exclude<keyof Palette, 'isDark'>;
@@ -54,10 +62,18 @@ export const LIGHT_PALETTE: Palette = {
   cafe: '#8B4A2B',
   restaurant: '#B0365B',
   viewpoint: '#6A47B8',
-  mapLand: '#ECE9E0',
-  mapGreen: '#CBE2BB',
+  mapLand: '#F1EEE6',
+  mapPark: '#D3E8C3',
+  mapWood: '#BBDBAB',
   mapWater: '#A9D3EC',
-  mapRoad: '#FFFFFF',
+  mapBuilding: '#E2DDD1',
+  mapStreet: '#FFFFFF',
+  mapStreetCasing: '#D9D3C5',
+  mapBusyRoad: '#FBE3AE',
+  mapBusyRoadCasing: '#E3C384',
+  mapPath: '#8C7A5B',
+  mapRailway: '#B5B1A8',
+  mapLabel: '#5E625C',
 };
 
 export const DARK_PALETTE: Palette = {
@@ -84,8 +100,21 @@ export const DARK_PALETTE: Palette = {
   cafe: '#E0A583',
   restaurant: '#F59BB6',
   viewpoint: '#BBA4F5',
-  mapLand: '#141B18',
-  mapGreen: '#1B3324',
+  mapLand: '#161D1A',
+  mapPark: '#1C3626',
+  mapWood: '#1A3F28',
   mapWater: '#153447',
-  mapRoad: '#2E3934',
+  mapBuilding: '#222B27',
+  mapStreet: '#3A4640',
+  mapStreetCasing: '#161D1A',
+  mapBusyRoad: '#5C553C',
+  mapBusyRoadCasing: '#161D1A',
+  mapPath: '#8FA08F',
+  mapRailway: '#48514C',
+  mapLabel: '#AEB9B1',
 };
+
+/** The colour that outlines map lines and markers, and that is legible on them. */
+export function getCasingRole(palette: Palette): ColourRole {
+  return palette.isDark ? 'page' : 'card';
+}

@@ -91,10 +91,37 @@ describe('projectToScreen', () => {
   it('spans 512 points for the whole world at zoom level 0', () => {
     const point = projectToScreen(
       { lat: 0, lon: 180 },
-      { lat: 0, lon: 0, zoom: 0 },
+      { lat: 0, lon: 0, zoom: 0, bearing: 0 },
       SIZE,
     );
 
     expect(point).toEqual({ x: 195 + 256, y: 422 });
+  });
+});
+
+describe('a rotated camera', () => {
+  const size = { width: 390, height: 844 };
+  const centre = { lat: 60.17, lon: 24.94 };
+  const viewport = computeViewport(
+    { mode: 'centre', centre, zoom: 16, bearing: 90 },
+    { top: 100, bottom: 300 },
+    size,
+  )!;
+
+  it('keeps its subject in the middle of the uncovered area', () => {
+    const point = projectToScreen(centre, viewport, size);
+
+    expect([Math.round(point.x), Math.round(point.y)]).toEqual([195, 322]);
+  });
+
+  it('shows its bearing as up', () => {
+    const pointToEast = projectToScreen(
+      { ...centre, lon: 24.941 },
+      viewport,
+      size,
+    );
+
+    expect(pointToEast.x).toBeCloseTo(195);
+    expect(pointToEast.y).toBeLessThan(322);
   });
 });

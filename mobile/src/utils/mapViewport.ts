@@ -6,9 +6,10 @@ export interface MapSize {
   height: number;
 }
 
-/** The coordinate at the middle of the whole map view, and the zoom level. */
+/** The coordinate at the middle of the whole map view, the zoom level and the bearing. */
 export interface MapViewport extends Coordinate {
   zoom: number;
+  bearing: number;
 }
 
 interface Point {
@@ -38,10 +39,15 @@ export function computeViewport(
           height: size.height - insets.top - insets.bottom,
         })
       : { centre: projectToWorld(camera.centre), zoom: camera.zoom };
-  const offsetY = (insets.bottom - insets.top) / 2 / 2 ** zoom;
+  const bearing = (camera.mode === 'centre' && camera.bearing) || 0;
+  const offset = rotatePoint(
+    { x: 0, y: (insets.bottom - insets.top) / 2 / 2 ** zoom },
+    bearing,
+  );
   return {
-    ...unprojectFromWorld({ x: centre.x, y: centre.y + offsetY }),
+    ...unprojectFromWorld({ x: centre.x + offset.x, y: centre.y + offset.y }),
     zoom,
+    bearing,
   };
 }
 
@@ -54,9 +60,19 @@ export function projectToScreen(
   const point = projectToWorld(coordinate);
   const centre = projectToWorld(viewport);
   const scale = 2 ** viewport.zoom;
+  const offset = rotatePoint(
+    { x: (point.x - centre.x) * scale, y: (point.y - centre.y) * scale },
+    -viewport.bearing,
+  );
+  return { x: size.width / 2 + offset.x, y: size.height / 2 + offset.y };
+}
+
+/** Rotates clockwise on screen, where y points down. */
+function rotatePoint({ x, y }: Point, degrees: number): Point {
+  const radians = (degrees * Math.PI) / 180;
   return {
-    x: size.width / 2 + (point.x - centre.x) * scale,
-    y: size.height / 2 + (point.y - centre.y) * scale,
+    x: x * Math.cos(radians) - y * Math.sin(radians),
+    y: x * Math.sin(radians) + y * Math.cos(radians),
   };
 }
 

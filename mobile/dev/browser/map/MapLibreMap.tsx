@@ -15,31 +15,37 @@ import { StyleSheet, View } from 'react-native';
 import { MarkerBadge } from 'components/map/MarkerBadge';
 import { PositionDot } from 'components/map/PositionDot';
 import { CAMERA_DURATION_MS } from 'components/map/mapAppearance';
+import {
+  LINE_IDS,
+  LINE_STYLES,
+  selectLines,
+  type LineId,
+  type LineProps,
+} from 'components/map/style/lineLayers';
 import { useMapViewport } from 'hooks/map/useMapViewport';
 import { usePalette } from 'theme';
-import type { Geometry } from 'types/geo';
 import type { MapViewProps } from 'types/map';
 import type { MapViewport } from 'utils/mapViewport';
 import { toLineFeatures } from 'utils/geoJson';
 import { MapLibreMarker } from './MapLibreMarker';
-import { LINE_IDS, applyPalette, buildStyle, type LineId } from './mapLayers';
+import { applyPalette, buildStyle, listDrawnSourceIds } from './mapLayers';
 import { useBasemap } from './useBasemap';
 
 /**
  * The preview's map. A right click stands for a long press. End-to-end tests read
- * `aria-busy`, and the IDs of the lines on screen from `data-drawn-lines`.
+ * `aria-busy`, and the IDs of the lines and the saved basemap on screen from `data-drawn-lines`.
  */
 export function MapLibreMap({
   camera,
   insets,
-  plannedLine,
-  traceChunks,
-  returnPath,
+  savedBasemap,
   markers = [],
   position,
+  heading,
   onUserPan,
   onLongPress,
   onTileAvailabilityChange,
+  ...lineProps
 }: MapViewProps): ReactElement {
   const palette = usePalette();
   const containerRef = useRef<HTMLDivElement>(null);
@@ -48,7 +54,7 @@ export function MapLibreMap({
   const [isIdle, setIsIdle] = useState(false);
   const [isPointerDown, setIsPointerDown] = useState(false);
   const [drawnLineIds, setDrawnLineIds] = useState('');
-  const { viewport, onLayout } = useMapViewport(camera, insets);
+  const { viewport, bearing, onLayout } = useMapViewport(camera, insets);
   const { isLoading } = useBasemap(map, onTileAvailabilityChange);
 
   const buildInitialStyle = useEffectEvent(() => buildStyle(palette));
@@ -73,11 +79,7 @@ export function MapLibreMap({
     newMap.on('render', () => setIsIdle(false));
     newMap.on('idle', () => {
       setIsIdle(true);
-      setDrawnLineIds(
-        LINE_IDS.filter(
-          (id) => newMap.queryRenderedFeatures({ layers: [id] }).length > 0,
-        ).join(' '),
-      );
+      setDrawnLineIds(listDrawnSourceIds(newMap).join(' '));
     });
     return () => newMap.remove();
   }, []);
@@ -95,30 +97,16 @@ export function MapLibreMap({
     map.easeTo({
       center: [viewport.lon, viewport.lat],
       zoom: viewport.zoom,
+      bearing: viewport.bearing,
       duration: previousViewport ? CAMERA_DURATION_MS : 0,
     });
   }, [map, viewport, isPointerDown]);
 
   useEffect(() => {
-    setLines(map, 'planned', [plannedLine]);
-  }, [map, plannedLine]);
-
-  useEffect(() => {
-    setLines(map, 'trace', traceChunks?.map((chunk) => chunk.geometry) ?? []);
-  }, [map, traceChunks]);
-
-  useEffect(() => {
-    setLines(
-      map,
-      'returnPath',
-      returnPath?.isDirect ? [] : [returnPath?.geometry],
-    );
-    setLines(
-      map,
-      'directReturnPath',
-      returnPath?.isDirect ? [returnPath.geometry] : [],
-    );
-  }, [map, returnPath]);
+    map
+      ?.getSource<GeoJSONSource>('savedBasemap')
+      ?.setData(savedBasemap ?? toLineFeatures([]));
+  }, [map, savedBasemap]);
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
@@ -133,24 +121,44 @@ export function MapLibreMap({
         style={{ position: 'absolute', inset: 0, overflow: 'hidden' }}
       />
       {map &&
+        LINE_IDS.map((id) => (
+          <LineData key={id} map={map} id={id} lineProps={lineProps} />
+        ))}
+      {map &&
         markers.map((marker) => (
-          <MapLibreMarker key={marker.id} map={map} coordinate={marker}>
+          <MapLibreMarker
+            key={marker.id}
+            map={map}
+            coordinate={marker}
+            isInteractive={Boolean(marker.onPress)}
+          >
             <MarkerBadge marker={marker} />
           </MapLibreMarker>
         ))}
       {map && position && (
         <MapLibreMarker map={map} coordinate={position}>
-          <PositionDot />
+          <PositionDot heading={heading} mapBearing={bearing} />
         </MapLibreMarker>
       )}
     </View>
   );
 }
 
-function setLines(
-  map: LibreMap | null,
-  id: LineId,
-  lines: (Geometry | undefined)[],
-): void {
-  map?.getSource<GeoJSONSource>(id)?.setData(toLineFeatures(lines));
+function LineData({
+  map,
+  id,
+  lineProps,
+}: {
+  map: LibreMap;
+  id: LineId;
+  lineProps: LineProps;
+}): null {
+  const lineValue = lineProps[LINE_STYLES[id].prop];
+  const selectCurrentLines = useEffectEvent(() => selectLines(id, lineProps));
+  useEffect(() => {
+    map
+      .getSource<GeoJSONSource>(id)
+      ?.setData(toLineFeatures(selectCurrentLines()));
+  }, [map, id, lineValue]);
+  return null;
 }

@@ -12,11 +12,13 @@ import type { Coordinate } from 'types/geo';
 interface Props extends PropsWithChildren {
   map: LibreMap;
   coordinate: Coordinate;
+  isInteractive?: boolean;
 }
 
 export function MapLibreMarker({
   map,
   coordinate: { lat, lon },
+  isInteractive = false,
   children,
 }: Props): ReactElement {
   const [element] = useState(() => document.createElement('div'));
@@ -26,10 +28,14 @@ export function MapLibreMarker({
     // MapLibre labels the element as a button; the children carry their own label.
     element.removeAttribute('role');
     element.removeAttribute('aria-label');
+    element.style.setProperty(
+      'pointer-events',
+      isInteractive ? 'auto' : 'none',
+    );
     return () => {
       marker.remove();
     };
-  }, [element, map, lat, lon]);
+  }, [element, map, lat, lon, isInteractive]);
 
   return createPortal(children, element);
 }

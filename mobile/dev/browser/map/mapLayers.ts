@@ -1,41 +1,31 @@
 import type {
-  FilterSpecification,
   LayerSpecification,
-  LineLayerSpecification,
   Map as LibreMap,
   StyleSpecification,
 } from 'maplibre-gl';
 
+import { ARROW_SIZE, drawArrow } from 'components/artwork/drawing/arrow';
+import { buildGeoJsonBasemapLayers } from 'components/map/style/basemapLayers';
 import {
-  ARROW_SPACING,
-  CASING_WIDTH,
-  DIRECT_LINE_DASHES,
-  LINE_WIDTH,
-  WAY_WIDTHS,
-  buildWayWidth,
-  getLineColours,
-} from 'components/map/mapAppearance';
-import type { Palette } from 'theme';
+  ARROW_ROLES,
+  LINE_IDS,
+  buildLineLayers,
+  getArrowImageName,
+} from 'components/map/style/lineLayers';
+import type { MapLayer } from 'components/map/style/mapLayer';
+import { FONT, type Palette } from 'theme';
 import { toLineFeatures } from 'utils/geoJson';
 
-/** Each names a source and the layer that draws it, from bottom to top. */
-export const LINE_IDS = [
-  'planned',
-  'trace',
-  'returnPath',
-  'directReturnPath',
-] as const;
-export type LineId = (typeof LINE_IDS)[number];
-
+const BASEMAP_IDS = ['savedBasemap', 'basemap'];
 const ARROW_PIXEL_RATIO = 3;
-const ARROW_SIZE = 8;
 
+/** The style has no `glyphs`, so MapLibre draws labels with the page's own fonts. */
 export function buildStyle(palette: Palette): StyleSpecification {
   return {
     version: 8,
     transition: { duration: 0 },
     sources: Object.fromEntries(
-      ['basemap', ...LINE_IDS].map((id) => [
+      [...BASEMAP_IDS, ...LINE_IDS].map((id) => [
         id,
         { type: 'geojson', data: toLineFeatures([]) },
       ]),
@@ -45,115 +35,51 @@ export function buildStyle(palette: Palette): StyleSpecification {
 }
 
 export function applyPalette(map: LibreMap, palette: Palette): void {
+  for (const role of ARROW_ROLES) {
+    const name = getArrowImageName(palette, role);
+    const pixelSize = ARROW_SIZE * ARROW_PIXEL_RATIO;
+    const image = new Image(pixelSize, pixelSize);
+    image.onload = () => {
+      if (map.style && !map.hasImage(name))
+        map.addImage(name, image, { pixelRatio: ARROW_PIXEL_RATIO });
+    };
+    image.src = `data:image/svg+xml,${encodeURIComponent(drawArrow(palette, role))}`;
+  }
   for (const layer of buildLayers(palette)) {
     for (const [name, value] of Object.entries(layer.paint ?? {})) {
       map.setPaintProperty(layer.id, name, value);
     }
+    for (const [name, value] of Object.entries(layer.layout ?? {})) {
+      map.setLayoutProperty(layer.id, name, value);
+    }
   }
-  if (map.hasImage('arrow')) map.removeImage('arrow');
-  map.addImage('arrow', drawArrow(getLineColours(palette).casing), {
-    pixelRatio: ARROW_PIXEL_RATIO,
-  });
+}
+
+export function listDrawnSourceIds(map: LibreMap): string[] {
+  const layers = [...LINE_IDS, 'savedBasemap-street', 'savedBasemap-path'];
+  return [
+    ...new Set(
+      map.queryRenderedFeatures({ layers }).map((feature) => feature.source),
+    ),
+  ];
 }
 
 function buildLayers(palette: Palette): LayerSpecification[] {
-  const colours = getLineColours(palette);
+  const attachSource = (
+    source: string,
+    layers: MapLayer[],
+  ): LayerSpecification[] =>
+    layers.map((layer) => ({ ...layer, source }) as LayerSpecification);
+
   return [
     {
       id: 'land',
       type: 'background',
       paint: { 'background-color': palette.mapLand },
     },
-    buildArea('green', palette.mapGreen),
-    buildArea('water', palette.mapWater),
-    buildWay(
-      'waterway',
-      ['==', ['get', 'layer'], 'waterway'],
-      palette.mapWater,
+    ...BASEMAP_IDS.flatMap((id) =>
+      attachSource(id, buildGeoJsonBasemapLayers(palette, [FONT.medium], id)),
     ),
-    buildWay('path', ['==', ['get', 'layer'], 'path'], palette.mapRoad),
-    buildWay('minorRoad', ['==', ['get', 'rank'], 1], palette.mapRoad),
-    buildWay('middleRoad', ['==', ['get', 'rank'], 2], palette.mapRoad),
-    buildWay('majorRoad', ['==', ['get', 'rank'], 3], palette.mapRoad),
-    ...buildCasedLine('planned', colours.planned, colours.casing),
-    {
-      id: 'arrows',
-      type: 'symbol',
-      source: 'planned',
-      layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': ARROW_SPACING,
-        'icon-image': 'arrow',
-        'icon-allow-overlap': true,
-      },
-    },
-    ...buildCasedLine('trace', colours.trace, colours.casing),
-    ...buildCasedLine('returnPath', colours.returnPath, colours.casing),
-    {
-      id: 'directReturnPath',
-      type: 'line',
-      source: 'directReturnPath',
-      paint: {
-        'line-color': colours.returnPath,
-        'line-width': LINE_WIDTH,
-        'line-dasharray': DIRECT_LINE_DASHES,
-      },
-    },
+    ...LINE_IDS.flatMap((id) => attachSource(id, buildLineLayers(id, palette))),
   ];
-}
-
-function buildArea(id: string, colour: string): LayerSpecification {
-  return {
-    id,
-    type: 'fill',
-    source: 'basemap',
-    filter: ['==', ['get', 'layer'], id],
-    paint: { 'fill-color': colour },
-  };
-}
-
-function buildWay(
-  id: keyof typeof WAY_WIDTHS,
-  filter: FilterSpecification,
-  colour: string,
-): LineLayerSpecification {
-  return {
-    id,
-    type: 'line',
-    source: 'basemap',
-    filter,
-    layout: { 'line-cap': 'round' },
-    paint: {
-      'line-color': colour,
-      'line-width': buildWayWidth(WAY_WIDTHS[id]),
-    },
-  };
-}
-
-function buildCasedLine(
-  source: LineId,
-  colour: string,
-  casingColour: string,
-): LineLayerSpecification[] {
-  return [
-    { id: `${source}Casing`, colour: casingColour, width: CASING_WIDTH },
-    { id: source, colour, width: LINE_WIDTH },
-  ].map((stroke) => ({
-    id: stroke.id,
-    type: 'line',
-    source,
-    layout: { 'line-cap': 'round', 'line-join': 'round' },
-    paint: { 'line-color': stroke.colour, 'line-width': stroke.width },
-  }));
-}
-
-function drawArrow(colour: string): ImageData {
-  const pixelSize = ARROW_SIZE * ARROW_PIXEL_RATIO;
-  const context = new OffscreenCanvas(pixelSize, pixelSize).getContext('2d')!;
-  context.scale(ARROW_PIXEL_RATIO, ARROW_PIXEL_RATIO);
-  context.strokeStyle = colour;
-  context.lineWidth = 1.5;
-  context.lineCap = 'round';
-  context.stroke(new Path2D('M3 2 L5.2 4 L3 6'));
-  return context.getImageData(0, 0, pixelSize, pixelSize);
 }

@@ -1,9 +1,9 @@
-import type { FeatureCollection } from 'geojson';
 import type { GeoJSONSource, LngLatBounds, Map as LibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from 'services/servicesContext';
 import type { Bounds } from 'types/geo';
+import type { BasemapFeatures } from 'types/map';
 
 const MIN_ZOOM = 10;
 /** Requested bounds snap outwards to this grid, so that a small pan needs no request. */
@@ -34,7 +34,7 @@ export function useBasemap(
       requestedBounds = bounds;
       setRequestCount((count) => count + 1);
       httpClient
-        .get<FeatureCollection>('/dev/basemap', { params: bounds })
+        .get<BasemapFeatures>('/dev/basemap', { params: bounds })
         .then(
           ({ data }) => {
             if (requestedBounds !== bounds) return;

@@ -1,63 +1,94 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from 'components/ui/AppText';
+import { Icon } from 'components/ui/Icon';
+import { Touchable } from 'components/ui/Touchable';
 import { CATEGORY_ICONS } from 'constants/categories';
-import { usePalette, type ColourRole } from 'theme';
+import { CORNER, getCasingRole, usePalette, type ColourRole } from 'theme';
 import type { GlyphName } from 'types/common';
 import type { MapMarker } from 'types/map';
-import { getLineColours } from './mapAppearance';
 
 const BADGE_SIZE = 32;
+const SELECTED_BADGE_SIZE = 42;
+const CURSOR_SIZE = 20;
 const ICON_SIZE = 15;
 
-const ICONS: Record<MapMarker['kind'], GlyphName> = {
+const ICONS: Record<Exclude<MapMarker['kind'], 'cursor'>, GlyphName> = {
   ...CATEGORY_ICONS,
   start: 'walk',
   finish: 'flag',
+  home: 'home',
+  stop: 'location',
   note: 'chatbubble',
 };
 
-function getFillRole(kind: MapMarker['kind']): ColourRole {
-  return kind === 'start' || kind === 'finish' || kind === 'note'
-    ? 'text'
-    : kind;
+/** The fill of a marker, which the matching row of a list repeats. */
+export function getMarkerColour(kind: MapMarker['kind']): ColourRole {
+  return kind in CATEGORY_ICONS
+    ? (kind as keyof typeof CATEGORY_ICONS)
+    : 'text';
 }
 
 export function MarkerBadge({ marker }: { marker: MapMarker }): ReactElement {
+  const { label, isSelected, onPress } = marker;
+  return onPress ? (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.centred}
+    >
+      <BadgeDisc marker={marker} />
+    </Touchable>
+  ) : (
+    <View accessible role='img' aria-label={label}>
+      <BadgeDisc marker={marker} />
+    </View>
+  );
+}
+
+function BadgeDisc({
+  marker: { kind, number, isSelected },
+}: {
+  marker: MapMarker;
+}): ReactElement {
   const palette = usePalette();
-  const { casing } = getLineColours(palette);
+  const casingRole = getCasingRole(palette);
+  const badgeSize = isSelected ? SELECTED_BADGE_SIZE : BADGE_SIZE;
+  const size = kind === 'cursor' ? CURSOR_SIZE : badgeSize;
 
   return (
     <View
-      accessible
-      role='img'
-      aria-label={marker.label}
       style={[
-        styles.badge,
+        styles.centred,
+        styles.disc,
         {
-          backgroundColor: palette[getFillRole(marker.kind)],
-          borderColor: casing,
+          width: size,
+          height: size,
+          backgroundColor: palette[getMarkerColour(kind)],
+          borderColor: palette[casingRole],
         },
       ]}
     >
-      <Ionicons
-        aria-hidden
-        name={ICONS[marker.kind]}
-        size={ICON_SIZE}
-        color={casing}
-      />
+      {number !== undefined ? (
+        <AppText
+          variant='rowTitle'
+          colour={casingRole}
+          maxFontSizeMultiplier={1}
+        >
+          {number}
+        </AppText>
+      ) : (
+        kind !== 'cursor' && (
+          <Icon name={ICONS[kind]} size={ICON_SIZE} colour={casingRole} />
+        )
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    borderRadius: BADGE_SIZE / 2,
-    borderWidth: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  disc: { borderRadius: CORNER.round, borderWidth: 2.5 },
 });

@@ -4,13 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
+import { useAppSelector } from 'hooks/common/useStore';
 import { useServices } from 'services/servicesContext';
+import { selectIsOnline } from 'store/device/deviceSlice';
 import { SPACE, useStyles, type Palette } from 'theme';
 import type { MapViewProps } from 'types/map';
 import { CREDIT_HEIGHT } from './mapAppearance';
 
 /** The map that screens use. It fills its parent and credits the map data above `insets.bottom`. */
 export function WalkMap({
+  savedBasemap,
   onTileAvailabilityChange,
   ...mapProps
 }: MapViewProps): ReactElement {
@@ -18,6 +21,9 @@ export function WalkMap({
   const { MapView } = useServices();
   const styles = useStyles(buildStyles);
   const [areTilesAvailable, setAreTilesAvailable] = useState(true);
+  // Offline, cached tiles may cover only part of the route.
+  const needsSavedBasemap =
+    !useAppSelector(selectIsOnline) || !areTilesAvailable;
 
   const handleTileAvailabilityChange = (isAvailable: boolean): void => {
     setAreTilesAvailable(isAvailable);
@@ -28,6 +34,7 @@ export function WalkMap({
     <View style={styles.container}>
       <MapView
         {...mapProps}
+        savedBasemap={needsSavedBasemap ? savedBasemap : undefined}
         onTileAvailabilityChange={handleTileAvailabilityChange}
       />
       <View style={[styles.captions, { bottom: mapProps.insets.bottom }]}>
@@ -39,7 +46,7 @@ export function WalkMap({
         >
           {t('map.credit')}
         </AppText>
-        {!areTilesAvailable && (
+        {!areTilesAvailable && !savedBasemap && (
           <View style={styles.note}>
             <Icon
               name='cloud-offline-outline'

@@ -13,6 +13,8 @@ interface MeasuredViewport {
   size: MapSize | null;
   /** Null while the camera is free. Keeps its identity until its value changes. */
   viewport: MapViewport | null;
+  /** The bearing of the latest viewport, which a free camera keeps. */
+  bearing: number;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -21,14 +23,20 @@ export function useMapViewport(
   insets: MapInsets,
 ): MeasuredViewport {
   const [size, setSize] = useState<MapSize | null>(null);
-  const { lat, lon, zoom } =
-    (size && computeViewport(camera, insets, size)) ?? {};
+  const [keptBearing, setKeptBearing] = useState(0);
+  const {
+    lat,
+    lon,
+    zoom,
+    bearing = keptBearing,
+  } = (size && computeViewport(camera, insets, size)) ?? {};
+  if (bearing !== keptBearing) setKeptBearing(bearing);
   const viewport = useMemo(
     () =>
       lat === undefined || lon === undefined || zoom === undefined
         ? null
-        : { lat, lon, zoom },
-    [lat, lon, zoom],
+        : { lat, lon, zoom, bearing },
+    [lat, lon, zoom, bearing],
   );
 
   const onLayout = (event: LayoutChangeEvent): void => {
@@ -37,5 +45,5 @@ export function useMapViewport(
     if (width > 0 && height > 0) setSize({ width, height });
   };
 
-  return { size, viewport, onLayout };
+  return { size, viewport, bearing, onLayout };
 }

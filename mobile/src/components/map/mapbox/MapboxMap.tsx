@@ -28,19 +28,19 @@ const LOGO_WIDTH = 92;
 export function MapboxMap({
   camera,
   insets,
-  plannedLine,
-  traceChunks,
-  returnPath,
+  savedBasemap,
   markers = [],
   position,
+  heading,
   onUserPan,
   onLongPress,
   onTileAvailabilityChange,
+  ...lineProps
 }: MapViewProps): ReactElement {
   const palette = usePalette();
   const cameraAnimation = useCameraAnimation();
   const mapRef = useRef<MapView>(null);
-  const { size, viewport, onLayout } = useMapViewport(camera, insets);
+  const { size, viewport, bearing, onLayout } = useMapViewport(camera, insets);
   const tileEventHandlers = useTileAvailability(
     mapRef,
     onTileAvailabilityChange,
@@ -51,6 +51,7 @@ export function MapboxMap({
         ? {
             centerCoordinate: [viewport.lon, viewport.lat],
             zoomLevel: viewport.zoom,
+            heading: viewport.bearing,
           }
         : undefined,
     [viewport],
@@ -67,6 +68,7 @@ export function MapboxMap({
           projection='mercator'
           pitchEnabled={false}
           rotateEnabled={false}
+          compassEnabled={false}
           scaleBarEnabled={false}
           // A SurfaceView ignores the clipping and opacity of screen transitions.
           surfaceView={false}
@@ -91,17 +93,14 @@ export function MapboxMap({
             {...cameraAnimation}
             defaultSettings={cameraStop}
           />
-          <Basemap />
-          <WalkLines
-            plannedLine={plannedLine}
-            traceChunks={traceChunks}
-            returnPath={returnPath}
-          />
+          <Basemap savedBasemap={savedBasemap} />
+          <WalkLines {...lineProps} />
           {markers.map((marker) => (
             <MarkerView
               key={marker.id}
               allowOverlap
-              pointerEvents='none'
+              pointerEvents={marker.onPress ? 'auto' : 'none'}
+              isSelected={marker.isSelected}
               coordinate={[marker.lon, marker.lat]}
             >
               <MarkerBadge marker={marker} />
@@ -113,7 +112,7 @@ export function MapboxMap({
               pointerEvents='none'
               coordinate={[position.lon, position.lat]}
             >
-              <PositionDot />
+              <PositionDot heading={heading} mapBearing={bearing} />
             </MarkerView>
           )}
         </MapView>

@@ -28,10 +28,13 @@ jest.mock('@rnmapbox/maps', () => {
     jest.requireActual('react');
   const componentNames = [
     'BackgroundLayer',
+    'CircleLayer',
     'FillLayer',
+    'HillshadeLayer',
     'Images',
     'LineLayer',
     'MarkerView',
+    'RasterDemSource',
     'ShapeSource',
     'SymbolLayer',
     'VectorSource',

@@ -3,7 +3,15 @@ import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 
 import { useAppSelector } from 'hooks/common/useStore';
 import { selectIsOnline } from 'store/device/deviceSlice';
-import { BASEMAP_GROUND_LAYER_IDS } from './Basemap';
+
+const GROUND_LAYER_IDS = [
+  'park',
+  'wood',
+  'water',
+  'path',
+  'street',
+  'busyRoad',
+];
 
 interface TileEventHandlers {
   onDidFinishLoadingStyle: () => void;
@@ -26,7 +34,7 @@ export function useTileAvailability(
   async function checkRenderedFeatures(): Promise<void> {
     if (isOnline && !hasErrorRef.current) return;
     const result = await mapRef.current
-      ?.queryRenderedFeaturesInRect([], [], BASEMAP_GROUND_LAYER_IDS)
+      ?.queryRenderedFeaturesInRect([], [], GROUND_LAYER_IDS)
       // The query rejects while the native view is being created or removed.
       .catch(() => undefined);
     if (!result) return;
