@@ -1,6 +1,11 @@
 import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
-import { finishRecorder, type RecorderState } from 'tracking/recorder';
-import { createNextTracker, createTracker, trackFixes } from 'tracking/tracker';
+import type { RecorderState } from 'tracking/recorder';
+import {
+  createNextTracker,
+  createTracker,
+  finishTracker,
+  trackFixes,
+} from 'tracking/tracker';
 import type { RecordingMode } from 'types/domain';
 import type { LocationFix } from 'types/location';
 
@@ -36,7 +41,7 @@ export function replayFixes(
   const state =
     recorders.findLast((recorder) => recorder.state !== 'armed')?.state ??
     'armed';
-  finishRecorder(tracker.recorder, endMs);
+  finishTracker(tracker, endMs);
   const traces = recorders.map((recorder) => recorder.trace);
   const distanceM = traces.reduce((sum, trace) => sum + trace.distanceM, 0);
   const movingMs = traces.reduce((sum, trace) => sum + trace.movingMs, 0);

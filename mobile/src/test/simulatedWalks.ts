@@ -23,7 +23,7 @@ export interface FixOptions {
   overrides?: Partial<LocationFix>;
 }
 
-export const T6_DRIFT: FixOptions = {
+export const STATIONARY_DRIFT: FixOptions = {
   noiseM: 5,
   overrides: { accuracyM: 15, speedMps: null },
 };

@@ -3,9 +3,14 @@ import fc from 'fast-check';
 import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
 import { createCourses, type GuidedRoute } from 'tracking/course';
 import type { Cue } from 'tracking/guidance';
-import { finishRecorder, pauseRecorder } from 'tracking/recorder';
 import type { TracePoint } from 'tracking/traceStep';
-import { createTracker, resumeTracker, trackFixes } from 'tracking/tracker';
+import {
+  createTracker,
+  finishTracker,
+  pauseTracker,
+  resumeTracker,
+  trackFixes,
+} from 'tracking/tracker';
 import { getTrackerStatus } from 'tracking/trackerStatus';
 import type { RecordingMode } from 'types/domain';
 import type { LocationFix } from 'types/location';
@@ -26,15 +31,28 @@ export function createTrackerDriver(
   const driver = {
     tracker: createTracker(mode, WALK_START_MS, DEFAULT_AUTO_START_SPEED_KMH),
     nowMs: WALK_START_MS,
+    /** The errors of the device's clock and of the fixes' timestamps against `nowMs`. */
+    clockErrorMs: 0,
+    fixTimeErrorMs: 0,
+    getDeviceTimeMs: (): number => driver.nowMs + driver.clockErrorMs,
     points: [] as TracePoint[],
     cues: [] as Cue[],
-    getStatus: () => getTrackerStatus(driver.tracker, courses, driver.nowMs),
+    getStatus: () =>
+      getTrackerStatus(driver.tracker, courses, driver.getDeviceTimeMs()),
     getRouteStatus: () => driver.getStatus().route!,
     getCueTypes: () => driver.cues.map((cue) => cue.type),
     deliverBatch(fixes: LocationFix[]) {
       const timestampsMs = fixes.map((fix) => fix.timestampMs);
       driver.nowMs = Math.max(driver.nowMs, ...timestampsMs);
-      const update = trackFixes(driver.tracker, courses, fixes, driver.nowMs);
+      const update = trackFixes(
+        driver.tracker,
+        courses,
+        fixes.map((fix) => ({
+          ...fix,
+          timestampMs: fix.timestampMs + driver.fixTimeErrorMs,
+        })),
+        driver.getDeviceTimeMs(),
+      );
       driver.points.push(...update.points);
       driver.cues.push(...update.cues);
     },
@@ -57,13 +75,13 @@ export function createTrackerDriver(
     },
     pause() {
       driver.points.push(
-        ...pauseRecorder(driver.tracker.recorder, driver.nowMs),
+        ...pauseTracker(driver.tracker, driver.getDeviceTimeMs()),
       );
     },
-    resume: () => resumeTracker(driver.tracker, driver.nowMs),
+    resume: () => resumeTracker(driver.tracker, driver.getDeviceTimeMs()),
     finish() {
       driver.points.push(
-        ...finishRecorder(driver.tracker.recorder, driver.nowMs),
+        ...finishTracker(driver.tracker, driver.getDeviceTimeMs()),
       );
     },
     restart() {

@@ -47,7 +47,7 @@ describe('accuracy', () => {
   });
 });
 
-describe('T7: outliers', () => {
+describe('outliers', () => {
   const distantPosition = toGridCoordinate([300, 800]);
 
   it.each([
@@ -83,7 +83,7 @@ describe('T7: outliers', () => {
 });
 
 describe('delivery order', () => {
-  it('T9: gives a shuffled batch with duplicates and a stale fix the ordered result', () => {
+  it('gives a shuffled batch with duplicates and a stale fix the ordered result', () => {
     const fixes = simulateWalk(parsePath('0,0 165,0'), { noiseM: 3 });
     const staleFix = {
       ...fixes[0],

@@ -78,7 +78,7 @@ function describeCues(driver: ReturnType<typeof createTrackerDriver>) {
 }
 
 describe('progress', () => {
-  it('T1: starts a loop at its beginning when the first fix is nearer its end', () => {
+  it('starts a loop at its beginning when the first fix is nearer its end', () => {
     const driver = navigateSquare();
     driver.stand([3, 8], 30);
     expectWithin(driver.getRouteStatus().remainingM, 3000, 10);
@@ -86,7 +86,7 @@ describe('progress', () => {
   });
 
   it.each([FIGURE_EIGHT, SHARED_ACCESS, SPUR])(
-    'T2: stays on the current pass of %s through 10 m noise and a restart',
+    'stays on the current pass of %s through 10 m noise and a restart',
     (path) => {
       const check = (seed: number, restartIndex: number) => {
         const driver = navigatePath(path);
@@ -118,7 +118,7 @@ describe('progress', () => {
     },
   );
 
-  it('T2: continues on the return pass after a gap in the fixes', () => {
+  it('continues on the return pass after a gap in the fixes', () => {
     const driver = navigatePath(SHARED_ACCESS);
     driver.walk(parsePath('0,0 300,0 600,200 600,-200 450,-100'));
     driver.restart();
@@ -127,14 +127,14 @@ describe('progress', () => {
     expectWithin(driver.getRouteStatus().remainingM, 150, 15);
   });
 
-  it('T4: skips the part that a shortcut leaves out', () => {
+  it('skips the part that a shortcut leaves out', () => {
     const driver = navigatePath('0,0 1300,0 1300,1200 0,1200 0,0');
     driver.walk(parsePath('0,0 1000,0 1000,300 1300,300'));
     driver.stand([1300, 300], 10);
     expectWithin(driver.getRouteStatus().remainingM, 3400, 10);
   });
 
-  it('T4: takes the distance walked from the trace', () => {
+  it('takes the distance walked from the trace', () => {
     const driver = navigatePath('0,0 1300,0 1300,1200 0,1200 0,0');
     driver.walk(parsePath('0,0 1000,0 1300,300'));
     expectWithin(driver.getStatus().distanceM, 1424, 25);
@@ -157,7 +157,7 @@ describe('progress', () => {
 });
 
 describe('direction', () => {
-  it('T3: reverses instructions and waypoints for a walker on the last segment', () => {
+  it('reverses instructions and waypoints for a walker on the last segment', () => {
     const driver = navigateSquare();
     driver.walk(parsePath(SQUARE).reverse(), { noiseM: 5 });
     expect(describeCues(driver)).toEqual([
@@ -171,7 +171,7 @@ describe('direction', () => {
     ]);
   });
 
-  it('T3: reverses at the fork after a shared access path', () => {
+  it('reverses at the fork after a shared access path', () => {
     const driver = navigatePath(SHARED_ACCESS);
     driver.walk(parsePath(SHARED_ACCESS).reverse(), { noiseM: 5 });
     expect(driver.getCueTypes()).toEqual(['reversed', 'arrival']);
@@ -270,7 +270,7 @@ describe('remaining time', () => {
     expectWithin(driver.getRouteStatus().remainingMs, 60 * 60_000, 120_000);
   });
 
-  it('T8: follows the walking speed when the device reports none', () => {
+  it('follows the walking speed when the device reports none', () => {
     const driver = navigatePath('0,0 5500,0');
     driver.walk(parsePath('0,0 500,0'), { overrides: { speedMps: -1 } });
     expectWithin(driver.getRouteStatus().remainingMs, 60 * 60_000, 60_000);

@@ -1,12 +1,13 @@
 import type { LocationFix } from 'types/location';
 import { selectCourse, type Course, type Courses, type Turn } from './course';
+import { MAX_BRIDGED_SPEED_MPS } from './exclusions';
 import type { MotionSample } from './motion';
 import { matchToLine, type MeasuredLine } from './measuredLine';
+import { OFF_ROUTE_DISTANCE_M, ON_ROUTE_DISTANCE_M } from './routeMatching';
 import {
   advanceProgress,
   createRouteProgress,
-  OFF_ROUTE_DISTANCE_M,
-  ON_ROUTE_DISTANCE_M,
+  getGapMs,
   type RouteProgress,
 } from './routeProgress';
 
@@ -15,17 +16,29 @@ const TURN_CUE_DISTANCE_M = 40;
 const WAYPOINT_CUE_DISTANCE_M = 20;
 /** After a step back of this length, the cues ahead are given again. */
 const CUE_REPEAT_DISTANCE_M = 80;
+/** A turn is passed this far beyond it, or `TURN_PASS_DEVIATION_COUNT` times the position's noise. */
+const MIN_TURN_PASS_DISTANCE_M = 6;
+const TURN_PASS_DEVIATION_COUNT = 4;
+/** After a step back of this length, a passed turn is ahead again. */
+const TURN_RESTORE_DISTANCE_M = 20;
+/** A smaller part of the route is skipped or repeated without a word. */
+export const MIN_REPORTED_SKIP_M = 100;
 
 export type Cue =
   | { type: 'turn'; turn: Turn; distanceM: number }
   | { type: 'waypoint'; name: string }
-  | { type: 'offRoute' | 'backOnRoute' | 'reversed' | 'arrival' };
+  | { type: 'skipped' | 'repeated'; distanceM: number }
+  | { type: 'offRoute' | 'backOnRoute' | 'wrongWay' | 'reversed' | 'arrival' };
 
 export interface Guidance {
   progress: RouteProgress;
   isOffRoute: boolean;
   /** Since when every fix has been beyond the off-route distance. */
   beyondLineSinceMs: number | null;
+  /** The offset at the last match on route. Null before the first sample. */
+  onRouteOffsetM: number | null;
+  /** Turns up to this offset are behind the walker. It lags the match, so that noise does not change the next turn. */
+  passedOffsetM: number;
   /** Turns and waypoints up to these offsets need no further cue. */
   cuedTurnOffsetM: number;
   cuedWaypointOffsetM: number;
@@ -36,6 +49,8 @@ export function createGuidance(): Guidance {
     progress: createRouteProgress(),
     isOffRoute: false,
     beyondLineSinceMs: null,
+    onRouteOffsetM: null,
+    passedOffsetM: 0,
     cuedTurnOffsetM: 0,
     cuedWaypointOffsetM: 0,
   };
@@ -46,7 +61,7 @@ export function findNextTurn(course: Course, offsetM: number): Turn | null {
 }
 
 /** The segment at `offsetM` usually settles it, which spares a scan of the whole line. */
-function checkIsNearLine(
+function isNearLine(
   line: MeasuredLine,
   offsetM: number,
   fix: LocationFix,
@@ -67,7 +82,7 @@ function updateOffRoute(
 ): Cue[] {
   const wasOffRoute = guidance.isOffRoute;
   const maxDistanceM = wasOffRoute ? ON_ROUTE_DISTANCE_M : OFF_ROUTE_DISTANCE_M;
-  if (checkIsNearLine(line, guidance.progress.offsetM, fix, maxDistanceM)) {
+  if (isNearLine(line, guidance.progress.offsetM, fix, maxDistanceM)) {
     guidance.beyondLineSinceMs = null;
     guidance.isOffRoute = false;
     return wasOffRoute ? [{ type: 'backOnRoute' }] : [];
@@ -94,16 +109,58 @@ function collectCourseCues(guidance: Guidance, course: Course): Cue[] {
   if (guidance.cuedTurnOffsetM - offsetM > CUE_REPEAT_DISTANCE_M) {
     guidance.cuedTurnOffsetM = offsetM;
   }
-  const turn = findNextTurn(course, offsetM);
+  const turn = findNextTurn(course, guidance.passedOffsetM);
   if (
     turn &&
     turn.offsetM > guidance.cuedTurnOffsetM &&
     turn.offsetM - offsetM <= TURN_CUE_DISTANCE_M
   ) {
     guidance.cuedTurnOffsetM = turn.offsetM;
-    cues.push({ type: 'turn', turn, distanceM: turn.offsetM - offsetM });
+    const distanceM = Math.max(turn.offsetM - offsetM, 0);
+    cues.push({ type: 'turn', turn, distanceM });
   }
   return cues;
+}
+
+function updatePassedOffset(
+  guidance: Guidance,
+  { noiseM }: MotionSample,
+): void {
+  const { offsetM } = guidance.progress;
+  const marginM = Math.max(
+    MIN_TURN_PASS_DISTANCE_M,
+    TURN_PASS_DEVIATION_COUNT * noiseM,
+  );
+  guidance.passedOffsetM = Math.min(
+    Math.max(guidance.passedOffsetM, offsetM - marginM),
+    offsetM + TURN_RESTORE_DISTANCE_M,
+  );
+}
+
+/** Reports a change of offset that the walker did not walk. During `gapMs` they may have walked on. */
+function collectSkipCues(guidance: Guidance, gapMs: number): Cue[] {
+  const { offsetM } = guidance.progress;
+  const changeM = offsetM - (guidance.onRouteOffsetM ?? offsetM);
+  guidance.onRouteOffsetM = offsetM;
+  if (Math.abs(changeM) >= MIN_REPORTED_SKIP_M) {
+    guidance.passedOffsetM = offsetM;
+  }
+  if (changeM <= -MIN_REPORTED_SKIP_M) {
+    guidance.cuedWaypointOffsetM = offsetM;
+    return [{ type: 'repeated', distanceM: -changeM }];
+  }
+  const maxWalkedM = (MAX_BRIDGED_SPEED_MPS * gapMs) / 1000;
+  return changeM >= Math.max(MIN_REPORTED_SKIP_M, maxWalkedM)
+    ? [{ type: 'skipped', distanceM: changeM }]
+    : [];
+}
+
+function restartCues(guidance: Guidance): void {
+  const { offsetM } = guidance.progress;
+  guidance.onRouteOffsetM = offsetM;
+  guidance.passedOffsetM = offsetM;
+  guidance.cuedTurnOffsetM = offsetM;
+  guidance.cuedWaypointOffsetM = 0;
 }
 
 /** Advances `guidance` in place and returns what the walker should be told. */
@@ -116,22 +173,33 @@ export function guideSample(
   if (progress.hasArrived) {
     return [];
   }
-  const wasReversed = progress.isReversed;
+  const previous = { ...progress };
+  const gapMs = getGapMs(progress, sample);
   advanceProgress(courses, progress, sample);
   if (progress.hasArrived) {
     guidance.isOffRoute = false;
+    guidance.passedOffsetM = progress.offsetM;
     return [{ type: 'arrival' }];
   }
 
   const course = selectCourse(courses, progress.isReversed);
   const cues = updateOffRoute(guidance, course.line, sample.fix);
-  if (progress.isReversed !== wasReversed) {
-    guidance.cuedTurnOffsetM = 0;
-    guidance.cuedWaypointOffsetM = 0;
+  if (progress.isReversed !== previous.isReversed) {
+    restartCues(guidance);
     cues.push({ type: 'reversed' });
+  } else if (progress.isWrongWay && !previous.isWrongWay) {
+    cues.push({ type: 'wrongWay' });
+  } else if (progress.offsetM === 0 && !progress.canArrive) {
+    // The walker is at the start, perhaps by way of a loop's last leg.
+    guidance.onRouteOffsetM = 0;
+    guidance.passedOffsetM = 0;
   }
   if (progress.isMatched && !guidance.isOffRoute) {
-    cues.push(...collectCourseCues(guidance, course));
+    cues.push(...collectSkipCues(guidance, gapMs));
+    updatePassedOffset(guidance, sample);
+    if (!progress.isWrongWay) {
+      cues.push(...collectCourseCues(guidance, course));
+    }
   }
   return cues;
 }

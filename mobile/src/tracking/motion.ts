@@ -1,6 +1,6 @@
 import type { Coordinate } from 'types/geo';
 import type { LocationFix } from 'types/location';
-import { projectToMetres } from 'utils/geo';
+import { computeDistanceM, projectToMetres } from 'utils/geo';
 import { computeMeanCoordinate, type Vector } from './coordinates';
 import type { NoiseEstimate } from './noise';
 
@@ -14,6 +14,12 @@ const BASELINE_DURATION_MS = 10_000;
 const MIN_BASELINE_DURATION_MS = 5000;
 /** A smaller displacement over the baseline is noise. */
 const MIN_DISPLACEMENT_M = 5;
+/** Receivers report lower speeds while standing still. */
+export const MIN_REPORTED_SPEED_MPS = 0.5;
+/** A derived speed lags a stop by up to this time. */
+const DERIVED_SPEED_LAG_MS = SMOOTHING_WINDOW_MS + BASELINE_DURATION_MS;
+/** Consecutive fixes within this distance of each other show a stop. */
+const MAX_STATIONARY_SPREAD_M = 1;
 
 export interface TimedPosition extends Coordinate {
   timestampMs: number;
@@ -48,7 +54,7 @@ function selectNewestFixes(
   return fixes.filter(({ timestampMs }) => newestMs - timestampMs < windowMs);
 }
 
-function computeMeanPosition(fixes: LocationFix[]): TimedPosition {
+export function computeMeanPosition(fixes: LocationFix[]): TimedPosition {
   return {
     ...computeMeanCoordinate(fixes),
     timestampMs: Math.round(computeMean(fixes.map((item) => item.timestampMs))),
@@ -77,7 +83,7 @@ function computeVelocity(
     : null;
 }
 
-/** Returns `history` with a sample for `fix` at its end and without the expired samples. */
+/** Returns `history` with a sample for `fix` at its end and without the expired samples, but for the last of them. */
 export function appendSample(
   history: MotionSample[],
   fix: LocationFix,
@@ -97,9 +103,33 @@ export function appendSample(
     ...history,
     { fix, smoothed, noiseM, speedMps, heading: velocity },
   ].filter(
-    (sample, index, samples) =>
+    (_, index, samples) =>
       samples.length - index <= SPEED_FIX_COUNT ||
-      fix.timestampMs - sample.fix.timestampMs <= HISTORY_DURATION_MS,
+      fix.timestampMs - samples[index + 1].fix.timestampMs <
+        HISTORY_DURATION_MS,
+  );
+}
+
+/** Returns the samples from `startMs` on, smoothed again without the earlier fixes. */
+export function restartHistory(
+  history: MotionSample[],
+  startMs: number,
+  noise: NoiseEstimate,
+): MotionSample[] {
+  return history
+    .filter(({ fix }) => fix.timestampMs >= startMs)
+    .reduce<MotionSample[]>(
+      (samples, { fix }) => appendSample(samples, fix, noise),
+      [],
+    );
+}
+
+export function computeSpeedBetweenMps(
+  from: TimedPosition,
+  to: TimedPosition,
+): number {
+  return (
+    (computeDistanceM(from, to) * 1000) / (to.timestampMs - from.timestampMs)
   );
 }
 
@@ -122,4 +152,29 @@ export function getMaxDriftM({ noiseM }: MotionSample): number {
 export function computeSmoothedSpeedMps(history: MotionSample[]): number {
   const speeds = history.slice(-SPEED_FIX_COUNT).map((item) => item.speedMps);
   return speeds.length > 0 ? computeMean(speeds) : 0;
+}
+
+/** The speed to display. Unlike `computeSmoothedSpeedMps`, it reaches 0 within 5 fixes of a stop. */
+export function computeCurrentSpeedMps(history: MotionSample[]): number {
+  const samples = history.slice(-SPEED_FIX_COUNT);
+  const isStationary = samples.every(
+    ({ fix }) =>
+      getReportedSpeedMps(fix) === null &&
+      computeDistanceM(fix, samples[0].fix) <= MAX_STATIONARY_SPREAD_M,
+  );
+  if (isStationary) {
+    return 0;
+  }
+  // From a receiver that has just reported a speed, 0 is a measurement.
+  const lastReportMs =
+    history.findLast(({ fix }) => getReportedSpeedMps(fix) !== null)?.fix
+      .timestampMs ?? -Infinity;
+  return computeMean(
+    samples.map(({ fix, speedMps }) =>
+      fix.speedMps === 0 &&
+      fix.timestampMs - lastReportMs <= DERIVED_SPEED_LAG_MS
+        ? 0
+        : speedMps,
+    ),
+  );
 }

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { simulateWalk, T6_DRIFT, WALK_START_MS } from 'test/simulatedWalks';
+import {
+  simulateWalk,
+  STATIONARY_DRIFT,
+  WALK_START_MS,
+} from 'test/simulatedWalks';
 import {
   assertForSeeds,
   createTrackerDriver,
@@ -56,7 +60,7 @@ describe('speed', () => {
   });
 
   it.each(UNKNOWN_SPEEDS)(
-    'T8: comes from positions when reported as %p',
+    'comes from positions when reported as %p',
     (speedMps) => {
       const driver = createTrackerDriver();
       driver.walk(parsePath('0,0 100,0'), { overrides: { speedMps } });
@@ -64,7 +68,7 @@ describe('speed', () => {
     },
   );
 
-  it('T10: falls to 0 when fixes stop', () => {
+  it('falls to 0 when fixes stop', () => {
     const driver = createTrackerDriver();
     driver.walk(parsePath('0,0 100,0'));
     driver.tickAfter(30);
@@ -118,11 +122,11 @@ describe('Auto mode', () => {
   });
 
   it.each([1000, 10_000])(
-    'T6: stays armed through ten minutes of drift, with a fix every %i ms',
+    'stays armed through ten minutes of drift, with a fix every %i ms',
     (intervalMs) => {
       assertForSeeds((seed) => {
         const driver = createTrackerDriver('auto');
-        driver.stand([0, 0], 600, { ...T6_DRIFT, intervalMs, seed });
+        driver.stand([0, 0], 600, { ...STATIONARY_DRIFT, intervalMs, seed });
         expect(driver.getStatus().state).toBe('armed');
       });
     },
@@ -134,16 +138,13 @@ describe('Auto mode', () => {
     expect(driver.getStatus().state).toBe('recording');
   });
 
-  it.each(UNKNOWN_SPEEDS)(
-    'T8: starts when speed is reported as %p',
-    (speedMps) => {
-      const driver = createTrackerDriver('auto');
-      driver.walk(parsePath('0,0 42,0'), { overrides: { speedMps } });
-      expect(driver.getStatus().state).toBe('recording');
-    },
-  );
+  it.each(UNKNOWN_SPEEDS)('starts when speed is reported as %p', (speedMps) => {
+    const driver = createTrackerDriver('auto');
+    driver.walk(parsePath('0,0 42,0'), { overrides: { speedMps } });
+    expect(driver.getStatus().state).toBe('recording');
+  });
 
-  it('T11: includes the first 20 s in the trace', () => {
+  it('includes the first 20 s in the trace', () => {
     const driver = createTrackerDriver('auto');
     driver.stand([0, 0], 120);
     const fixes = simulateWalk(parsePath('0,0 100,0'), {
@@ -156,10 +157,10 @@ describe('Auto mode', () => {
   it.each([
     [174, 'recording'],
     [186, 'paused'],
-  ])('T6: after %i s of drift is %s', (seconds, expectedState) => {
+  ])('after %i s of drift is %s', (seconds, expectedState) => {
     assertForSeeds((seed) => {
       const driver = startAutoWalk();
-      driver.stand([500, 0], seconds, { ...T6_DRIFT, seed });
+      driver.stand([500, 0], seconds, { ...STATIONARY_DRIFT, seed });
       expect(driver.getStatus().state).toBe(expectedState);
     });
   });
@@ -182,7 +183,11 @@ describe('Auto mode', () => {
   it('stays paused through drift with a fix every 10 s', () => {
     assertForSeeds((seed) => {
       const driver = startAutoWalk();
-      driver.stand([500, 0], 900, { ...T6_DRIFT, intervalMs: 10_000, seed });
+      driver.stand([500, 0], 900, {
+        ...STATIONARY_DRIFT,
+        intervalMs: 10_000,
+        seed,
+      });
       expectWithin(driver.getStatus().elapsedMs, 540_000, 15_000);
     });
   });
@@ -208,13 +213,13 @@ describe('Auto mode', () => {
   it.each([
     [22 * 60, 'paused'],
     [23 * 60, 'finished'],
-  ])('T10: %i s after the last fix is %s', (seconds, expectedState) => {
+  ])('%i s after the last fix is %s', (seconds, expectedState) => {
     const driver = startAutoWalk();
     driver.tickAfter(seconds);
     expect(driver.getStatus().state).toBe(expectedState);
   });
 
-  it('T10: finishes at the last movement when the next fix is 40 min later', () => {
+  it('finishes at the last movement when the next fix is 40 min later', () => {
     const driver = startAutoWalk();
     driver.stand([900, 0], 0, { startMs: driver.nowMs + 40 * 60_000 });
 
@@ -239,7 +244,7 @@ describe('Auto mode', () => {
 });
 
 describe('checkpoint', () => {
-  it('T12: gives the same trace wherever the process restarts', () => {
+  it('gives the same trace wherever the process restarts', () => {
     const fixes = simulateWalk(parsePath('0,0 200,0 200,200'), { noiseM: 5 });
     const expected = createTrackerDriver('auto');
     expected.deliverEach(fixes);

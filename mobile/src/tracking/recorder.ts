@@ -1,30 +1,19 @@
 import type { RecordingMode } from 'types/domain';
-import type { Coordinate } from 'types/geo';
-import type { LocationFix } from 'types/location';
-import { computeDistanceM } from 'utils/geo';
-import { detectMovementStartMs, type AutoStart } from './autoStart';
-import { createFixFilter, filterFix, type FixFilter } from './fixFilter';
-import { appendSample, getMaxDriftM, type MotionSample } from './motion';
-import { createNoiseEstimate, observeNoise, type NoiseEstimate } from './noise';
-import { STATIONARY_RADIUS_M } from './stopDetection';
-import {
-  closeSegment,
-  createTrace,
-  extendTrace,
-  getStop,
-  markEmptyTrace,
-  type Trace,
-} from './trace';
+import type { AutoStart } from './autoStart';
+import type { Exclusion } from './exclusions';
+import { createFixFilter, type FixFilter } from './fixFilter';
+import type { MotionSample, TimedPosition } from './motion';
+import { createMovement, type Movement } from './movement';
+import { createNoiseEstimate, type NoiseEstimate } from './noise';
+import { closeSegment, createTrace, markEmptyTrace, type Trace } from './trace';
 import type { TracePoint } from './traceStep';
 
-const AUTO_PAUSE_DELAY_MS = 3 * 60_000;
-const AUTO_FINISH_DELAY_MS = 20 * 60_000;
-/** About the time that it takes to walk out of the stationary radius. */
-const RESUME_LEAD_IN_MS = 25_000;
+/** A walk ends at most this long after its last fix. */
+const MAX_END_DELAY_MS = 3 * 60_000;
 
 export type RecorderState = 'armed' | 'recording' | 'paused' | 'finished';
 
-/** Plain data of bounded size, which the functions below change in place. They return the new trace points. */
+/** Plain data of bounded size, which the functions below change in place. They take walk times and return the new trace points. */
 export interface Recorder {
   mode: RecordingMode;
   state: RecorderState;
@@ -35,18 +24,14 @@ export interface Recorder {
   /** The time recorded before `stateSinceMs`. */
   previousElapsedMs: number;
   /** Auto mode resumes on leaving it, and it stands in for the position just after a manual resume. */
-  pausePosition: Coordinate | null;
+  pausePosition: TimedPosition | null;
   autoStart: AutoStart;
   filter: FixFilter;
   noise: NoiseEstimate;
   history: MotionSample[];
+  movement: Movement;
   trace: Trace;
-}
-
-interface RecorderUpdate {
-  points: TracePoint[];
-  /** The accepted fixes that arrived while recording. */
-  samples: MotionSample[];
+  exclusions: Exclusion[];
 }
 
 /** Manual mode starts recording at `startMs`; Auto mode starts armed. */
@@ -67,7 +52,9 @@ export function createRecorder(
     filter: createFixFilter(startMs),
     noise: createNoiseEstimate(),
     history: [],
+    movement: createMovement(),
     trace: createTrace(),
+    exclusions: [],
   };
 }
 
@@ -77,7 +64,7 @@ export function getElapsedMs(recorder: Recorder, nowMs: number): number {
   return recorder.previousElapsedMs + Math.max(currentMs, 0);
 }
 
-function enterState(
+export function enterState(
   recorder: Recorder,
   state: RecorderState,
   timeMs: number,
@@ -87,15 +74,31 @@ function enterState(
   recorder.stateSinceMs = timeMs;
 }
 
+/** Ends the current segment at the last sample that is known to be on foot. */
+export function endSegment({
+  trace,
+  history,
+  movement,
+}: Recorder): TracePoint[] {
+  const endMs = Math.min(
+    movement.heldSinceMs ?? Infinity,
+    movement.fastOnset?.timestampMs ?? Infinity,
+  );
+  return closeSegment(
+    trace,
+    history.filter(({ fix }) => fix.timestampMs < endMs),
+  );
+}
+
 export function pauseRecorder(recorder: Recorder, nowMs: number): TracePoint[] {
   if (recorder.state !== 'recording') {
     return [];
   }
   const lastSample = recorder.history.at(-1);
-  const points = closeSegment(recorder.trace, recorder.history);
+  const points = endSegment(recorder);
   // A recorder that the system stopped long ago ends at its last fix.
   const lastFixMs = lastSample?.fix.timestampMs ?? nowMs;
-  const endMs = nowMs - lastFixMs > AUTO_PAUSE_DELAY_MS ? lastFixMs : nowMs;
+  const endMs = nowMs - lastFixMs > MAX_END_DELAY_MS ? lastFixMs : nowMs;
   recorder.endedAtMs = Math.max(endMs, recorder.stateSinceMs);
   recorder.pausePosition = lastSample?.smoothed ?? null;
   enterState(recorder, 'paused', nowMs);
@@ -108,6 +111,7 @@ export function resumeRecorder(recorder: Recorder, nowMs: number): void {
     // Fixes from the pause stay out of the trace, even if they arrive late.
     recorder.filter = createFixFilter(nowMs);
     recorder.history = [];
+    recorder.movement = createMovement();
     enterState(recorder, 'recording', nowMs);
   }
 }
@@ -118,106 +122,17 @@ export function finishRecorder(
 ): TracePoint[] {
   const points = pauseRecorder(recorder, nowMs);
   enterState(recorder, 'finished', nowMs);
+  // A walk that nothing follows but rides and gaps ended where the first of them began.
+  const lastPointMs = recorder.trace.lastPoint?.timestampMs ?? Infinity;
+  const trailing = recorder.exclusions.find(({ endMs }) => endMs > lastPointMs);
+  if (trailing) {
+    recorder.endedAtMs = Math.max(
+      Math.min(recorder.endedAtMs, trailing.startMs),
+      lastPointMs,
+    );
+  }
   return [
     ...points,
     ...markEmptyTrace(recorder.trace, recorder.history.at(-1)),
   ];
-}
-
-/** Applies Auto mode's timeouts at the times when they expired, however late the call is. */
-export function applyTimeouts(recorder: Recorder, nowMs: number): TracePoint[] {
-  if (recorder.mode !== 'auto') {
-    return [];
-  }
-  const points: TracePoint[] = [];
-  const { trace } = recorder;
-  const stop = getStop(trace);
-  if (recorder.state === 'recording' && stop) {
-    const pauseMs = stop.timestampMs + AUTO_PAUSE_DELAY_MS;
-    if (nowMs >= pauseMs) {
-      points.push(...pauseRecorder(recorder, pauseMs));
-      recorder.pausePosition = stop;
-      recorder.endedAtMs = trace.lastPoint?.timestampMs ?? recorder.startedAtMs;
-    }
-  }
-  const finishMs = recorder.stateSinceMs + AUTO_FINISH_DELAY_MS;
-  if (recorder.state === 'paused' && nowMs >= finishMs) {
-    points.push(...finishRecorder(recorder, finishMs));
-  }
-  return points;
-}
-
-/** Returns the time from which Auto mode records, once the walker is moving; otherwise null. */
-function detectAutoRecordingStartMs(recorder: Recorder): number | null {
-  if (recorder.state === 'armed') {
-    return detectMovementStartMs(recorder.autoStart, recorder.history);
-  }
-  const sample = recorder.history[recorder.history.length - 1];
-  const hasLeftRadius =
-    !recorder.pausePosition ||
-    computeDistanceM(recorder.pausePosition, sample.smoothed) >
-      Math.max(STATIONARY_RADIUS_M, getMaxDriftM(sample));
-  return hasLeftRadius ? sample.fix.timestampMs - RESUME_LEAD_IN_MS : null;
-}
-
-/** Returns the samples to record: the newest, or on an automatic start all since the movement began. */
-function admitSamples(recorder: Recorder): MotionSample[] {
-  if (recorder.state === 'recording') {
-    return recorder.history.slice(-1);
-  }
-  const startMs =
-    recorder.mode === 'auto' ? detectAutoRecordingStartMs(recorder) : null;
-  if (startMs === null) {
-    return [];
-  }
-  const lastPointMs = recorder.trace.lastPoint?.timestampMs ?? -Infinity;
-  const samples = recorder.history.filter(
-    ({ fix, smoothed }) =>
-      fix.timestampMs >= startMs && smoothed.timestampMs > lastPointMs,
-  );
-  if (samples.length === 0) {
-    return [];
-  }
-  const firstSampleMs = samples[0].smoothed.timestampMs;
-  if (recorder.state === 'armed') {
-    recorder.startedAtMs = firstSampleMs;
-  }
-  enterState(
-    recorder,
-    'recording',
-    Math.max(firstSampleMs, recorder.stateSinceMs),
-  );
-  return samples;
-}
-
-/** Expects a fix from `selectUsableFixes`. */
-export function recordFix(
-  recorder: Recorder,
-  fix: LocationFix,
-): RecorderUpdate {
-  const points = applyTimeouts(recorder, fix.timestampMs);
-  const samples: MotionSample[] = [];
-  if (recorder.state === 'finished') {
-    return { points, samples };
-  }
-  const { fixes, isJump } = filterFix(recorder.filter, fix);
-  if (isJump) {
-    points.push(...closeSegment(recorder.trace, recorder.history));
-    recorder.history = [];
-    recorder.autoStart.onset = null;
-  }
-  for (const acceptedFix of fixes) {
-    const previousFixes = recorder.history.slice(-2).map((item) => item.fix);
-    observeNoise(recorder.noise, [...previousFixes, acceptedFix]);
-    recorder.history = appendSample(
-      recorder.history,
-      acceptedFix,
-      recorder.noise,
-    );
-    for (const sample of admitSamples(recorder)) {
-      points.push(...extendTrace(recorder.trace, sample, recorder.history));
-      samples.push(sample);
-    }
-  }
-  return { points, samples };
 }

@@ -1,35 +1,60 @@
 import type { Coordinate } from 'types/geo';
 import { computeDistanceM } from 'utils/geo';
 import { selectCourse, type Courses } from './course';
+import { MAX_FIX_INTERVAL_MS } from './exclusions';
 import type { MotionSample } from './motion';
-import { matchToLine, type LineMatch, type MeasuredLine } from './measuredLine';
+import type { LineMatch, MeasuredLine } from './measuredLine';
+import {
+  matchAlongHeading,
+  matchAnywhere,
+  matchNearby,
+  ON_ROUTE_DISTANCE_M,
+  type Prediction,
+} from './routeMatching';
+import { DEFAULT_WALKING_SPEED_MPS } from './traceStep';
 
-export const OFF_ROUTE_DISTANCE_M = 40;
-export const ON_ROUTE_DISTANCE_M = 20;
-
-const SEARCH_WINDOW_M = 100;
-/** Metres of penalty for each metre between a candidate and the expected offset. */
-const OFFSET_WEIGHT = 0.2;
-const OPPOSITE_HEADING_PENALTY_M = 15;
 const MIN_DIRECTION_MARGIN_M = 10;
 const DIRECTION_CONFIRMATION_M = 100;
-const BACKTRACK_DISTANCE_M = 50;
+/** A larger change of offset than the walker's movement plus this is a change of pass, not walking. */
+const MAX_OFFSET_ERROR_M = 25;
+/** After a shorter displacement, the walker spent a gap at rest. */
+const MIN_GAP_DISPLACEMENT_M = 50;
+/** Walking this far in one direction shows which way the walker faces. */
+const HEADING_CONFIRMATION_M = 30;
+
+/** How far back the walker goes before the warning, and before a loop reverses. */
+const BACKTRACK_LIMITS_M = {
+  unconfirmed: { wrongWayM: 50, reversalM: 50 },
+  following: { wrongWayM: 50, reversalM: 200 },
+  // The way back to the line often runs along it, against its direction.
+  rejoining: { wrongWayM: 150, reversalM: 300 },
+};
+
 const ARRIVAL_DISTANCE_M = 20;
-/** Passing the end of the route on the way to its start is no arrival. */
-const MIN_ARRIVAL_COVERAGE = 1 / 3;
+const DEPARTURE_DISTANCE_M = 150;
+const MAX_DEPARTURE_FRACTION = 1 / 8;
+const MIN_COVERED_FRACTION = 1 / 3;
 
 export interface RouteProgress {
   isReversed: boolean;
   /** Until it is confirmed, a loop may turn out to be walked the other way. */
   isDirectionConfirmed: boolean;
+  isWrongWay: boolean;
   hasArrived: boolean;
   offsetM: number;
-  /** Where the walker last joined the line, and the greatest offset since. */
-  joinOffsetM: number;
-  maxOffsetM: number;
+  /** What interrupted the matches, until the walker has followed the line again. */
+  interruption: 'detour' | 'gap' | null;
+  /** The distances walked along and against the line since the last change of heading or join. */
+  forwardM: number;
+  backwardM: number;
   /** The length of the line that the walker has followed. */
   coveredM: number;
+  /** How near the walker has been to the start while on the first half of the line. */
+  minStartDistanceM: number | null;
+  /** Passing the end of the route on the way to its start is no arrival. */
+  canArrive: boolean;
   lastMatchedPosition: Coordinate | null;
+  lastSampleMs: number | null;
   isMatched: boolean;
 }
 
@@ -37,54 +62,55 @@ export function createRouteProgress(): RouteProgress {
   return {
     isReversed: false,
     isDirectionConfirmed: false,
+    isWrongWay: false,
     hasArrived: false,
     offsetM: 0,
-    joinOffsetM: 0,
-    maxOffsetM: 0,
+    interruption: null,
+    forwardM: 0,
+    backwardM: 0,
     coveredM: 0,
+    minStartDistanceM: null,
+    canArrive: false,
     lastMatchedPosition: null,
+    lastSampleMs: null,
     isMatched: true,
   };
 }
 
-/** Where the line passes twice, the previous offset and the heading select the pass. */
-function matchSample(
-  line: MeasuredLine,
+/** Returns the time since the previous sample if it is a gap, otherwise 0. */
+export function getGapMs(
   progress: RouteProgress,
-  { smoothed, heading }: MotionSample,
-  scope: 'nearby' | 'anywhere',
-): LineMatch | null {
+  { fix }: MotionSample,
+): number {
+  const intervalMs = fix.timestampMs - (progress.lastSampleMs ?? Infinity);
+  return intervalMs > MAX_FIX_INTERVAL_MS ? intervalMs : 0;
+}
+
+function predictOffset(
+  progress: RouteProgress,
+  sample: MotionSample,
+): Prediction {
   const movedM = computeDistanceM(
-    progress.lastMatchedPosition ?? smoothed,
-    smoothed,
+    progress.lastMatchedPosition ?? sample.smoothed,
+    sample.smoothed,
   );
-  const expectedOffsetM = progress.offsetM + movedM;
-  const windowM = scope === 'nearby' ? SEARCH_WINDOW_M + movedM : Infinity;
-  return matchToLine(line, smoothed, {
-    fromOffsetM: progress.offsetM - windowM,
-    toOffsetM: progress.offsetM + windowM,
-    maxDistanceM:
-      scope === 'nearby' ? OFF_ROUTE_DISTANCE_M : ON_ROUTE_DISTANCE_M,
-    computePenaltyM(offsetM, segment) {
-      const isOpposite =
-        heading !== null && heading.x * segment.x + heading.y * segment.y < 0;
-      return (
-        Math.abs(offsetM - expectedOffsetM) * OFFSET_WEIGHT +
-        (isOpposite ? OPPOSITE_HEADING_PENALTY_M : 0)
-      );
-    },
-  });
+  const gapM =
+    movedM >= MIN_GAP_DISPLACEMENT_M
+      ? (getGapMs(progress, sample) / 1000) * DEFAULT_WALKING_SPEED_MPS
+      : 0;
+  return { offsetM: progress.offsetM, advanceM: Math.max(movedM, gapM) };
 }
 
 function joinLine(progress: RouteProgress, offsetM: number): void {
   progress.offsetM = offsetM;
-  progress.joinOffsetM = offsetM;
-  progress.maxOffsetM = offsetM;
-  progress.isDirectionConfirmed = false;
+  progress.forwardM = 0;
+  progress.backwardM = 0;
+  progress.isWrongWay = false;
 }
 
 function reverseDirection(progress: RouteProgress, offsetM: number): void {
   progress.isReversed = !progress.isReversed;
+  progress.interruption = null;
   joinLine(progress, offsetM);
 }
 
@@ -107,38 +133,139 @@ function resolveDirection(
   progress.isDirectionConfirmed =
     oppositeMatch === null &&
     distanceM <= ON_ROUTE_DISTANCE_M &&
-    progress.offsetM - progress.joinOffsetM >= DIRECTION_CONFIRMATION_M;
+    progress.forwardM >= DIRECTION_CONFIRMATION_M;
   return match;
 }
 
-function followLine(
+/** Accumulates the walker's movement along the line from the previous match to `match`. */
+function followLine(progress: RouteProgress, match: LineMatch): void {
+  const stepM = match.offsetM - progress.offsetM;
+  progress.offsetM = match.offsetM;
+  if (match.distanceM > ON_ROUTE_DISTANCE_M) {
+    return;
+  }
+  progress.coveredM = Math.max(progress.coveredM + stepM, 0);
+  progress.forwardM = Math.max(progress.forwardM + stepM, 0);
+  progress.backwardM = Math.max(progress.backwardM - stepM, 0);
+  if (stepM < 0 && progress.backwardM >= HEADING_CONFIRMATION_M) {
+    progress.forwardM = 0;
+  }
+  if (stepM > 0 && progress.forwardM >= HEADING_CONFIRMATION_M) {
+    progress.backwardM = 0;
+    progress.isWrongWay = false;
+  }
+  if (progress.forwardM >= DIRECTION_CONFIRMATION_M) {
+    progress.interruption = null;
+  }
+}
+
+/** Moves `progress` to the sample's point of the line, and returns false if it has none. */
+function matchProgress(
   courses: Courses,
   progress: RouteProgress,
   sample: MotionSample,
 ): boolean {
   const { line } = selectCourse(courses, progress.isReversed);
-  let match = matchSample(line, progress, sample, 'nearby');
+  const prediction = predictOffset(progress, sample);
+  let match = matchNearby(line, sample, prediction);
   if (courses.isLoop && !progress.isDirectionConfirmed) {
     const opposite = selectCourse(courses, !progress.isReversed);
-    const oppositeMatch = matchSample(
-      opposite.line,
-      progress,
-      sample,
-      'nearby',
-    );
+    const oppositeMatch = matchNearby(opposite.line, sample, prediction);
     match = resolveDirection(progress, match, oppositeMatch);
   }
-  if (match && progress.isMatched) {
-    progress.coveredM += Math.max(match.offsetM - progress.maxOffsetM, 0);
-    progress.maxOffsetM = Math.max(match.offsetM, progress.maxOffsetM);
+  const isAfterGap = getGapMs(progress, sample) > 0;
+  const isContinuous =
+    progress.isMatched &&
+    match !== null &&
+    Math.abs(match.offsetM - progress.offsetM) <=
+      prediction.advanceM + MAX_OFFSET_ERROR_M;
+  if (match && isContinuous) {
+    followLine(progress, match);
+  } else if (match && progress.isMatched) {
     progress.offsetM = match.offsetM;
-    return true;
+  } else {
+    match ??= matchAnywhere(line, sample, prediction);
+    progress.interruption = progress.lastMatchedPosition && 'detour';
+    joinLine(progress, match?.offsetM ?? progress.offsetM);
   }
-  match ??= matchSample(line, progress, sample, 'anywhere');
-  if (match) {
-    joinLine(progress, match.offsetM);
+  if (match && isAfterGap && prediction.advanceM >= MIN_GAP_DISPLACEMENT_M) {
+    progress.interruption = 'gap';
   }
   return match !== null;
+}
+
+function getBacktrackLimits(
+  progress: RouteProgress,
+): (typeof BACKTRACK_LIMITS_M)['following'] {
+  if (progress.interruption === 'detour') {
+    return BACKTRACK_LIMITS_M.rejoining;
+  }
+  return progress.isDirectionConfirmed
+    ? BACKTRACK_LIMITS_M.following
+    : BACKTRACK_LIMITS_M.unconfirmed;
+}
+
+function handleBacktrack(
+  line: MeasuredLine,
+  isLoop: boolean,
+  progress: RouteProgress,
+  sample: MotionSample,
+): void {
+  const { backwardM, offsetM } = progress;
+  // The first fix after a gap has no heading, so it may have selected the wrong pass of a shared path.
+  const otherPass =
+    progress.interruption === 'gap' &&
+    backwardM >= HEADING_CONFIRMATION_M &&
+    matchAlongHeading(line, sample, offsetM);
+  if (otherPass) {
+    progress.interruption = null;
+    joinLine(progress, otherPass.offsetM);
+    return;
+  }
+  const { wrongWayM, reversalM } = getBacktrackLimits(progress);
+  progress.isWrongWay ||= backwardM > wrongWayM;
+  // A walker who is over halfway back to the start is heading there.
+  if (
+    isLoop &&
+    progress.isWrongWay &&
+    backwardM > Math.min(reversalM, offsetM)
+  ) {
+    reverseDirection(progress, line.lengthM - offsetM);
+  }
+}
+
+function handleArrival(
+  lengthM: number,
+  isLoop: boolean,
+  progress: RouteProgress,
+): void {
+  if (lengthM - progress.offsetM > ARRIVAL_DISTANCE_M) {
+    return;
+  }
+  if (progress.canArrive) {
+    progress.hasArrived = true;
+    joinLine(progress, lengthM);
+  } else if (isLoop) {
+    progress.isDirectionConfirmed = false;
+    progress.interruption = null;
+    progress.coveredM = 0;
+    joinLine(progress, 0);
+  }
+}
+
+function hasDeparted(
+  { isLoop, forward: { line } }: Courses,
+  { minStartDistanceM, coveredM }: RouteProgress,
+  startDistanceM: number,
+): boolean {
+  const departureM = Math.min(
+    DEPARTURE_DISTANCE_M,
+    line.lengthM * MAX_DEPARTURE_FRACTION,
+  );
+  return (
+    coveredM >= (isLoop ? line.lengthM * MIN_COVERED_FRACTION : departureM) ||
+    startDistanceM - (minStartDistanceM ?? Infinity) >= departureM
+  );
 }
 
 export function advanceProgress(
@@ -146,27 +273,24 @@ export function advanceProgress(
   progress: RouteProgress,
   sample: MotionSample,
 ): void {
-  progress.isMatched = followLine(courses, progress, sample);
+  progress.isMatched = matchProgress(courses, progress, sample);
+  progress.lastSampleMs = sample.fix.timestampMs;
+  const startDistanceM = computeDistanceM(
+    courses.forward.line.origin,
+    sample.smoothed,
+  );
+  progress.canArrive ||= hasDeparted(courses, progress, startDistanceM);
   if (!progress.isMatched) {
     return;
   }
+  const { line } = selectCourse(courses, progress.isReversed);
   progress.lastMatchedPosition = sample.smoothed;
-
-  const { lengthM } = courses.forward.line;
-  if (
-    courses.isLoop &&
-    !progress.isDirectionConfirmed &&
-    progress.maxOffsetM - progress.offsetM > BACKTRACK_DISTANCE_M
-  ) {
-    reverseDirection(progress, lengthM - progress.offsetM);
+  if (progress.offsetM <= line.lengthM / 2) {
+    progress.minStartDistanceM = Math.min(
+      progress.minStartDistanceM ?? Infinity,
+      startDistanceM,
+    );
   }
-
-  if (lengthM - progress.offsetM <= ARRIVAL_DISTANCE_M) {
-    if (progress.coveredM >= lengthM * MIN_ARRIVAL_COVERAGE) {
-      progress.hasArrived = true;
-      progress.offsetM = lengthM;
-    } else if (courses.isLoop) {
-      joinLine(progress, 0);
-    }
-  }
+  handleBacktrack(line, courses.isLoop, progress, sample);
+  handleArrival(line.lengthM, courses.isLoop, progress);
 }

@@ -2,6 +2,7 @@ import type { Coordinate } from 'types/geo';
 import type { LocationFix } from 'types/location';
 import { computeDistanceM } from 'utils/geo';
 import {
+  computeSpeedBetweenMps,
   getReportedSpeedMps,
   type MotionSample,
   type TimedPosition,
@@ -110,9 +111,8 @@ function computeConfirmedSpeedMps(
   previous: LocationFix,
   fix: LocationFix,
 ): number {
-  const seconds = (fix.timestampMs - previous.timestampMs) / 1000;
   return Math.min(
-    computeDistanceM(previous, fix) / seconds,
+    computeSpeedBetweenMps(previous, fix),
     getReportedSpeedMps(fix) ?? 0,
   );
 }

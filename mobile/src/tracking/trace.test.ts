@@ -1,7 +1,7 @@
 import {
   createStaircase,
   simulateWalk,
-  T6_DRIFT,
+  STATIONARY_DRIFT,
   type FixOptions,
   type GridPoint,
 } from 'test/simulatedWalks';
@@ -36,7 +36,11 @@ describe('a 3 km walk at 1 Hz with 5 m noise is within 3%', () => {
       createStaircase(3000, 60),
       { overrides: { speedMps: null, accuracyM: null } },
     ],
-    ['with a reported accuracy of 15 m', createStaircase(3000, 60), T6_DRIFT],
+    [
+      'with a reported accuracy of 15 m',
+      createStaircase(3000, 60),
+      STATIONARY_DRIFT,
+    ],
   ])('%s', (_, path, options) => {
     assertForSeeds((seed) => {
       expectWithin(
@@ -101,7 +105,7 @@ describe('distance', () => {
     },
   );
 
-  it('T5: excludes the travel during a pause', () => {
+  it('excludes the travel during a pause', () => {
     const driver = createTrackerDriver();
     driver.walk(parsePath('0,0 500,0'));
     driver.pause();
@@ -124,11 +128,11 @@ describe('distance', () => {
   });
 
   it.each([1000, 10_000])(
-    'T6: adds under 20 m in ten minutes of standing still, with a fix every %i ms',
+    'adds under 20 m in ten minutes of standing still, with a fix every %i ms',
     (intervalMs) => {
       assertForSeeds((seed) => {
         const driver = createTrackerDriver();
-        driver.stand([0, 0], 600, { ...T6_DRIFT, intervalMs, seed });
+        driver.stand([0, 0], 600, { ...STATIONARY_DRIFT, intervalMs, seed });
         driver.finish();
         expect(driver.getStatus().distanceM).toBeLessThan(20);
       });

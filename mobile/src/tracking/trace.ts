@@ -7,6 +7,7 @@ import {
 import {
   createEndSample,
   getMaxDriftM,
+  MIN_REPORTED_SPEED_MPS,
   type MotionSample,
   type TimedPosition,
 } from './motion';
@@ -27,8 +28,8 @@ import { measureStep, type TracePoint } from './traceStep';
 /** After this long without a step, or in a stop, a shorter step than the radius is drift. */
 const MAX_STEP_DURATION_MS = 40_000;
 const MAX_STOP_DURATION_MS = 60_000;
-/** Receivers report lower speeds while standing still. */
-const MIN_REPORTED_SPEED_MPS = 0.5;
+/** Below this speed, a receiver's error wanders a good part of `MIN_STEP_M` during one step. */
+const SLOW_WALK_SPEED_MPS = 1;
 
 /** The running totals of a trace. The caller stores the points that the functions return. */
 export interface Trace extends RunningTotals {
@@ -63,8 +64,11 @@ function createTracePoint(trace: Trace, sample: MotionSample): TracePoint {
   };
 }
 
-function checkIsSegmentOpen(trace: Trace, origin: TracePoint): boolean {
-  return trace.lastPoint?.segmentIndex === origin.segmentIndex;
+/** True once the current segment has a step. */
+function isSegmentOpen({ lastPoint, stepOrigin }: Trace): boolean {
+  return (
+    lastPoint !== null && lastPoint.segmentIndex === stepOrigin?.segmentIndex
+  );
 }
 
 function appendStep(
@@ -74,7 +78,7 @@ function appendStep(
   history: MotionSample[],
 ): TracePoint[] {
   const point = createTracePoint(trace, sample);
-  const isNewSegment = !checkIsSegmentOpen(trace, origin);
+  const isNewSegment = !isSegmentOpen(trace);
   storeRecentTotals(trace, origin.timestampMs);
   const estimatedLengthM = estimateStepLengthM({
     previous: trace.previousOrigin,
@@ -105,11 +109,7 @@ export function getStop(trace: Trace): Stop | null {
     : null;
 }
 
-function checkIsDrifting(
-  trace: Trace,
-  origin: TracePoint,
-  nowMs: number,
-): boolean {
+function isDrifting(trace: Trace, origin: TracePoint, nowMs: number): boolean {
   return (
     nowMs - origin.timestampMs > MAX_STEP_DURATION_MS ||
     nowMs - (getStop(trace)?.timestampMs ?? nowMs) > MAX_STOP_DURATION_MS
@@ -123,7 +123,7 @@ function advanceTrace(
   end: MotionSample,
   history: MotionSample[],
 ): TracePoint[] {
-  const corner = checkIsDrifting(trace, origin, end.smoothed.timestampMs)
+  const corner = isDrifting(trace, origin, end.smoothed.timestampMs)
     ? null
     : findCorner(history, origin, end);
   const points = corner ? appendStep(trace, origin, corner, history) : [];
@@ -141,7 +141,7 @@ function findSegmentEnd(
 ): MotionSample {
   const end = createEndSample(history);
   const stop = getStop(trace);
-  return stop && checkIsDrifting(trace, origin, end.smoothed.timestampMs)
+  return stop && isDrifting(trace, origin, end.smoothed.timestampMs)
     ? { ...end, smoothed: stop }
     : end;
 }
@@ -153,17 +153,22 @@ function computeMinStepM(
   sample: MotionSample,
 ): number {
   const maxDriftM = getMaxDriftM(sample);
-  const isFirstStep = !checkIsSegmentOpen(trace, origin);
+  const isFirstStep = !isSegmentOpen(trace);
   const isReportedMoving = (sample.fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS;
   const isAtRest =
     (isFirstStep && !isReportedMoving) ||
-    checkIsDrifting(trace, origin, sample.smoothed.timestampMs);
+    isDrifting(trace, origin, sample.smoothed.timestampMs);
   if (isAtRest) {
     return Math.max(STATIONARY_RADIUS_M, maxDriftM);
   }
   // A segment starts at a single fix, which is noisier than a smoothed position.
   const originErrorM = isFirstStep ? 2 * maxDriftM : 0;
-  const errorM = Math.max(sample.fix.accuracyM ?? 0, originErrorM);
+  const speedMps = computeAverageSpeedMps(trace, sample.fix.timestampMs);
+  const wanderM =
+    sample.fix.accuracyM === null
+      ? 0
+      : MIN_STEP_M * (SLOW_WALK_SPEED_MPS / speedMps) ** 2;
+  const errorM = Math.max(sample.fix.accuracyM ?? 0, originErrorM, wanderM);
   return Math.max(MIN_STEP_M, Math.min(errorM, STATIONARY_RADIUS_M), maxDriftM);
 }
 
@@ -193,7 +198,7 @@ export function closeSegment(
 ): TracePoint[] {
   const origin = trace.stepOrigin;
   const points: TracePoint[] = [];
-  if (origin && checkIsSegmentOpen(trace, origin)) {
+  if (origin && isSegmentOpen(trace) && history.length > 0) {
     const end = findSegmentEnd(trace, origin, history);
     if (end.smoothed.timestampMs > origin.timestampMs) {
       points.push(...advanceTrace(trace, origin, end, history));

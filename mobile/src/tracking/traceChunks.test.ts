@@ -13,7 +13,7 @@ it('starts each chunk of a segment at the end of the previous one', () => {
   expect(second.geometry[0]).toEqual(first.geometry.at(-1));
 });
 
-it('T5: draws no line between segments', () => {
+it('draws no line between segments', () => {
   const chunks = createTraceChunks([...createPoints(3), ...createPoints(2, 1)]);
   expect(chunks.map((chunk) => chunk.geometry.length)).toEqual([3, 2]);
 });

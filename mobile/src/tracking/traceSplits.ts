@@ -10,7 +10,10 @@ export interface MeasuredTrace {
 }
 
 /** Returns the step to each point after the first, scaled to add up to `distanceM`. */
-function measureSteps({ points, distanceM }: MeasuredTrace): TraceTotals[] {
+export function measureSteps({
+  points,
+  distanceM,
+}: MeasuredTrace): TraceTotals[] {
   const steps = points
     .slice(1)
     .map((point, index) => measureStep(points[index], point));

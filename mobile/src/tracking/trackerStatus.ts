@@ -2,22 +2,48 @@ import type { RecordingMode } from 'types/domain';
 import type { Coordinate } from 'types/geo';
 import { computeAverageSpeedMps } from './averageSpeed';
 import { selectCourse, type Courses, type Turn } from './course';
-import { findNextTurn } from './guidance';
-import { computeSmoothedSpeedMps } from './motion';
+import { findNextTurn, MIN_REPORTED_SKIP_M } from './guidance';
+import { computeCurrentSpeedMps, type TimedPosition } from './motion';
 import { getElapsedMs, type Recorder, type RecorderState } from './recorder';
-import { findSegmentIndex } from './measuredLine';
-import type { Tracker } from './tracker';
+import {
+  findSegmentIndex,
+  getCoordinateAt,
+  type MeasuredLine,
+} from './measuredLine';
+import { matchNearest } from './routeMatching';
+import { getWalkTimeMs, type Tracker } from './tracker';
 
 const SIGNAL_TIMEOUT_MS = 20_000;
 
+/** The part of a return path that is still to walk. */
+export interface WayBack {
+  end: Coordinate;
+  lengthM: number;
+}
+
+/** Where a walker who is off route will meet the line. */
+export interface Rejoin {
+  position: Coordinate;
+  offsetM: number;
+  /** The length of the way there. */
+  distanceM: number;
+  /** The length of the route that this leaves out; negative if it repeats a part, and 0 if either is short. */
+  skippedM: number;
+}
+
 export interface RouteStatus {
   lengthM: number;
+  /** Off route, both include the way back. */
   remainingM: number;
   remainingMs: number;
   /** The first point of the current segment, in the direction of travel. */
   pointIndex: number;
   isReversed: boolean;
+  /** The walker has turned back along the line. */
+  isWrongWay: boolean;
   isOffRoute: boolean;
+  /** Null on route. */
+  rejoin: Rejoin | null;
   hasArrived: boolean;
   /** Null on the last leg, where `nextTurnDistanceM` is the distance to the end. */
   nextTurn: Turn | null;
@@ -29,7 +55,11 @@ export interface TrackerStatus {
   mode: RecordingMode;
   state: RecorderState;
   signal: 'searching' | 'good' | 'weak';
+  /** The last known position, however old. */
   position: Coordinate | null;
+  /** Null when `position` is too old to say where the walker is. */
+  currentPosition: Coordinate | null;
+  isRiding: boolean;
   elapsedMs: number;
   movingMs: number;
   distanceM: number;
@@ -45,27 +75,70 @@ function getSignal(recorder: Recorder, nowMs: number): TrackerStatus['signal'] {
   return lastAcceptedFix ? 'good' : 'searching';
 }
 
-export function getRouteStatus(
+function getLastPosition(recorder: Recorder): TimedPosition | null {
+  const sample = recorder.history.at(-1);
+  return sample
+    ? { ...sample.smoothed, timestampMs: sample.fix.timestampMs }
+    : recorder.pausePosition;
+}
+
+function findRejoin(
   { recorder, guidance }: Tracker,
+  line: MeasuredLine,
+  wayBack: WayBack | undefined,
+): Rejoin | null {
+  const position = wayBack?.end ?? getLastPosition(recorder);
+  const leftAtOffsetM = guidance.onRouteOffsetM ?? 0;
+  const match =
+    guidance.isOffRoute &&
+    position &&
+    matchNearest(line, position, leftAtOffsetM);
+  if (!match) {
+    return null;
+  }
+  const changeM = match.offsetM - leftAtOffsetM;
+  return {
+    offsetM: match.offsetM,
+    position: getCoordinateAt(line, match.offsetM),
+    distanceM: wayBack?.lengthM ?? match.distanceM,
+    skippedM: Math.abs(changeM) >= MIN_REPORTED_SKIP_M ? changeM : 0,
+  };
+}
+
+/** Without `wayBack`, the way back is the straight line to the nearest point of the route. */
+export function getRouteStatus(
+  tracker: Tracker,
   courses: Courses,
   nowMs: number,
+  wayBack?: WayBack,
 ): RouteStatus {
-  const { offsetM, isReversed, hasArrived } = guidance.progress;
+  const { recorder, guidance } = tracker;
+  const { offsetM, isReversed, isWrongWay, hasArrived } = guidance.progress;
   const course = selectCourse(courses, isReversed);
   const { lengthM } = courses.forward.line;
-  const remainingM = Math.max(lengthM - offsetM, 0);
-  const nextTurn = findNextTurn(course, offsetM);
+  const rejoin = findRejoin(tracker, course.line, wayBack);
+  const remainingM =
+    Math.max(lengthM - (rejoin?.offsetM ?? offsetM), 0) +
+    (rejoin?.distanceM ?? 0);
+  const speedMps = computeAverageSpeedMps(
+    recorder.trace,
+    getWalkTimeMs(tracker, nowMs),
+  );
+  const nextTurn = findNextTurn(course, guidance.passedOffsetM);
   return {
     lengthM,
     remainingM,
-    remainingMs:
-      (remainingM / computeAverageSpeedMps(recorder.trace, nowMs)) * 1000,
+    remainingMs: (remainingM / speedMps) * 1000,
     pointIndex: findSegmentIndex(course.line, offsetM),
     isReversed,
+    isWrongWay,
     isOffRoute: guidance.isOffRoute,
+    rejoin,
     hasArrived,
     nextTurn,
-    nextTurnDistanceM: nextTurn ? nextTurn.offsetM - offsetM : remainingM,
+    nextTurnDistanceM: nextTurn
+      ? Math.max(nextTurn.offsetM - offsetM, 0)
+      : remainingM,
   };
 }
 
@@ -73,20 +146,27 @@ export function getTrackerStatus(
   tracker: Tracker,
   courses: Courses | null,
   nowMs: number,
+  wayBack?: WayBack,
 ): TrackerStatus {
   const { recorder } = tracker;
-  const signal = getSignal(recorder, nowMs);
-  const position = recorder.history.at(-1)?.smoothed ?? recorder.pausePosition;
-  const isMeasuring = recorder.state === 'recording' && signal === 'good';
+  const walkTimeMs = getWalkTimeMs(tracker, nowMs);
+  const signal = getSignal(recorder, walkTimeMs);
+  const last = getLastPosition(recorder);
+  const position = last && { lat: last.lat, lon: last.lon };
+  const isCurrent =
+    last !== null && walkTimeMs - last.timestampMs <= SIGNAL_TIMEOUT_MS;
+  const isMeasuring = recorder.state === 'recording' && isCurrent;
   return {
     mode: recorder.mode,
     state: recorder.state,
     signal,
-    position: position && { lat: position.lat, lon: position.lon },
-    elapsedMs: getElapsedMs(recorder, nowMs),
+    position,
+    currentPosition: isCurrent ? position : null,
+    isRiding: recorder.movement.lastRideFix !== null,
+    elapsedMs: getElapsedMs(recorder, walkTimeMs),
     movingMs: recorder.trace.movingMs,
     distanceM: recorder.trace.distanceM,
-    speedKmh: isMeasuring ? computeSmoothedSpeedMps(recorder.history) * 3.6 : 0,
-    route: courses && getRouteStatus(tracker, courses, nowMs),
+    speedKmh: isMeasuring ? computeCurrentSpeedMps(recorder.history) * 3.6 : 0,
+    route: courses && getRouteStatus(tracker, courses, nowMs, wayBack),
   };
 }

@@ -1,0 +1,181 @@
+import type { Coordinate } from 'types/geo';
+import type { LocationFix } from 'types/location';
+import { computeDistanceM, projectToMetres } from 'utils/geo';
+import { offsetCoordinate } from './coordinates';
+import {
+  computeMeanPosition,
+  computeSpeedBetweenMps,
+  getMaxDriftM,
+  MIN_REPORTED_SPEED_MPS,
+  type MotionSample,
+} from './motion';
+import type { NoiseEstimate } from './noise';
+import {
+  findRideSpeedOnset,
+  isRideConfirmed,
+  isRideOver,
+} from './rideDetection';
+import { STATIONARY_RADIUS_M } from './stopDetection';
+
+/** A position jump exceeds a brisk walk by `MIN_JUMP_M`, and the median speed by `JUMP_SPEED_FACTOR`. */
+const BRISK_SPEED_MPS = 2.2;
+const MIN_JUMP_M = 8;
+const JUMP_SPEED_FACTOR = 3;
+/** Noise alone almost never puts two fixes this many standard deviations apart. */
+const JUMP_DEVIATION_COUNT = 6;
+/** A vehicle that has not moved for this long has been left. */
+const MAX_RIDE_STOP_MS = 3 * 60_000;
+const DISPLACEMENT_FIX_COUNT = 5;
+
+/** The position has jumped, and the walker has not moved steadily since. */
+interface PositionJump {
+  timestampMs: number;
+  /** Where the walker stood. It moves with each jump, so that only steady movement leaves it. */
+  anchor: Coordinate;
+}
+
+/** Why the latest fixes may not be a walk. While `heldSinceMs` is set, samples stay out of the trace. */
+export interface Movement {
+  heldSinceMs: number | null;
+  /** The fix since which the speed has been that of a ride. */
+  fastOnset: LocationFix | null;
+  /** Null outside a ride. */
+  lastRideFix: LocationFix | null;
+  jump: PositionJump | null;
+}
+
+export type MovementEvent =
+  | { type: 'rideStarted'; onset: LocationFix }
+  | { type: 'rideContinued'; from: LocationFix }
+  /** The samples from `startMs` on were on foot. `isDiscontinuous` when earlier fixes must not smooth them. */
+  | { type: 'onFoot'; startMs: number; isDiscontinuous: boolean }
+  | { type: 'held' };
+
+const HELD: MovementEvent = { type: 'held' };
+
+export function createMovement(): Movement {
+  return { heldSinceMs: null, fastOnset: null, lastRideFix: null, jump: null };
+}
+
+/** Holds samples until the walker moves steadily away from `fix`. */
+export function holdUntilMoving(movement: Movement, fix: LocationFix): void {
+  movement.heldSinceMs ??= fix.timestampMs;
+  movement.fastOnset = null;
+  movement.jump = { timestampMs: fix.timestampMs, anchor: fix };
+}
+
+/** True if the newest of `fixes` is a jump from the one before it, which no reported speed confirms. */
+export function isPositionJump(
+  fixes: LocationFix[],
+  noise: NoiseEstimate,
+): boolean {
+  const [previous, fix] = fixes.slice(-2);
+  if (!fix || (fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS) {
+    return false;
+  }
+  const maxWalkedM =
+    (BRISK_SPEED_MPS * (fix.timestampMs - previous.timestampMs)) / 1000;
+  const maxNoiseM = JUMP_DEVIATION_COUNT * Math.sqrt(noise.varianceM2);
+  if (
+    computeDistanceM(previous, fix) <
+    Math.max(maxWalkedM + MIN_JUMP_M, maxNoiseM)
+  ) {
+    return false;
+  }
+  const speedsMps = fixes
+    .slice(1)
+    .map((to, index) => computeSpeedBetweenMps(fixes[index], to))
+    .sort((left, right) => left - right);
+  const medianSpeedMps = speedsMps[(speedsMps.length - 1) >> 1];
+  return (
+    computeSpeedBetweenMps(previous, fix) > JUMP_SPEED_FACTOR * medianSpeedMps
+  );
+}
+
+function observeJump(movement: Movement, fixes: LocationFix[]): void {
+  const [previous, fix] = fixes.slice(-2);
+  movement.jump = {
+    timestampMs: fix.timestampMs,
+    anchor: offsetCoordinate(
+      movement.jump?.anchor ?? previous,
+      projectToMetres(fix, previous),
+    ),
+  };
+}
+
+function hasLeftAnchor(jump: PositionJump, history: MotionSample[]): boolean {
+  const fixes = history
+    .map((sample) => sample.fix)
+    .filter((fix) => fix.timestampMs >= jump.timestampMs)
+    .slice(-DISPLACEMENT_FIX_COUNT);
+  return (
+    computeDistanceM(jump.anchor, computeMeanPosition(fixes)) >=
+    Math.max(STATIONARY_RADIUS_M, getMaxDriftM(history[history.length - 1]))
+  );
+}
+
+function releaseSamples(
+  movement: Movement,
+  startMs: number,
+  isDiscontinuous: boolean,
+): MovementEvent {
+  Object.assign(movement, createMovement());
+  return { type: 'onFoot', startMs, isDiscontinuous };
+}
+
+function classifyDuringRide(
+  movement: Movement,
+  from: LocationFix,
+  history: MotionSample[],
+): MovementEvent {
+  const { fix } = history[history.length - 1];
+  if (isRideOver(history)) {
+    return releaseSamples(movement, history[0].fix.timestampMs, true);
+  }
+  // Noise alone reaches ride speed at times, but does not move the position away.
+  if (
+    findRideSpeedOnset(history) &&
+    computeDistanceM(from, fix) >= STATIONARY_RADIUS_M
+  ) {
+    movement.lastRideFix = fix;
+    return { type: 'rideContinued', from };
+  }
+  if (fix.timestampMs - from.timestampMs > MAX_RIDE_STOP_MS) {
+    movement.lastRideFix = null;
+    holdUntilMoving(movement, fix);
+  }
+  return HELD;
+}
+
+/** Updates `movement` with the newest sample of `history`. */
+export function classifyMovement(
+  movement: Movement,
+  history: MotionSample[],
+  isJump: boolean,
+): MovementEvent {
+  if (movement.lastRideFix) {
+    return classifyDuringRide(movement, movement.lastRideFix, history);
+  }
+  const fixes = history.map((sample) => sample.fix);
+  const fix = fixes[fixes.length - 1];
+  const heldSinceMs = (movement.heldSinceMs ??= fix.timestampMs);
+  if (isJump) {
+    observeJump(movement, fixes);
+  }
+
+  const onset = findRideSpeedOnset(history);
+  movement.fastOnset = onset && (movement.fastOnset ?? onset);
+  if (movement.fastOnset) {
+    if (!isRideConfirmed(movement.fastOnset, fix)) {
+      return HELD;
+    }
+    movement.lastRideFix = fix;
+    return { type: 'rideStarted', onset: movement.fastOnset };
+  }
+  if (movement.jump) {
+    return hasLeftAnchor(movement.jump, history)
+      ? releaseSamples(movement, movement.jump.timestampMs, true)
+      : HELD;
+  }
+  return releaseSamples(movement, heldSinceMs, false);
+}
