@@ -11,7 +11,7 @@ import {
   resumeTracker,
   trackFixes,
 } from 'tracking/tracker';
-import { getTrackerStatus } from 'tracking/trackerStatus';
+import { getTrackerStatus, type WayBack } from 'tracking/trackerStatus';
 import type { RecordingMode } from 'types/domain';
 import type { LocationFix } from 'types/location';
 import {
@@ -37,10 +37,17 @@ export function createTrackerDriver(
     getDeviceTimeMs: (): number => driver.nowMs + driver.clockErrorMs,
     points: [] as TracePoint[],
     cues: [] as Cue[],
-    getStatus: () =>
-      getTrackerStatus(driver.tracker, courses, driver.getDeviceTimeMs()),
+    getStatus: (wayBack?: WayBack) =>
+      getTrackerStatus(
+        driver.tracker,
+        courses,
+        driver.getDeviceTimeMs(),
+        wayBack,
+      ),
     getRouteStatus: () => driver.getStatus().route!,
     getCueTypes: () => driver.cues.map((cue) => cue.type),
+    getExclusionTypes: (): string[] =>
+      driver.tracker.recorder.exclusions.map(({ type }) => type),
     deliverBatch(fixes: LocationFix[]) {
       const timestampsMs = fixes.map((fix) => fix.timestampMs);
       driver.nowMs = Math.max(driver.nowMs, ...timestampsMs);

@@ -18,8 +18,16 @@ const AUTO_FINISH_DELAY_MS = 20 * 60_000;
 const RESUME_LEAD_IN_MS = 25_000;
 
 /** Returns where and when the walker last walked. A ride or a position jump is no walking. */
-function findLastMovement({ trace, stateSinceMs }: Recorder): Stop | null {
-  const stop = getStop(trace);
+function findLastMovement({
+  trace,
+  movement,
+  filter,
+  stateSinceMs,
+}: Recorder): Stop | null {
+  const stop = getStop(
+    trace,
+    movement.jump ? filter.lastTimestampMs : undefined,
+  );
   if (stop || !trace.lastPoint) {
     return stop;
   }

@@ -5,6 +5,7 @@ import { interpolateCoordinate } from './coordinates';
 const ASSUMED_ACCURACY_M = 10;
 const MAX_ACCURACY_M = 50;
 const MAX_WALKING_SPEED_MPS = 3;
+const MAX_VEHICLE_SPEED_MPS = 100;
 const NOISE_ALLOWANCE_M = 20;
 /** After a longer gap almost any position is reachable, so a distant one needs confirmation. */
 const MAX_UNCONFIRMED_GAP_MS = 30_000;
@@ -78,12 +79,9 @@ function getMaxSpeedMps(observedSpeedMps: number | null): number {
 /** Returns the speed that three outliers agree on, on foot or in a vehicle; null if they disagree. */
 function findConsistentSpeedMps([first, middle, last]: LocationFix[]):
   number | null {
-  if (
+  const isOnFoot =
     isReachable(first, middle, MAX_WALKING_SPEED_MPS) &&
-    isReachable(middle, last, MAX_WALKING_SPEED_MPS)
-  ) {
-    return 0;
-  }
+    isReachable(middle, last, MAX_WALKING_SPEED_MPS);
   const durationMs = last.timestampMs - first.timestampMs;
   const distanceM = computeDistanceM(first, last);
   const fraction = (middle.timestampMs - first.timestampMs) / durationMs;
@@ -91,7 +89,7 @@ function findConsistentSpeedMps([first, middle, last]: LocationFix[]):
     middle,
     interpolateCoordinate(first, last, fraction),
   );
-  return deviationM <= MAX_VEHICLE_DEVIATION_RATIO * distanceM
+  return isOnFoot || deviationM <= MAX_VEHICLE_DEVIATION_RATIO * distanceM
     ? (distanceM * 1000) / durationMs
     : null;
 }
@@ -107,7 +105,11 @@ function acceptFixes(
 }
 
 /** Drops stale and repeated fixes, and holds back an outlier until later fixes confirm it. */
-export function filterFix(filter: FixFilter, fix: LocationFix): FilterResult {
+export function filterFix(
+  filter: FixFilter,
+  fix: LocationFix,
+  isRiding: boolean,
+): FilterResult {
   if (fix.timestampMs <= filter.lastTimestampMs) {
     return NO_FIXES;
   }
@@ -119,7 +121,7 @@ export function filterFix(filter: FixFilter, fix: LocationFix): FilterResult {
     isReachable(
       previousFix,
       fix,
-      getMaxSpeedMps(fix.speedMps),
+      isRiding ? MAX_VEHICLE_SPEED_MPS : getMaxSpeedMps(fix.speedMps),
       MAX_UNCONFIRMED_GAP_MS,
     )
   ) {

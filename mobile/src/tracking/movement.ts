@@ -9,7 +9,7 @@ import {
   MIN_REPORTED_SPEED_MPS,
   type MotionSample,
 } from './motion';
-import type { NoiseEstimate } from './noise';
+import { isDisplacementExcessive, type NoiseEstimate } from './noise';
 import {
   findRideSpeedOnset,
   isRideConfirmed,
@@ -17,12 +17,8 @@ import {
 } from './rideDetection';
 import { STATIONARY_RADIUS_M } from './stopDetection';
 
-/** A position jump exceeds a brisk walk by `MIN_JUMP_M`, and the median speed by `JUMP_SPEED_FACTOR`. */
-const BRISK_SPEED_MPS = 2.2;
-const MIN_JUMP_M = 8;
+/** A position jump exceeds the median speed between fixes by this factor. */
 const JUMP_SPEED_FACTOR = 3;
-/** Noise alone almost never puts two fixes this many standard deviations apart. */
-const JUMP_DEVIATION_COUNT = 6;
 /** A vehicle that has not moved for this long has been left. */
 const MAX_RIDE_STOP_MS = 3 * 60_000;
 const DISPLACEMENT_FIX_COUNT = 5;
@@ -64,21 +60,12 @@ export function holdUntilMoving(movement: Movement, fix: LocationFix): void {
   movement.jump = { timestampMs: fix.timestampMs, anchor: fix };
 }
 
-/** True if the newest of `fixes` is a jump from the one before it, which no reported speed confirms. */
-export function isPositionJump(
-  fixes: LocationFix[],
-  noise: NoiseEstimate,
-): boolean {
+function isPositionJump(fixes: LocationFix[], noise: NoiseEstimate): boolean {
   const [previous, fix] = fixes.slice(-2);
-  if (!fix || (fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS) {
-    return false;
-  }
-  const maxWalkedM =
-    (BRISK_SPEED_MPS * (fix.timestampMs - previous.timestampMs)) / 1000;
-  const maxNoiseM = JUMP_DEVIATION_COUNT * Math.sqrt(noise.varianceM2);
   if (
-    computeDistanceM(previous, fix) <
-    Math.max(maxWalkedM + MIN_JUMP_M, maxNoiseM)
+    !fix ||
+    (fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS ||
+    !isDisplacementExcessive(noise, previous, fix)
   ) {
     return false;
   }
@@ -151,7 +138,7 @@ function classifyDuringRide(
 export function classifyMovement(
   movement: Movement,
   history: MotionSample[],
-  isJump: boolean,
+  noise: NoiseEstimate,
 ): MovementEvent {
   if (movement.lastRideFix) {
     return classifyDuringRide(movement, movement.lastRideFix, history);
@@ -159,7 +146,7 @@ export function classifyMovement(
   const fixes = history.map((sample) => sample.fix);
   const fix = fixes[fixes.length - 1];
   const heldSinceMs = (movement.heldSinceMs ??= fix.timestampMs);
-  if (isJump) {
+  if (isPositionJump(fixes, noise)) {
     observeJump(movement, fixes);
   }
 

@@ -10,7 +10,7 @@ import {
 } from './exclusions';
 import { filterFix } from './fixFilter';
 import { appendSample, restartHistory, type MotionSample } from './motion';
-import { classifyMovement, holdUntilMoving, isPositionJump } from './movement';
+import { classifyMovement, holdUntilMoving } from './movement';
 import { observeNoise } from './noise';
 import { endSegment, type Recorder } from './recorder';
 import { extendTrace } from './trace';
@@ -89,17 +89,13 @@ function recordWalking(recorder: Recorder, startMs: number): TracePoint[] {
 
 function recordAcceptedFix(recorder: Recorder, fix: LocationFix): TracePoint[] {
   const { movement, noise } = recorder;
-  const fixes = [...recorder.history.map((sample) => sample.fix), fix];
-  const isJump = isPositionJump(fixes, noise);
-  const isAfterJump =
-    movement.jump?.timestampMs === (fixes.at(-2)?.timestampMs ?? null);
-  // Jumps and a vehicle's acceleration are not the receiver's scatter.
-  if (!isJump && !isAfterJump && !movement.lastRideFix) {
-    observeNoise(noise, fixes.slice(-3));
+  if (!movement.lastRideFix) {
+    const previousFixes = recorder.history.slice(-2).map((item) => item.fix);
+    observeNoise(noise, [...previousFixes, fix]);
   }
   recorder.history = appendSample(recorder.history, fix, noise);
 
-  const event = classifyMovement(movement, recorder.history, isJump);
+  const event = classifyMovement(movement, recorder.history, noise);
   if (
     fix.timestampMs - (movement.heldSinceMs ?? Infinity) >
     MAX_NOISE_HOLD_MS
@@ -114,6 +110,7 @@ function recordAcceptedFix(recorder: Recorder, fix: LocationFix): TracePoint[] {
           event.startMs,
           noise,
         );
+        recorder.autoStart.onset = recorder.history[0];
       }
       return recordWalking(recorder, event.startMs);
     case 'rideStarted':
@@ -137,7 +134,11 @@ export function recordFix(
   if (recorder.state === 'finished') {
     return { points, samples };
   }
-  const { fixes, isJump } = filterFix(recorder.filter, fix);
+  const { fixes, isJump } = filterFix(
+    recorder.filter,
+    fix,
+    recorder.movement.lastRideFix !== null,
+  );
   for (const [index, acceptedFix] of fixes.entries()) {
     points.push(
       ...handleDiscontinuity(recorder, acceptedFix, isJump && index === 0),

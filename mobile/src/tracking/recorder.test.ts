@@ -68,6 +68,21 @@ describe('speed', () => {
     },
   );
 
+  it.each<[number | null, number]>([
+    [0, 0],
+    [0, 5],
+    [-1, 0],
+    [null, 0],
+  ])(
+    'is 0 five fixes after a stop, when reported as %p with %i m of noise',
+    (speedMps, noiseM) => {
+      const driver = createTrackerDriver();
+      driver.walk(parsePath('0,0 100,0'), { noiseM });
+      driver.stand([100, 0], 5, { noiseM, overrides: { speedMps } });
+      expect(driver.getStatus().speedKmh).toBe(0);
+    },
+  );
+
   it('falls to 0 when fixes stop', () => {
     const driver = createTrackerDriver();
     driver.walk(parsePath('0,0 100,0'));

@@ -6,6 +6,7 @@ import {
   getMaxDriftM,
   getReportedSpeedMps,
   type MotionSample,
+  type TimedPosition,
 } from './motion';
 
 const RIDE_SPEED_MPS = 18 / 3.6;
@@ -30,12 +31,15 @@ export function findRideSpeedOnset(
   if (speedMps > RIDE_SPEED_MPS) {
     return fix;
   }
-  const baseline = history.findLast(
-    (sample) => fix.timestampMs - sample.fix.timestampMs >= SPEED_BASELINE_MS,
-  )?.fix;
+  const baseline =
+    history.findLast(
+      (sample) => fix.timestampMs - sample.fix.timestampMs >= SPEED_BASELINE_MS,
+    )?.fix ?? history[0].fix;
+  const seconds =
+    Math.max(fix.timestampMs - baseline.timestampMs, SPEED_BASELINE_MS) / 1000;
   const minSpeedMps =
     RIDE_SPEED_MPS * (isReported ? OVERRULING_SPEED_FACTOR : 1);
-  return baseline && computeSpeedBetweenMps(baseline, fix) > minSpeedMps
+  return computeDistanceM(baseline, fix) / seconds > minSpeedMps
     ? baseline
     : null;
 }
@@ -67,6 +71,10 @@ export function isRideOver(history: MotionSample[]): boolean {
     ),
   );
   const [first, middle, last] = thirds.map(computeMeanPosition);
+  const maxDriftM = getMaxDriftM(history[lastIndex]);
+  const isMoving = (from: TimedPosition, to: TimedPosition): boolean =>
+    computeSpeedBetweenMps(from, to) >= MIN_ON_FOOT_SPEED_MPS &&
+    computeDistanceM(from, to) >= maxDriftM / 2;
   return (
     fixes.every((fix) => (fix.speedMps ?? 0) <= RIDE_SPEED_MPS) &&
     thirds.every(
@@ -74,8 +82,8 @@ export function isRideOver(history: MotionSample[]): boolean {
         computeSpeedBetweenMps(third[0], third[third.length - 1]) <=
         MAX_ON_FOOT_SPEED_MPS,
     ) &&
-    computeSpeedBetweenMps(first, middle) >= MIN_ON_FOOT_SPEED_MPS &&
-    computeSpeedBetweenMps(middle, last) >= MIN_ON_FOOT_SPEED_MPS &&
-    computeDistanceM(first, last) >= getMaxDriftM(history[lastIndex])
+    isMoving(first, middle) &&
+    isMoving(middle, last) &&
+    computeDistanceM(first, last) >= maxDriftM
   );
 }

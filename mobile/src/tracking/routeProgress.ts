@@ -42,8 +42,8 @@ export interface RouteProgress {
   isWrongWay: boolean;
   hasArrived: boolean;
   offsetM: number;
-  /** What interrupted the matches, until the walker has followed the line again. */
-  interruption: 'detour' | 'gap' | null;
+  /** From leaving the line until the walker has followed it again. */
+  isRejoining: boolean;
   /** The distances walked along and against the line since the last change of heading or join. */
   forwardM: number;
   backwardM: number;
@@ -65,7 +65,7 @@ export function createRouteProgress(): RouteProgress {
     isWrongWay: false,
     hasArrived: false,
     offsetM: 0,
-    interruption: null,
+    isRejoining: false,
     forwardM: 0,
     backwardM: 0,
     coveredM: 0,
@@ -110,7 +110,7 @@ function joinLine(progress: RouteProgress, offsetM: number): void {
 
 function reverseDirection(progress: RouteProgress, offsetM: number): void {
   progress.isReversed = !progress.isReversed;
-  progress.interruption = null;
+  progress.isRejoining = false;
   joinLine(progress, offsetM);
 }
 
@@ -155,7 +155,7 @@ function followLine(progress: RouteProgress, match: LineMatch): void {
     progress.isWrongWay = false;
   }
   if (progress.forwardM >= DIRECTION_CONFIRMATION_M) {
-    progress.interruption = null;
+    progress.isRejoining = false;
   }
 }
 
@@ -185,19 +185,17 @@ function matchProgress(
     progress.offsetM = match.offsetM;
   } else {
     match ??= matchAnywhere(line, sample, prediction);
-    progress.interruption = progress.lastMatchedPosition && 'detour';
+    progress.isRejoining = progress.lastMatchedPosition !== null && !isAfterGap;
     joinLine(progress, match?.offsetM ?? progress.offsetM);
   }
-  if (match && isAfterGap && prediction.advanceM >= MIN_GAP_DISPLACEMENT_M) {
-    progress.interruption = 'gap';
-  }
+
   return match !== null;
 }
 
 function getBacktrackLimits(
   progress: RouteProgress,
 ): (typeof BACKTRACK_LIMITS_M)['following'] {
-  if (progress.interruption === 'detour') {
+  if (progress.isRejoining) {
     return BACKTRACK_LIMITS_M.rejoining;
   }
   return progress.isDirectionConfirmed
@@ -212,17 +210,16 @@ function handleBacktrack(
   sample: MotionSample,
 ): void {
   const { backwardM, offsetM } = progress;
-  // The first fix after a gap has no heading, so it may have selected the wrong pass of a shared path.
+  const { wrongWayM, reversalM } = getBacktrackLimits(progress);
+  // Walking back along a path that the route uses in both directions is walking its other pass.
   const otherPass =
-    progress.interruption === 'gap' &&
-    backwardM >= HEADING_CONFIRMATION_M &&
+    !progress.isWrongWay &&
+    backwardM > wrongWayM &&
     matchAlongHeading(line, sample, offsetM);
   if (otherPass) {
-    progress.interruption = null;
     joinLine(progress, otherPass.offsetM);
     return;
   }
-  const { wrongWayM, reversalM } = getBacktrackLimits(progress);
   progress.isWrongWay ||= backwardM > wrongWayM;
   // A walker who is over halfway back to the start is heading there.
   if (
@@ -247,7 +244,7 @@ function handleArrival(
     joinLine(progress, lengthM);
   } else if (isLoop) {
     progress.isDirectionConfirmed = false;
-    progress.interruption = null;
+    progress.isRejoining = false;
     progress.coveredM = 0;
     joinLine(progress, 0);
   }

@@ -15,6 +15,14 @@ export const MIN_STEP_M = 12;
 const MAX_NOISE_DETOUR_FACTOR = 2;
 const MIN_CORNER_DETOUR_M = 1;
 
+/** Below this speed, a receiver's error wanders a good part of `MIN_STEP_M` during one step. */
+const SLOW_WALK_SPEED_MPS = 1.2;
+const MAX_STEP_SCALE = 2;
+/** The detour that a wandering error makes in a step of the largest scale. */
+const WANDER_DETOUR_M = 6;
+/** Sparser fixes already cut the bends of a path, which longer steps would make worse. */
+const MIN_DENSE_FIX_COUNT = 10;
+
 // Fitted to simulated walks. `npm run benchmark:tracking` shows the effect of a change.
 const TURN_LOSS_PER_DETOUR = 0.63;
 /** What smoothing removes from a U-turn. */
@@ -41,6 +49,15 @@ interface Step {
   speedMps: number;
 }
 
+/** Returns by how much a slow walker's steps and corners must be larger to stand out from the error. */
+export function computeStepScale(
+  speedMps: number,
+  history: MotionSample[],
+): number {
+  const scale = Math.min((SLOW_WALK_SPEED_MPS / speedMps) ** 2, MAX_STEP_SCALE);
+  return history.length >= MIN_DENSE_FIX_COUNT ? Math.max(scale, 1) : 1;
+}
+
 /** Returns how much longer the way through `via` is than the straight line. */
 function computeDetourM(
   from: Coordinate,
@@ -59,11 +76,12 @@ export function findCorner(
   history: MotionSample[],
   origin: TimedPosition,
   { smoothed: end, noiseM }: MotionSample,
+  stepScale: number,
 ): MotionSample | null {
   let corner: MotionSample | null = null;
   let maxDetourM = Math.max(
     MAX_NOISE_DETOUR_FACTOR * noiseM,
-    MIN_CORNER_DETOUR_M,
+    MIN_CORNER_DETOUR_M + WANDER_DETOUR_M * (stepScale - 1),
   );
   for (const sample of history) {
     const { smoothed } = sample;

@@ -68,6 +68,30 @@ describe('distance', () => {
     expectWithin(measureWalkM(path), lengthM, 0.04 * lengthM);
   });
 
+  it.each<[number, FixOptions['overrides']]>([
+    [15, {}],
+    [60, {}],
+    [30, { speedMps: null }],
+  ])(
+    'is within 5%% at 2 km/h with 4 m of error that wanders over %i s, and %j',
+    (wanderSeconds, overrides) => {
+      assertForSeeds((seed) => {
+        const options = {
+          speedKmh: 2,
+          wanderM: 4,
+          wanderSeconds,
+          seed,
+          overrides,
+        };
+        expectWithin(
+          measureWalkM(parsePath('0,0 500,0 500,500'), options),
+          1000,
+          50,
+        );
+      });
+    },
+  );
+
   it('is not lengthened by an overstated speed', () => {
     const overstated = { overrides: { speedMps: 3 } };
     expectWithin(measureWalkM(parsePath('0,0 1000,0'), overstated), 1000, 5);

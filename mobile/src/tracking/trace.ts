@@ -13,6 +13,7 @@ import {
 } from './motion';
 import {
   computeMinStepLengthM,
+  computeStepScale,
   estimateStepLengthM,
   findCorner,
   MIN_STEP_M,
@@ -28,8 +29,6 @@ import { measureStep, type TracePoint } from './traceStep';
 /** After this long without a step, or in a stop, a shorter step than the radius is drift. */
 const MAX_STEP_DURATION_MS = 40_000;
 const MAX_STOP_DURATION_MS = 60_000;
-/** Below this speed, a receiver's error wanders a good part of `MIN_STEP_M` during one step. */
-const SLOW_WALK_SPEED_MPS = 1;
 
 /** The running totals of a trace. The caller stores the points that the functions return. */
 export interface Trace extends RunningTotals {
@@ -98,22 +97,58 @@ function appendStep(
   return isNewSegment ? [origin, point] : [point];
 }
 
-/** Null until the trace has a position. */
-export function getStop(trace: Trace): Stop | null {
+/** Null until the trace has a position. The walker has stayed at the newest one until `restingUntilMs`. */
+export function getStop(trace: Trace, restingUntilMs?: number): Stop | null {
   const newest = trace.recentPositions.at(-1);
   return newest
     ? findStop(
-        trace.recentPositions,
+        restingUntilMs
+          ? [
+              ...trace.recentPositions,
+              { ...newest, timestampMs: restingUntilMs },
+            ]
+          : trace.recentPositions,
         computeAverageSpeedMps(trace, newest.timestampMs),
       )
     : null;
 }
 
-function isDrifting(trace: Trace, origin: TracePoint, nowMs: number): boolean {
+function getStepScale(trace: Trace, history: MotionSample[]): number {
+  const { fix } = history[history.length - 1];
+  return computeStepScale(
+    computeAverageSpeedMps(trace, fix.timestampMs),
+    history,
+  );
+}
+
+function isDrifting(
+  trace: Trace,
+  origin: TracePoint,
+  nowMs: number,
+  history: MotionSample[],
+): boolean {
   return (
-    nowMs - origin.timestampMs > MAX_STEP_DURATION_MS ||
+    nowMs - origin.timestampMs >
+      MAX_STEP_DURATION_MS * getStepScale(trace, history) ||
     nowMs - (getStop(trace)?.timestampMs ?? nowMs) > MAX_STOP_DURATION_MS
   );
+}
+
+function findStepCorner(
+  trace: Trace,
+  origin: TracePoint,
+  end: MotionSample,
+  history: MotionSample[],
+): MotionSample | null {
+  // A slow step outlasts `history`.
+  const scale = getStepScale(trace, history);
+  const earlierSamples = trace.recentPositions
+    .filter(
+      ({ timestampMs }) =>
+        scale > 1 && timestampMs < history[0].smoothed.timestampMs,
+    )
+    .map((smoothed) => ({ ...end, smoothed }));
+  return findCorner([...earlierSamples, ...history], origin, end, scale);
 }
 
 /** Appends the step to `end`, or two steps where one would cut a corner. */
@@ -123,9 +158,9 @@ function advanceTrace(
   end: MotionSample,
   history: MotionSample[],
 ): TracePoint[] {
-  const corner = isDrifting(trace, origin, end.smoothed.timestampMs)
+  const corner = isDrifting(trace, origin, end.smoothed.timestampMs, history)
     ? null
-    : findCorner(history, origin, end);
+    : findStepCorner(trace, origin, end, history);
   const points = corner ? appendStep(trace, origin, corner, history) : [];
   return [
     ...points,
@@ -141,7 +176,7 @@ function findSegmentEnd(
 ): MotionSample {
   const end = createEndSample(history);
   const stop = getStop(trace);
-  return stop && isDrifting(trace, origin, end.smoothed.timestampMs)
+  return stop && isDrifting(trace, origin, end.smoothed.timestampMs, history)
     ? { ...end, smoothed: stop }
     : end;
 }
@@ -151,23 +186,20 @@ function computeMinStepM(
   trace: Trace,
   origin: TracePoint,
   sample: MotionSample,
+  history: MotionSample[],
 ): number {
   const maxDriftM = getMaxDriftM(sample);
   const isFirstStep = !isSegmentOpen(trace);
   const isReportedMoving = (sample.fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS;
   const isAtRest =
     (isFirstStep && !isReportedMoving) ||
-    isDrifting(trace, origin, sample.smoothed.timestampMs);
+    isDrifting(trace, origin, sample.smoothed.timestampMs, history);
   if (isAtRest) {
     return Math.max(STATIONARY_RADIUS_M, maxDriftM);
   }
   // A segment starts at a single fix, which is noisier than a smoothed position.
   const originErrorM = isFirstStep ? 2 * maxDriftM : 0;
-  const speedMps = computeAverageSpeedMps(trace, sample.fix.timestampMs);
-  const wanderM =
-    sample.fix.accuracyM === null
-      ? 0
-      : MIN_STEP_M * (SLOW_WALK_SPEED_MPS / speedMps) ** 2;
+  const wanderM = MIN_STEP_M * getStepScale(trace, history);
   const errorM = Math.max(sample.fix.accuracyM ?? 0, originErrorM, wanderM);
   return Math.max(MIN_STEP_M, Math.min(errorM, STATIONARY_RADIUS_M), maxDriftM);
 }
@@ -187,7 +219,7 @@ export function extendTrace(
   }
   const isWholeStep =
     computeDistanceM(origin, smoothed) >=
-    computeMinStepM(trace, origin, sample);
+    computeMinStepM(trace, origin, sample, history);
   return isWholeStep ? advanceTrace(trace, origin, sample, history) : [];
 }
 

@@ -43,7 +43,7 @@ export function upgradeReleasedTracker({
       progress: {
         ...progress,
         isWrongWay: false,
-        interruption: progress.isMatched ? null : 'detour',
+        isRejoining: !progress.isMatched,
         forwardM: Math.max(offsetM - joinOffsetM, 0),
         backwardM: maxOffsetM - offsetM,
         minStartDistanceM: isFromStart && lastMatchedPosition ? 0 : null,

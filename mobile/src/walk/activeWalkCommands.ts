@@ -1,7 +1,7 @@
-import { pauseRecorder } from 'tracking/recorder';
 import {
   createNextTracker,
   createTracker,
+  pauseTracker,
   resumeTracker,
   trackFixes,
 } from 'tracking/tracker';
@@ -85,7 +85,7 @@ export async function pauseWalk(state: SessionState): Promise<void> {
   const walk = getWalkInProgress(state);
   if (!walk) return;
   const nowMs = state.options.clock.getNowMs();
-  appendPoints(walk, pauseRecorder(walk.tracker.recorder, nowMs));
+  appendPoints(walk, pauseTracker(walk.tracker, nowMs));
   await writeWalk(state, walk);
 }
 

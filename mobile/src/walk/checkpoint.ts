@@ -1,4 +1,5 @@
 import type { Tracker } from 'tracking/tracker';
+import { upgradeReleasedTracker } from 'tracking/trackerUpgrade';
 import type { ReturnPath } from './returnPath';
 
 const CHECKPOINT_VERSION = 2;
@@ -32,7 +33,11 @@ export function parseCheckpoint(json: string): Checkpoint {
   const { version = 1, ...fields } = JSON.parse(json);
   switch (version) {
     case 1:
-      return { tracker: fields, returnPath: null, ending: null };
+      return {
+        tracker: upgradeReleasedTracker(fields),
+        returnPath: null,
+        ending: null,
+      };
     case CHECKPOINT_VERSION:
       return fields;
     default:

@@ -1,7 +1,7 @@
 import type { WalkDraft } from 'database/walk/draftRepository';
 import { createCourses, selectCourse, type Courses } from 'tracking/course';
 import type { MeasuredLine } from 'tracking/measuredLine';
-import { finishRecorder } from 'tracking/recorder';
+import { finishTracker } from 'tracking/tracker';
 import {
   appendToChunks,
   createTraceChunks,
@@ -52,9 +52,8 @@ export function endLiveWalk(
   ending: WalkEnding,
   nowMs: number,
 ): void {
-  const { recorder } = walk.tracker;
-  if (recorder.state !== 'finished') {
-    appendPoints(walk, finishRecorder(recorder, nowMs));
+  if (walk.tracker.recorder.state !== 'finished') {
+    appendPoints(walk, finishTracker(walk.tracker, nowMs));
   }
   walk.ending = ending;
 }

@@ -2,7 +2,7 @@ import { i18n } from 'i18n';
 import type { Turn } from 'tracking/course';
 import type { Cue } from 'tracking/guidance';
 import type { Units } from 'types/domain';
-import { formatShortDistance } from 'utils/format';
+import { formatShortDistance, joinQuantity } from 'utils/format';
 
 /** A nearer turn is spoken without its distance. */
 const MIN_SPOKEN_DISTANCE_M = 15;
@@ -23,6 +23,11 @@ export function describeCue(cue: Cue, units: Units): string {
           });
     case 'waypoint':
       return i18n.t('directions.cues.waypoint', { name: cue.name });
+    case 'skipped':
+    case 'repeated':
+      return i18n.t(`directions.cues.${cue.type}`, {
+        distance: joinQuantity(formatShortDistance(cue.distanceM, units)),
+      });
     default:
       return i18n.t(`directions.cues.${cue.type}`);
   }

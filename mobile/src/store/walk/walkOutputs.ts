@@ -18,6 +18,9 @@ const ARMED_DELIVERY_INTERVAL_MS = 10_000;
 const CUE_PATTERNS: Record<Cue['type'], HapticPattern> = {
   turn: 'turn',
   reversed: 'turn',
+  wrongWay: 'warning',
+  skipped: 'warning',
+  repeated: 'warning',
   waypoint: 'success',
   backOnRoute: 'success',
   arrival: 'success',

@@ -148,6 +148,7 @@ describe('launch', () => {
     const fixes = simulateWalk(parsePath('0,0 100,0'), {
       startMs: services.clock.nowMs,
     });
+    services.clock.nowMs = fixes.at(-1)!.timestampMs;
     const store = createAppStore(services);
 
     const delivery = services.locationProvider.emitFixes(fixes);
