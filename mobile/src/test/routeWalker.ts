@@ -120,13 +120,13 @@ export function simulateRouteWalk(
       seed: (seed += 1),
     });
     fixes.forEach((fix, index) => {
-      driver.deliverBatch([fix]);
       if (!driver.tracker.guidance.progress.hasArrived) {
         const fraction = index / fixes.length;
         remainingAtArrivalM = Math.abs(
           endM - offsetM - (toM - offsetM) * fraction,
         );
       }
+      driver.deliverBatch([fix]);
     });
     offsetM = toM;
   }

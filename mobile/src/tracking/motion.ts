@@ -4,7 +4,7 @@ import { computeDistanceM, projectToMetres } from 'utils/geo';
 import { computeMeanCoordinate, type Vector } from './coordinates';
 import type { NoiseEstimate } from './noise';
 
-const SMOOTHING_WINDOW_MS = 10_000;
+export const SMOOTHING_WINDOW_MS = 10_000;
 const END_SMOOTHING_WINDOW_MS = 3000;
 /** Noise alone almost never puts two positions this many standard deviations apart. */
 const DRIFT_DEVIATION_COUNT = 7;
@@ -110,18 +110,15 @@ export function appendSample(
   );
 }
 
-/** Returns the samples from `startMs` on, smoothed again without the earlier fixes. */
-export function restartHistory(
+/** Returns the samples smoothed again, without the fixes before the first. */
+export function resmoothHistory(
   history: MotionSample[],
-  startMs: number,
   noise: NoiseEstimate,
 ): MotionSample[] {
-  return history
-    .filter(({ fix }) => fix.timestampMs >= startMs)
-    .reduce<MotionSample[]>(
-      (samples, { fix }) => appendSample(samples, fix, noise),
-      [],
-    );
+  return history.reduce<MotionSample[]>(
+    (samples, { fix }) => appendSample(samples, fix, noise),
+    [],
+  );
 }
 
 export function computeSpeedBetweenMps(

@@ -3,10 +3,11 @@ import type { LocationFix } from 'types/location';
 import { computeDistanceM, projectToMetres } from 'utils/geo';
 import { offsetCoordinate } from './coordinates';
 import {
-  computeMeanPosition,
   computeSpeedBetweenMps,
   getMaxDriftM,
   MIN_REPORTED_SPEED_MPS,
+  resmoothHistory,
+  SMOOTHING_WINDOW_MS,
   type MotionSample,
 } from './motion';
 import { isDisplacementExcessive, type NoiseEstimate } from './noise';
@@ -21,11 +22,11 @@ import { STATIONARY_RADIUS_M } from './stopDetection';
 const JUMP_SPEED_FACTOR = 3;
 /** A vehicle that has not moved for this long has been left. */
 const MAX_RIDE_STOP_MS = 3 * 60_000;
-const DISPLACEMENT_FIX_COUNT = 5;
 
 /** The position has jumped, and the walker has not moved steadily since. */
 interface PositionJump {
-  timestampMs: number;
+  /** When the latest jump has left the smoothing window. */
+  settledAtMs: number;
   /** Where the walker stood. It moves with each jump, so that only steady movement leaves it. */
   anchor: Coordinate;
 }
@@ -43,8 +44,10 @@ export interface Movement {
 export type MovementEvent =
   | { type: 'rideStarted'; onset: LocationFix }
   | { type: 'rideContinued'; from: LocationFix }
-  /** The samples from `startMs` on were on foot. `isDiscontinuous` when earlier fixes must not smooth them. */
-  | { type: 'onFoot'; startMs: number; isDiscontinuous: boolean }
+  /** The samples from `startMs` on were on foot. */
+  | { type: 'onFoot'; startMs: number }
+  /** Walking resumed after a ride or a jump. `history` holds the samples since, free of its fixes. */
+  | { type: 'resumed'; history: MotionSample[] }
   | { type: 'held' };
 
 const HELD: MovementEvent = { type: 'held' };
@@ -57,7 +60,7 @@ export function createMovement(): Movement {
 export function holdUntilMoving(movement: Movement, fix: LocationFix): void {
   movement.heldSinceMs ??= fix.timestampMs;
   movement.fastOnset = null;
-  movement.jump = { timestampMs: fix.timestampMs, anchor: fix };
+  movement.jump = { settledAtMs: fix.timestampMs, anchor: fix };
 }
 
 function isPositionJump(fixes: LocationFix[], noise: NoiseEstimate): boolean {
@@ -82,7 +85,7 @@ function isPositionJump(fixes: LocationFix[], noise: NoiseEstimate): boolean {
 function observeJump(movement: Movement, fixes: LocationFix[]): void {
   const [previous, fix] = fixes.slice(-2);
   movement.jump = {
-    timestampMs: fix.timestampMs,
+    settledAtMs: fix.timestampMs + SMOOTHING_WINDOW_MS,
     anchor: offsetCoordinate(
       movement.jump?.anchor ?? previous,
       projectToMetres(fix, previous),
@@ -90,34 +93,36 @@ function observeJump(movement: Movement, fixes: LocationFix[]): void {
   };
 }
 
-function hasLeftAnchor(jump: PositionJump, history: MotionSample[]): boolean {
-  const fixes = history
-    .map((sample) => sample.fix)
-    .filter((fix) => fix.timestampMs >= jump.timestampMs)
-    .slice(-DISPLACEMENT_FIX_COUNT);
+function hasLeftAnchor(
+  { anchor }: PositionJump,
+  sample: MotionSample,
+): boolean {
   return (
-    computeDistanceM(jump.anchor, computeMeanPosition(fixes)) >=
-    Math.max(STATIONARY_RADIUS_M, getMaxDriftM(history[history.length - 1]))
+    computeDistanceM(anchor, sample.smoothed) >=
+    Math.max(STATIONARY_RADIUS_M, getMaxDriftM(sample))
   );
 }
 
 function releaseSamples(
   movement: Movement,
-  startMs: number,
-  isDiscontinuous: boolean,
+  event: MovementEvent,
 ): MovementEvent {
   Object.assign(movement, createMovement());
-  return { type: 'onFoot', startMs, isDiscontinuous };
+  return event;
 }
 
 function classifyDuringRide(
   movement: Movement,
   from: LocationFix,
   history: MotionSample[],
+  noise: NoiseEstimate,
 ): MovementEvent {
   const { fix } = history[history.length - 1];
   if (isRideOver(history)) {
-    return releaseSamples(movement, history[0].fix.timestampMs, true);
+    return releaseSamples(movement, {
+      type: 'resumed',
+      history: resmoothHistory(history, noise),
+    });
   }
   // Noise alone reaches ride speed at times, but does not move the position away.
   if (
@@ -141,7 +146,7 @@ export function classifyMovement(
   noise: NoiseEstimate,
 ): MovementEvent {
   if (movement.lastRideFix) {
-    return classifyDuringRide(movement, movement.lastRideFix, history);
+    return classifyDuringRide(movement, movement.lastRideFix, history, noise);
   }
   const fixes = history.map((sample) => sample.fix);
   const fix = fixes[fixes.length - 1];
@@ -159,10 +164,15 @@ export function classifyMovement(
     movement.lastRideFix = fix;
     return { type: 'rideStarted', onset: movement.fastOnset };
   }
-  if (movement.jump) {
-    return hasLeftAnchor(movement.jump, history)
-      ? releaseSamples(movement, movement.jump.timestampMs, true)
-      : HELD;
+  const { jump } = movement;
+  if (!jump) {
+    return releaseSamples(movement, { type: 'onFoot', startMs: heldSinceMs });
   }
-  return releaseSamples(movement, heldSinceMs, false);
+  const settledSamples = history.filter(
+    (sample) => sample.fix.timestampMs >= jump.settledAtMs,
+  );
+  const newest = settledSamples.at(-1);
+  return newest && hasLeftAnchor(jump, newest)
+    ? releaseSamples(movement, { type: 'resumed', history: settledSamples })
+    : HELD;
 }

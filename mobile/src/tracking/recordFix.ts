@@ -9,7 +9,7 @@ import {
   type Exclusion,
 } from './exclusions';
 import { filterFix } from './fixFilter';
-import { appendSample, restartHistory, type MotionSample } from './motion';
+import { appendSample, type MotionSample } from './motion';
 import { classifyMovement, holdUntilMoving } from './movement';
 import { observeNoise } from './noise';
 import { endSegment, type Recorder } from './recorder';
@@ -104,15 +104,11 @@ function recordAcceptedFix(recorder: Recorder, fix: LocationFix): TracePoint[] {
   }
   switch (event.type) {
     case 'onFoot':
-      if (event.isDiscontinuous) {
-        recorder.history = restartHistory(
-          recorder.history,
-          event.startMs,
-          noise,
-        );
-        recorder.autoStart.onset = recorder.history[0];
-      }
       return recordWalking(recorder, event.startMs);
+    case 'resumed':
+      recorder.history = event.history;
+      recorder.autoStart.onset = event.history[0];
+      return recordWalking(recorder, event.history[0].fix.timestampMs);
     case 'rideStarted':
       addExclusion(recorder, createExclusion('ride', event.onset, fix));
       return endSegment(recorder);

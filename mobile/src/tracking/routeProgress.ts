@@ -195,10 +195,11 @@ function matchProgress(
 function getBacktrackLimits(
   progress: RouteProgress,
 ): (typeof BACKTRACK_LIMITS_M)['following'] {
-  if (progress.isRejoining) {
+  if (progress.isRejoining && progress.offsetM > ARRIVAL_DISTANCE_M) {
     return BACKTRACK_LIMITS_M.rejoining;
   }
-  return progress.isDirectionConfirmed
+  return progress.isDirectionConfirmed ||
+    progress.coveredM >= DIRECTION_CONFIRMATION_M
     ? BACKTRACK_LIMITS_M.following
     : BACKTRACK_LIMITS_M.unconfirmed;
 }
@@ -211,23 +212,19 @@ function handleBacktrack(
 ): void {
   const { backwardM, offsetM } = progress;
   const { wrongWayM, reversalM } = getBacktrackLimits(progress);
+  const shouldWarn = !progress.isWrongWay && backwardM > wrongWayM;
+  // A walker who is over halfway back to the start is heading there.
+  const shouldReverse =
+    isLoop && backwardM > Math.max(wrongWayM, Math.min(reversalM, offsetM));
   // Walking back along a path that the route uses in both directions is walking its other pass.
   const otherPass =
-    !progress.isWrongWay &&
-    backwardM > wrongWayM &&
-    matchAlongHeading(line, sample, offsetM);
+    (shouldWarn || shouldReverse) && matchAlongHeading(line, sample, offsetM);
   if (otherPass) {
     joinLine(progress, otherPass.offsetM);
-    return;
-  }
-  progress.isWrongWay ||= backwardM > wrongWayM;
-  // A walker who is over halfway back to the start is heading there.
-  if (
-    isLoop &&
-    progress.isWrongWay &&
-    backwardM > Math.min(reversalM, offsetM)
-  ) {
+  } else if (shouldReverse) {
     reverseDirection(progress, line.lengthM - offsetM);
+  } else if (shouldWarn) {
+    progress.isWrongWay = true;
   }
 }
 
