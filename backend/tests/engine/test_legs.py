@@ -5,9 +5,8 @@ import pytest
 from tests.engine.support import create_request, import_map
 from tests.regions.osm import OsmMap, to_coordinate
 from wend.engine.network.snapping import snap_coordinate
+from wend.engine.planning.context import build_context
 from wend.engine.planning.legs import connect_targets
-from wend.engine.planning.path import NEUTRAL
-from wend.engine.planning.router import Router
 from wend.engine.planning.selection import Target
 
 
@@ -26,7 +25,7 @@ def test_closing_leg_avoids_the_far_pavement_of_a_wide_street(tmp_path):
     )
 
     with region.tree_pool.acquire_trees() as trees:
-        router = Router(graph, trees, start, request)
-        path = connect_targets(router, [Target(far_end, NEUTRAL)], radius_m=1_500)
+        context = build_context(graph, trees, start, request)
+        path = connect_targets(context, [Target(far_end), context.anchors[-1]], radius_m=1_500)
 
     assert path.repeated_ratio < 0.1

@@ -106,13 +106,10 @@ def test_long_place_name_is_shortened_to_a_valid_route_name(tmp_path):
     assert route.name.endswith("… loop")
 
 
-def test_parks_make_a_route_twice_as_green_as_cafes(helsinki):
+def test_parks_make_a_route_twice_as_green_as_cafes(grid_town):
     def measure_green_ratio(category):
-        start = helsinki.list_regions()[0].centre
-        requests = (
-            create_request_at(start, 3, categories=[category], seed=str(seed)) for seed in range(20)
-        )
-        return mean(helsinki.generate_route(request).green_ratio for request in requests)
+        routes = generate_routes(grid_town, 20, categories=[category])
+        return mean(route.green_ratio for route in routes)
 
     assert measure_green_ratio(Category.PARK) >= 2 * measure_green_ratio(Category.CAFE)
 

@@ -6,7 +6,7 @@ from dataclasses import replace
 import osmium
 import pytest
 import shapely
-from hypothesis import given, settings
+from hypothesis import Phase, given, settings
 from hypothesis import strategies as st
 
 from dev.app import BUNDLED_EXTRACT_PATH
@@ -18,7 +18,9 @@ from wend.engine.planning.signature import compute_signature
 from wend.regions.way_rules import classify_way
 
 HELSINKI_ORIGIN = Coordinate(60.17, 24.944)
-seeded = settings(max_examples=60, derandomize=True, deadline=None, database=None)
+seeded = settings(
+    max_examples=60, derandomize=True, deadline=None, database=None, phases=[Phase.generate]
+)
 
 
 def build_requests(starts, max_km):
@@ -43,30 +45,22 @@ grid_requests = build_requests(
 @pytest.fixture(scope="module")
 def walkable_area():
     """Every walkable way and square of the bundled extract, read without the importer."""
-    lines = []
-    for entity in (
-        osmium.FileProcessor(BUNDLED_EXTRACT_PATH)
-        .with_areas()
-        .with_filter(osmium.filter.KeyFilter("highway", "railway", "public_transport"))
-    ):
-        if (entity.is_way() or entity.is_area()) and classify_way(dict(entity.tags)):
-            rings = (
-                [entity.nodes]
-                if entity.is_way()
-                else [
-                    ring
-                    for outer in entity.outer_rings()
-                    for ring in (outer, *entity.inner_rings(outer))
-                ]
-            )
-            lines += [
-                [
-                    to_position(node.lat, node.lon, HELSINKI_ORIGIN)
-                    for node in ring
-                    if node.location.valid()
-                ]
-                for ring in rings
-            ]
+    member_ids = {
+        member.ref
+        for relation in osmium.FileProcessor(BUNDLED_EXTRACT_PATH, osmium.osm.RELATION)
+        if classify_way(dict(relation.tags))
+        for member in relation.members
+    }
+    ways = osmium.FileProcessor(BUNDLED_EXTRACT_PATH).with_locations()
+    lines = [
+        [
+            to_position(node.lat, node.lon, HELSINKI_ORIGIN)
+            for node in way.nodes
+            if node.location.valid()
+        ]
+        for way in ways.with_filter(osmium.filter.EntityFilter(osmium.osm.WAY))
+        if way.id in member_ids or classify_way(dict(way.tags))
+    ]
     area = shapely.union_all(
         [shapely.LineString(line).buffer(0.2, quad_segs=2) for line in lines if len(line) > 1]
     )
@@ -77,9 +71,9 @@ def walkable_area():
 @seeded
 @given(helsinki_requests)
 def test_line_lies_on_walkable_ways(helsinki, walkable_area, generation_request):
-    assert walkable_area.contains(
-        to_line(helsinki.generate_route(generation_request), HELSINKI_ORIGIN)
-    )
+    line = to_line(helsinki.generate_route(generation_request), HELSINKI_ORIGIN)
+
+    assert walkable_area.contains(line), line.difference(walkable_area).wkt
 
 
 @seeded

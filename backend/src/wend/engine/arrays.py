@@ -27,6 +27,12 @@ def compile_kernel(function: Callable[P, R]) -> Callable[P, R]:
     return cast("Callable[P, R]", kernel)
 
 
+def inline_kernel(function: Callable[P, R]) -> Callable[P, R]:
+    """Like `compile_kernel`, for a helper of an inner loop, where a call would copy its tuples."""
+    kernel = numba.njit(forceinline=True, error_model="numpy", fastmath={"arcp"})(function)
+    return cast("Callable[P, R]", kernel)
+
+
 def expand_ranges(starts: Integers, stops: Integers) -> Integers:
     """Return the concatenation of `range(start, stop)` for each pair."""
     counts = stops - starts

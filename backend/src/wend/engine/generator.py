@@ -2,31 +2,42 @@
 
 import hashlib
 import math
+from dataclasses import replace
+from typing import NamedTuple
 
 import numpy as np
 
-from wend.engine.arrays import Records, compute_norms
+from wend.engine import rules, weights
+from wend.engine.arrays import compute_norms
 from wend.engine.description.assembly import assemble_route
 from wend.engine.description.models import GeneratedRoute
-from wend.engine.errors import NoRouteFoundError, RegionTooSmallError, RoutingError
+from wend.engine.errors import (
+    DistanceTooShortError,
+    NoRouteFoundError,
+    NoStepFreeRouteError,
+    RegionTooSmallError,
+    RoutingError,
+)
 from wend.engine.models import GenerationRequest
 from wend.engine.network.graph import Graph
 from wend.engine.network.snapping import Snap
-from wend.engine.planning.candidates import find_candidates, get_stem_length_m
-from wend.engine.planning.fitting import MAX_CLEAN_STEPS, fit_path
+from wend.engine.planning.candidates import find_candidates
+from wend.engine.planning.context import Context, build_context
+from wend.engine.planning.fitting import fit_path
 from wend.engine.planning.legs import connect_targets
-from wend.engine.planning.objective import POOR_RETRACED_RATIO, Objective
-from wend.engine.planning.path import NEUTRAL, Path, Stop
-from wend.engine.planning.router import Router
+from wend.engine.planning.objective import Rank, build_objective
+from wend.engine.planning.path import Path
+from wend.engine.planning.plan import RoutePlan
 from wend.engine.planning.selection import select_targets
 from wend.engine.planning.waypoints import build_plan
 from wend.engine.search.shortest_path import SearchScope
 from wend.engine.search.tree import TreePair
 
-MAX_ATTEMPTS = 4
-ONE_WAY_RADIUS_RATIO = 0.6
-SHRINK_FACTOR = 0.75
-EXPAND_FACTOR = 1.3
+
+class AcceptedPath(NamedTuple):
+    rank: Rank
+    path: Path
+    radius_m: float
 
 
 def generate_route(
@@ -34,72 +45,99 @@ def generate_route(
 ) -> GeneratedRoute:
     """Return the best route within 10% of the requested distance.
 
+    `start` is the point of any way that is nearest to the itinerary's start.
+
     Raises:
-        RegionTooSmallError: The network around `start` cannot hold the distance.
-        NoRouteFoundError: No attempt was accepted.
+        RoutingError: The subclass names why there is no route.
     """
-    router = Router(graph, trees, start, request)
+    try:
+        plan = _plan_route(graph, trees, start, request)
+    except DistanceTooShortError:
+        raise
+    except RoutingError as error:
+        if not request.options.step_free:
+            raise
+        # If steps are not the cause, this raises the error that names it.
+        with_steps = replace(request, options=replace(request.options, step_free=False))
+        _plan_route(graph, trees, start, with_steps)
+        raise NoStepFreeRouteError("Every route of this request has steps.") from error
+    return assemble_route(graph, plan, request)
+
+
+def _plan_route(
+    graph: Graph, trees: TreePair, start: Snap, request: GenerationRequest
+) -> RoutePlan:
     rng = np.random.default_rng(int.from_bytes(hashlib.sha256(request.seed.encode()).digest()[:16]))
-    radius_m = router.requested_m * (
-        1 / math.tau if request.itinerary.is_loop else ONE_WAY_RADIUS_RATIO
+    context = build_context(graph, trees, start, request)
+    for accepted in sorted(_run_attempts(context, rng), key=lambda accepted: accepted.rank):
+        if plan := build_plan(context, accepted.path, accepted.radius_m, rng):
+            return plan
+    raise _build_routing_error(context)
+
+
+def _run_attempts(context: Context, rng: np.random.Generator) -> list[AcceptedPath]:
+    """Return the accepted paths, stopping at the first that meets the objective's targets."""
+    first_candidates = find_candidates(context, context.first_radius_m, rng, is_exhaustive=False)
+    candidates, attempt_count = first_candidates, rules.MAX_ATTEMPTS
+    if not candidates.has_new_place():
+        expanded = find_candidates(context, context.max_radius_m, rng, is_exhaustive=False)
+        if len(expanded.pois) > len(candidates.pois):
+            # The attempt with the first radius ends here.
+            candidates, attempt_count = expanded, attempt_count - 1
+    objective = build_objective(context, first_candidates, candidates)
+
+    accepted: list[AcceptedPath] = []
+    radius_m = candidates.radius_m
+    for attempt in range(attempt_count):
+        is_last_resort = attempt == attempt_count - 1 and not accepted
+        if is_last_resort:
+            context = context.scale_prices(hazards=weights.LAST_RESORT_HAZARD_FACTOR)
+        if radius_m != candidates.radius_m or is_last_resort:
+            # Measure every walk, in case a river or a motorway made the estimates wrong.
+            candidates = find_candidates(context, radius_m, rng, is_exhaustive=True)
+
+        if is_last_resort and context.shortest_path:
+            draft: Path | None = context.shortest_path
+        else:
+            targets = select_targets(context, candidates, rng, is_retry=attempt > 0)
+            draft = connect_targets(context, targets, radius_m)
+        path = draft and fit_path(context, objective, candidates, draft)
+
+        if path and objective.is_accepted(path):
+            accepted.append(AcceptedPath(objective.rank_path(path), path, radius_m))
+            if objective.meets_stop_criteria(path, weights.MAX_REROUTE_STEPS * (attempt + 1)):
+                break
+            if path.retraced_ratio <= weights.RETRY_RETRACED_RATIO and objective.is_safe(path):
+                continue  # The radius fits; another draw may only polish the route.
+        is_too_long = draft is None or draft.length_m > context.requested_m
+        radius_m = _adjust_radius_m(context, radius_m, is_too_long=is_too_long)
+        if is_too_long and context.shortest_path:
+            context = context.scale_prices(comfort=weights.COMFORT_RELAXATION_FACTOR)
+    return accepted
+
+
+def _adjust_radius_m(context: Context, radius_m: float, *, is_too_long: bool) -> float:
+    if radius_m == context.max_radius_m:
+        return context.first_radius_m
+    if is_too_long:
+        return radius_m * weights.RADIUS_SHRINK_FACTOR
+    return min(radius_m * weights.RADIUS_EXPANSION_FACTOR, context.max_radius_m)
+
+
+def _build_routing_error(context: Context) -> RoutingError:
+    """Return RegionTooSmallError if `reach_m` is less than `needed_m`, else NoRouteFoundError."""
+    router, requested_m = context.router, context.requested_m
+    # A loop needs the diameter of its circle.
+    needed_m = requested_m * (1 / math.pi if context.has_fixed_end else rules.ONE_WAY_RADIUS_RATIO)
+    x, y = router.centre.tolist()
+    tree = router.grow_tree(
+        router.create_edge_terminal(context.anchors[0]), SearchScope(x, y, 2 * requested_m)
     )
-    candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=False)
-    objective = _build_objective(router, request, candidates)
-    accepted: list[tuple[Path, float]] = []
-    tried_keys: set[tuple[bytes, tuple[Stop, ...]]] = set()
-    for attempt in range(MAX_ATTEMPTS):
-        if attempt:
-            candidates = find_candidates(router, request.categories, radius_m, rng, is_retry=True)
-        if not len(candidates):
-            radius_m *= EXPAND_FACTOR
-            continue
-        targets = select_targets(
-            router, candidates, request.excluded_signatures, rng, is_retry=attempt > 0
-        )
-        path = connect_targets(router, targets, radius_m)
-        is_too_long = path is None or path.length_m > router.requested_m
-        if path is not None and len(path.samples) and _get_key(path) not in tried_keys:
-            tried_keys.add(_get_key(path))
-            path = fit_path(router, objective, candidates, path)
-            if objective.is_accepted(path):
-                accepted.append((path, radius_m))
-                if objective.is_good(path, MAX_CLEAN_STEPS * (attempt + 1)):
-                    break
-                if path.retraced_ratio <= POOR_RETRACED_RATIO:
-                    continue  # The radius fits; another draw may only polish the route.
-        radius_m *= SHRINK_FACTOR if is_too_long else EXPAND_FACTOR
-
-    for path, radius_m in sorted(accepted, key=lambda result: objective.compute_penalty(result[0])):
-        plan = build_plan(graph, start, path, request, radius_m, rng)
-        if plan is not None:
-            return assemble_route(graph, plan, request)
-    raise _explain_failure(router)
-
-
-def _get_key(path: Path) -> tuple[bytes, tuple[Stop, ...]]:
-    """Identify `path`; in a sparse network several attempts connect the same one."""
-    return path.arcs.tobytes(), tuple(path.stops)
-
-
-def _build_objective(router: Router, request: GenerationRequest, candidates: Records) -> Objective:
-    return Objective(
-        requested_m=router.requested_m,
-        requires_poi=bool(request.categories) and bool((candidates["poi"] != NEUTRAL).any()),
-        stem_ratio=router.loop * get_stem_length_m(candidates) / router.requested_m,
-    )
-
-
-def _explain_failure(router: Router) -> RoutingError:
-    """Blame the region if its network ends before the furthest point that the route needs."""
-    needed_m = router.requested_m * (1 / math.pi if router.loop else ONE_WAY_RADIUS_RATIO)
-    start = router.start.position
-    x, y = start.tolist()
-    tree = router.grow_tree(router.get_start_origins(), SearchScope(x, y, 2 * router.requested_m))
-    reach_m = compute_norms(router.graph.get_positions(tree.nodes) - start).max()
+    reach_m = compute_norms(context.graph.get_positions(tree.nodes) - router.centre).max()
     if reach_m < needed_m:
         return RegionTooSmallError(
             f"The network reaches {reach_m:.0f} m from the start; the route needs {needed_m:.0f} m."
         )
     return NoRouteFoundError(
-        f"None of {MAX_ATTEMPTS} attempts came within 10% of {router.requested_m:.0f} m."
+        f"None of {rules.MAX_ATTEMPTS} attempts came within 10% of {requested_m:.0f} m."
     )

@@ -51,8 +51,8 @@ class RegionCatalog:
     def find_return_path(self, position: Coordinate, geometry: GeometryLike) -> ReturnPath:
         """Raises a RoutingError that names why there is no path."""
         region, start = self._locate_start(position, TYPICAL_RETURN_WALK_M)
-        with region.tree_pool.acquire_trees() as (tree, _):
-            return find_return_path(region.graph, tree, position, start, geometry)
+        with region.tree_pool.acquire_trees() as trees:
+            return find_return_path(region.graph, trees, position, start, geometry)
 
     def search_places(self, query: str, near: Coordinate | None = None) -> SearchResult:
         regions = [

@@ -91,7 +91,6 @@ def build_edges(tile: Tile, facts: SegmentFacts, is_node: Booleans) -> tuple[Rec
     )
     is_park_path = np.isin(arcs["kind"], UNLIT_IN_GREEN_KINDS) & (green >= MIN_UNLIT_GREEN_FRACTION)
     arcs["lighting"][is_park_path & (arcs["lighting"] == Lighting.UNKNOWN)] = Lighting.UNLIT
-    arcs["cost"] = lengths_m * _compute_cost_factors(arcs)
 
     shapes = _copy_fields(profiles, SHAPE_DTYPE)
     shapes["first_point"], shapes["last_point"] = firsts, lasts
@@ -123,14 +122,3 @@ def _copy_fields(profiles: Records, dtype: np.dtype[np.void]) -> Records:
 def _compute_bearings(positions: Floats, segments: Integers) -> Integers:
     x, y = (positions[segments + 1] - positions[segments]).T
     return np.asarray(np.round(np.arctan2(x, y) * HALF_TURN / np.pi), np.int64) & 255
-
-
-def _compute_cost_factors(arcs: Records) -> Floats:
-    factors = np.array(
-        [1, 1, 1, 1.3, 1.15, 2.2, 1.5, 1.05, 1.1, 1.05, 1.6, 2, 4, 1.05, 1.15, 1.3, 1.5, 1.6, 3, 6,
-         1.5, 1.9, 2.3, 3]
-    )[arcs["kind"]]  # fmt: skip
-    factors = np.where(arcs["pavement"] == 1, 1 + (factors - 1) * 0.6, factors)
-    factors *= np.where((arcs["pavement"] > 1) & (arcs["kind"] >= WayKind.TERTIARY), 1.6, 1)
-    is_avoided = arcs["is_ford"] | arcs["is_fast_road"] | arcs["is_restricted"]
-    return np.asarray(factors * (1 + arcs["is_tunnel"]) * (1 + 2 * is_avoided))

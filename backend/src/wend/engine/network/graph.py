@@ -38,7 +38,6 @@ ARC_DTYPE = np.dtype(
         ("head", "i4"),
         ("twin", "i4"),  # the opposite arc of the same edge
         ("length_m", "f4"),
-        ("cost", "f4"),  # length_m times the way's cost factor
         ("schedule", "i4"),  # of the way, its gates and the park around it, or NO_SCHEDULE
         ("raster_row", "u2"),  # the raster cell of the midpoint
         ("raster_column", "u2"),

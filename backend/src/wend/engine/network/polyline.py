@@ -63,6 +63,52 @@ def sample_line(line: Floats, start_m: float, length_m: float) -> Floats:
 
 
 @compile_kernel
+def sample_arcs(shapes: Records, points: Floats, arcs: Integers, trims_m: Floats) -> Floats:
+    """Return a position every SAMPLE_SPACING_M along the walked part of `arcs`.
+
+    A row of `trims_m` holds the lengths that are not walked at the beginning and end of an arc.
+    """
+    samples = np.empty((0, 2))
+    first, gap_m = 0, 0.0
+    for last in range(len(arcs)):
+        if last + 1 < len(arcs) and trims_m[last, 1] == 0 and trims_m[last + 1, 0] == 0:
+            continue
+        line = points[list_points(shapes, arcs[first : last + 1])]
+        length_m = _measure_line(line) - trims_m[first, 0] - trims_m[last, 1] - gap_m
+        if length_m >= 0:
+            samples = np.vstack((samples, sample_line(line, trims_m[first, 0] + gap_m, length_m)))
+        first, gap_m = last + 1, -length_m % SAMPLE_SPACING_M
+    if len(samples):
+        return samples
+    # A path of no length ends where it begins.
+    return np.asarray(points[list_points(shapes, arcs[-1:])[-1:]], np.float64)
+
+
+@compile_kernel
+def _measure_line(line: Floats) -> float:
+    length_m = 0.0
+    for index in range(len(line) - 1):
+        dx, dy = line[index + 1, 0] - line[index, 0], line[index + 1, 1] - line[index, 1]
+        length_m += math.sqrt(dx * dx + dy * dy)
+    return length_m
+
+
+@compile_kernel
+def measure_distances_m(positions: Floats, line: Floats) -> Floats:
+    """Return the distance from each position to `line`, which may be a single point."""
+    distances_m = np.full(len(positions), math.inf)
+    for first in range(max(len(line) - 1, 1)):
+        second = min(first + 1, len(line) - 1)
+        dx, dy = line[second, 0] - line[first, 0], line[second, 1] - line[first, 1]
+        for index in range(len(positions)):
+            x, y = positions[index, 0] - line[first, 0], positions[index, 1] - line[first, 1]
+            fraction = min(max((x * dx + y * dy) / max(dx * dx + dy * dy, 1e-9), 0.0), 1.0)
+            distance_m = math.sqrt((x - fraction * dx) ** 2 + (y - fraction * dy) ** 2)
+            distances_m[index] = min(distances_m[index], distance_m)
+    return distances_m
+
+
+@compile_kernel
 def select_nearby(positions: Floats, centre: Floats, radius_m: float) -> Floats:
     """Return the `positions` within `radius_m` of `centre`."""
     selected = np.empty((len(positions), 2))

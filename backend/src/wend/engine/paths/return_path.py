@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterator
+from datetime import UTC, datetime
 
 import numpy as np
 import shapely
@@ -9,15 +10,17 @@ import shapely
 from wend.engine.arrays import Floats, Integers
 from wend.engine.description.models import ReturnPath
 from wend.engine.errors import NoRouteFoundError
-from wend.engine.models import Coordinate, GeometryLike
+from wend.engine.models import Coordinate, GeometryLike, WalkOptions
 from wend.engine.network.geodesy import compute_offsets_m
 from wend.engine.network.graph import MAX_EDGE_LENGTH_M, Graph
 from wend.engine.network.line import COORDINATE_DECIMALS, MIN_STEP_M, build_line, to_geometry
 from wend.engine.network.polyline import list_points
-from wend.engine.network.raster import create_raster
 from wend.engine.network.snapping import Snap, snap_coordinate
-from wend.engine.search.shortest_path import NO_INDEX, CostModel, SearchScope
-from wend.engine.search.tree import SearchTree
+from wend.engine.search.access import allow_exit
+from wend.engine.search.costs import build_cost_model
+from wend.engine.search.router import Router
+from wend.engine.search.shortest_path import NO_INDEX, SearchScope
+from wend.engine.search.tree import SearchTree, TreePair
 
 SEARCH_LENGTHS_M = (400.0, 1_600.0, 6_000.0, 20_000.0)
 # A generated line lies on the network; a recorded one only runs near it.
@@ -29,7 +32,7 @@ PROBE_COUNT = 7
 
 
 def find_return_path(
-    graph: Graph, tree: SearchTree, position: Coordinate, start: Snap, geometry: GeometryLike
+    graph: Graph, trees: TreePair, position: Coordinate, start: Snap, geometry: GeometryLike
 ) -> ReturnPath:
     """Return the path from `position`, which snaps to `start`, to a point of `geometry`.
 
@@ -44,8 +47,8 @@ def find_return_path(
         GENERATED_TOLERANCE_M if _is_on_network(graph, coordinates) else RECORDED_TOLERANCE_M
     )
 
-    arcs = _find_arcs(graph, tree, start, route, tolerance_m)
-    line = build_line(graph, start, arcs, loop=False)
+    arcs = _find_arcs(graph, trees, start, route, tolerance_m)
+    line = build_line(graph, start, arcs)
     end = int(_compute_arrival_costs(route, line.positions, line.offsets_m, tolerance_m).argmin())
     nearest = _find_nearest_coordinate(route, coordinates, line.positions[end])
 
@@ -57,20 +60,17 @@ def find_return_path(
 
 
 def _find_arcs(
-    graph: Graph, tree: SearchTree, start: Snap, route: shapely.LineString, tolerance_m: float
+    graph: Graph, trees: TreePair, start: Snap, route: shapely.LineString, tolerance_m: float
 ) -> Integers:
-    origins = np.array(
-        [
-            (arc, length_m, length_m)
-            for arc, length_m in zip(start.arcs, start.remaining_m, strict=True)
-            if graph.arcs["is_open"][arc] or length_m == 0
-        ]
+    now = datetime.now(UTC)
+    model = build_cost_model(
+        graph, start, SEARCH_LENGTHS_M[-1], WalkOptions(), now, now, comfort_weight=0.0
     )
+    router = allow_exit(Router(graph, trees, model, start.position), start, crosses_closures=True)
     x, y = start.position.tolist()
-    raster = create_raster(0.0)
     for max_length_m in SEARCH_LENGTHS_M:
         scope = SearchScope(x, y, max_length_m)
-        tree.grow_from(origins, start.position, raster, CostModel(), scope)
+        tree = router.grow_tree(router.create_edge_terminal(start), scope)
         arcs = _find_best_arrival(graph, tree, start, route, tolerance_m)
         if arcs is not None:
             return arcs

@@ -1,49 +1,39 @@
-"""Local search that brings a path to the requested length and removes its retracing."""
+"""Local search that brings a path to the requested length and removes its worst parts."""
 
 import math
 
 import numpy as np
 
-from wend.engine.arrays import Records
+from wend.engine import weights
 from wend.engine.network.polyline import SAMPLE_SPACING_M
+from wend.engine.planning.candidates import Candidates
+from wend.engine.planning.context import Context
 from wend.engine.planning.objective import Objective
-from wend.engine.planning.path import NEUTRAL, Path
+from wend.engine.planning.path import Path
 from wend.engine.planning.rerouting import reroute_section
-from wend.engine.planning.router import Router
-from wend.engine.search.shortest_path import accumulate_scenery_m
-
-MAX_CLEAN_STEPS = 6
-MAX_FORCED_STEPS = 2
-MAX_SECTION_LEGS = 3
 
 
-def fit_path(router: Router, objective: Objective, candidates: Records, path: Path) -> Path:
+def fit_path(context: Context, objective: Objective, candidates: Candidates, path: Path) -> Path:
     """Reroute one section at a time; a spur is the last resort for reaching the length."""
-    path, best_path = _improve_path(router, objective, candidates, path, is_forced=False)
+    path, best_path = _improve_path(context, objective, candidates, path, is_forced=False)
     if objective.is_accurate(best_path):
         return best_path
-    _, forced_path = _improve_path(router, objective, candidates, path, is_forced=True)
+    _, forced_path = _improve_path(context, objective, candidates, path, is_forced=True)
     return min(best_path, forced_path, key=objective.rank_path)
 
 
 def _improve_path(
-    router: Router,
-    objective: Objective,
-    candidates: Records,
-    path: Path,
-    *,
-    is_forced: bool,
+    context: Context, objective: Objective, candidates: Candidates, path: Path, *, is_forced: bool
 ) -> tuple[Path, Path]:
     """Return the path that the search ended on, and the best accepted one that it passed."""
-    best_path = path
-    best_rank = objective.rank_path(path)
-    penalty, sections = best_rank[1], None
+    best_path, best_rank = path, objective.rank_path(path)
+    penalty, sections = best_rank.penalty, None
     tried_remainders: set[tuple[bytes, bytes]] = set()
-    for step in range(MAX_FORCED_STEPS if is_forced else MAX_CLEAN_STEPS):
-        if objective.is_good(best_path, step):
+    for step in range(weights.MAX_FORCED_STEPS if is_forced else weights.MAX_REROUTE_STEPS):
+        if objective.meets_stop_criteria(best_path, step):
             break
         if sections is None:
-            sections = _rank_sections(router, path)
+            sections = _rank_sections(context, path)
         if not sections:
             break
         first, last = sections.pop()
@@ -55,52 +45,60 @@ def _improve_path(
         if remainder in tried_remainders:
             continue
         tried_remainders.add(remainder)
-        rerouted = reroute_section(router, candidates, path, first, last, is_forced=is_forced)
+        rerouted = reroute_section(context, candidates, path, first, last, is_forced=is_forced)
         if rerouted is None:
             continue
         rank = objective.rank_path(rerouted)
         if rank < best_rank:
             best_path, best_rank = rerouted, rank
-        if rank[1] < penalty:
-            path, penalty, sections = rerouted, rank[1], None
+        if rank.penalty < penalty:
+            path, penalty, sections = rerouted, rank.penalty, None
     return path, best_path
 
 
-def _rank_sections(router: Router, path: Path) -> list[tuple[int, int]]:
-    """Return (first stop, last stop) pairs, the most promising to reroute last.
+def _rank_sections(context: Context, path: Path) -> list[tuple[int, int]]:
+    """Return (first stop, last stop) pairs with no anchor between, the most promising last.
 
-    A long section with distant ends has the most alternatives. One that repeats ground or
-    holds a spur needs rerouting most; one with scenery or POIs has the most to lose.
+    A long section with distant ends has the most alternatives, and one with many faults needs
+    them most. Each stop that a section drops counts against it, a POI most.
     """
-    arc_indices = [stop.arc_index for stop in path.stops]
-    offsets_m = [sample * SAMPLE_SPACING_M for sample in path.stop_samples]
-    repeated_m = [
-        int(np.count_nonzero(path.is_repeated[:sample])) * SAMPLE_SPACING_M
-        for sample in path.stop_samples
-    ]
-    positions = path.samples.take(path.stop_samples, axis=0).tolist()
-    scenic_m = (
-        accumulate_scenery_m(router.graph.arcs, path.arcs, router.model).take(arc_indices).tolist()
-    )
-    surplus_m = path.length_m - router.requested_m
+    requested_m, stops = context.requested_m, path.stops
+    offsets_m = [path.get_offset_m(stop) for stop in stops]
+    sample_indices = [path.get_sample_index(stop) for stop in stops]
+    positions = path.samples.take(sample_indices, axis=0).tolist()
+    faults = _accumulate_faults(path, sample_indices, requested_m)
+    surplus_m = path.length_m - requested_m
+    max_priority_m = weights.MAX_SECTION_PRIORITY_RATIO * requested_m
 
     ranked = []
-    for first in range(len(path.stops) - 1):
-        dropped_poi_count = 0
-        for last in range(first + 1, min(first + MAX_SECTION_LEGS + 1, len(path.stops))):
+    for first in range(len(stops) - 1):
+        loss_m = 0.0
+        for last in range(first + 1, min(first + weights.MAX_SECTION_LEGS + 1, len(stops))):
             section_m = offsets_m[last] - offsets_m[first]
-            straight_m = math.dist(positions[first], positions[last])
-            if section_m - surplus_m >= straight_m:
-                begin, end = arc_indices[first], arc_indices[last]
-                spur_count = sum(begin < index < end for index in path.spur_indices)
-                priority = (
-                    min(section_m, 0.35 * router.requested_m)
-                    + 0.5 * straight_m
-                    - (scenic_m[last] - scenic_m[first])
-                    + 4 * (repeated_m[last] - repeated_m[first])
-                    + (0.5 * spur_count - 0.3 * dropped_poi_count - 0.1 * (last - first))
-                    * router.requested_m
-                )
-                ranked.append((priority, first, last))
-            dropped_poi_count += path.stops[last].access_point != NEUTRAL
+            span_m = math.dist(positions[first], positions[last])
+            if section_m - surplus_m >= span_m:
+                freedom_m = min(section_m, max_priority_m) + weights.SPAN_PRIORITY * span_m
+                ranked.append((freedom_m + faults[last] - faults[first] - loss_m, first, last))
+            if stops[last].anchor:
+                break
+            loss_m += weights.LEG_PRIORITY_RATIO * requested_m
+            loss_m += weights.DROPPED_POI_PRIORITY_RATIO * requested_m * bool(stops[last].poi)
     return [(first, last) for _, first, last in sorted(ranked)]
+
+
+def _accumulate_faults(path: Path, sample_indices: list[int], requested_m: float) -> list[float]:
+    """Return, per stop, the priority that the faults before it add up to, less the scenery."""
+    arc_indices = [stop.arc_index for stop in path.stops]
+    totals = path.totals.take(arc_indices)
+    repeated_m = SAMPLE_SPACING_M * path.is_repeated.cumsum().take(sample_indices)
+    priorities = (
+        totals["hazard_cost"]
+        + weights.DISCOMFORT_PRIORITY * totals["discomfort_cost"]
+        - totals["scenery_saving"]
+        + weights.REPEAT_PRIORITY * repeated_m
+    )
+    if path.spur_indices:
+        spur_counts = np.searchsorted(sorted(path.spur_indices), arc_indices)
+        priorities += weights.SPUR_PRIORITY_RATIO * requested_m * spur_counts
+    result: list[float] = priorities.tolist()
+    return result

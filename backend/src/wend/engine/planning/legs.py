@@ -2,74 +2,59 @@
 
 import numpy as np
 
-from wend.engine.arrays import Integers
+from wend.engine import rules
+from wend.engine.arrays import Floats, Integers
+from wend.engine.network.polyline import sample_arcs
+from wend.engine.network.snapping import Snap
+from wend.engine.planning.context import Context
 from wend.engine.planning.detours import remove_detours
-from wend.engine.planning.path import NEUTRAL, Path, Stop, sample_arcs
-from wend.engine.planning.router import Router
+from wend.engine.planning.path import Path, Stop, compute_trims_m, measure_path
 from wend.engine.planning.selection import Target
-from wend.engine.search.shortest_path import NO_INDEX, SearchScope
-
-# Relative to the typical cost. Above the cheapest cost, it trades exactness for speed.
-HEURISTIC_FACTOR = 0.8
-# As a fraction of the requested length.
-MAX_LEG_LENGTH = 1.1
+from wend.engine.search.router import Router, Terminal
+from wend.engine.search.shortest_path import NO_INDEX
 
 
-def connect_targets(router: Router, targets: list[Target], radius_m: float) -> Path | None:
+def connect_targets(context: Context, targets: list[Target | Snap], radius_m: float) -> Path | None:
     """Return a path from the start through `targets`, or None if one is out of reach."""
-    legs: list[Integers] = []
-    stops = [Stop(0, NEUTRAL)]
-    router.clear_avoided_samples()
+    router, graph = context.router, context.graph
+    max_length_m = context.requested_m * (1 + rules.MAX_ERROR_RATIO)
+    arcs: Integers = np.empty(0, np.int32)
+    stops = [Stop(0, anchor=context.anchors[0])]
+    walked_samples: list[Floats] = []
     for target in targets:
-        leg = _find_leg(router, legs, target.node)
+        origin = create_departure_terminal(router, arcs, stops[-1])
+        leg = router.find_leg(
+            origin, _create_target_terminal(context, arcs, target), max_length_m, walked_samples
+        )
         if leg is None:
             return None
-        stops.append(Stop(stops[-1].arc_index + len(leg), target.access_point))
+        if isinstance(target, Snap):
+            stop = Stop(len(leg), anchor=target)
+        else:
+            stop = Stop(len(leg), target.poi)
         if len(leg):
-            skipped_m = 0.0 if legs else router.start.get_skipped_m(int(leg[0]))
-            router.avoid_samples(sample_arcs(router.graph, leg, skipped_m, router.requested_m))
-            legs.append(leg)
-    if router.loop:
-        leg = _find_closing_leg(router, int(legs[0][0]), int(legs[-1][-1]))
-        if leg is None:
-            return None
-        stops.append(Stop(stops[-1].arc_index + len(leg), NEUTRAL))
-        legs.append(leg)
-    return router.measure_path(*remove_detours(router, np.concatenate(legs), stops, radius_m))
-
-
-def _find_leg(router: Router, earlier_legs: list[Integers], node: int) -> Integers | None:
-    if earlier_legs:
-        origins = router.get_node_origins(int(earlier_legs[-1][-1]))
-    else:
-        origins = router.get_start_origins()
-    tree = router.grow_tree(origins, _build_scope(router, node))
-    if not tree.has_node(node):
+            trims_m = compute_trims_m(leg, [stops[-1].move_to(0), stop])
+            walked_samples.append(sample_arcs(graph.shapes, graph.point_positions, leg, trims_m))
+            stops.append(stop.move_to(len(arcs) + len(leg)))
+            arcs = np.concatenate((arcs, leg))
+    if not len(arcs):
         return None
-    return tree.trace_path(node)[1:] if earlier_legs else tree.trace_path(node)
+    return measure_path(router, *remove_detours(context, arcs, stops, radius_m))
 
 
-def _find_closing_leg(router: Router, first_arc: int, arrival_arc: int) -> Integers | None:
-    node = int(router.graph.arcs["head"][arrival_arc])
-    tree = router.grow_tree(
-        router.get_start_origins(first_arc, is_backward=True),
-        _build_scope(router, node, arrival_arc, is_backward=True),
-    )
-    return router.graph.reverse_arcs(tree.trace_path(node)) if tree.has_node(node) else None
+def create_departure_terminal(router: Router, earlier_arcs: Integers, stop: Stop) -> Terminal:
+    """Return the origin of a search that continues from `stop`, where `earlier_arcs` arrive."""
+    if stop.anchor is None:
+        return router.create_node_terminal(earlier_arcs.item(-1))
+    way_back = router.graph.arcs["twin"].item(earlier_arcs[-1]) if len(earlier_arcs) else NO_INDEX
+    return router.create_edge_terminal(stop.anchor, retraced_arc=way_back)
 
 
-def _build_scope(
-    router: Router, node: int, reversal_arc: int = NO_INDEX, *, is_backward: bool = False
-) -> SearchScope:
-    x, y, *_ = router.graph.nodes.item(node)
-    return SearchScope(
-        focus_x=x,
-        focus_y=y,
-        max_length_m=router.requested_m * MAX_LEG_LENGTH,
-        detour_factor=1.0,
-        heuristic_weight=router.typical_cost * HEURISTIC_FACTOR,
-        target=node,
-        skips_dead_ends=router.graph.dead_end_depths_m.item(node) == 0,
-        reversal_arc=reversal_arc,
-        is_backward=is_backward,
-    )
+def _create_target_terminal(context: Context, arcs: Integers, target: Target | Snap) -> Terminal:
+    router, graph = context.router, context.graph
+    if isinstance(target, Target):
+        leaving_arc = graph.nodes["first_arc"].item(target.node)
+        return router.create_node_terminal(graph.arcs["twin"].item(leaving_arc))
+    # Only a loop's end lies on the edge of the first arc.
+    first_arc = arcs.item(0) if len(arcs) else NO_INDEX
+    return router.create_edge_terminal(target, is_backward=True, retraced_arc=first_arc)

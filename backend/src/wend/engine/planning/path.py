@@ -1,158 +1,155 @@
 """A route under construction, and its measurements."""
 
 from dataclasses import dataclass
+from itertools import pairwise
 from typing import NamedTuple
 
 import numpy as np
 
+from wend.engine import weights
 from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel
-from wend.engine.network.graph import Graph
-from wend.engine.network.polyline import (
-    SAMPLE_SPACING_M,
-    find_repeated_samples,
-    list_points,
-    sample_line,
-)
-from wend.engine.network.raster import FAMILIAR_LAYER, Raster, average_raster
+from wend.engine.network.polyline import SAMPLE_SPACING_M, find_repeated_samples, sample_arcs
+from wend.engine.network.raster import FAMILIAR_LAYER, average_raster
 from wend.engine.network.snapping import Snap
+from wend.engine.search.router import Router
+from wend.engine.search.shortest_path import price_path
 
-NEUTRAL = -1
-# Main roads, car parks and tunnels cost more than this per metre.
-HIGH_COST_FACTOR = 1.65
-# A path that returns to a junction within this distance has only turned around.
-MAX_SMALL_CYCLE_M = 350.0
+
+class Poi(NamedTuple):
+    """The index of an access point, and its fields of the same names."""
+
+    access_point: int
+    group: int
+    category: int
 
 
 class Stop(NamedTuple):
-    """The node between `arcs[arc_index - 1]` and `arcs[arc_index]` of a path.
+    """The point between `arcs[arc_index - 1]` and `arcs[arc_index]` of a path.
 
     Attributes:
-        access_point: The index in `Graph.access_points`, or NEUTRAL.
+        anchor: The point of the itinerary at which those arcs are cut. No step moves or drops
+            such a stop. Any other stop is a node, and neutral unless it has a `poi`.
     """
 
     arc_index: int
-    access_point: int
+    poi: Poi | None = None
+    anchor: Snap | None = None
+
+    def move_to(self, arc_index: int) -> "Stop":
+        return Stop(arc_index, self.poi, self.anchor)
 
 
 @dataclass(frozen=True, slots=True)
 class Path:
-    """Arcs from the start; the first arc, and a loop's last, are walked only in part.
+    """Arcs from the start to the end.
 
     Attributes:
         stops: In walking order, from the start to the end, both included.
-        stop_samples: Per stop, the index of the sample at or just before it.
-        offsets_m: The distance from the start to the beginning of each arc, then to the end.
+        totals: TOTALS_DTYPE sums before each arc, then over the whole path.
         samples: A position every SAMPLE_SPACING_M.
         is_repeated: Per sample, whether another part of the path covers or adjoins it.
-        spur_indices: The arcs at which it turns back, other than at a POI on a dead end.
+        spur_indices: The arcs at which it turns back, other than at an anchor or a dead-end POI.
         retraced_ratio: The fraction that covers the ground of an earlier part.
         repeated_ratio: The same, plus the fraction that runs alongside an earlier part.
-        excess_cost_m: The cost of its ways in excess of HIGH_COST_FACTOR.
         familiarity: 0 to 1, the mean over its length.
     """
 
     arcs: Integers
     stops: list[Stop]
-    stop_samples: list[int]
-    offsets_m: Floats
+    totals: Records
     samples: Floats
     is_repeated: Booleans
     spur_indices: list[int]
     poi_count: int
     category_count: int
     length_m: float
+    hazard_cost: float
+    discomfort_cost: float
+    scenery_saving: float
     retraced_ratio: float
     repeated_ratio: float
-    excess_cost_m: float
-    green_m: float
     familiarity: float
 
-    def get_poi_stops(self) -> list[Stop]:
-        return [stop for stop in self.stops if stop.access_point != NEUTRAL]
+    def get_offset_m(self, stop: Stop) -> float:
+        offset_m: float = self.totals["length_m"].item(stop.arc_index)
+        return offset_m
+
+    def get_sample_index(self, stop: Stop) -> int:
+        """Return the index of the sample at or just before `stop`."""
+        return min(int(self.get_offset_m(stop) / SAMPLE_SPACING_M), len(self.samples) - 1)
 
 
-def measure_path(
-    graph: Graph, raster: Raster, start: Snap, arcs: Integers, stops: list[Stop], *, loop: bool
-) -> Path:
-    skipped_m = start.get_skipped_m(int(arcs[0]))
-    unused_m = start.get_remaining_m(int(arcs[-1])) if loop else 0.0
-    offsets_m, excess_cost_m, green_m, reversal_indices = _measure_arcs(
-        graph.arcs, arcs, skipped_m, unused_m
-    )
-    length_m = float(offsets_m[-1])
-    samples = sample_arcs(graph, arcs, skipped_m, length_m)
+def measure_path(router: Router, arcs: Integers, stops: list[Stop]) -> Path:
+    graph = router.graph
+    trims_m = compute_trims_m(arcs, stops)
+    totals = price_path(graph.arcs, arcs, trims_m, router.model)
+    samples = sample_arcs(graph.shapes, graph.point_positions, arcs, trims_m)
     is_repeated, retraced_count, repeated_count = find_repeated_samples(samples)
-    poi_indices = [stop.arc_index for stop in stops if stop.access_point != NEUTRAL]
-    categories = graph.access_points["category"]
+    pois = [stop.poi for stop in stops if stop.poi]
     return Path(
         arcs=arcs,
         stops=stops,
-        stop_samples=[
-            min(int(offsets_m.item(index) / SAMPLE_SPACING_M), len(samples) - 1)
-            for index, _ in stops
-        ],
-        offsets_m=offsets_m,
+        totals=totals,
         samples=samples,
         is_repeated=is_repeated,
-        spur_indices=[
-            index
-            for index in reversal_indices
-            if not (index in poi_indices and graph.arcs["is_bridge"][arcs[index]])
-        ],
-        excess_cost_m=excess_cost_m,
-        green_m=green_m,
-        familiarity=average_raster(raster, FAMILIAR_LAYER, samples),
-        poi_count=len(poi_indices),
-        category_count=len(
-            {categories.item(stop.access_point) for stop in stops if stop.access_point != NEUTRAL}
-        ),
-        length_m=length_m,
-        repeated_ratio=repeated_count / max(len(samples), 1),
+        spur_indices=_find_spurs(router, arcs, stops, totals),
+        poi_count=len(pois),
+        category_count=len({poi.category for poi in pois}),
+        length_m=totals["length_m"].item(-1),
+        hazard_cost=totals["hazard_cost"].item(-1),
+        discomfort_cost=totals["discomfort_cost"].item(-1),
+        scenery_saving=totals["scenery_saving"].item(-1),
         retraced_ratio=retraced_count / max(len(samples), 1),
+        repeated_ratio=repeated_count / max(len(samples), 1),
+        familiarity=average_raster(router.raster, FAMILIAR_LAYER, samples),
     )
 
 
-def sample_arcs(graph: Graph, arcs: Integers, start_m: float, length_m: float) -> Floats:
-    line = graph.point_positions.take(list_points(graph.shapes, arcs), axis=0)
-    return sample_line(line, start_m, max(length_m, 0.0))
+def compute_trims_m(arcs: Integers, stops: list[Stop]) -> Floats:
+    """Return, per arc, the lengths at its beginning and end that anchors cut off."""
+    trims_m = np.zeros((len(arcs), 2))
+    for stop in stops:
+        index = stop.arc_index
+        if stop.anchor and index > 0:
+            trims_m[index - 1, 1] = stop.anchor.get_remaining_m(arcs.item(index - 1))
+        if stop.anchor and index < len(arcs):
+            trims_m[index, 0] = stop.anchor.get_skipped_m(arcs.item(index))
+    return trims_m
+
+
+def split_at_anchors(stops: list[Stop]) -> list[tuple[Stop, Stop]]:
+    """Return the first and last stop of each part of a path that no anchor interrupts."""
+    return list(pairwise([*(stop for stop in stops[:-1] if stop.anchor), stops[-1]]))
+
+
+def _find_spurs(router: Router, arcs: Integers, stops: list[Stop], totals: Records) -> list[int]:
+    records = router.graph.arcs
+    is_bridge = records["is_step_free_bridge" if router.model.is_step_free else "is_bridge"]
+    return [
+        index
+        for first, last in split_at_anchors(stops)
+        for index in _find_reversals(
+            records, arcs, totals, first.arc_index, last.arc_index, weights.MAX_SMALL_CYCLE_M
+        )
+        if not (is_bridge[arcs[index]] and any(s.poi and s.arc_index == index for s in stops))
+    ]
 
 
 @compile_kernel
-def _measure_arcs(
-    records: Records, arcs: Integers, skipped_m: float, unused_m: float
-) -> tuple[Floats, float, float, list[int]]:
-    """Return the fields `offsets_m`, `excess_cost_m` and `green_m`, and the arcs that turn around.
-
-    The path leaves out `skipped_m` of its first arc and `unused_m` of its last.
-    """
-    offsets_m = np.zeros(len(arcs) + 1)
-    excess_cost_m = green_m = 0.0
-    for index, arc in enumerate(arcs):
-        walked_m = (
-            records[arc]["length_m"]
-            - skipped_m * (index == 0)
-            - unused_m * (index == len(arcs) - 1)
-        )
-        offsets_m[index + 1] = offsets_m[index] + walked_m
-        green_m += walked_m * records[arc]["green"] / 255
-        excess_cost_m += max(
-            records[arc]["cost"] - HIGH_COST_FACTOR * records[arc]["length_m"], 0.0
-        )
-    return offsets_m, excess_cost_m, green_m, _find_reversals(records, arcs, offsets_m)
-
-
-@compile_kernel
-def _find_reversals(records: Records, arcs: Integers, offsets_m: Floats) -> list[int]:
-    """Return the arcs that begin by turning around, or halfway round a small cycle."""
+def _find_reversals(
+    records: Records, arcs: Integers, totals: Records, begin: int, end: int, max_cycle_m: float
+) -> list[int]:
+    """Return where `arcs[begin:end]` turn around, or are halfway round a small cycle."""
     indices = []
-    earliest = 1
-    for index in range(1, len(arcs)):
+    earliest = begin + 1
+    for index in range(begin + 1, end):
         if arcs[index] == records[arcs[index - 1]]["twin"]:
             indices.append(index)
             earliest = index
         node = records[arcs[index - 1]]["head"]
+        min_offset_m = totals[index]["length_m"] - max_cycle_m
         first = index - 1
-        while first >= earliest and offsets_m[index] - offsets_m[first] <= MAX_SMALL_CYCLE_M:
+        while first >= earliest and totals[first]["length_m"] >= min_offset_m:
             if records[arcs[first - 1]]["head"] == node:
                 indices.append((first + index) // 2)
                 earliest = index

@@ -1,46 +1,27 @@
-"""Replaces one section of a path with a path of a given length, through a via node.
-
-Each `_RATIO` constant is a fraction of the requested length.
-"""
+"""Replaces one section of a path with a path of a given length, through a via node."""
 
 import math
 
 import numpy as np
 
-from wend.engine.arrays import Floats, Records
+from wend.engine import rules, weights
 from wend.engine.network.polyline import compute_swept_area_m2
+from wend.engine.planning.candidates import Candidates
+from wend.engine.planning.context import Context
+from wend.engine.planning.legs import create_departure_terminal
 from wend.engine.planning.passed_pois import add_passed_pois
-from wend.engine.planning.path import NEUTRAL, Path, Stop
-from wend.engine.planning.router import Router
-from wend.engine.planning.selection import MIN_WAYPOINTS
+from wend.engine.planning.path import Path, Stop, measure_path
 from wend.engine.planning.via import ViaGoal, choose_via_node
+from wend.engine.search.router import Terminal
 from wend.engine.search.shortest_path import NO_INDEX, SearchScope
-
-# The least ratio of walking distance to straight distance that the searches assume. A short
-# path can be nearly straight; a long one never is.
-MAX_DETOUR_FACTOR = 1.45
-DETOUR_FACTOR_PER_M = 0.0001
-# Costs per metre of length error, in typical metres. The forced one outweighs retracing.
-CLEAN_ERROR_COST = 1.5
-FORCED_ERROR_COST = 10.0
-# The two halves of a section count as overlapping within this distance of each other.
-MIN_CLEARANCE_M = 40.0
-CLEARANCE_RATIO = 0.006
-# A section may come out this much too long.
-MAX_OVERSHOOT_M = 700.0
-MAX_OVERSHOOT_RATIO = 0.095
-TOLERANCE_RATIO = 0.027
-# Fractions of the typical cost of the whole route.
-MISS_COST = 0.2
-ROUNDNESS_REWARD = 0.5
 
 
 def reroute_section(
-    router: Router,
-    candidates: Records,
+    context: Context,
+    candidates: Candidates,
     path: Path,
-    first_stop: int,
-    last_stop: int,
+    first_index: int,
+    last_index: int,
     *,
     is_forced: bool,
 ) -> Path | None:
@@ -48,113 +29,103 @@ def reroute_section(
 
     Stops in between are dropped. With `is_forced`, the length matters more than retracing.
     """
-    begin, end = path.stops[first_stop].arc_index, path.stops[last_stop].arc_index
-    length_m = (
-        float(path.offsets_m[end] - path.offsets_m[begin]) + router.requested_m - path.length_m
-    )
-    if length_m <= 0 or begin == end:
+    router, graph = context.router, context.graph
+    first, last = path.stops[first_index], path.stops[last_index]
+    missing_m = context.requested_m - path.length_m
+    length_m = path.get_offset_m(last) - path.get_offset_m(first) + missing_m
+    if length_m <= 0 or first.arc_index == last.arc_index:
         return None
 
-    begin_sample, end_sample = path.stop_samples[first_stop], path.stop_samples[last_stop]
-    other_parts = (path.samples[:begin_sample], path.samples[end_sample + 1 :])
-    max_length_m = length_m + min(router.requested_m * MAX_OVERSHOOT_RATIO, MAX_OVERSHOOT_M)
-    is_open_end = end == len(path.arcs) and not router.loop
-    forward_origins, backward_origins = _get_origins(router, path, begin, end)
-    x, y = path.samples[end_sample].tolist()
-    straight_m = math.dist((x, y), path.samples[begin_sample].tolist())
-    detour_factor = 1.0 if is_forced else _estimate_detour_factor(max_length_m, straight_m)
-    router.clear_avoided_samples()
-    for part in other_parts:
-        router.avoid_samples(part)
-    forward = router.grow_tree(
-        forward_origins,
-        SearchScope(x, y, max_length_m, detour_factor, skips_dead_ends=not is_forced),
+    other_parts = (
+        path.samples[: path.get_sample_index(first)],
+        path.samples[path.get_sample_index(last) + 1 :],
     )
-    backward = router.grow_tree(
-        backward_origins,
-        SearchScope(
-            x,
-            y,
-            max_length_m,
-            is_backward=True,
-            is_origin_an_end=is_open_end,
-            opposite_generation=forward.generation,
-        ),
+    origin, destination = _create_terminals(context, path, first, last)
+    scope, backward_scope = _build_scopes(context, path, first, last, length_m, is_forced=is_forced)
+    forward, backward = router.grow_tree_pair(
+        origin, scope, destination, backward_scope, other_parts
     )
-
-    other_area_m2 = sum(compute_swept_area_m2(part, router.start.position) for part in other_parts)
-    error_cost = FORCED_ERROR_COST if is_forced else CLEAN_ERROR_COST
-    goal = _build_goal(router, length_m, error_cost, other_area_m2)
+    other_area_m2 = sum(compute_swept_area_m2(part, router.centre) for part in other_parts)
+    goal = _build_goal(context, length_m, other_area_m2, is_forced=is_forced)
     via = choose_via_node(
-        router.graph.nodes,
-        forward.labels,
-        backward.labels,
-        backward.nodes,
-        forward.settled_state,
-        goal,
+        graph.nodes, forward.labels, backward.labels, backward.nodes, forward.settled_state, goal
     )
     if via == NO_INDEX:
         return None
 
-    # A traced path includes the arc that its search started from, which adjoins the section.
-    head = np.concatenate((path.arcs[: max(begin - 1, 0)], forward.trace_path(via)))
-    tail = router.graph.reverse_arcs(backward.trace_path(via))
-    if is_open_end:
-        tail = tail[:-1]
-    arcs = np.concatenate((head, tail, path.arcs[end + 1 :]))
+    head = origin.trace_path(forward, via)
+    tail = graph.reverse_arcs(destination.trace_path(backward, via))
+    arcs = np.concatenate((path.arcs[: first.arc_index], head, tail, path.arcs[last.arc_index :]))
     shift = len(arcs) - len(path.arcs)
     stops = [
-        *path.stops[: first_stop + 1],
-        Stop(len(head), NEUTRAL),
-        *(Stop(index + shift, access_point) for index, access_point in path.stops[last_stop:]),
+        *path.stops[: first_index + 1],
+        Stop(first.arc_index + len(head)),
+        *(stop.move_to(stop.arc_index + shift) for stop in path.stops[last_index:]),
     ]
-    poi_count = max(path.poi_count, MIN_WAYPOINTS)
-    return router.measure_path(arcs, add_passed_pois(router, candidates, arcs, stops, poi_count))
+    poi_count = max(path.poi_count, rules.MIN_WAYPOINTS)
+    return measure_path(router, arcs, add_passed_pois(context, candidates, arcs, stops, poi_count))
 
 
-def _estimate_detour_factor(max_length_m: float, straight_m: float) -> float:
-    factor = min(1 + DETOUR_FACTOR_PER_M * max_length_m, MAX_DETOUR_FACTOR)
-    # It must leave the search room to move.
-    return min(factor, (1 + max_length_m / max(straight_m, 1.0)) / 2)
-
-
-def _get_origins(router: Router, path: Path, begin: int, end: int) -> tuple[Floats, Floats]:
-    """Return the origins of the searches from both ends of `path.arcs[begin:end]`."""
-    twins = router.graph.arcs["twin"]
-    is_at_start, is_at_end = begin == 0, end == len(path.arcs)
-    if is_at_start:
-        forward = router.get_start_origins(
-            int(twins[path.arcs[-1]]) if router.loop and not is_at_end else None
+def _create_terminals(
+    context: Context, path: Path, first: Stop, last: Stop
+) -> tuple[Terminal, Terminal]:
+    """Return the origins of the searches from both ends of the section."""
+    router = context.router
+    before, after = path.arcs[: first.arc_index], path.arcs[last.arc_index :]
+    if context.is_loop:  # Its two ends adjoin.
+        before, after = before if len(before) else after, after if len(after) else before
+    origin = create_departure_terminal(router, before, first)
+    if last.anchor:
+        next_arc = after.item(0) if len(after) else NO_INDEX
+        return origin, router.create_edge_terminal(
+            last.anchor, is_backward=True, retraced_arc=next_arc
         )
-    else:
-        forward = router.get_node_origins(int(path.arcs[begin - 1]))
-    if not is_at_end:
-        backward = router.get_node_origins(int(twins[path.arcs[end]]))
-    elif router.loop:
-        backward = router.get_start_origins(
-            None if is_at_start else int(path.arcs[0]), is_backward=True
-        )
-    else:
-        backward = router.get_node_origins(int(path.arcs[-1]))
-    return forward, backward
+    arc = context.graph.arcs["twin"].item(after[0]) if len(after) else path.arcs.item(-1)
+    return origin, router.create_node_terminal(arc)
+
+
+def _build_scopes(
+    context: Context, path: Path, first: Stop, last: Stop, length_m: float, *, is_forced: bool
+) -> tuple[SearchScope, SearchScope]:
+    """Return the scopes of the forward and the backward search."""
+    max_length_m = length_m + min(
+        context.requested_m * weights.MAX_OVERSHOOT_RATIO, weights.MAX_OVERSHOOT_M
+    )
+    x, y = path.samples[path.get_sample_index(last)].tolist()
+    span_m = math.dist((x, y), path.samples[path.get_sample_index(first)].tolist())
+    detour_factor = min(
+        1 + weights.SECTION_DETOUR_FACTOR_PER_M * max_length_m,
+        weights.MAX_SECTION_DETOUR_FACTOR,
+        (1 + max_length_m / max(span_m, 1.0)) / 2,  # leaves the search room to move
+    )
+    is_drawn_end = last.anchor is None and last.arc_index == len(path.arcs)
+    return (
+        SearchScope(
+            x, y, max_length_m, 1.0 if is_forced else detour_factor, skips_dead_ends=not is_forced
+        ),
+        SearchScope(x, y, max_length_m, is_backward=True, is_origin_an_end=is_drawn_end),
+    )
 
 
 def _build_goal(
-    router: Router, length_m: float, error_cost: float, other_area_m2: float
+    context: Context, length_m: float, other_area_m2: float, *, is_forced: bool
 ) -> ViaGoal:
-    route_cost = router.requested_m * router.typical_cost
+    model, requested_m = context.router.model, context.requested_m
     # Roundness is the enclosed area relative to that of a circle of the same length.
     # It bends a one-way walk into one arc instead of hooks and zigzags.
-    circle_area_m2 = router.requested_m**2 / (4 * math.pi)
+    circle_area_m2 = requested_m**2 / (4 * math.pi)
     return ViaGoal(
         length_m=length_m,
-        tolerance_m=router.requested_m * TOLERANCE_RATIO,
-        typical_cost=router.typical_cost,
-        miss_cost=MISS_COST * route_cost,
-        error_cost=error_cost * router.typical_cost,
-        reversal_cost=router.model.reversal_cost,
-        overlap_cost=router.model.retrace_cost,
-        clearance_m=max(MIN_CLEARANCE_M, CLEARANCE_RATIO * router.requested_m),
+        tolerance_m=requested_m * weights.LENGTH_TOLERANCE_RATIO,
+        typical_cost=context.router.typical_cost,
+        prior_length_m=weights.PRIOR_LENGTH_M,
+        miss_cost=weights.LENGTH_MISS_SURCHARGE * requested_m,
+        error_cost=(
+            weights.FORCED_LENGTH_ERROR_SURCHARGE if is_forced else weights.LENGTH_ERROR_SURCHARGE
+        ),
+        reversal_cost=model.reversal_cost,
+        overlap_cost=model.retrace_surcharge,
+        clearance_m=max(weights.MIN_CLEARANCE_M, weights.CLEARANCE_RATIO * requested_m),
         other_area_m2=other_area_m2,
-        area_reward=ROUNDNESS_REWARD * route_cost / circle_area_m2,
+        area_reward=weights.ROUNDNESS_DISCOUNT * requested_m / circle_area_m2,
     )

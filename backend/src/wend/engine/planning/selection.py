@@ -1,120 +1,162 @@
 """Draws random sets of candidates and picks the one that promises the best walk."""
 
 import math
-from collections.abc import Set
 from typing import NamedTuple
 
 import numpy as np
 
-from wend.engine.arrays import Floats, Records
-from wend.engine.planning.candidates import NEUTRAL_CATEGORY, get_stem_length_m
-from wend.engine.planning.path import NEUTRAL
-from wend.engine.planning.router import Router
-from wend.engine.planning.set_sampling import compute_probabilities, draw_sets
-from wend.engine.planning.set_scoring import order_sets, score_sets
+from wend.engine import rules, weights
+from wend.engine.arrays import Floats, Integers, Records
+from wend.engine.network.snapping import Snap
+from wend.engine.planning.candidates import NEUTRAL, Candidates
+from wend.engine.planning.context import Context
+from wend.engine.planning.path import Poi
+from wend.engine.planning.set_sampling import build_tours, compute_probabilities, draw_sets
+from wend.engine.planning.set_scoring import TourGoal, estimate_length_m, score_tours
 from wend.engine.planning.signature import compute_signature
 
-MIN_WAYPOINTS = 2
-MAX_WAYPOINTS = 5
-SET_COUNT = 160
 MAX_SIGNATURE_CHECKS = 8
-# Sets aim short of the requested length, which leaves the length fit room to choose good
-# ground. That search grows with the square of the gap, so long routes leave less.
-MIN_LENGTH_TARGET = 0.6
-MAX_LENGTH_TARGET = 0.85
-LENGTH_TARGET_PER_M = 0.000015
-RETRY_LENGTH_TARGETS = (0.5, 1.05)
-# The least distance of a one-way walk's end, as a fraction of the requested length.
-MIN_DESTINATION_DISTANCE = 0.25
-# In a small network, this fraction of the distance to the furthest candidate is enough.
-MIN_DESTINATION_REACH = 0.8
 
 
 class Target(NamedTuple):
+    """A node to visit, neutral unless it has a `poi`."""
+
     node: int
-    access_point: int
+    poi: Poi | None = None
 
 
 def select_targets(
-    router: Router,
-    candidates: Records,
-    excluded_signatures: Set[str],
+    context: Context, candidates: Candidates, rng: np.random.Generator, *, is_retry: bool
+) -> list[Target | Snap]:
+    """Return what follows the start in walking order: the other anchors, and targets among them.
+
+    A set of POIs that the user has had yields to one of the next best.
+    """
+    if not len(candidates.points):
+        return list(context.anchors[1:])
+    points = np.concatenate((candidates.points, candidates.anchors))
+    anchor_tour = np.arange(len(candidates.points), len(points))
+    probabilities = compute_probabilities(
+        candidates, candidates.dead_end_m if context.is_loop else math.inf
+    )
+    fixed_tour = anchor_tour
+    if not context.has_fixed_end:
+        destination = _draw_destination(context, candidates, probabilities, rng)
+        probabilities *= _compute_direction_weights(candidates.points, destination)
+        fixed_tour = np.append(anchor_tour, destination)
+
+    sizes = _draw_set_sizes(context, rng)
+    sets = draw_sets(candidates.points, probabilities, sizes, rng)
+    tours, lengths = build_tours(points, fixed_tour, sets, sizes), sizes + len(fixed_tour)
+    goal = _build_goal(context, points, anchor_tour, rng, is_retry=is_retry)
+    scores = score_tours(points, tours, lengths, goal, weights.SET_SCORING)
+
+    best_rows = (-scores).argsort()[:MAX_SIGNATURE_CHECKS].tolist()
+    for row in (*best_rows, best_rows[0]):
+        targets = _list_targets(context, candidates.points, tours[row, 1 : lengths[row]])
+        if not _is_excluded(context, targets):
+            break
+    return targets
+
+
+def _draw_set_sizes(context: Context, rng: np.random.Generator) -> Integers:
+    """A drawn end is a waypoint that is not a member of the sets."""
+    waypoint_count = min(
+        weights.BASE_SET_SIZE + int(context.spare_m // weights.LENGTH_PER_STOP_M),
+        context.max_poi_count,
+    )
+    max_size = waypoint_count - (not context.has_fixed_end)
+    min_size = rules.MIN_WAYPOINTS if context.is_loop and context.shortest_path is None else 1
+    return rng.integers(min_size, max_size + 1, weights.SET_COUNT)
+
+
+def _build_goal(
+    context: Context,
+    points: Records,
+    anchor_tour: Integers,
     rng: np.random.Generator,
     *,
     is_retry: bool,
-) -> list[Target]:
-    """Return up to 5 targets in walking order, avoiding sets of POIs that the user has had."""
-    stem_m = get_stem_length_m(candidates) if router.loop else math.inf
-    sorted_pois = np.sort(candidates["poi"])
-    probabilities = compute_probabilities(candidates, sorted_pois, stem_m, NEUTRAL_CATEGORY)
-    max_size = min(3 + int(router.requested_m // 1500), MAX_WAYPOINTS)
-    uniforms = rng.random((SET_COUNT, MAX_WAYPOINTS + 2))
-    if router.loop:
-        sets, sizes = draw_sets(probabilities, uniforms, MIN_WAYPOINTS, max_size)
-        order_sets(candidates, sets, sizes, 1 if rng.random() < 0.5 else -1)
-    else:
-        destination = _draw_destination(router, candidates, probabilities, rng)
-        probabilities *= _rate_progress(candidates, destination)
-        sets, sizes = draw_sets(probabilities, uniforms, MIN_WAYPOINTS, max_size)
-        sets[:, 0] = destination
-        order_sets(candidates, sets, sizes, 0)
-    length_target = min(
-        MIN_LENGTH_TARGET + LENGTH_TARGET_PER_M * router.requested_m, MAX_LENGTH_TARGET
+) -> TourGoal:
+    spare_fraction = min(
+        weights.MIN_LENGTH_TARGET + weights.LENGTH_TARGET_PER_M * context.requested_m,
+        weights.MAX_LENGTH_TARGET,
     )
     if is_retry:
-        length_target = rng.uniform(*RETRY_LENGTH_TARGETS)
-    scores = score_sets(candidates, sets, sizes, router.requested_m, length_target, router.loop)
-
-    options = []
-    for _ in range(MAX_SIGNATURE_CHECKS):
-        row = scores.argmax()
-        scores[row] = -math.inf
-        targets = _list_targets(candidates.take(sets[row, : sizes[row]]))
-        poi_nodes = [target.node for target in targets if target.access_point != NEUTRAL]
-        if not excluded_signatures or (
-            compute_signature(map(router.graph.get_coordinate, poi_nodes))
-            not in excluded_signatures
-        ):
-            return targets
-        options.append(targets)
-    return options[0]
+        spare_fraction = rng.uniform(*weights.RETRY_LENGTH_TARGETS)
+    anchors_m = estimate_length_m(points, anchor_tour, weights.DETOUR_FACTOR)
+    return TourGoal(
+        requested_m=context.requested_m,
+        target_length_m=anchors_m + spare_fraction * context.spare_m,
+        is_loop=context.is_loop,
+        climb_reward=weights.CLIMB_REWARDS[context.request.options.hills],
+        first_anchor=int(anchor_tour[0]),
+    )
 
 
-def _list_targets(members: Records) -> list[Target]:
-    """Keep one target per node. Of several access points of one POI, the last is its waypoint."""
-    access_points_by_node: dict[int, int] = {}
-    seen_pois = {NEUTRAL}
-    for node, access_point, poi, *_ in reversed(members.tolist()):
-        if access_points_by_node.get(node, NEUTRAL) == NEUTRAL:
-            access_points_by_node[node] = NEUTRAL if poi in seen_pois else access_point
-            seen_pois.add(poi)
-    return [Target(*pair) for pair in reversed(access_points_by_node.items())]
+def _list_targets(context: Context, points: Records, tour: Integers) -> list[Target | Snap]:
+    """Keep one target per node. Of several access points of one group, the last is its waypoint.
+
+    Indices beyond `points` are those of anchors.
+    """
+    targets: list[Target | Snap] = []
+    seen_nodes, seen_groups = set(), {NEUTRAL}
+    for index in reversed(tour.tolist()):
+        if index >= len(points):
+            targets.append(context.anchors[index - len(points)])
+            continue
+        point = points[index]
+        node, group = int(point["node"]), int(point["group"])
+        if node not in seen_nodes:
+            poi = Poi(int(point["access_point"]), group, int(point["category"]))
+            targets.append(Target(node, None if group in seen_groups else poi))
+            seen_nodes.add(node)
+            seen_groups.add(group)
+    return targets[::-1]
+
+
+def _is_excluded(context: Context, targets: list[Target | Snap]) -> bool:
+    coordinates = (
+        context.graph.get_coordinate(target.node)
+        for target in targets
+        if isinstance(target, Target) and target.poi
+    )
+    excluded = context.request.excluded_signatures
+    return bool(excluded) and compute_signature(coordinates) in excluded
 
 
 def _draw_destination(
-    router: Router, candidates: Records, probabilities: Floats, rng: np.random.Generator
+    context: Context, candidates: Candidates, probabilities: Floats, rng: np.random.Generator
 ) -> int:
     """Return the index of a distant, worthwhile candidate at which a one-way walk ends."""
-    distances_m = candidates["distance_m"]
-    weights = probabilities * candidates["weight"] * (distances_m / router.requested_m + 0.01) ** 4
-    weights /= 1 + 1000 * (candidates["walk_m"] > 0.9 * router.requested_m)
-    min_distance_m = min(
-        MIN_DESTINATION_DISTANCE * router.requested_m, MIN_DESTINATION_REACH * distances_m.max()
+    points, last_anchor = candidates.points, candidates.anchors[-1]
+    distances_m = np.hypot(points["x"] - last_anchor["x"], points["y"] - last_anchor["y"])
+    odds = (
+        probabilities
+        * points["weight"]
+        * (distances_m + 1) ** weights.DESTINATION_DISTANCE_EXPONENT
     )
-    is_distant_poi = (candidates["poi"] != NEUTRAL) & (distances_m >= min_distance_m)
+    walks_m = np.maximum(distances_m, points["walk_m"] - last_anchor["walk_m"])
+    odds[walks_m > weights.MAX_DESTINATION_WALK_RATIO * context.spare_m] *= (
+        weights.OUT_OF_REACH_FACTOR
+    )
+    min_distance_m = min(
+        weights.MIN_DESTINATION_DISTANCE * context.spare_m,
+        weights.MIN_DESTINATION_REACH * distances_m.max(),
+    )
+    is_distant_poi = (points["group"] != NEUTRAL) & (distances_m >= min_distance_m)
     if is_distant_poi.any():
-        weights *= is_distant_poi
-    cumulative = weights.cumsum()
+        odds *= is_distant_poi
+    cumulative = odds.cumsum()
     return int(cumulative.searchsorted(rng.random() * cumulative[-1]))
 
 
-def _rate_progress(candidates: Records, index: int) -> Floats:
-    """Return a factor per candidate that favours those on the way to `candidates[index]`."""
-    destination = candidates[index]
-    remaining_m = np.hypot(candidates["x"] - destination["x"], candidates["y"] - destination["y"])
-    is_nearer = candidates["distance_m"] < destination["distance_m"]
-    is_nearer[index] = True
-    # A place behind the start is drawn only when there is hardly any other.
-    is_ahead = remaining_m < destination["distance_m"]
-    factors: Floats = is_nearer * (is_ahead + 0.02)
+def _compute_direction_weights(points: Records, destination_index: int) -> Floats:
+    """Return a factor per point that favours those between the start and the destination."""
+    destination = points[destination_index]
+    span_m = math.hypot(destination["x"], destination["y"])
+    is_nearer = np.hypot(points["x"], points["y"]) < span_m
+    is_nearer[destination_index] = True
+    is_ahead = np.hypot(points["x"] - destination["x"], points["y"] - destination["y"]) < span_m
+    factors: Floats = is_nearer * (is_ahead + weights.BEHIND_START_FACTOR)
     return factors

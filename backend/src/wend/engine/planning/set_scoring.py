@@ -1,112 +1,143 @@
-"""Kernels that put sets of CANDIDATE_DTYPE records in walking order and score them."""
+"""Estimates how good a walk each tour of candidates would make, before any path is searched.
+
+A tour is an array of indices in `points`, CANDIDATE_DTYPE records, from the start to the end.
+"""
 
 import math
+from typing import NamedTuple
 
 import numpy as np
 
 from wend.engine.arrays import Floats, Integers, Records, compile_kernel
-
-DETOUR_FACTOR = 1.35
-# Stops closer than this fraction of the requested length force a kink between them.
-MIN_STOP_SPACING = 0.04
-CROWDING_PENALTY = 0.4
+from wend.engine.weights import SetWeights
 
 
-@compile_kernel
-def order_sets(candidates: Records, sets: Integers, sizes: Integers, direction: int) -> None:
-    """Sort the first `sizes[row]` members of each row of `sets` in place.
+class TourGoal(NamedTuple):
+    """What the request asks of a tour.
 
-    A `direction` of 1 or -1 orders them around their centroid, beginning after the start;
-    0 orders them away from the start.
+    Attributes:
+        target_length_m: The ideal result of `estimate_length_m`.
+        climb_reward: Points per metre of height between stops, per metre requested.
+        first_anchor: The index in `points` from which on they are anchors.
     """
-    keys = np.empty(sets.shape[1])
-    for row, size in enumerate(sizes):
-        members = sets[row, :size]
-        centre_x = centre_y = 0.0
-        for member in members:
-            centre_x += candidates[member]["x"] / (size + 1)
-            centre_y += candidates[member]["y"] / (size + 1)
-        for index in range(size):
-            member = members[index]
-            key = candidates[member]["distance_m"]
-            if direction:
-                x, y = candidates[member]["x"] - centre_x, candidates[member]["y"] - centre_y
-                key = direction * math.atan2(
-                    centre_x * y - centre_y * x, centre_x * x + centre_y * y
-                )
-            while index > 0 and keys[index - 1] > key:
-                keys[index], members[index] = keys[index - 1], members[index - 1]
-                index -= 1
-            keys[index], members[index] = key, member
+
+    requested_m: float
+    target_length_m: float
+    is_loop: bool
+    climb_reward: float
+    first_anchor: int
 
 
 @compile_kernel
-def score_sets(
-    candidates: Records,
-    sets: Integers,
-    sizes: Integers,
-    requested_m: float,
-    length_target: float,
-    loop: bool,
+def score_tours(
+    points: Records, tours: Integers, lengths: Integers, goal: TourGoal, weights: SetWeights
 ) -> Floats:
-    """Score each ordered set; higher is better. `length_target` is a fraction of the request."""
-    scores = np.empty(len(sets))
-    for row, size in enumerate(sizes):
-        members = sets[row, :size]
-        scores[row] = _score_shape(
-            candidates, members, requested_m, length_target, loop
-        ) + _score_pois(candidates, members)
+    """Score the first `lengths[row]` entries of each row of `tours`; higher is better."""
+    scores = np.empty(len(tours))
+    for row in range(len(tours)):
+        tour = tours[row, : lengths[row]]
+        scores[row] = (
+            _score_shape(points, tour, goal, weights)
+            + _score_steps(points, tour, goal, weights)
+            + _score_ground(points, tour, goal, weights)
+            + _score_pois(points, tour, weights)
+        )
     return scores
 
 
 @compile_kernel
-def _score_shape(
-    candidates: Records, members: Integers, requested_m: float, length_target: float, loop: bool
-) -> float:
-    """Favour a round, unfamiliar set of the right length that needs no dead ends."""
-    score = area_m2 = bridge_m = length_m = x = y = walk_m = 0.0
-    poi = -1
-    for member in members:
-        candidate = candidates[member]
-        step_m = math.hypot(candidate["x"] - x, candidate["y"] - y)
-        # Candidates that are close on the map can be far apart on foot.
-        length_m += max(step_m * DETOUR_FACTOR, abs(candidate["walk_m"] - walk_m))
-        area_m2 += (x * candidate["y"] - y * candidate["x"]) / 2
-        bridge_m = max(bridge_m, candidate["bridge_m"])
-        score -= CROWDING_PENALTY * (step_m < MIN_STOP_SPACING * requested_m)
-        score -= (
-            3.0 * candidate["familiarity"] + 1.6 * min(candidate["relative_cost"], 1.5)
-        ) / len(members)
-        # Two points of one park or shore lead the route through or along it.
-        score += 3 * step_m / requested_m * (poi >= 0 and candidate["poi"] == poi)
-        x, y, walk_m, poi = candidate["x"], candidate["y"], candidate["walk_m"], candidate["poi"]
-    if loop:
-        length_m += walk_m
-        score -= CROWDING_PENALTY * (math.hypot(x, y) < MIN_STOP_SPACING * requested_m)
-        score += 4 * math.pi * abs(area_m2) / (length_m / DETOUR_FACTOR + 1) ** 2
-        score -= 8 * bridge_m / requested_m
-    error = length_m / requested_m - length_target
-    return score - max(3 * error, -1.5 * error)
+def estimate_length_m(points: Records, tour: Integers, detour_factor: float) -> float:
+    length_m = 0.0
+    for index in range(1, len(tour)):
+        previous, point = points[tour[index - 1]], points[tour[index]]
+        # Points that are close on the map can be far apart on foot.
+        least_walk_m = abs(point["walk_m"] - previous["walk_m"])
+        length_m += max(_measure_step_m(previous, point) * detour_factor, least_walk_m)
+    return length_m
 
 
 @compile_kernel
-def _score_pois(candidates: Records, members: Integers) -> float:
+def _score_shape(points: Records, tour: Integers, goal: TourGoal, weights: SetWeights) -> float:
+    """Favour the target length and, in a loop, a round shape."""
+    length_m = estimate_length_m(points, tour, weights.detour_factor)
+    error = (length_m - goal.target_length_m) / goal.requested_m
+    score = -max(weights.too_long_penalty * error, -weights.too_short_penalty * error)
+    if not goal.is_loop:
+        return score
+
+    area_m2 = 0.0
+    for index in range(1, len(tour)):
+        previous, point = points[tour[index - 1]], points[tour[index]]
+        area_m2 += (previous["x"] * point["y"] - previous["y"] * point["x"]) / 2
+    circle_area_m2 = (length_m / weights.detour_factor + 1) ** 2 / (4 * math.pi)
+    return score + weights.roundness_reward * abs(area_m2) / circle_area_m2
+
+
+@compile_kernel
+def _score_steps(points: Records, tour: Integers, goal: TourGoal, weights: SetWeights) -> float:
+    """Favour well-spaced stops, the preferred climb, and steps within one park or shore."""
+    score = 0.0
+    for index in range(1, len(tour)):
+        previous, point = points[tour[index - 1]], points[tour[index]]
+        step_ratio = _measure_step_m(previous, point) / goal.requested_m
+        if step_ratio < weights.min_spacing_ratio:
+            score -= weights.stop_spacing_penalty
+        if point["is_scenery"] and point["group"] == previous["group"]:
+            score += weights.same_place_reward * step_ratio
+        score += (
+            goal.climb_reward * abs(point["height_m"] - previous["height_m"]) / goal.requested_m
+        )
+    return score
+
+
+@compile_kernel
+def _score_ground(points: Records, tour: Integers, goal: TourGoal, weights: SetWeights) -> float:
+    """Favour members that are unfamiliar, cheap to reach and pass, and not behind a dead end."""
+    penalty = dead_end_m = 0.0
+    member_count = 0
+    for index in tour:
+        if index < goal.first_anchor:
+            point = points[index]
+            member_count += 1
+            dead_end_m = max(dead_end_m, point["bridge_m"])
+            penalty += (
+                weights.familiarity_penalty * point["familiarity"]
+                + weights.relative_cost_penalty
+                * min(point["relative_cost"], weights.max_relative_cost)
+                + weights.surcharge_penalty * min(point["surcharge"], weights.max_surcharge)
+            )
+    dead_end_penalty = goal.is_loop * weights.dead_end_penalty * dead_end_m / goal.requested_m
+    return -penalty / member_count - dead_end_penalty
+
+
+@compile_kernel
+def _score_pois(points: Records, tour: Integers, weights: SetWeights) -> float:
     """Favour at least two different POIs, many categories and worthwhile places."""
     poi_count = category_count = 0
     total_weight = 0.0
-    for index, member in enumerate(members):
-        candidate = candidates[member]
-        is_new_poi = is_new_category = candidate["poi"] >= 0
-        for earlier in members[:index]:
-            is_new_poi &= candidates[earlier]["poi"] != candidate["poi"]
-            is_new_category &= candidates[earlier]["category"] != candidate["category"]
+    for position, index in enumerate(tour):
+        point = points[index]
+        is_new_poi = is_new_category = _is_poi(point)
+        for earlier in tour[:position]:
+            is_new_poi &= points[earlier]["group"] != point["group"]
+            is_new_category &= points[earlier]["category"] != point["category"]
         poi_count += is_new_poi
         category_count += is_new_category
-        total_weight += is_new_poi * candidate["weight"]
+        total_weight += is_new_poi * point["weight"]
     return (
-        10.0 * (poi_count >= 1)
-        + 0.6 * (poi_count >= 2)
-        + 0.6 * category_count
-        + 0.4 * total_weight / max(poi_count, 1)
-        + 0.04 * total_weight
+        weights.first_poi_reward * (poi_count >= 1)
+        + weights.second_poi_reward * (poi_count >= 2)
+        + weights.category_reward * category_count
+        + weights.mean_weight_reward * total_weight / max(poi_count, 1)
+        + weights.total_weight_reward * total_weight
     )
+
+
+@compile_kernel
+def _is_poi(point: Records) -> bool:
+    return bool(point["access_point"] >= 0)
+
+
+@compile_kernel
+def _measure_step_m(point: Records, other: Records) -> float:
+    return math.sqrt((point["x"] - other["x"]) ** 2 + (point["y"] - other["y"]) ** 2)

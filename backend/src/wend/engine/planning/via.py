@@ -13,14 +13,15 @@ CELL_TABLE_BITS = 12
 CELL_DTYPE = np.dtype([("mark", "i4"), ("x", "f4"), ("y", "f4")])
 # In cell sizes. Marked points are up to a cell apart, so the nearest lies further than the path.
 MATCH_DISTANCE = 1.12
-# The cost per metre of a very short path says little, so it tends to the typical cost.
-PRIOR_LENGTH_M = 100.0
+# Nodes whose scores differ by less than this lie on the same path.
+SAME_PATH_TOLERANCE = 0.1
 
 
 class ViaGoal(NamedTuple):
     """What a path through a via node should achieve; weights are in cost units.
 
     Attributes:
+        prior_length_m: A length at `typical_cost` that steadies the cost per metre.
         miss_cost: The cost of deviating from `length_m` by more than `tolerance_m`.
         error_cost: The cost per metre of deviation.
         overlap_cost: The cost per metre on which the two halves run within `clearance_m`.
@@ -31,6 +32,7 @@ class ViaGoal(NamedTuple):
     length_m: float
     tolerance_m: float
     typical_cost: float
+    prior_length_m: float
     miss_cost: float
     error_cost: float
     reversal_cost: float
@@ -61,8 +63,8 @@ def choose_via_node(
     # Overlap only adds to a score, so the search ends at the first score that cannot win.
     while queue and queue[0][0] < best_score and check_count < MAX_OVERLAP_CHECKS:
         score, node = heapq.heappop(queue)
-        if score - checked_score < 0.5:
-            continue  # Nodes with the same score lie on the same path.
+        if score - checked_score < SAME_PATH_TOLERANCE:
+            continue
         checked_score, check_count = score, check_count + 1
         _walk_cells(nodes, forward_labels, node, cells, check_count, goal.clearance_m, True)
         overlap_m = _walk_cells(
@@ -78,8 +80,8 @@ def choose_via_node(
 def _score_node(forward: Records, backward: Records, goal: ViaGoal) -> float:
     length_m = forward["length_m"] + backward["length_m"]
     # Cost per metre, so that a shorter path has no advantage.
-    cost = forward["cost"] + backward["cost"] + goal.typical_cost * PRIOR_LENGTH_M
-    score = cost / (length_m + PRIOR_LENGTH_M) * goal.length_m
+    cost = forward["cost"] + backward["cost"] + goal.typical_cost * goal.prior_length_m
+    score = cost / (length_m + goal.prior_length_m) * goal.length_m
     score -= goal.area_reward * abs(goal.other_area_m2 + forward["area_m2"] - backward["area_m2"])
     if forward["arc"] == backward["arc"]:
         score += goal.reversal_cost

@@ -2,73 +2,89 @@
 
 import numpy as np
 
-from wend.engine.arrays import compute_norms
-from wend.engine.models import GenerationRequest
-from wend.engine.network.graph import Graph
-from wend.engine.network.line import Line, build_line
-from wend.engine.network.snapping import Snap
-from wend.engine.planning.path import Path
+from wend.engine import rules
+from wend.engine.network.line import Line, build_line, join_lines, merge_split_arcs
+from wend.engine.network.polyline import measure_distances_m
+from wend.engine.planning.context import Context, list_locations
+from wend.engine.planning.passed_pois import add_nearby_pois
+from wend.engine.planning.path import Path, Stop, split_at_anchors
 from wend.engine.planning.plan import PlannedWaypoint, RoutePlan
-from wend.engine.planning.selection import MAX_WAYPOINTS, MIN_WAYPOINTS
 from wend.engine.planning.signature import compute_signature
 
 MAX_NEUTRAL_DRAWS = 32
+# After this many draws, another neutral point is added, for lines with few points to offer.
+DRAWS_PER_NEUTRAL_POINT = 8
 
 
 def build_plan(
-    graph: Graph,
-    start: Snap,
-    path: Path,
-    request: GenerationRequest,
-    radius_m: float,
-    rng: np.random.Generator,
+    context: Context, path: Path, radius_m: float, rng: np.random.Generator
 ) -> RoutePlan | None:
     """Return the plan, or None if no waypoints on it give a signature that is not excluded."""
-    line = build_line(graph, start, path.arcs, loop=request.itinerary.is_loop)
-    waypoints_by_point = {}
-    for stop in path.get_poi_stops():
-        point = int(line.arc_starts[stop.arc_index])
-        waypoints_by_point[point] = PlannedWaypoint(point, stop.access_point)
-    if not request.itinerary.is_loop:
-        end = len(line.coordinates) - 1
-        waypoints_by_point.setdefault(end, PlannedWaypoint(end))
-    waypoints = _complete_waypoints(line, waypoints_by_point, request, radius_m, rng)
-    if waypoints is None:
-        return None
-    return RoutePlan(path.arcs, line, waypoints, _compute_waypoint_signature(line, waypoints))
+    line = join_lines(
+        [
+            build_line(
+                context.graph,
+                first.anchor,
+                path.arcs[first.arc_index : last.arc_index],
+                last.anchor,
+            )
+            for first, last in split_at_anchors(path.stops)
+            if first.anchor
+        ]
+    )
+    waypoints = _list_waypoints(context, line, add_nearby_pois(context, path))
+    if not _is_new(context, line, waypoints):
+        completed = _add_neutral_waypoints(context, line, waypoints, radius_m, rng)
+        if completed is None:
+            return None
+        waypoints = completed
+    arcs, line = merge_split_arcs(path.arcs, line)
+    return RoutePlan(arcs, line, waypoints, _compute_waypoint_signature(line, waypoints))
 
 
-def _complete_waypoints(
+def _list_waypoints(context: Context, line: Line, stops: list[Stop]) -> list[PlannedWaypoint]:
+    """Return the POIs, the required stops and, unless the walk is a loop, its end."""
+    locations = iter(list_locations(context.request.itinerary))
+    waypoints = []
+    for stop in stops[1:-1] if context.is_loop else stops[1:]:
+        point_index = line.arc_starts.item(stop.arc_index)
+        if stop.anchor:
+            waypoints.append(PlannedWaypoint(point_index, location=next(locations)))
+        elif stop.poi:
+            waypoints.append(PlannedWaypoint(point_index, stop.poi.access_point))
+        elif stop is stops[-1]:
+            waypoints.append(PlannedWaypoint(point_index))
+    return waypoints
+
+
+def _add_neutral_waypoints(
+    context: Context,
     line: Line,
-    waypoints_by_point: dict[int, PlannedWaypoint],
-    request: GenerationRequest,
+    waypoints: list[PlannedWaypoint],
     radius_m: float,
     rng: np.random.Generator,
 ) -> list[PlannedWaypoint] | None:
-    """Add neutral waypoints until there are enough of them and their signature is new."""
-    waypoints = [waypoints_by_point[point] for point in sorted(waypoints_by_point)]
-    if (
-        len(waypoints) >= MIN_WAYPOINTS
-        and _compute_waypoint_signature(line, waypoints) not in request.excluded_signatures
-    ):
-        return waypoints
-
-    kept = dict(sorted(waypoints_by_point.items())[-(MAX_WAYPOINTS - 1) :])
-    is_free = compute_norms(line.positions - line.positions[0]) <= radius_m
-    is_free[[0, -1, *kept]] = False
+    """Add points of `line` until there are enough waypoints and their signature is new."""
+    kept = list(waypoints)
+    if len(kept) == rules.MAX_WAYPOINTS:
+        kept.remove(next(waypoint for waypoint in kept if waypoint.location is None))
+    is_free = measure_distances_m(line.positions, context.anchor_positions) <= radius_m
+    is_free[[0, -1, *(waypoint.point_index for waypoint in kept)]] = False
     free_points = is_free.nonzero()[0]
     for draw in range(MAX_NEUTRAL_DRAWS):
-        # Later draws add more points, for lines that have few combinations to offer.
-        count = min(max(MIN_WAYPOINTS - len(kept), 1) + draw // 8, MAX_WAYPOINTS - len(kept))
-        points = rng.permutation(free_points)[:count].tolist()
-        completed = kept | {point: PlannedWaypoint(point) for point in points}
-        waypoints = [completed[point] for point in sorted(completed)]
-        if (
-            len(waypoints) >= MIN_WAYPOINTS
-            and _compute_waypoint_signature(line, waypoints) not in request.excluded_signatures
-        ):
-            return waypoints
+        count = max(rules.MIN_WAYPOINTS - len(kept), 1) + draw // DRAWS_PER_NEUTRAL_POINT
+        points = rng.permutation(free_points)[: min(count, rules.MAX_WAYPOINTS - len(kept))]
+        completed = [*kept, *map(PlannedWaypoint, points.tolist())]
+        if _is_new(context, line, completed):
+            return sorted(completed, key=lambda waypoint: waypoint.point_index)
     return None
+
+
+def _is_new(context: Context, line: Line, waypoints: list[PlannedWaypoint]) -> bool:
+    return (
+        len(waypoints) >= rules.MIN_WAYPOINTS
+        and _compute_waypoint_signature(line, waypoints) not in context.request.excluded_signatures
+    )
 
 
 def _compute_waypoint_signature(line: Line, waypoints: list[PlannedWaypoint]) -> str:

@@ -2,6 +2,7 @@
 
 import numpy as np
 
+from wend.engine import weights
 from wend.engine.arrays import Floats
 from wend.engine.models import GenerationRequest
 from wend.engine.network.cells import get_cell_centres, get_cell_ids
@@ -9,35 +10,35 @@ from wend.engine.network.geodesy import Projection
 from wend.engine.network.polyline import sample_line, select_nearby
 from wend.engine.network.raster import CELL_SIZE_M, FAMILIAR_LAYER, Raster, paint_raster
 
-MAX_RECENT_ROUTES = 8
-NEWEST_ROUTE_FAMILIARITY = 255
-FAMILIARITY_DECAY = 0.92
-WALKED_FAMILIARITY = 255
-ROUTE_MARGIN_M = 12.0
-CELL_MARGIN_M = 7.0
 MAX_ROUTE_LENGTH_M = 50_000.0
 
 
 def paint_history(
-    raster: Raster, projection: Projection, start: Floats, request: GenerationRequest
+    raster: Raster,
+    projection: Projection,
+    start: Floats,
+    reach_m: float,
+    request: GenerationRequest,
 ) -> None:
-    def paint_nearby(positions: Floats, margin_m: float, familiarity: int) -> None:
-        # Anything further away would wrap around onto unrelated ground.
-        nearby = select_nearby(positions, start, len(raster) * CELL_SIZE_M / 2)
-        paint_raster(raster, FAMILIAR_LAYER, nearby, margin_m, familiarity)
+    """Paint the familiar ground within `reach_m` of `start`."""
+    # Anything further away would wrap around onto unrelated ground.
+    radius_m = min(reach_m, len(raster) * CELL_SIZE_M / 2)
 
-    recent_geometries = request.recent_geometries[:MAX_RECENT_ROUTES]
+    def paint_nearby(positions: Floats, margin_m: float, familiarity: float) -> None:
+        nearby = select_nearby(positions, start, radius_m)
+        paint_raster(raster, FAMILIAR_LAYER, nearby, margin_m, round(255 * familiarity))
+
+    recent_geometries = request.recent_geometries[: weights.MAX_RECENT_ROUTES]
     for age, geometry in reversed(list(enumerate(recent_geometries))):
         line = projection.project_points(np.asarray(geometry, np.float64).reshape(-1, 2))
-        samples = sample_line(line.astype(np.float32), 0.0, MAX_ROUTE_LENGTH_M)
         paint_nearby(
-            samples, ROUTE_MARGIN_M, round(NEWEST_ROUTE_FAMILIARITY * FAMILIARITY_DECAY**age)
+            sample_line(line.astype(np.float32), 0.0, MAX_ROUTE_LENGTH_M),
+            weights.ROUTE_MARGIN_M,
+            weights.NEWEST_ROUTE_FAMILIARITY * weights.FAMILIARITY_DECAY**age,
         )
     if len(request.walked_cells):
-        cell_ids = np.sort(request.walked_cells)
-        is_first = np.concatenate(([True], cell_ids[1:] != cell_ids[:-1]))
-        centres = projection.project_points(get_cell_centres(cell_ids.compress(is_first)))
-        paint_nearby(centres, CELL_MARGIN_M, WALKED_FAMILIARITY)
+        centres = projection.project_points(get_cell_centres(request.walked_cells))
+        paint_nearby(centres, weights.CELL_MARGIN_M, weights.WALKED_FAMILIARITY)
 
 
 def compute_novelty_ratio(line: Floats, offsets_m: Floats, request: GenerationRequest) -> float:

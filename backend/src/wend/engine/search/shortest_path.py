@@ -1,4 +1,7 @@
-"""The shortest-path kernel: Dijkstra or A*, bounded by length and distance."""
+"""The cost of an arc, and the search that minimises it: Dijkstra or A*, bounded by length.
+
+They share a module because a kernel may call only the kernels of its own; see `compile_kernel`.
+"""
 
 import math
 from typing import NamedTuple
@@ -6,25 +9,41 @@ from typing import NamedTuple
 import numpy as np
 from numpy.typing import NDArray
 
-from wend.engine.arrays import Floats, Integers, Records, compile_kernel
+from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel, inline_kernel
 
 LABEL_DTYPE = np.dtype(
     [
         # 2 * generation once reached, plus 1 once settled. Labels of earlier searches
         # are recognised by their generation and never cleared.
         ("state", "i8"),
-        ("parent", "i4"),  # -1 at an origin
+        ("parent", "i4"),  # NO_INDEX at an origin
         ("arc", "i4"),  # from the parent
         ("cost", "f4"),
+        ("hazard_cost", "f4"),  # the part of cost that hazards cause
         ("length_m", "f4"),
         ("bridge_m", "f4"),  # the part of length_m that every path must use
         ("area_m2", "f4"),  # the signed area that the path sweeps, seen from the route's start
     ],
     align=True,
 )
+ORIGIN_DTYPE = np.dtype(
+    [
+        ("arc", "i4"),  # a path begins with the last `length_m` of this arc
+        ("length_m", "f4"),
+        ("cost", "f4"),
+    ]
+)
+TOTALS_DTYPE = np.dtype(
+    [
+        ("length_m", "f8"),
+        ("hazard_cost", "f8"),
+        ("discomfort_cost", "f8"),  # turns included
+        ("scenery_saving", "f8"),
+    ]
+)
 NO_INDEX = -1
-# A heap entry is one integer: the priority in quarters of a cost unit, then the node.
-PRIORITY_SCALE = 4.0
+# A heap entry is one integer: the priority in sixteenths of a cost unit, then the node.
+PRIORITY_SCALE = 16.0
 NODE_BITS = 32
 HEAP_PADDING = 2
 # In 256ths of a turn, like the arcs' bearings.
@@ -33,27 +52,48 @@ REVERSAL_ANGLE = 122
 
 
 class CostModel(NamedTuple):
-    """The cost of an arc, in metres of an ideal path.
+    """Which arcs a walk may use, and their prices. `weights.py` explains each price.
 
     Attributes:
-        way_weight: Scales the ways' cost factors above 1; 0 ignores them.
-        scenery_weight: The relative surcharge on an arc with none of the chosen scenery.
-        green_share: 1 if green space counts as scenery, else 0.
-        waterside_share: The same for water.
-        familiar_weight: The relative surcharge on the most familiar ground.
-        retrace_cost: The surcharge per metre near the rest of the route.
-        turn_cost: The cost of a right-angle turn.
-        reversal_cost: The cost of turning around.
+        is_schedule_closed: By schedule id, whether it closes at any time during the walk.
+        exit_arcs: Restricted or closed arcs that the walk needs to leave one of its points.
+        allows_restricted: Whether every restricted arc is usable, priced as a hazard.
+        allows_closed: The same for every closed arc.
+        comfort_weight: Scales every price other than length and hazards.
+        way_surcharges: By WayKind and Pavement.
+        surface_surcharges: By Surface.
+        lighting_surcharges: By WayKind, Lighting and whether any of the arc is green.
     """
 
-    way_weight: float = 0.0
-    scenery_weight: float = 0.0
-    green_share: float = 0.0
-    waterside_share: float = 0.0
-    familiar_weight: float = 0.0
-    retrace_cost: float = 0.0
-    turn_cost: float = 0.0
-    reversal_cost: float = 0.0
+    is_step_free: bool
+    is_schedule_closed: Booleans
+    exit_arcs: Integers
+    allows_restricted: bool
+    allows_closed: bool
+    ford_cost: float
+    hazard_surcharge: float
+    comfort_weight: float
+    way_surcharges: Floats
+    surface_surcharges: Floats
+    lighting_surcharges: Floats
+    traffic_surcharge: float
+    busy_contact_cost: float
+    tunnel_surcharge: float
+    steep_surcharge: float
+    ascent_cost: float
+    descent_cost: float
+    level_surcharge: float
+    hilly_grade: float
+    green_discount: float
+    waterside_discount: float
+    promenade_discount: float
+    signed_route_discount: float
+    max_discount: float
+    familiar_surcharge: float
+    retrace_surcharge: float
+    turn_cost: float
+    bend_cost: float
+    reversal_cost: float
 
 
 class SearchScope(NamedTuple):
@@ -63,8 +103,7 @@ class SearchScope(NamedTuple):
         max_length_m: The bound on a path's length plus `detour_factor` times its distance.
         heuristic_weight: The estimated cost per metre of distance; 0 gives Dijkstra.
         max_node_count: The number of settled nodes at which to stop.
-        target: The node at which to stop.
-        reversal_arc: An arc that costs as much as turning around.
+        target: The search stops once it has settled this node and `other_target`, if set.
         is_backward: Whether the paths will be walked towards the origin.
         is_origin_an_end: Whether the walk ends at the origin, so that no turn is made there.
         opposite_generation: If set, the search stays within that generation of the opposite
@@ -79,11 +118,129 @@ class SearchScope(NamedTuple):
     heuristic_weight: float = 0.0
     max_node_count: int = 1 << 31
     target: int = NO_INDEX
-    reversal_arc: int = NO_INDEX
+    other_target: int = NO_INDEX
     skips_dead_ends: bool = False
     is_backward: bool = False
     is_origin_an_end: bool = False
     opposite_generation: int = NO_INDEX
+
+
+@inline_kernel
+def _is_usable(arc: Records, arc_index: int, model: CostModel) -> bool:
+    """Apply the hard rules that hold for both directions of an edge."""
+    if model.is_step_free and arc["step_barrier"]:
+        return False
+    if (arc["is_restricted"] and not model.allows_restricted) or (
+        model.is_schedule_closed[arc["schedule"]] and not model.allows_closed
+    ):
+        return arc_index in model.exit_arcs
+    return True
+
+
+@inline_kernel
+def _price_arc(arc: Records, is_reversed: bool, model: CostModel) -> tuple[float, float, float]:
+    """Return the hazard cost, discomfort cost and scenery saving of `arc`, or of its twin."""
+    length_m = arc["length_m"]
+    is_hazardous = (
+        arc["is_fast_road"]
+        | (arc["is_restricted"] & model.allows_restricted)
+        | (model.is_schedule_closed[arc["schedule"]] & model.allows_closed)
+    )
+    hazard_cost = model.ford_cost * arc["is_ford"]
+    hazard_cost += model.hazard_surcharge * length_m * is_hazardous
+
+    ascent_m = (arc["descent_dm"] if is_reversed else arc["ascent_dm"]) / 10
+    descent_m = (arc["ascent_dm"] if is_reversed else arc["descent_dm"]) / 10
+    level_m = max(length_m - (ascent_m + descent_m) / model.hilly_grade, 0.0)
+    surcharge = (
+        model.way_surcharges[arc["kind"], arc["pavement"]]
+        + model.surface_surcharges[arc["surface"]]
+        + model.lighting_surcharges[arc["kind"], arc["lighting"], np.uint8(arc["green"] > 0)]
+        + model.traffic_surcharge * arc["traffic"] / 255
+        + model.tunnel_surcharge * arc["is_tunnel"]
+        + model.steep_surcharge * arc["is_steep"]
+    )
+    discomfort_cost = (
+        surcharge * length_m
+        + model.busy_contact_cost * arc["busy_contacts"]
+        + model.ascent_cost * ascent_m
+        + model.descent_cost * descent_m
+        + model.level_surcharge * level_m
+        + model.bend_cost * _measure_turn(arc["start_bearing"], arc["end_bearing"]) / RIGHT_ANGLE
+    )
+
+    # Scenery discounts only the length itself, so it never makes up for traffic or darkness.
+    discount = (
+        max(arc["green"] * model.green_discount, arc["waterside"] * model.waterside_discount) / 255
+        + model.promenade_discount * arc["is_promenade"]
+        + model.signed_route_discount * arc["is_signed_route"]
+    )
+    return hazard_cost, discomfort_cost, length_m * min(discount, model.max_discount)
+
+
+@inline_kernel
+def _price_turn(from_bearing: int, to_bearing: int, model: CostModel) -> float:
+    angle = _measure_turn(from_bearing, to_bearing)
+    if angle >= REVERSAL_ANGLE:
+        return model.reversal_cost
+    return model.turn_cost * (angle / RIGHT_ANGLE) ** 2
+
+
+@inline_kernel
+def _measure_turn(from_bearing: int, to_bearing: int) -> int:
+    return int(abs(((np.int64(to_bearing) - np.int64(from_bearing) + 128) & 255) - 128))
+
+
+@compile_kernel
+def price_path(arcs: Records, path: Integers, trims_m: Floats, model: CostModel) -> Records:
+    """Return the TOTALS_DTYPE sums before each arc of `path`, then over all of it.
+
+    A row of `trims_m` holds the lengths that are not walked at the beginning and end of an arc.
+    """
+    totals = np.zeros(len(path) + 1, TOTALS_DTYPE)
+    for index, arc_index in enumerate(path):
+        arc, before, after = arcs[arc_index], totals[index], totals[index + 1]
+        walked_m = max(arc["length_m"] - trims_m[index, 0] - trims_m[index, 1], 0.0)
+        share = walked_m / max(arc["length_m"], 1e-6)
+        hazard_cost, discomfort_cost, saving = _price_arc(arc, False, model)
+        after["length_m"] = before["length_m"] + walked_m
+        after["hazard_cost"] = before["hazard_cost"] + share * hazard_cost
+        after["discomfort_cost"] = before["discomfort_cost"] + share * discomfort_cost
+        after["scenery_saving"] = before["scenery_saving"] + share * saving
+        if index and arc_index != path[index - 1]:
+            bearing = arcs[path[index - 1]]["end_bearing"]
+            after["discomfort_cost"] += _price_turn(bearing, arc["start_bearing"], model)
+    return totals
+
+
+@compile_kernel
+def price_nodes(nodes: Records, arcs: Records, node_indices: Integers, model: CostModel) -> Floats:
+    """Return the surcharge of passing through each node; infinite if it has no usable arc.
+
+    That is the mean over its two cheapest arcs, or that of its only one.
+    """
+    surcharges = np.empty(len(node_indices))
+    for index, node in enumerate(node_indices):
+        least = second_least = math.inf
+        for arc_index in range(nodes[node]["first_arc"], nodes[node]["end_arc"]):
+            arc = arcs[arc_index]
+            if _is_usable(arc, arc_index, model):
+                hazard_cost, discomfort_cost, _ = _price_arc(arc, False, model)
+                surcharge = (hazard_cost + discomfort_cost) / max(arc["length_m"], 1.0)
+                least, second_least = (
+                    min(least, surcharge),
+                    min(second_least, max(least, surcharge)),
+                )
+        surcharges[index] = least if second_least == math.inf else (least + second_least) / 2
+    return surcharges
+
+
+@compile_kernel
+def find_usable_arcs(arcs: Records, arc_indices: Integers, model: CostModel) -> Booleans:
+    is_usable = np.empty(len(arc_indices), np.bool_)
+    for index, arc_index in enumerate(arc_indices):
+        is_usable[index] = _is_usable(arcs[arc_index], arc_index, model)
+    return is_usable
 
 
 @compile_kernel
@@ -96,7 +253,7 @@ def grow_tree(
     generation: int,
     settled_nodes: Integers,
     heap: Integers,
-    origins: Floats,
+    origins: Records,
     start: Floats,
     model: CostModel,
     scope: SearchScope,
@@ -104,27 +261,29 @@ def grow_tree(
 ) -> int:
     """Label the cheapest paths from `origins`, list the settled nodes and return their count.
 
-    Each row of `origins` is (arc, length_m, cost): a path that begins with the last
-    `length_m` of that arc. `heap` is scratch memory with an entry per arc and origin, plus
-    HEAP_PADDING. Cells of `raster` that hold `used_mark` are near the rest of the route.
+    `heap` is scratch memory with an entry per arc and origin, plus HEAP_PADDING. Cells of
+    `raster` that hold `used_mark` are near the rest of the route.
     """
     reached, settled = 2 * generation, 2 * generation + 1
     raster_mask = len(raster) - 1
     heap_size = 0
-    for row in range(len(origins)):
-        origin_arc = int(origins[row, 0])
-        label = labels[arcs[origin_arc]["head"]]
-        if label["state"] == reached and label["cost"] <= origins[row, 2]:
+    for origin in origins:
+        arc = arcs[origin["arc"]]
+        label = labels[arc["head"]]
+        if label["state"] == reached and label["cost"] <= origin["cost"]:
             continue
-        label["state"], label["parent"], label["arc"] = reached, NO_INDEX, origin_arc
-        label["length_m"], label["cost"], label["area_m2"] = origins[row, 1], origins[row, 2], 0.0
-        label["bridge_m"] = origins[row, 1] * arcs[origin_arc]["is_bridge"]
-        priority = int(origins[row, 2] * PRIORITY_SCALE)
-        _push_entry(heap, heap_size, priority << NODE_BITS | arcs[origin_arc]["head"])
+        label["state"], label["parent"], label["arc"] = reached, NO_INDEX, origin["arc"]
+        label["length_m"], label["cost"], label["area_m2"] = origin["length_m"], origin["cost"], 0.0
+        label["hazard_cost"] = 0.0
+        label["bridge_m"] = origin["length_m"] * _is_bridge(arc, model)
+        _push_entry(
+            heap, heap_size, int(origin["cost"] * PRIORITY_SCALE) << NODE_BITS | arc["head"]
+        )
         heap_size += 1
 
     # Indices in this loop are unsigned, which spares Numba's handling of negative ones.
     settled_count = 0
+    unsettled_target_count = 1 + (scope.other_target != NO_INDEX)
     while heap_size:
         node = np.uint32(_pop_entry(heap, heap_size) & ((1 << NODE_BITS) - 1))
         heap_size -= 1
@@ -134,7 +293,8 @@ def grow_tree(
         label["state"] = settled
         settled_nodes[settled_count] = node
         settled_count += 1
-        if node == scope.target or settled_count == scope.max_node_count:
+        unsettled_target_count -= int(node == scope.target) + int(node == scope.other_target)
+        if unsettled_target_count == 0 or settled_count == scope.max_node_count:
             break
 
         bearing = arcs[label["arc"]]["end_bearing"]
@@ -143,11 +303,13 @@ def grow_tree(
         for arc_index in range(nodes[node]["first_arc"], nodes[node]["end_arc"]):
             arc = arcs[np.uint32(arc_index)]
             head_node = np.uint32(arc["head"])
-            is_open = arc["is_twin_open"] if scope.is_backward else arc["is_open"]
-            if not is_open or (scope.skips_dead_ends and arc["enters_dead_end"]):
-                continue
             head_label = labels[head_node]
-            if head_label["state"] == settled:
+            if (
+                head_label["state"] == settled
+                or not (arc["is_twin_open"] if scope.is_backward else arc["is_open"])
+                or (scope.skips_dead_ends and _enters_dead_end(arc, model))
+                or not _is_usable(arc, arc_index, model)
+            ):
                 continue
             head = nodes[head_node]
             distance_m = math.sqrt(
@@ -159,7 +321,6 @@ def grow_tree(
                 or length_m + scope.detour_factor * distance_m > scope.max_length_m
             ):
                 continue
-
             if scope.opposite_generation != NO_INDEX:
                 opposite = opposite_labels[head_node]
                 if (
@@ -171,20 +332,24 @@ def grow_tree(
             raster_row = np.uint16(arc["raster_row"] & raster_mask)
             raster_column = np.uint16(arc["raster_column"] & raster_mask)
             # The raster's USED_LAYER and FAMILIAR_LAYER.
-            is_used = raster[raster_row, raster_column, 0] == used_mark
-            familiarity = raster[raster_row, raster_column, 1]
+            ground_surcharge = (
+                model.retrace_surcharge * (raster[raster_row, raster_column, 0] == used_mark)
+                + model.familiar_surcharge * raster[raster_row, raster_column, 1] / 255
+            )
+            hazard_cost, discomfort_cost, saving = _price_arc(arc, scope.is_backward, model)
+            turn_cost = has_turn * _price_turn(bearing, arc["start_bearing"], model)
+            comfort_cost = discomfort_cost - saving + turn_cost + ground_surcharge * arc["length_m"]
             cost = (
-                label["cost"]
-                + _compute_arc_cost(arc, is_used, familiarity, model)
-                + has_turn * _compute_turn_cost(bearing, arc["start_bearing"], model)
-                + (arc_index == scope.reversal_arc) * model.reversal_cost
+                label["cost"] + arc["length_m"] + hazard_cost + model.comfort_weight * comfort_cost
             )
             if head_label["state"] == reached and head_label["cost"] <= cost:
                 continue
+
             swept_m2 = (node_x * (head["y"] - start[1]) - node_y * (head["x"] - start[0])) / 2
             head_label["state"], head_label["parent"], head_label["arc"] = reached, node, arc_index
             head_label["cost"], head_label["length_m"] = cost, length_m
-            head_label["bridge_m"] = label["bridge_m"] + arc["length_m"] * arc["is_bridge"]
+            head_label["hazard_cost"] = label["hazard_cost"] + hazard_cost
+            head_label["bridge_m"] = label["bridge_m"] + arc["length_m"] * _is_bridge(arc, model)
             head_label["area_m2"] = label["area_m2"] + swept_m2
             priority = int((cost + scope.heuristic_weight * distance_m) * PRIORITY_SCALE)
             _push_entry(heap, heap_size, priority << NODE_BITS | arc["head"])
@@ -207,38 +372,14 @@ def trace_path(labels: Records, node: int) -> Integers:
     return path
 
 
-@compile_kernel
-def accumulate_scenery_m(arcs: Records, path: Integers, model: CostModel) -> Floats:
-    """Return the length in the model's scenery before each arc of `path`, then in all."""
-    totals_m = np.zeros(len(path) + 1)
-    for index, arc in enumerate(path):
-        scenic_m = arcs[arc]["length_m"] * _get_scenery_share(arcs[arc], model)
-        totals_m[index + 1] = totals_m[index] + scenic_m
-    return totals_m
+@inline_kernel
+def _is_bridge(arc: Records, model: CostModel) -> bool:
+    return bool(arc["is_step_free_bridge"] if model.is_step_free else arc["is_bridge"])
 
 
-@compile_kernel
-def _get_scenery_share(arc: Records, model: CostModel) -> float:
-    share = max(arc["green"] * model.green_share, arc["waterside"] * model.waterside_share)
-    return float(share / 255)
-
-
-@compile_kernel
-def _compute_turn_cost(from_bearing: int, to_bearing: int, model: CostModel) -> float:
-    angle = abs(((np.int64(to_bearing) - np.int64(from_bearing) + 128) & 255) - 128)
-    if angle >= REVERSAL_ANGLE:
-        return model.reversal_cost
-    return model.turn_cost * (int(angle) / RIGHT_ANGLE) ** 2
-
-
-@compile_kernel
-def _compute_arc_cost(arc: Records, is_used: bool, familiarity: int, model: CostModel) -> float:
-    scenery = _get_scenery_share(arc, model)
-    # Scenery does not make up for traffic, so it never discounts a way's own surcharge.
-    way_cost = model.way_weight * (arc["cost"] - arc["length_m"])
-    cost = arc["length_m"] * (1 + model.scenery_weight * (1 - scenery)) + way_cost
-    cost *= 1 + model.familiar_weight * familiarity / 255
-    return float(cost + arc["length_m"] * model.retrace_cost * is_used)
+@inline_kernel
+def _enters_dead_end(arc: Records, model: CostModel) -> bool:
+    return bool(arc["enters_step_free_dead_end"] if model.is_step_free else arc["enters_dead_end"])
 
 
 @compile_kernel

@@ -6,7 +6,7 @@ from queue import Empty, SimpleQueue
 
 import numpy as np
 
-from wend.engine.arrays import Floats, Integers
+from wend.engine.arrays import Floats, Integers, Records
 from wend.engine.network.graph import Graph
 from wend.engine.network.raster import Raster
 from wend.engine.search.shortest_path import (
@@ -34,7 +34,7 @@ class SearchTree:
 
     def grow_from(
         self,
-        origins: Floats,
+        origins: Records,
         start: Floats,
         raster: Raster,
         model: CostModel,

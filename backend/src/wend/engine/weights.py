@@ -1,0 +1,330 @@
+"""Every tuned number of the engine. The limits that the specification sets are in `rules.py`.
+
+Costs are in metres of a plain footway. A `_SURCHARGE` is the extra cost per metre walked, and a
+`_COST` is paid once. A `_RATIO` is a fraction of the requested length. Numba's cache does not
+notice a changed constant of another module, so kernels receive theirs as a named tuple.
+"""
+
+from typing import NamedTuple
+
+from wend.engine.models import HillPreference
+from wend.engine.network.facts import Surface, WayKind
+
+# --- The cost of an arc (search/costs.py) ---
+
+KIND_SURCHARGES = {
+    WayKind.FOOTWAY: 0.0,
+    WayKind.PATH: 0.0,
+    WayKind.PEDESTRIAN_STREET: 0.0,
+    WayKind.SQUARE: 0.3,
+    WayKind.PAVEMENT: 0.15,
+    WayKind.CROSSING: 1.2,
+    WayKind.STEPS: 0.5,
+    WayKind.TRACK: 0.05,
+    WayKind.BRIDLEWAY: 0.1,
+    WayKind.SHARED_CYCLEWAY: 0.05,
+    WayKind.CYCLEWAY: 0.9,
+    WayKind.PLATFORM: 1.5,
+    WayKind.CORRIDOR: 6.0,
+    WayKind.LIVING_STREET: 0.05,
+    WayKind.RESIDENTIAL: 0.15,
+    WayKind.UNCLASSIFIED: 0.3,
+    WayKind.ALLEY: 0.5,
+    WayKind.SERVICE: 0.7,
+    WayKind.DRIVEWAY: 2.0,
+    WayKind.PARKING_AISLE: 5.0,
+    WayKind.TERTIARY: 0.6,
+    WayKind.SECONDARY: 0.9,
+    WayKind.PRIMARY: 1.3,
+    WayKind.TRUNK: 2.0,
+}
+# Scales the surcharge of a road that is tagged with a pavement.
+PAVEMENT_FACTOR = 0.6
+# On a tertiary or larger road whose pavement is absent, or mapped as a way of its own.
+CARRIAGEWAY_SURCHARGE = 1.2
+# On or beside a busy road, pavements included.
+TRAFFIC_SURCHARGE = 4.0
+# Per side on which an arc meets a busy road; a crossing pays it twice.
+BUSY_CONTACT_COST = 60.0
+TUNNEL_SURCHARGE = 3.0
+STEEP_SURCHARGE = 0.5
+# Replaces STEEP_SURCHARGE for a step-free or flatter walk.
+AVOIDED_STEEP_SURCHARGE = 4.0
+# After dark. It exceeds FAMILIAR_SURCHARGE, so that variety never buys an unlit way.
+UNLIT_SURCHARGE = 12.0
+# After dark, on a pavement or crossing in green space whose lighting is not mapped.
+POSSIBLY_UNLIT_SURCHARGE = 3.0
+# With `firm_ground`.
+SURFACE_SURCHARGES = {
+    Surface.UNKNOWN: 1.5,
+    Surface.PAVED: 0.0,
+    Surface.COBBLES: 0.5,
+    Surface.GRAVEL: 0.5,
+    Surface.SOFT: 12.0,
+}
+# With flatter hills, per metre of height.
+ASCENT_COST = 22.0
+DESCENT_COST = 14.0
+# With hillier hills, on level ground. It falls to 0 at HILLY_GRADE, in metres per metre.
+LEVEL_SURCHARGE = 2.0
+HILLY_GRADE = 0.15
+# A ford or a fast road. These exceed what any preference or retracing can cost.
+FORD_COST = 20_000.0
+HAZARD_SURCHARGE = 200.0
+# A path or candidate is as safe as another if its hazards cost at most this much more.
+HAZARD_TOLERANCE_COST = 1_000.0
+
+# The fraction of a metre's base cost that scenery saves: when parks or water are chosen,
+CHOSEN_SCENERY_DISCOUNT = 0.82
+# and when no category is.
+DEFAULT_SCENERY_DISCOUNT = 0.4
+# These ways save a further fraction, up to MAX_DISCOUNT in all.
+PROMENADE_DISCOUNT = 0.2
+SIGNED_ROUTE_DISCOUNT = 0.1
+MAX_DISCOUNT = 0.97
+
+# On the most familiar ground.
+FAMILIAR_SURCHARGE = 3.0
+# Within USED_MARGIN_M of the rest of the route, which reaches a wide street's other pavement.
+RETRACE_SURCHARGE = 9.0
+USED_MARGIN_M = 36.0
+# For a right angle; it grows with the square of the angle.
+TURN_COST = 40.0
+REVERSAL_COST = 250.0
+# For an arc that bends by a right angle between its nodes.
+BEND_COST = 25.0
+
+# The cost per metre of an ordinary mix of streets, and the fraction of it that is scenery.
+TYPICAL_COST = 1.3
+TYPICAL_SCENERY_SHARE = 0.3
+# A*'s estimate, relative to the typical cost. Above the least cost, it trades exactness for speed.
+HEURISTIC_FACTOR = 0.8
+
+# --- History (search/history.py) ---
+
+MAX_RECENT_ROUTES = 8
+# 0 to 1. Each older route has FAMILIARITY_DECAY times the familiarity of the one after it.
+WALKED_FAMILIARITY = 1.0
+NEWEST_ROUTE_FAMILIARITY = 0.9
+FAMILIARITY_DECAY = 0.92
+# The half-width of the ground that a recent route, or the centre of a walked cell, makes familiar.
+ROUTE_MARGIN_M = 12.0
+CELL_MARGIN_M = 7.0
+
+# --- Snapping (network/snapping.py, search/access.py): metres added to a way's distance ---
+
+# Its component is shorter than the walk,
+SHORT_COMPONENT_PENALTY_M = 40.0
+# or too short even for going out and back.
+TINY_COMPONENT_PENALTY_M = 250.0
+# It lies in closed grounds, or is a ford or a fast road.
+AVOIDED_WAY_PENALTY_M = 40.0
+# A required stop is unreachable if its nearest way is further than this,
+MAX_STOP_DISTANCE_M = 400.0
+# or if its nearest usable way is this much further than that one.
+MAX_STOP_SHIFT_M = 60.0
+
+# --- Attempts (generator.py) ---
+
+RADIUS_SHRINK_FACTOR = 0.75
+RADIUS_EXPANSION_FACTOR = 1.3
+# Scales the comfort weight after an attempt that was too long for its required stops.
+COMFORT_RELAXATION_FACTOR = 0.3
+# Scales the hazards' prices in the last attempt, if no other found a route.
+LAST_RESORT_HAZARD_FACTOR = 0.02
+# From this familiarity on, 0 to 1, the user has had a place lately.
+FAMILIAR_PLACE_THRESHOLD = 0.5
+
+# The width of the raster, for a loop and for any other walk.
+LOOP_RASTER_RATIO = 0.7
+ONE_WAY_RASTER_RATIO = 1.5
+
+# --- Candidates (planning/candidates.py) ---
+
+# The ratio of walking distance to straight distance, where no search has measured it.
+DETOUR_FACTOR = 1.35
+NEUTRAL_CANDIDATE_COUNT = 64
+# A network that fills this many nodes is dense enough to estimate the walks beyond them.
+MAX_SEARCHED_NODES = 1_500
+# The cost of such an estimated walk, relative to the typical cost.
+UNKNOWN_RELATIVE_COST = 1.4
+# The walk to a candidate may leave the radius by this distance.
+SEARCH_MARGIN_M = 200.0
+# The hazards on the walk to candidates this far away, relative to the furthest, are unavoidable.
+DISTANT_CANDIDATE_FRACTION = 0.6
+# The least ratio of walking to straight distance in the detour that a candidate needs.
+MIN_DETOUR_FACTOR = 1.15
+# A POI of less weight, such as a plaque, is a waypoint only of a path that has no other.
+MIN_POI_WEIGHT = 0.1
+# A line passes a POI within this distance of one of its access points,
+PASSING_DISTANCE_M = 30.0
+# or a park or shore within this distance, on an arc with over this share of 255 in that scenery.
+MIN_SCENIC_SHARE = 127
+SCENIC_PASSING_DISTANCE_M = 110.0
+
+# --- Selection (planning/selection.py) ---
+
+SET_COUNT = 120
+# A set holds up to this many candidates, and one more per LENGTH_PER_STOP_M of spare length.
+BASE_SET_SIZE = 3
+LENGTH_PER_STOP_M = 1_500
+# Sets aim at this fraction of the spare length, which leaves the length fit room to choose good
+# ground. That search grows with the square of the gap, so the fraction rises with the length.
+MIN_LENGTH_TARGET = 0.6
+MAX_LENGTH_TARGET = 0.85
+LENGTH_TARGET_PER_M = 0.000015
+RETRY_LENGTH_TARGETS = (0.5, 1.05)
+# Stops closer than this force a kink between them.
+MIN_STOP_SPACING_RATIO = 0.04
+# The least distance of a drawn end, as a fraction of the spare length,
+MIN_DESTINATION_DISTANCE = 0.25
+# or in a small network, of the distance to the furthest candidate.
+MIN_DESTINATION_REACH = 0.8
+# An end's probability grows with this power of its distance.
+DESTINATION_DISTANCE_EXPONENT = 4
+# An end whose walk exceeds this is drawn with OUT_OF_REACH_FACTOR times its probability.
+MAX_DESTINATION_WALK_RATIO = 0.9
+OUT_OF_REACH_FACTOR = 0.001
+# Scales the probability of a candidate that lies behind a one-way walk's start.
+BEHIND_START_FACTOR = 0.02
+
+# The probability of drawing a neutral point, where that of all POIs is 1. Such points round out
+NEUTRAL_SHARE = 0.25
+# a set whose POIs cluster, or have at most MAX_SPARSE_COUNT access points.
+SPARSE_NEUTRAL_SHARE = 0.8
+MAX_SPARSE_COUNT = 10
+# The fraction of its probability that the most familiar candidate loses.
+FAMILIAR_DRAW_DISCOUNT = 0.8
+# This length of dead end halves a candidate's probability, and so does this surcharge at its node.
+HALVING_DEAD_END_M = 20.0
+HALVING_SURCHARGE = 1.0
+# Points in a set's score per metre of height between its stops, per metre requested.
+CLIMB_REWARDS = {
+    HillPreference.ANY: 0.0,
+    HillPreference.FLATTER: -40.0,
+    HillPreference.HILLIER: 15.0,
+}
+
+
+class SetWeights(NamedTuple):
+    """Points in the score of a set of candidates; the highest score wins."""
+
+    detour_factor: float = DETOUR_FACTOR
+    min_spacing_ratio: float = MIN_STOP_SPACING_RATIO
+    # Per pair of consecutive stops that are closer than `min_spacing_ratio`.
+    stop_spacing_penalty: float = 0.4
+    # For enclosing the area of a circle.
+    roundness_reward: float = 1.0
+    # Per requested length: of error, of dead end, and between two points of one park or shore.
+    too_long_penalty: float = 3.0
+    too_short_penalty: float = 1.5
+    dead_end_penalty: float = 8.0
+    same_place_reward: float = 3.0
+    # Per unit of the members' mean: familiarity, relative cost, and surcharge at their nodes.
+    familiarity_penalty: float = 3.0
+    relative_cost_penalty: float = 1.6
+    max_relative_cost: float = 3.0
+    surcharge_penalty: float = 0.5
+    max_surcharge: float = 10.0
+    # Per POI or category that a set gains.
+    first_poi_reward: float = 10.0
+    second_poi_reward: float = 0.6
+    category_reward: float = 0.6
+    # Per unit of the POIs' mean and total weight.
+    mean_weight_reward: float = 0.8
+    total_weight_reward: float = 0.04
+
+
+SET_SCORING = SetWeights()
+
+# --- Detours that only touch a stop (planning/detours.py): the longest one to remove ---
+
+MAX_NEUTRAL_DETOUR_RATIO = 0.25
+# A POI's waypoint moves to where the detour began, which must still be in sight of the POI,
+MAX_POI_DETOUR_M = 60.0
+# or in the same park or on the same shore.
+MAX_SCENIC_DETOUR_M = 300.0
+
+# --- Length fit (planning/fitting.py, planning/rerouting.py) ---
+
+MAX_REROUTE_STEPS = 6
+MAX_FORCED_STEPS = 2
+MAX_SECTION_LEGS = 3
+# A section's priority for rerouting, in metres: its length up to this,
+MAX_SECTION_PRIORITY_RATIO = 0.35
+# plus these per metre between its ends, per repeated metre and per unit of cost,
+SPAN_PRIORITY = 0.5
+REPEAT_PRIORITY = 4.0
+DISCOMFORT_PRIORITY = 0.5
+# plus or minus these per spur, dropped POI and leg.
+SPUR_PRIORITY_RATIO = 0.5
+DROPPED_POI_PRIORITY_RATIO = 0.3
+LEG_PRIORITY_RATIO = 0.1
+
+# The least ratio of walking to straight distance that a section's searches assume. It rises with
+# the length, as a short path can be nearly straight and a long one never is.
+MAX_SECTION_DETOUR_FACTOR = 1.45
+SECTION_DETOUR_FACTOR_PER_M = 0.0001
+# A section may come out too long by the lesser of these.
+MAX_OVERSHOOT_M = 700.0
+MAX_OVERSHOOT_RATIO = 0.095
+# Per metre of length error. The forced one outweighs retracing.
+LENGTH_ERROR_SURCHARGE = 1.5
+FORCED_LENGTH_ERROR_SURCHARGE = 14.0
+# Per metre requested: for an error above LENGTH_TOLERANCE_RATIO, and for enclosing a circle's area.
+LENGTH_TOLERANCE_RATIO = 0.027
+LENGTH_MISS_SURCHARGE = 0.4
+ROUNDNESS_DISCOUNT = 0.5
+# The two halves of a section overlap within the greater of these distances.
+MIN_CLEARANCE_M = 40.0
+CLEARANCE_RATIO = 0.006
+# The cost per metre of a path much shorter than this says little, so it tends to the typical cost.
+PRIOR_LENGTH_M = 100.0
+
+# --- The objective (planning/objective.py) ---
+
+ACCURATE_ERROR_RATIO = 0.028
+# An out-and-back walk retraces half of its length; more means walking in circles.
+MAX_RETRACED_RATIO = 0.6
+# A walk with required stops may retrace this much more than their shortest connection.
+RETRACED_ALLOWANCE_RATIO = 0.05
+# Above this, the next attempt changes the radius.
+RETRY_RETRACED_RATIO = 0.097
+# A path that returns to a junction within this distance has only turned around.
+MAX_SMALL_CYCLE_M = 350.0
+
+# The search stops at a path within these targets. Every loop runs alongside itself for some
+# ALONGSIDE_ALLOWANCE_M, near the start and at crossings.
+TARGET_RETRACED_RATIO = 0.04
+TARGET_ALONGSIDE_RATIO = 0.018
+ALONGSIDE_ALLOWANCE_M = 100.0
+# Per metre requested.
+TARGET_DISCOMFORT = 0.9
+TARGET_FAMILIARITY = 0.3
+# Each step that misses the targets relaxes them by these.
+RETRACED_RELAXATION = 0.006
+ALONGSIDE_RELAXATION = 0.003
+DISCOMFORT_RELAXATION = 0.15
+FAMILIARITY_RELAXATION = 0.03
+
+# Points in a path's penalty; the lowest penalty wins. Per requested length:
+LENGTH_ERROR_PENALTY = 1.5
+RETRACED_PENALTY = 1.2
+REPEATED_PENALTY = 1.8
+DISCOMFORT_PENALTY = 0.35
+FAMILIARITY_PENALTY = 1.0
+SCENERY_REWARD = 0.4
+# Per unit of hazard cost.
+HAZARD_PENALTY = 0.001
+# Once: beyond ACCURATE_ERROR_RATIO, beyond RETRY_RETRACED_RATIO, and per spur.
+INACCURATE_PENALTY = 0.2
+HIGH_RETRACE_PENALTY = 0.5
+SPUR_PENALTY = 0.11
+# Without a POI, when a chosen one lies within the first radius, within a later one, or in none.
+MISSED_POI_PENALTY = 1.2
+MISSED_DISTANT_POI_PENALTY = 0.3
+NO_POI_PENALTY = 0.05
+SINGLE_POI_PENALTY = 0.1
+# Per POI, and per category after the first.
+POI_REWARD = 0.02
+CATEGORY_REWARD = 0.12
