@@ -1,7 +1,7 @@
 """How categories and history shape a route."""
 
 import math
-from itertools import combinations
+from itertools import combinations, product
 from statistics import mean, median
 
 import pytest
@@ -106,9 +106,15 @@ def test_long_place_name_is_shortened_to_a_valid_route_name(tmp_path):
     assert route.name.endswith("… loop")
 
 
-def test_parks_make_a_route_twice_as_green_as_cafes(grid_town):
+def test_parks_make_a_route_twice_as_green_as_cafes(tmp_path):
+    town = create_town()
+    town.add_way(get_rectangle(250, -450, 750, 450), leisure="park", name="East Park")
+    for x, y in product((-300, 300), repeat=2):
+        town.add_node((x, y + 5), amenity="cafe", name=f"Café {x} {y}")
+    catalog = import_map(town, tmp_path)
+
     def measure_green_ratio(category):
-        routes = generate_routes(grid_town, 20, categories=[category])
+        routes = generate_routes(catalog, 20, categories=[category])
         return mean(route.green_ratio for route in routes)
 
     assert measure_green_ratio(Category.PARK) >= 2 * measure_green_ratio(Category.CAFE)
