@@ -78,6 +78,13 @@ test.describe('during a recording', () => {
     await expect(getButton(page, 'Discard walk')).toBeVisible();
   });
 
+  test('a double tap on Pause leaves the walk paused', async ({ page }) => {
+    await tapInSuccession(page, 'Pause', 'Resume');
+
+    await getButton(page, 'Resume').click();
+    await expect(getButton(page, 'Pause')).toBeVisible();
+  });
+
   test('a double tap on Save note does not reach the screen behind it', async ({
     page,
   }) => {

@@ -8,6 +8,8 @@ import {
   addNote,
   followRoute,
   getButton,
+  openRecordingTab,
+  standStill,
   startNavigation,
   startRecording,
   walkStraight,
@@ -33,6 +35,22 @@ async function expectAbove(upper: Locator, lower: Locator): Promise<void> {
     ]);
     expect(upperBox!.y + upperBox!.height).toBeLessThanOrEqual(lowerBox!.y);
   }).toPass({ intervals: [100], timeout: 10_000 });
+}
+
+/** Taps each button, and expects that it shares no column of the screen with the one before it. */
+async function expectNoOverlapInSequence(
+  page: Page,
+  names: string[],
+): Promise<void> {
+  let previous = { left: 0, right: 0 };
+  for (const name of names) {
+    const button = getButton(page, name);
+    await button.click({ trial: true });
+    const { x, width } = (await button.boundingBox())!;
+    expect(x >= previous.right || x + width <= previous.left, name).toBe(true);
+    previous = { left: x, right: x + width };
+    await button.click();
+  }
 }
 
 test.use({ viewport: SMALL_PHONE.size });
@@ -81,6 +99,33 @@ test('the sheet leaves Back uncovered on a short Navigation screen', async ({
   await page.setViewportSize(SHORT_VIEWPORT);
 
   await expectAbove(getButton(page, 'Back'), page.getByRole('alert'));
+});
+
+test('Finish is clear of Start and of Save recording', async ({ page }) => {
+  await tapToGenerate(page);
+  await expectNoOverlapInSequence(page, ['Start', 'Finish', 'Save recording']);
+});
+
+test('Stop is clear of Start and of Save recording', async ({ page }) => {
+  await openRecordingTab(page);
+  await expectNoOverlapInSequence(page, ['Start', 'Stop', 'Save recording']);
+});
+
+test('a note at the top left of a walk is below Back', async ({
+  app,
+  page,
+}) => {
+  await startRecording(page);
+  await standStill(app, 5);
+  await addNote(page, 'Heron');
+  await walkStraight(app, 600, { bearingDegrees: 110 });
+
+  await getButton(page, 'Stop').click();
+
+  await expectAbove(
+    getButton(page, 'Back'),
+    app.getMap().getByLabel('Heron', { exact: true }),
+  );
 });
 
 test('Close stays in view while the Paywall scrolls', async ({ page }) => {

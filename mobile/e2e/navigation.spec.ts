@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { tapToGenerate } from './support/planSteps';
@@ -11,32 +9,9 @@ import {
   readMetric,
   startNavigation,
   startRecording,
+  startStraightRoute,
   walkStraight,
 } from './support/walkSteps';
-
-/** A straight line, so that 60 m to its side is 60 m from all of it. */
-async function startStraightRoute(page: Page): Promise<void> {
-  await page.route('**/routes/generate', async (request) => {
-    const response = await request.fetch();
-    const route = await response.json();
-    const [lat, lon] = route.geometry[0];
-    const geometry = [
-      [lat, lon],
-      [lat + 0.008, lon],
-    ];
-    await request.fulfill({
-      response,
-      json: {
-        ...route,
-        geometry,
-        loop: false,
-        instructions: [],
-        waypoints: [],
-      },
-    });
-  });
-  await startNavigation(page);
-}
 
 async function goOffRoute(app: AppDriver): Promise<void> {
   await followRoute(app, 120);
@@ -45,10 +20,7 @@ async function goOffRoute(app: AppDriver): Promise<void> {
 
 test.beforeEach(({ app }) => app.launchSignedIn());
 
-test('acceptance 8: 60 m off the line for 20 s offers a path back', async ({
-  app,
-  page,
-}) => {
+test('60 m off the line for 20 s offers a path back', async ({ app, page }) => {
   await startStraightRoute(page);
   await goOffRoute(app);
 
@@ -57,7 +29,7 @@ test('acceptance 8: 60 m off the line for 20 s offers a path back', async ({
   await app.expectLineOnMap('returnPath');
 });
 
-test('acceptance 9: 6 min at 5 km/h shows speed, distance and remaining time', async ({
+test('6 min at 5 km/h shows speed, distance and remaining time', async ({
   app,
   page,
 }) => {

@@ -7,6 +7,7 @@ import {
   armAutoMode,
   getButton,
   getVisibleText,
+  moveTrimSlider,
   openRecordingTab,
   standStill,
   startRecording,
@@ -16,7 +17,7 @@ import {
 
 test.beforeEach(({ app }) => app.launchSignedIn());
 
-test('acceptance 6: armed Auto mode records after 30 s at 4 km/h, with a live activity', async ({
+test('armed Auto mode records after 30 s at 4 km/h, with a live activity', async ({
   app,
   page,
 }) => {
@@ -36,10 +37,7 @@ test('acceptance 6: armed Auto mode records after 30 s at 4 km/h, with a live ac
     });
 });
 
-test('acceptance 7: a manual recording is listed with its note', async ({
-  app,
-  page,
-}) => {
+test('a manual recording is listed with its note', async ({ app, page }) => {
   await startRecording(page);
   await walkStraight(app, 300);
   await addNote(page, 'Bench by pond');
@@ -100,7 +98,7 @@ test('a restart between Stop and Save reopens the summary', async ({
   await expect(getVisibleText(page, 'Heron')).toBeVisible();
 });
 
-test('T5: a paused walk reaches another phone as 1.0 km in two segments', async ({
+test('a paused walk reaches another phone as 1.0 km in two segments', async ({
   app,
   page,
   secondApp,
@@ -127,6 +125,25 @@ test('T5: a paused walk reaches another phone as 1.0 km in two segments', async 
   ).toBeVisible();
   const { points }: RecordingDetail = await (await download).json();
   expect(splitIntoSegments(points)).toHaveLength(2);
+});
+
+test('a walk trimmed at both ends is saved as the part between them', async ({
+  app,
+  page,
+}) => {
+  await startRecording(page);
+  await walkStraight(app, 720);
+  await getButton(page, 'Stop').click();
+
+  await getButton(page, 'Trim').click();
+  await moveTrimSlider(page, 'start', 0.3);
+  await moveTrimSlider(page, 'end', 0.7);
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Save recording').click();
+
+  await expect(
+    page.getByRole('button', { name: /walk.*0\.4 km/ }),
+  ).toBeVisible();
 });
 
 test('a walk becomes a favourite route from its summary', async ({

@@ -1,6 +1,3 @@
-import type { Page } from '@playwright/test';
-
-import type { SimulatedSignal } from '../../dev/location/locationSimulator';
 import { expect, test } from '../support/fixtures';
 import { tapToGenerate } from '../support/planSteps';
 import {
@@ -9,19 +6,15 @@ import {
   followRoute,
   getButton,
   leaveRoute,
+  moveTrimSlider,
   openRecordingTab,
+  setSignal,
   standStill,
   startNavigation,
   startRecording,
+  startStraightRoute,
   walkStraight,
 } from '../support/walkSteps';
-
-async function setSignal(page: Page, signal: SimulatedSignal): Promise<void> {
-  await page.evaluate(
-    (value) => wendDev.locationSimulator.setSignal(value),
-    signal,
-  );
-}
 
 test('navigation', async ({ app, page, capture }) => {
   await app.launchSignedIn();
@@ -93,6 +86,10 @@ test('navigation off route', async ({ app, page, capture }) => {
   await app.expectLineOnMap('returnPath');
   await capture('navigation-return-path');
 
+  await app.setPermission('whileUsing');
+  await capture('navigation-return-path-warning');
+  await getButton(page, 'Dismiss').click();
+
   await app.goOffline();
   await getButton(page, 'Return to route').click();
   await capture('navigation-return-direct');
@@ -155,6 +152,71 @@ test('manual recording', async ({ app, page, capture }) => {
   await tapToGenerate(page);
   await getButton(page, 'Start').click();
   await capture('replace-walk');
+});
+
+test('turning back and riding', async ({ app, page, capture }) => {
+  await app.launchSignedIn();
+  await startStraightRoute(page);
+  await followRoute(app, 300);
+  await walkStraight(app, 70, { bearingDegrees: 180 });
+  await capture('navigation-wrong-way');
+
+  await walkStraight(app, 60, { bearingDegrees: 90 });
+  await walkStraight(app, 300);
+  await capture('navigation-rejoin-skips');
+
+  await walkStraight(app, 60, { speedKmh: 35 });
+  await capture('navigation-riding');
+});
+
+test('rides, gaps and trimming', async ({ app, page, capture }) => {
+  await app.launchSignedIn();
+  await startRecording(page);
+  await standStill(app, 5);
+  await addNote(page, 'Front door');
+  await walkStraight(app, 400, { bearingDegrees: 90 });
+  await getButton(page, 'Pause').click();
+  await walkStraight(app, 100, { bearingDegrees: 150 });
+  await getButton(page, 'Resume').click();
+  await walkStraight(app, 300, { bearingDegrees: 90 });
+  await walkStraight(app, 90, { speedKmh: 30, bearingDegrees: 180 });
+  await capture('recording-riding');
+
+  await walkStraight(app, 240, { bearingDegrees: 270 });
+  await setSignal(page, 'none');
+  await app.advanceClock(11 * 60_000);
+  await setSignal(page, 'good');
+  await app.advanceClock(120_000);
+  await getButton(page, 'Stop').click();
+  await app.expectLineOnMap('trace');
+  await capture('summary-left-out');
+
+  await getButton(page, 'Save as favourite route').click();
+  await capture('favourite-line');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Trim').click();
+  await moveTrimSlider(page, 'start', 0.15);
+  await moveTrimSlider(page, 'end', 0.6);
+  await capture('trim');
+  await getButton(page, 'Done').click();
+  await capture('summary-trimmed');
+});
+
+test('a short walk and a sign-out', async ({ app, page, capture }) => {
+  await app.launchSignedIn();
+  await startRecording(page);
+  await walkStraight(app, 25);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await getButton(page, 'Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Sign out/ })
+    .click();
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await page.evaluate((email) => wendDev.signIn(email), app.email);
+  await expect(page.getByText('Walk kept for you')).toBeVisible();
+  await capture('summary-signed-out');
 });
 
 test('auto recording', async ({ app, page, capture }) => {

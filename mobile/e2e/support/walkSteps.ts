@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { SimulatedSignal } from '../../dev/location/locationSimulator';
 import type { Route } from '../../src/types/domain';
 import type { AppDriver } from './AppDriver';
 import { dragSliderTo, tapToGenerate } from './planSteps';
@@ -53,6 +54,30 @@ export async function startNavigation(
   return route;
 }
 
+/** A straight line, so that 60 m to its side is 60 m from all of it. */
+export async function startStraightRoute(page: Page): Promise<void> {
+  await page.route('**/routes/generate', async (request) => {
+    const response = await request.fetch();
+    const route = await response.json();
+    const [lat, lon] = route.geometry[0];
+    const geometry = [
+      [lat, lon],
+      [lat + 0.008, lon],
+    ];
+    await request.fulfill({
+      response,
+      json: {
+        ...route,
+        geometry,
+        loop: false,
+        instructions: [],
+        waypoints: [],
+      },
+    });
+  });
+  await startNavigation(page);
+}
+
 export async function followRoute(
   app: AppDriver,
   seconds: number,
@@ -96,6 +121,27 @@ export async function standStill(
 ): Promise<void> {
   await app.page.evaluate(() => wendDev.locationSimulator.walker.standStill());
   await app.advanceClock(seconds * 1000);
+}
+
+export async function setSignal(
+  page: Page,
+  signal: SimulatedSignal,
+): Promise<void> {
+  await page.evaluate(
+    (value) => wendDev.locationSimulator.setSignal(value),
+    signal,
+  );
+}
+
+/** Taps a slider of the Trim screen at `fraction` of its track. */
+export async function moveTrimSlider(
+  page: Page,
+  side: 'start' | 'end',
+  fraction: number,
+): Promise<void> {
+  const slider = page.getByTestId(`trim-${side}-slider`);
+  const { width, height } = (await slider.boundingBox())!;
+  await slider.click({ position: { x: width * fraction, y: height / 2 } });
 }
 
 export async function addNote(page: Page, text: string): Promise<void> {

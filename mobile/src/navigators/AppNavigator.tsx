@@ -24,6 +24,7 @@ import { SubscriptionScreen } from 'screens/subscription/SubscriptionScreen';
 import { FavouriteLineScreen } from 'screens/walk/FavouriteLineScreen';
 import { NavigationScreen } from 'screens/walk/NavigationScreen';
 import { WalkSummaryScreen } from 'screens/walk/WalkSummaryScreen';
+import { WalkTrimScreen } from 'screens/walk/WalkTrimScreen';
 import {
   selectHasCompletedOnboarding,
   selectSessionStatus,
@@ -76,6 +77,12 @@ export function AppNavigator(): ReactElement {
             />
             <Stack.Screen name='Navigation' component={NavigationScreen} />
             <Stack.Screen name='WalkSummary' component={WalkSummaryScreen} />
+            {/* The swipe back would take drags from a slider near the left edge. */}
+            <Stack.Screen
+              name='WalkTrim'
+              component={WalkTrimScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen
               name='FavouriteLine'
               component={FavouriteLineScreen}

@@ -18,6 +18,7 @@ import {
 import {
   simulateStanding,
   simulateWalk,
+  type FixOptions,
   type GridPoint,
 } from './simulatedWalks';
 import { parsePath } from './trackerDriver';
@@ -64,9 +65,12 @@ function createWalkApp({ store, services }: TestApp) {
       await handleTick();
       await flushTasks();
     },
-    walk: (path: string) =>
+    walk: (path: string, options?: FixOptions) =>
       deliverEach(
-        simulateWalk(parsePath(path), { startMs: services.clock.nowMs }),
+        simulateWalk(parsePath(path), {
+          startMs: services.clock.nowMs,
+          ...options,
+        }),
       ),
     stand: (point: GridPoint, seconds: number) =>
       deliverEach(

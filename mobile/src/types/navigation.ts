@@ -26,6 +26,7 @@ export type StackParams = {
   RoutePreview: { favouriteId?: string } | undefined;
   Navigation: undefined;
   WalkSummary: { walkId: string };
+  WalkTrim: { walkId: string };
   /** Shows the `route` made from `recording` before it becomes a favourite. */
   FavouriteLine: { route: Route; recording: RecordingWithPoints };
   RecordingDetail: { recordingId: string };

@@ -1,5 +1,6 @@
 import type { Tracker } from 'tracking/tracker';
 import { upgradeReleasedTracker } from 'tracking/trackerUpgrade';
+import type { DistanceRange } from 'tracking/trimRecording';
 import type { ReturnPath } from './returnPath';
 
 const CHECKPOINT_VERSION = 2;
@@ -13,18 +14,22 @@ export interface Checkpoint {
   returnPath: ReturnPath | null;
   /** Null while the walk is in progress. */
   ending: WalkEnding | null;
+  /** The part of an ended walk that Save keeps; null keeps all of it. */
+  trimRange: DistanceRange | null;
 }
 
 export function serialiseCheckpoint({
   tracker,
   returnPath,
   ending,
+  trimRange,
 }: Checkpoint): string {
   return JSON.stringify({
     version: CHECKPOINT_VERSION,
     tracker,
     returnPath,
     ending,
+    trimRange,
   });
 }
 
@@ -37,6 +42,7 @@ export function parseCheckpoint(json: string): Checkpoint {
         tracker: upgradeReleasedTracker(fields),
         returnPath: null,
         ending: null,
+        trimRange: null,
       };
     case CHECKPOINT_VERSION:
       return fields;

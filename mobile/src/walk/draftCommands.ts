@@ -1,3 +1,5 @@
+import { getWalkTimeMs } from 'tracking/tracker';
+import type { DistanceRange } from 'tracking/trimRecording';
 import type { Coordinate } from 'types/geo';
 import { endLiveWalk } from './liveWalk';
 import {
@@ -46,7 +48,7 @@ export async function addNote(
   const { activeWalk, endedWalks, options } = state;
   const walk = [activeWalk, ...endedWalks].find((item) => item?.id === walkId);
   if (!walk) throw new Error(`No active or unsaved walk has id ${walkId}`);
-  const createdAt = new Date(options.clock.getNowMs()).toISOString();
+  const nowMs = options.clock.getNowMs();
   walk.notes = [
     ...walk.notes,
     {
@@ -55,12 +57,24 @@ export async function addNote(
       text,
       lat: position?.lat ?? null,
       lon: position?.lon ?? null,
-      createdAt,
-      updatedAt: createdAt,
+      createdAt: new Date(getWalkTimeMs(walk.tracker, nowMs)).toISOString(),
+      updatedAt: new Date(nowMs).toISOString(),
       deletedAt: null,
     },
   ];
   if (walk !== activeWalk) setEndedWalks(state, endedWalks);
+  await writeWalk(state, walk);
+}
+
+export async function trimWalk(
+  state: SessionState,
+  walkId: string,
+  range: DistanceRange | null,
+): Promise<void> {
+  const walk = state.endedWalks.find(({ id }) => id === walkId);
+  if (!walk) return;
+  walk.trimRange = range;
+  setEndedWalks(state, state.endedWalks);
   await writeWalk(state, walk);
 }
 

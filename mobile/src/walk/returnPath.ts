@@ -1,11 +1,8 @@
-import {
-  getCoordinateAt,
-  matchToLine,
-  type MeasuredLine,
-} from 'tracking/measuredLine';
+import { createMeasuredLine, matchToLine } from 'tracking/measuredLine';
+import type { TrackerStatus, WayBack } from 'tracking/trackerStatus';
 import type { Coordinate, Geometry } from 'types/geo';
 import type { MapReturnPath } from 'types/map';
-import { convertToLatLon } from 'utils/geo';
+import { convertToCoordinate, convertToLatLon } from 'utils/geo';
 
 /** The result of "Return to route". It lasts until the walker is back on the route. */
 export interface ReturnPath {
@@ -19,15 +16,27 @@ export interface ReturnPathRequest {
   geometry: Geometry;
 }
 
+/** Returns the part of the path that is left from `position`, with the distance to reach it. */
+export function measureWayBack(
+  geometry: Geometry,
+  position: Coordinate,
+): WayBack {
+  const line = createMeasuredLine(geometry);
+  const { offsetM = 0, distanceM = 0 } = matchToLine(line, position) ?? {};
+  return {
+    end: convertToCoordinate(geometry[geometry.length - 1]),
+    lengthM: distanceM + line.lengthM - offsetM,
+  };
+}
+
 export function resolveReturnPath(
   { geometry }: ReturnPath,
-  line: MeasuredLine,
-  position: Coordinate,
-): MapReturnPath {
+  { position, route }: TrackerStatus,
+): MapReturnPath | null {
   if (geometry) return { geometry, isDirect: false };
-  const offsetM = matchToLine(line, position)?.offsetM ?? 0;
+  if (!position || !route?.rejoin) return null;
   return {
-    geometry: [position, getCoordinateAt(line, offsetM)].map(convertToLatLon),
+    geometry: [position, route.rejoin.position].map(convertToLatLon),
     isDirect: true,
   };
 }

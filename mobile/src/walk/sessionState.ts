@@ -98,6 +98,7 @@ export function openWalk(
     notes: [],
     returnPath: null,
     ending: null,
+    trimRange: null,
   });
   return state.activeWalk;
 }

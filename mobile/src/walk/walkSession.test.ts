@@ -1,6 +1,6 @@
 import { buildRoute } from 'test/factories';
 import { createGuidedRoute } from 'test/simulatedWalks';
-import { parsePath } from 'test/trackerDriver';
+import { expectWithin, parsePath } from 'test/trackerDriver';
 import { openTestSession } from 'test/walkSessionDriver';
 
 const ROUTE = buildRoute(createGuidedRoute(parsePath('0,0 1000,0')));
@@ -27,6 +27,12 @@ describe('the return path', () => {
       geometry: PATH_BACK,
       isDirect: false,
     });
+  });
+
+  it('counts in the distance left', async () => {
+    const session = await leaveRoute();
+    await session.findReturnPath();
+    expectWithin(session.getWalk()!.status.route!.remainingM, 150 + 850, 10);
   });
 
   it('is a direct line when no path is available', async () => {
@@ -98,6 +104,34 @@ describe('a failed checkpoint write', () => {
       new Error('Error code 13: database or disk is full'),
     );
     expect(reportUnhandledError).not.toHaveBeenCalled();
+  });
+});
+
+describe('a trim', () => {
+  async function trimWalk() {
+    const session = await openTestSession();
+    await session.startWalk(null);
+    await session.walk('0,0 500,0');
+    const walkId = (await session.finishWalk())!;
+    await session.trimWalk(walkId, { startM: 100, endM: 400 });
+    return { session, walkId };
+  }
+
+  it('applies to the saved recording, also after a restart', async () => {
+    const { session, walkId } = await trimWalk();
+
+    const nextSession = await openTestSession(session.services);
+    await nextSession.saveWalk(walkId);
+
+    expect(nextSession.options.saveRecording.mock.calls).toMatchObject([
+      [{ distanceKm: 0.3 }],
+    ]);
+  });
+
+  it('can be undone', async () => {
+    const { session, walkId } = await trimWalk();
+    await session.trimWalk(walkId, null);
+    expectWithin(session.getUnsavedWalks()[0].recording.distanceKm, 0.5, 0.01);
   });
 });
 

@@ -1,4 +1,5 @@
 import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
+import type { DistanceRange } from 'tracking/trimRecording';
 import type { Route } from 'types/domain';
 import type { LocationFix } from 'types/location';
 import { createTaskQueue } from 'utils/taskQueue';
@@ -18,6 +19,7 @@ import {
   endWalksAtSignOut,
   restoreWalks,
   saveWalk,
+  trimWalk,
   type NoteTarget,
 } from './draftCommands';
 import {
@@ -51,6 +53,8 @@ export interface WalkSession {
   findReturnPath(): Promise<void>;
   /** The target walk may have ended. Rejects if it has been saved or discarded. */
   addNote(text: string, target: NoteTarget): Promise<void>;
+  /** Sets the part of an unsaved walk that Save keeps; null keeps all of it. */
+  trimWalk(walkId: string, range: DistanceRange | null): Promise<void>;
   saveWalk(walkId: string): Promise<void>;
   discardWalk(walkId: string): Promise<void>;
   /** Drops queued commands and stops all output. Kept drafts are listed as unsaved by the user's next session. */
@@ -127,6 +131,8 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
     finishWalk: () => enqueueCommandWithResult(() => finishWalk(state)),
     addNote: (text, target) =>
       enqueueCommand(() => addNote(state, text, target)),
+    trimWalk: (walkId, range) =>
+      enqueueCommand(() => trimWalk(state, walkId, range)),
     saveWalk: (walkId) => enqueueCommand(() => saveWalk(state, walkId)),
     discardWalk: (walkId) => enqueueCommand(() => discardWalk(state, walkId)),
     async close({ keepsDrafts }) {

@@ -13,6 +13,7 @@ import { updatePreferences } from 'store/preferences/preferencesThunks';
 import {
   CORNER,
   FLOATING_SHADOW,
+  MAX_COMPACT_FONT_SCALE,
   SPACE,
   usePalette,
   type ColourRole,
@@ -35,6 +36,7 @@ export function GuidanceBanner({
   rotationDegrees = 0,
   title,
   detail,
+  footnote,
 }: BannerContent): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -51,36 +53,59 @@ export function GuidanceBanner({
 
   return (
     <View style={[styles.banner, { backgroundColor: palette[fill] }]}>
-      <View style={{ transform: [{ rotate: `${rotationDegrees}deg` }] }}>
-        <Icon name={icon} size={36} colour={colour} />
+      <View style={styles.row}>
+        <View style={{ transform: [{ rotate: `${rotationDegrees}deg` }] }}>
+          <Icon name={icon} size={36} colour={colour} />
+        </View>
+        <View accessible role='heading' style={styles.text}>
+          <AppText variant='figureSmall' colour={colour} style={styles.title}>
+            {title}
+          </AppText>
+          <AppText
+            colour={colour}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.5}
+          >
+            {detail}
+          </AppText>
+        </View>
+        <IconButton
+          icon={voiceCuesEnabled ? 'volume-medium' : 'volume-mute'}
+          colour={colour}
+          label={t(voiceCuesEnabled ? 'guidance.mute' : 'guidance.unmute')}
+          onPress={toggleVoiceCues}
+        />
       </View>
-      <View accessible role='heading' style={styles.text}>
-        <AppText variant='figureSmall' colour={colour} style={styles.title}>
-          {title}
-        </AppText>
-        <AppText colour={colour} numberOfLines={3} maxFontSizeMultiplier={1.5}>
-          {detail}
-        </AppText>
-      </View>
-      <IconButton
-        icon={voiceCuesEnabled ? 'volume-medium' : 'volume-mute'}
-        colour={colour}
-        label={t(voiceCuesEnabled ? 'guidance.mute' : 'guidance.unmute')}
-        onPress={toggleVoiceCues}
-      />
+      {footnote && (
+        <View style={styles.footnote}>
+          <AppText
+            variant='detailBold'
+            colour={colour}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {footnote}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    ...FLOATING_SHADOW,
+  banner: { ...FLOATING_SHADOW, borderRadius: CORNER.card },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACE.x3,
     paddingLeft: SPACE.side,
     paddingRight: SPACE.x2,
-    borderRadius: CORNER.card,
+  },
+  footnote: {
+    paddingVertical: SPACE.x2,
+    paddingHorizontal: SPACE.side,
+    borderBottomLeftRadius: CORNER.card,
+    borderBottomRightRadius: CORNER.card,
+    backgroundColor: 'rgba(0, 0, 0, 0.12)',
   },
   text: { flex: 1, marginLeft: SPACE.x4 },
   title: { fontSize: 26, lineHeight: 34 },

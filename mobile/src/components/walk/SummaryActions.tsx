@@ -5,18 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from 'components/ui/ActionButton';
 import { ConfirmDialog } from 'components/ui/ConfirmDialog';
 import { Notice } from 'components/ui/Notice';
+import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useTraceFavourite } from 'hooks/library/useTraceFavourite';
 import { useSummaryActions } from 'hooks/walk/useSummaryActions';
 import { SPACE } from 'theme';
-import type { RecordingWithPoints } from 'types/library';
 import { formatWalkTitle } from 'utils/walk/recordingText';
+import type { UnsavedWalk } from 'walk/snapshot';
+import { FINISH_COLUMN_WIDTH } from './WalkControls';
+import { MIN_TRIMMED_LENGTH_M } from './WalkTrimmer';
 
 export function SummaryActions({
-  recording,
+  walk: { recording, untrimmedRecording },
 }: {
-  recording: RecordingWithPoints;
+  walk: UnsavedWalk;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { runningAction, failedAction, runAction } = useSummaryActions(
     recording.id,
   );
@@ -26,6 +30,7 @@ export function SummaryActions({
   );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isBusy = runningAction !== null;
+  const canTrim = untrimmedRecording.distanceKm * 1000 > MIN_TRIMMED_LENGTH_M;
 
   function confirmDiscard(): void {
     setIsConfirmingDiscard(false);
@@ -44,13 +49,27 @@ export function SummaryActions({
           )}
         />
       )}
-      <ActionButton
-        label={t('walkSummary.save')}
-        isBusy={runningAction === 'save'}
-        isDisabled={runningAction === 'discard'}
-        isThrottled
-        onPress={() => runAction('save')}
-      />
+      <View style={styles.buttons}>
+        <ActionButton
+          variant='secondary'
+          icon='cut-outline'
+          label={t('walkSummary.trim')}
+          isDisabled={!canTrim || isBusy}
+          isThrottled
+          onPress={() =>
+            navigation.navigate('WalkTrim', { walkId: recording.id })
+          }
+          style={styles.trim}
+        />
+        <ActionButton
+          label={t('walkSummary.save')}
+          isBusy={runningAction === 'save'}
+          isDisabled={runningAction === 'discard'}
+          isThrottled
+          onPress={() => runAction('save')}
+          style={styles.save}
+        />
+      </View>
       <View style={styles.links}>
         {recording.distanceKm > 0 && (
           <ActionButton
@@ -62,6 +81,7 @@ export function SummaryActions({
                 : 'walkSummary.saveAsFavourite',
             )}
             isDisabled={isSaved || isBusy}
+            isThrottled
             onPress={saveAsFavourite}
           />
         )}
@@ -69,6 +89,7 @@ export function SummaryActions({
           variant='destructiveLink'
           label={t('common.discard')}
           isDisabled={isBusy}
+          isThrottled
           onPress={() => setIsConfirmingDiscard(true)}
         />
       </View>
@@ -88,6 +109,9 @@ export function SummaryActions({
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACE.x2 },
+  trim: { minWidth: FINISH_COLUMN_WIDTH },
+  save: { flex: 1 },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -23,7 +23,7 @@ interface Props extends PropsWithChildren {
   onNotePress?: (note: Note) => void;
 }
 
-/** A finished walk's title, figures, splits and notes. `children` appear below the title. */
+/** A finished walk's title, figures, splits and notes. `children` appear below the figures. */
 export function WalkReport({
   recording,
   onNotePress,
@@ -45,6 +45,8 @@ export function WalkReport({
   );
   const totalMs = Date.parse(endedAt ?? startedAt) - Date.parse(startedAt);
   const stopMinutes = totalMs / 60_000 - movingSeconds / 60;
+  const hasSeveralSegments =
+    trace.points.at(0)?.segmentIndex !== trace.points.at(-1)?.segmentIndex;
   const hasTwoDecimals = distanceKm >= 0.1 && distanceKm < 1;
   const speedKmh = movingSeconds > 0 ? (distanceKm * 3600) / movingSeconds : 0;
 
@@ -66,7 +68,6 @@ export function WalkReport({
           {formatWalkPeriod(recording)}
         </AppText>
       </View>
-      {children}
       <MetricRow>
         <Metric
           {...formatDistance(distanceKm, hasTwoDecimals ? 2 : undefined)}
@@ -81,11 +82,17 @@ export function WalkReport({
           label={t('walkSummary.averageSpeed')}
         />
       </MetricRow>
+      {children}
       {movingSeconds > 0 && stopMinutes >= MIN_MENTIONED_STOP_MINUTES && (
         <AppText variant='footnote' colour='secondaryText'>
-          {t('walkSummary.stops', {
-            duration: formatDurationText(stopMinutes),
-          })}
+          {t(
+            hasSeveralSegments
+              ? 'walkSummary.interruptions'
+              : 'walkSummary.stops',
+            {
+              duration: formatDurationText(stopMinutes),
+            },
+          )}
         </AppText>
       )}
       <PaceSplits trace={trace} />

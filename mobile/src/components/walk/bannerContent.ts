@@ -1,6 +1,6 @@
 import { i18n } from 'i18n';
 import type { Turn } from 'tracking/course';
-import type { TrackerStatus } from 'tracking/trackerStatus';
+import type { Rejoin, TrackerStatus } from 'tracking/trackerStatus';
 import type { GlyphName } from 'types/common';
 import type { Units } from 'types/domain';
 import type { MapReturnPath } from 'types/map';
@@ -13,6 +13,8 @@ export interface BannerContent {
   rotationDegrees?: number;
   title: string;
   detail: string;
+  /** A second message, in a strip under the first. */
+  footnote?: string;
 }
 
 const TURN_ICONS: Record<
@@ -41,6 +43,21 @@ function describeWayBack(returnPath: MapReturnPath | undefined): string {
   if (!returnPath) return i18n.t('guidance.banner.offRouteDetail');
   return i18n.t(
     `guidance.banner.${returnPath.isDirect ? 'directLine' : 'pathBack'}`,
+  );
+}
+
+function describeRejoin(
+  rejoin: Rejoin | null,
+  units: Units,
+): string | undefined {
+  if (!rejoin?.skippedM) return undefined;
+  return i18n.t(
+    `guidance.banner.${rejoin.skippedM > 0 ? 'skips' : 'repeats'}`,
+    {
+      distance: joinQuantity(
+        formatShortDistance(Math.abs(rejoin.skippedM), units),
+      ),
+    },
   );
 }
 
@@ -75,7 +92,14 @@ export function getBannerContent({
     };
   }
 
-  const { hasArrived, isOffRoute, nextTurn, nextTurnDistanceM } = status.route;
+  const {
+    hasArrived,
+    isOffRoute,
+    isWrongWay,
+    rejoin,
+    nextTurn,
+    nextTurnDistanceM,
+  } = status.route;
   if (hasArrived) {
     return {
       tone: 'guiding',
@@ -84,12 +108,29 @@ export function getBannerContent({
       detail: i18n.t('guidance.banner.arrivedDetail'),
     };
   }
+  if (status.isRiding) {
+    return {
+      tone: 'idle',
+      icon: 'bus',
+      title: i18n.t('guidance.banner.riding'),
+      detail: i18n.t('guidance.banner.ridingDetail'),
+    };
+  }
   if (isOffRoute) {
     return {
       tone: 'alert',
       icon: 'warning',
       title: i18n.t('walk.states.offRoute'),
       detail: describeWayBack(returnPath),
+      footnote: describeRejoin(rejoin, units),
+    };
+  }
+  if (isWrongWay) {
+    return {
+      tone: 'alert',
+      ...TURN_ICONS.turn_around,
+      title: i18n.t('walk.states.wrongWay'),
+      detail: i18n.t('guidance.banner.wrongWayDetail'),
     };
   }
   return {

@@ -28,6 +28,31 @@ async function openNavigation(path: string, services = createTestServices()) {
   return app;
 }
 
+describe('the banner', () => {
+  it.each([
+    ['turning back', '0,0 400,0 300,0', 'Turn around to continue'],
+    [
+      'a shortcut',
+      '0,0 100,0 100,100 500,100',
+      /^This skips (39|40)0 m of the route$/,
+    ],
+    [
+      'a detour backwards',
+      '0,0 500,0 500,100 100,100',
+      /^This repeats \d+ m of the route$/,
+    ],
+  ])('reports %s', async (_, path, expectedText) => {
+    await openNavigation(path);
+    expect(screen.getByText(expectedText)).toBeTruthy();
+  });
+
+  it('reports a ride', async () => {
+    const app = await openNavigation('0,0 100,0');
+    await act(() => app.walk('100,0 600,0', { speedKmh: 40 }));
+    expect(screen.getByText('On a ride')).toBeTruthy();
+  });
+});
+
 describe('the return path', () => {
   async function showReturnPath() {
     const app = await openNavigation('0,0 100,0 100,100');

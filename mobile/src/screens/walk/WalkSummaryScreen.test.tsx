@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectFavouriteCount } from 'store/library/librarySlice';
 import {
@@ -8,7 +8,12 @@ import {
   startWalk,
 } from 'store/walk/walkCommands';
 import { renderWithApp } from 'test/renderWithApp';
-import { setAppState, signInWalkApp, type WalkApp } from 'test/walkApp';
+import {
+  relaunchWalkApp,
+  setAppState,
+  signInWalkApp,
+  type WalkApp,
+} from 'test/walkApp';
 import { findMapProps, tapButton } from 'test/walkScreens';
 import { computeCumulativeDistancesM } from 'utils/geo';
 
@@ -53,6 +58,67 @@ it('closes when the next Auto walk saves it on a locked phone', async () => {
   await act(() => app.walk('200,0 300,0'));
 
   expect(screen.queryByText('This walk ended by itself')).toBeNull();
+});
+
+it('says that a ride is left out', async () => {
+  const app = await signInWalkApp();
+  await app.dispatch(startWalk(null));
+  await app.walk('0,0 300,0');
+  await app.walk('300,0 2300,0', { speedKmh: 40 });
+  await showSummary(app);
+
+  expect(screen.getByText('A ride is left out')).toBeTruthy();
+  expect(screen.getByText(/^2\.0 km in 3 min/)).toBeTruthy();
+});
+
+it('says that a gap is left out after a restart three hours later', async () => {
+  const app = await signInWalkApp();
+  await app.dispatch(startWalk(null));
+  await app.walk('0,0 300,0');
+  app.services.clock.nowMs += 3 * 3600_000;
+  const relaunchedApp = await relaunchWalkApp(app.services);
+  await relaunchedApp.stand([6300, 0], 10);
+  await showSummary(relaunchedApp);
+
+  expect(
+    screen.getByText('Wend had no position for 3 h, while you moved 6.0 km.'),
+  ).toBeTruthy();
+});
+
+describe('Trim', () => {
+  async function moveSliders(startFraction: number, endFraction: number) {
+    await openSummary('0,0 1000,0');
+    await tapButton('Trim');
+    for (const [side, fraction] of [
+      ['start', startFraction],
+      ['end', endFraction],
+    ]) {
+      fireEvent(
+        screen.getByTestId(`trim-${side}-slider`, {
+          includeHiddenElements: true,
+        }),
+        'valueChange',
+        fraction,
+      );
+    }
+  }
+
+  it('says how much is trimmed off', async () => {
+    await moveSliders(0.1, 0.7);
+    await tapButton('Done');
+    expect(await screen.findByText('0.4 km trimmed off')).toBeTruthy();
+  });
+
+  it('keeps 20 m when the sliders cross', async () => {
+    await moveSliders(0.6, 0.2);
+    expect(await screen.findByText(/^Keeps 20 m/)).toBeTruthy();
+  });
+
+  it('changes nothing after Back', async () => {
+    await moveSliders(0.1, 0.7);
+    await tapButton('Back');
+    expect(screen.queryByText(/trimmed off/)).toBeNull();
+  });
 });
 
 describe('Save as favourite route', () => {

@@ -8,14 +8,20 @@ import { formatDistance, formatStopwatch, joinQuantity } from 'utils/format';
 const FIGURE_SEPARATOR = ' · ';
 
 export function getRouteFraction({ lengthM, remainingM }: RouteStatus): number {
-  return 1 - remainingM / lengthM;
+  return Math.max(1 - remainingM / lengthM, 0);
 }
 
-export function describeWalkState({ state, route }: TrackerStatus): string {
+export function describeWalkState({
+  state,
+  isRiding,
+  route,
+}: TrackerStatus): string {
+  if (state === 'recording' && isRiding) return i18n.t('walk.states.riding');
   if (state !== 'recording' || !route) return i18n.t(`walk.states.${state}`);
   if (route.hasArrived) return i18n.t('walk.states.arrived');
+  if (route.isOffRoute) return i18n.t('walk.states.offRoute');
   return i18n.t(
-    route.isOffRoute ? 'walk.states.offRoute' : 'walk.states.navigating',
+    route.isWrongWay ? 'walk.states.wrongWay' : 'walk.states.navigating',
   );
 }
 

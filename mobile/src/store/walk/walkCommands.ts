@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { selectLocationPermission } from 'store/location/locationSlice';
 import { requestForegroundPermission } from 'store/location/locationThunks';
 import type { AppThunk } from 'store/types';
+import type { DistanceRange } from 'tracking/trimRecording';
 import type { Route } from 'types/domain';
 import { checkCanTrack } from 'utils/walk/trackingPermission';
 import type { NoteTarget } from 'walk/draftCommands';
@@ -78,11 +79,10 @@ export function beginWalkNote(): AppThunk<void> {
   return (dispatch, _getState, { walkRuntime }) => {
     const walk = walkRuntime.session?.getSnapshot().active;
     if (!walk) return;
-    const { position, signal } = walk.status;
     dispatch(
       noteTargetChanged({
         walkId: walk.id,
-        position: signal === 'good' ? position : null,
+        position: walk.status.currentPosition,
       }),
     );
   };
@@ -99,6 +99,13 @@ export function finishWalk(): AppThunk<Promise<string | null>> {
     void services.speech.stopSpeaking();
     return walkId ?? null;
   };
+}
+
+export function trimWalk(
+  walkId: string,
+  range: DistanceRange | null,
+): AppThunk {
+  return sendCommand((session) => session.trimWalk(walkId, range));
 }
 
 export function discardWalk(walkId: string): AppThunk {

@@ -19,6 +19,11 @@ export function formatWalkTitle(startedAt: string | number): string {
   });
 }
 
+/** "09:12". */
+export function formatTimeOfDay(timestamp: string): string {
+  return dayjs(timestamp).format('HH:mm');
+}
+
 /** "10 January · 09:12 to 10:14". */
 export function formatWalkPeriod({
   startedAt,
@@ -26,7 +31,7 @@ export function formatWalkPeriod({
 }: Pick<Recording, 'startedAt' | 'endedAt'>): string {
   return i18n.t('walkSummary.period', {
     date: dayjs(startedAt).format('D MMMM'),
-    start: dayjs(startedAt).format('HH:mm'),
-    end: dayjs(endedAt ?? startedAt).format('HH:mm'),
+    start: formatTimeOfDay(startedAt),
+    end: formatTimeOfDay(endedAt ?? startedAt),
   });
 }

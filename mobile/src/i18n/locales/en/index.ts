@@ -19,6 +19,7 @@ import {
   walk,
   walkNotices,
   walkSummary,
+  walkTrim,
 } from './walk';
 
 export const en = {
@@ -56,4 +57,5 @@ export const en = {
   walk,
   walkNotices,
   walkSummary,
+  walkTrim,
 };

@@ -5,6 +5,8 @@ export const walk = {
     recording: 'Recording',
     navigating: 'Following your route',
     offRoute: 'Off route',
+    wrongWay: 'Wrong way',
+    riding: 'On a ride, which isn’t counted',
     arrived: 'You’ve arrived',
     paused: 'Paused',
     finished: 'Finished',
@@ -117,6 +119,11 @@ export const guidance = {
     pausedDetail: 'Resume when you’re ready',
     arrivedDetail: 'Finish to see your walk',
     offRouteDetail: 'Head back to the orange line',
+    skips: 'This skips {{distance}} of the route',
+    repeats: 'This repeats {{distance}} of the route',
+    wrongWayDetail: 'Turn around to continue',
+    riding: 'On a ride',
+    ridingDetail: 'This part isn’t counted',
     lastLeg: 'Follow the route to the finish',
     pathBack: 'Follow the green path back',
     directLine: 'Straight line back, not a path',
@@ -155,6 +162,7 @@ export const walkSummary = {
   duration: 'Duration',
   averageSpeed: 'Average speed',
   stops: 'Not counting {{duration}} of stops',
+  interruptions: 'Not counting {{duration}} of stops and gaps',
   splits: { km: 'Pace by kilometre', mi: 'Pace by mile' },
   split: '{{distance}}: {{pace}}',
   editNote: 'Edit note: {{text}}',
@@ -162,6 +170,19 @@ export const walkSummary = {
   saved: 'Walk saved',
   saveAsFavourite: 'Save as favourite route',
   savedAsFavourite: 'Saved as favourite',
+  trim: 'Trim',
+  trimmed: '{{distance}} trimmed off',
+  ride: {
+    title_one: 'A ride is left out',
+    title_other: '{{count}} rides are left out',
+    detail: '{{distance}} in {{duration}} was too fast to be on foot.',
+  },
+  gap: {
+    title_one: 'A gap is left out',
+    title_other: '{{count}} gaps are left out',
+    detail:
+      'Wend had no position for {{duration}}, while you moved {{distance}}.',
+  },
   favouriteLine: {
     title: 'Save this route?',
     detail: 'The orange line is what will be saved: {{distance}}.',
@@ -195,4 +216,14 @@ export const walkSummary = {
     cancel: 'Keep it',
     failed: 'Couldn’t discard that. Please try again.',
   },
+} as const;
+
+export const walkTrim = {
+  title: 'Trim this walk',
+  kept: 'Keeps {{distance}} · {{duration}}',
+  start: 'Start',
+  end: 'End',
+  removed: '{{time}} · {{distance}} off',
+  reset: 'Reset',
+  done: 'Done',
 } as const;
