@@ -145,6 +145,6 @@ test('a walk that was open at sign-out is there at the next sign-in', async ({
 
   await page.evaluate((email) => wendDev.signIn(email), app.email);
 
-  await expect(page.getByText('Walk recovered')).toBeVisible();
+  await expect(page.getByText('Walk kept for you')).toBeVisible();
   await expect(page.getByLabel(/^Distance: 0\.4\d km/)).toBeVisible();
 });

@@ -42,7 +42,7 @@ export const locationSlice = createSlice({
       const ageMs = payload.nowMs - state.locatedAtMs;
       state.isLocating = !state.position || ageMs > MAX_POSITION_AGE_MS;
     },
-    /** A null `position` means that the device found no position. */
+    /** A null `position` means that the device found none. A recent one then stays. */
     locatingEnded(
       state,
       {
@@ -50,6 +50,8 @@ export const locationSlice = createSlice({
       }: PayloadAction<{ position: Coordinate | null; nowMs: number }>,
     ) {
       state.isLocating = false;
+      const ageMs = payload.nowMs - state.locatedAtMs;
+      if (!payload.position && ageMs <= MAX_POSITION_AGE_MS) return;
       state.position = payload.position;
       state.locatedAtMs = payload.nowMs;
     },

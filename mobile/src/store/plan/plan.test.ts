@@ -53,6 +53,26 @@ it('starts at a fresh position after the user has moved', async () => {
   expect(server.getRequests(ENDPOINT)[0].body.start.lat).toBe(60.1744);
 });
 
+it.each([
+  [60, 1],
+  [300, 0],
+])(
+  'without a signal, %i s after the last position, sends %i requests',
+  async (ageSeconds, expectedCount) => {
+    const { store, server, services } = await createPlanningStore();
+    store.dispatch(planOptionsChanged({ manualStart: null }));
+    await store.dispatch(locateDevice());
+    services.clock.nowMs += ageSeconds * 1000;
+    services.locationProvider.getCurrentFix.mockRejectedValue(
+      new Error('No signal'),
+    );
+
+    await store.dispatch(generateRoute());
+
+    expect(server.getRequests(ENDPOINT)).toHaveLength(expectedCount);
+  },
+);
+
 it('holds a distance chosen before a lapse to the free limit', async () => {
   const { store, server } = await createPlanningStore();
   store.dispatch(planOptionsChanged({ requestedKm: 20 }));

@@ -38,6 +38,31 @@ describe('cues', () => {
     },
   );
 
+  it.each([
+    [
+      'a turn back',
+      '0,0 200,0 200,400 200,300',
+      /^You’re walking back along the route/,
+    ],
+    [
+      'a skipped part',
+      '0,0 200,0 200,100 300,100 300,600 200,600',
+      /^This skips \d+ metres of the route/,
+    ],
+    [
+      'a repeated part',
+      '0,0 200,0 200,600 300,600 300,200 200,200',
+      /^This repeats \d+ metres of the route/,
+    ],
+  ])('speaks %s', async (_, path, expectedText) => {
+    const app = await signInWalkApp();
+    await app.dispatch(startWalk(ROUTE));
+    await app.walk(path);
+    expect(app.services.speech.speakText).toHaveBeenCalledWith(
+      expect.stringMatching(expectedText),
+    );
+  });
+
   it('only vibrates while muted', async () => {
     const { speech, haptics } = await walkToTurn({ voiceCuesEnabled: false });
     expect(speech.speakText).not.toHaveBeenCalled();

@@ -94,9 +94,10 @@ export const directions = {
     turn_around: 'Turn around',
   },
   onto: '{{turn}} onto {{streetName}}',
-  spokenTurn: {
-    km: 'In {{distance}} metres: {{turn}}',
-    mi: 'In {{distance}} feet: {{turn}}',
+  spokenTurn: 'In {{distance}}: {{turn}}',
+  spokenDistance: {
+    short: { km: '{{value}} metres', mi: '{{value}} feet' },
+    long: { km: '{{value}} kilometres', mi: '{{value}} miles' },
   },
   cues: {
     waypoint: 'You’ve reached {{name}}',
