@@ -427,10 +427,69 @@ export type WayKind =
   | 'bridge'
   | 'tunnel'
   | 'roundabout';
+export type PoiKind =
+  | 'unknown'
+  | 'park'
+  | 'garden'
+  | 'nature_reserve'
+  | 'common'
+  | 'wood'
+  | 'recreation_ground'
+  | 'meadow'
+  | 'cemetery'
+  | 'beach'
+  | 'coast'
+  | 'lake'
+  | 'pond'
+  | 'reservoir'
+  | 'river'
+  | 'canal'
+  | 'stream'
+  | 'waterfall'
+  | 'marina'
+  | 'cafe'
+  | 'ice_cream'
+  | 'restaurant'
+  | 'beer_garden'
+  | 'viewpoint'
+  | 'peak'
+  | 'castle'
+  | 'palace'
+  | 'monument'
+  | 'memorial'
+  | 'plaque'
+  | 'ruins'
+  | 'city_gate'
+  | 'tower'
+  | 'shrine'
+  | 'historic_site'
+  | 'cathedral'
+  | 'church'
+  | 'place_of_worship'
+  | 'museum'
+  | 'theatre'
+  | 'town_hall'
+  | 'lighthouse'
+  | 'artwork'
+  | 'fountain'
+  | 'attraction'
+  | 'toilets'
+  | 'drinking_water'
+  | 'playground'
+  | 'library'
+  | 'school'
+  | 'hospital'
+  | 'station'
+  | 'bus_stop'
+  | 'petrol_station'
+  | 'supermarket'
+  | 'pharmacy'
+  | 'post_office'
+  | 'hotel'
+  | 'pub';
 export type Landmark = {
   name: string | null;
-  /** An OpenStreetMap tag value, such as `pond`. */
-  kind: string;
+  kind: PoiKind;
 };
 export type Instruction = {
   type: InstructionType;
@@ -499,8 +558,7 @@ export type HighlightType =
 export type Highlight = {
   type: HighlightType;
   name: string | null;
-  /** An OpenStreetMap tag value, such as `pond`. */
-  kind: string;
+  kind: PoiKind;
   lat: number;
   lon: number;
   pointIndex: number;
@@ -519,7 +577,7 @@ export type Waypoint = {
   category: WaypointCategory;
   lat: number;
   lon: number;
-  kind?: string | null;
+  kind?: PoiKind | null;
   /** From the start. */
   offsetM?: number | null;
   schedule?: Schedule | null;

@@ -23,11 +23,10 @@ from wend.engine.description.models import (
     WarningType,
     WayKind,
 )
-
-MINUTES_PER_WEEK = 7 * 24 * 60
+from wend.engine.description.seasons import MAX_INTERVAL_COUNT, MINUTES_PER_WEEK
+from wend.engine.network.facts import PoiKind
 
 MinuteOfWeek = Annotated[NonNegativeInteger, Field(le=MINUTES_PER_WEEK)]
-PlaceKind = Annotated[Label, Field(description="An OpenStreetMap tag value, such as `pond`.")]
 
 
 class Season(Schema):
@@ -36,7 +35,10 @@ class Season(Schema):
     first_day: Annotated[str, Field(pattern=r"^[0-9]{2}-[0-9]{2}$", description="MM-DD.")]
     open_minutes: Annotated[
         list[tuple[MinuteOfWeek, MinuteOfWeek]],
-        Field(max_length=50, description="Sorted [from, until) minutes since Monday 00:00."),
+        Field(
+            max_length=MAX_INTERVAL_COUNT,
+            description="Sorted [from, until) minutes since Monday 00:00.",
+        ),
     ]
 
 
@@ -50,7 +52,7 @@ class Schedule(Schema):
 
 class Landmark(Schema):
     name: Label | None
-    kind: PlaceKind
+    kind: PoiKind
 
 
 class Instruction(Schema):
@@ -107,7 +109,7 @@ class Highlight(Schema):
 
     type: HighlightType
     name: Label | None
-    kind: PlaceKind
+    kind: PoiKind
     lat: Latitude
     lon: Longitude
     point_index: NonNegativeInteger

@@ -17,8 +17,9 @@ from wend.core.schemas import (
 )
 from wend.engine.description.models import WaypointCategory
 from wend.engine.models import HillPreference, LightingPreference
+from wend.engine.network.facts import PoiKind
 from wend.engine.network.geodesy import compute_offsets_m
-from wend.routes.description_schemas import DescribedLine, Instructions, PlaceKind, Schedule
+from wend.routes.description_schemas import DescribedLine, Instructions, Schedule
 from wend.users.schemas import Categories
 
 MIN_REQUESTED_KM = 1
@@ -49,7 +50,7 @@ class Waypoint(Schema):
     category: WaypointCategory
     lat: Latitude
     lon: Longitude
-    kind: PlaceKind | None = None
+    kind: PoiKind | None = None
     offset_m: NonNegativeNumber | None = Field(default=None, description="From the start.")
     schedule: Schedule | None = None
     is_required: StrictBool = Field(default=False, description="One of `stops`, or `end`.")

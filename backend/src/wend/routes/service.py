@@ -1,5 +1,4 @@
 import secrets
-from dataclasses import fields
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
@@ -71,7 +70,8 @@ def _compute_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
     return Route.model_validate(
         {
             **dict(request),
-            **{field.name: getattr(generated, field.name) for field in fields(generated)},
+            **vars(generated),
+            "actual_km": generated.actual_km,
             "id": uuid4(),
             "user_id": str(user_id),
             "est_minutes": generated.actual_km / WALKING_SPEED_KMH * 60,

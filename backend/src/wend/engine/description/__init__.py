@@ -1,1 +1,1 @@
-"""Describes a finished path: waypoints, instructions and name."""
+"""Describes a line on the network: instructions, sections, warnings, highlights and name."""

@@ -1,9 +1,15 @@
-"""What the engine returns: a route as a walker reads it."""
+"""What the engine returns. Each point index is a position in the result's `geometry`.
+
+The API's schemas of the same names document the fields.
+"""
 
 from dataclasses import dataclass
+from datetime import datetime
 from enum import StrEnum
+from typing import NamedTuple
 
-from wend.engine.models import Geometry
+from wend.engine.models import Category, Geometry
+from wend.engine.network.facts import PoiKind
 
 
 class WaypointCategory(StrEnum):
@@ -74,28 +80,101 @@ class HighlightType(StrEnum):
     PLAYGROUND = "playground"
 
 
-@dataclass(frozen=True, slots=True)
-class Waypoint:
-    """A POI or neutral point. Its coordinate is a point of the route's geometry."""
+class Season(NamedTuple):
+    first_day: str
+    open_minutes: tuple[tuple[int, int], ...]
+
+
+class WeeklySchedule(NamedTuple):
+    text: str
+    time_zone: str
+    seasons: tuple[Season, ...] | None
+
+
+class Waypoint(NamedTuple):
+    """Its coordinate is a point of the route's geometry."""
 
     name: str
     category: WaypointCategory
     lat: float
     lon: float
+    offset_m: float
+    is_required: bool
+    kind: PoiKind | None = None
+    schedule: WeeklySchedule | None = None
 
 
-@dataclass(frozen=True, slots=True)
-class Instruction:
-    """A manoeuvre at `geometry[point_index]`, from `previous_street_name` onto `street_name`."""
+class Landmark(NamedTuple):
+    name: str | None
+    kind: PoiKind
 
+
+class Instruction(NamedTuple):
     type: InstructionType
     point_index: int
     street_name: str | None
     previous_street_name: str | None
+    way_kind: WayKind | None = None
+    landmark: Landmark | None = None
+    crossed_street_name: str | None = None
+    exit_number: int | None = None
 
 
-@dataclass(frozen=True, slots=True)
-class GeneratedRoute:
+class Section(NamedTuple):
+    start_index: int
+    end_index: int
+    distance_m: float
+    way_kind: WayKind | None
+    surface: Surface | None
+    traffic: Traffic | None
+    is_lit: bool | None
+
+
+class ScheduledRange(NamedTuple):
+    start_index: int
+    end_index: int
+    name: str | None
+    schedule: WeeklySchedule
+
+
+class RouteWarning(NamedTuple):
+    start_index: int
+    end_index: int
+    distance_m: float
+    type: WarningType
+    name: str | None = None
+    closes_at: datetime | None = None
+
+
+class Highlight(NamedTuple):
+    type: HighlightType
+    name: str | None
+    kind: PoiKind
+    lat: float
+    lon: float
+    point_index: int
+    offset_m: float
+
+
+@dataclass(frozen=True)
+class DescribedLine:
+    geometry: Geometry
+    distance_km: float
+    instructions: list[Instruction]
+    reverse_instructions: list[Instruction] | None
+    is_reversible: bool
+    sections: list[Section]
+    scheduled_ranges: list[ScheduledRange]
+    warnings: list[RouteWarning]
+    highlights: list[Highlight]
+    ascent_m: float | None = None
+    descent_m: float | None = None
+    max_grade_percent: float | None = None
+    elevation_profile: list[tuple[float, float]] | None = None
+
+
+@dataclass(frozen=True, kw_only=True)
+class GeneratedRoute(DescribedLine):
     """A route whose `geometry` begins at the walkable point nearest to the requested start.
 
     Attributes:
@@ -103,15 +182,17 @@ class GeneratedRoute:
         novelty_ratio: The fraction of the length outside the request's `walked_cells`.
     """
 
-    geometry: Geometry
-    actual_km: float
     waypoints: list[Waypoint]
-    instructions: list[Instruction]
     signature: str
     name: str
     has_preference_match: bool
+    missing_categories: list[Category]
     green_ratio: float
     novelty_ratio: float
+
+    @property
+    def actual_km(self) -> float:
+        return self.distance_km
 
 
 @dataclass(frozen=True, slots=True)

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import lru_cache
+from typing import cast
 from zoneinfo import ZoneInfo
 
 import numpy as np
@@ -47,7 +48,14 @@ class Schedule(BaseModel):
         """Return the first closed instant from `start` to `end`, in the local time zone."""
         return min((closes_at for closes_at, _ in self.list_closures(start, end)), default=None)
 
-    def list_closures(self, start: datetime, end: datetime) -> Iterator[Interval]:
+    def find_time_zone(self) -> ZoneInfo:
+        hours = OpeningHours("24/7", coords=(self.lat, self.lon), auto_country=False)
+        begins_at, *_ = next(hours.intervals(datetime(2000, 1, 1, tzinfo=UTC_ZONE)))
+        return cast("ZoneInfo", begins_at.tzinfo)
+
+    def list_closures(
+        self, start: datetime, end: datetime, *, has_holidays: bool = True
+    ) -> Iterator[Interval]:
         """Yield the closed intervals from `start` to `end`. They may overlap and are unordered."""
         start, end = start.astimezone(UTC_ZONE), end.astimezone(UTC_ZONE)
         for expressions, closed_state in (
@@ -55,7 +63,8 @@ class Schedule(BaseModel):
             (self.closed_during, State.OPEN),
         ):
             for expression in expressions:
-                if (hours := _parse_expression(expression, self.lat, self.lon)) is None:
+                hours = _parse_expression(expression, self.lat, self.lon, has_holidays)
+                if hours is None:
                     continue
                 for begins_at, ends_at, state, _ in hours.intervals(start, end):
                     if state == closed_state:
@@ -63,8 +72,12 @@ class Schedule(BaseModel):
 
 
 @lru_cache(maxsize=8_192)
-def _parse_expression(expression: str, lat: float, lon: float) -> OpeningHours | None:
-    return OpeningHours(expression, coords=(lat, lon)) if validate(expression) else None
+def _parse_expression(
+    expression: str, lat: float, lon: float, has_holidays: bool
+) -> OpeningHours | None:
+    if not validate(expression):
+        return None
+    return OpeningHours(expression, coords=(lat, lon), auto_country=has_holidays)
 
 
 @dataclass(slots=True)
