@@ -4,6 +4,8 @@ from hypothesis import HealthCheck, Phase, settings
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
+from benchmarks.api.worst_cases.cases import CASES
+from benchmarks.api.worst_cases.registry import find_uncovered_operations
 from wend.cli import cli
 from wend.settings import BACKEND_DIRECTORY
 
@@ -31,3 +33,7 @@ def test_generated_request_gets_a_documented_response_and_no_server_error(case, 
     response = case.call(app=app, headers=headers)
 
     case.validate_response(response, checks=[not_a_server_error, response_schema_conformance])
+
+
+def test_every_operation_has_a_worst_case_benchmark():
+    assert find_uncovered_operations(CASES) == []
