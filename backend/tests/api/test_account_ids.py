@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete
 
@@ -53,3 +53,13 @@ def test_lost_account_returns_with_a_new_epoch(app, guest, walker):
     remove_accounts_without_deletion(app)
 
     assert guest.sign_in("walker@example.com").get("/recordings").json["epoch"] != epoch
+
+
+def test_sign_in_that_races_a_deletion_does_not_reuse_the_user_id(guest, walker, monkeypatch):
+    user_id = UUID(walker.get("/me").json["id"])
+    walker.delete("/me")
+    monkeypatch.setattr("wend.auth.codes.derive_user_id", lambda _email: user_id)
+
+    response = guest.verify_code("walker@example.com", guest.request_code("walker@example.com"))
+
+    assert response.status_code == 401

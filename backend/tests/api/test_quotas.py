@@ -182,6 +182,11 @@ class TestWriteRates:
     def test_all_writes_share_one_limit(self, limited_walker):
         assert get_error(limited_walker.put_recording(create_recording())) == (429, "rate_limited")
 
+    def test_oversized_body_does_not_reset_the_limit(self, limited_walker):
+        limited_walker.put("/me/preferences", {"padding": "x" * 100_000})
+
+        assert limited_walker.put_recording(create_recording()).status_code == 429
+
     def test_limited_account_can_read(self, limited_walker):
         assert limited_walker.get("/favourites").status_code == 200
 

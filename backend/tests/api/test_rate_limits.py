@@ -79,6 +79,14 @@ def test_invalid_body_is_refused_before_its_address_is_counted(guest):
     assert get_error(guest.post("/auth/code", {"email": 1})) == (422, "validation_failed")
 
 
+def test_invalid_address_does_not_reset_the_limits(guest):
+    for _ in range(5):
+        request_code(guest, "ada@example.com", "192.0.2.1")
+    request_code(guest, "invalid", "192.0.2.1")
+
+    assert request_code(guest, "ada@example.com", "192.0.2.1").status_code == 429
+
+
 class TestWithoutRedis:
     @pytest.fixture
     def config(self, config):

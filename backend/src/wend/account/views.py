@@ -61,6 +61,7 @@ def submit_receipt(body: ReceiptSubmission) -> User:
 
 @blueprint.post("/subscription/prepare")
 @blueprint.auth_required(bearer_auth)
+@limit_writes
 @blueprint.input(StoreReceipt, arg_name="body")
 @blueprint.output(PurchasePreparation)
 def prepare_purchase(body: StoreReceipt) -> PurchasePreparation:

@@ -30,6 +30,9 @@ def start_session(user_id: UUID) -> SessionTokens:
 
     Beyond `MAX_SESSION_COUNT`, the user's least recently refreshed session ends.
     """
+    # A sign-in that raced the account's deletion must not create it again under the same id.
+    if is_account_deleted(user_id):
+        raise RequestError(ErrorCode.UNAUTHORIZED, "The account has been deleted.")
     excess_ids = (
         select(SessionRow.id)
         .filter_by(user_id=user_id)

@@ -55,21 +55,25 @@ def _send_limited_link(email: str) -> None:
     code_links.send_code_link(email, get_client_key())
 
 
-@blueprint.post("/code")
-@blueprint.input(CodeRequest, arg_name="body")
-@blueprint.output({}, status_code=204)
 @_limit_emails(rate_limits.CODES_PER_REQUESTER, _get_requester_key)
 @limiter.limit(rate_limits.CODE_REQUESTS_PER_REQUESTER, key_func=_get_requester_key)
-@limiter.limit(rate_limits.CODES_PER_CLIENT)
-def request_code(body: CodeRequest) -> str:
-    """Send a six-digit sign-in code to an e-mail address, or after many of them a link to one."""
-    email = normalize_typed_email(body.email)
+def _send_code_or_link(email: str) -> None:
     try:
         _send_limited_code(email)
     except RateLimitExceeded:
         # Over this limit too, the mailbox already holds a link that works.
         with suppress(RateLimitExceeded):
             _send_limited_link(email)
+
+
+@blueprint.post("/code")
+@blueprint.input(CodeRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+@limiter.limit(rate_limits.CODES_PER_CLIENT)
+def request_code(body: CodeRequest) -> str:
+    """Send a six-digit sign-in code to an e-mail address, or after many of them a link to one."""
+    # The limiter treats any error of a key function as an outage of Redis, so validate first.
+    _send_code_or_link(normalize_typed_email(body.email))
     return ""
 
 

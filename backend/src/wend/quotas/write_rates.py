@@ -1,6 +1,7 @@
 """Limits on the writes of one account, which all writing views share."""
 
 from collections.abc import Callable
+from functools import wraps
 from typing import ParamSpec, TypeVar
 
 from flask import request
@@ -32,4 +33,12 @@ def limit_writes(view: Callable[P, R]) -> Callable[P, R]:
         key_func=_get_user_key,
         cost=_compute_body_kilobytes,
     )
-    return limit_count(limit_size(view))
+    limited_view = limit_count(limit_size(view))
+
+    @wraps(view)
+    def call_view(*args: P.args, **kwargs: P.kwargs) -> R:
+        # The limiter would treat an error in reading the body as an outage of Redis.
+        request.get_data()
+        return limited_view(*args, **kwargs)
+
+    return call_view

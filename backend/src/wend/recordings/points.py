@@ -7,7 +7,6 @@ from contextlib import contextmanager
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from pydantic_core import from_json
 
 from wend.core.errors import ErrorCode, RequestError
 from wend.files.service import write_provisional_file
@@ -38,15 +37,15 @@ def is_file_stored(key: str) -> bool:
     return True
 
 
-def read_points(key: str) -> object:
-    """Return the points as plain JSON data. They were validated when they were written.
+def read_points(key: str) -> bytes:
+    """Return the points as a JSON array. They were validated when they were written.
 
     Raises:
         MissingFileError: The file storage has no file under `key`.
     """
     with _translate_storage_errors():
         content = get_services().file_storage.read_file(key)
-    return from_json(gzip.decompress(content))
+    return gzip.decompress(content)
 
 
 @contextmanager

@@ -76,14 +76,14 @@ def list_recordings(user_id: UUID, cursor: str) -> RecordingPage:
     return RecordingPage.model_validate(_recordings.list_changes(user_id, cursor))
 
 
-def get_recording(user_id: UUID, recording_id: UUID) -> dict[str, object]:
-    """Return a `RecordingDetail` as JSON data, to avoid building a model for each point."""
+def get_recording(user_id: UUID, recording_id: UUID) -> bytes:
+    """Return a `RecordingDetail` as JSON. Parsing the stored points would take most of the time."""
     row = db.session.get(RecordingRow, (user_id, recording_id))
     if row is None:
         raise RequestError(ErrorCode.NOT_FOUND, f"There is no recording {recording_id}.")
-    fields = _convert_row(row).model_dump(mode="json", by_alias=True)
+    fields = _convert_row(row).model_dump_json(by_alias=True).encode().removesuffix(b"}")
     try:
-        return {**fields, "points": read_points(row.points_key)}
+        return b'%b,"points":%b}' % (fields, read_points(row.points_key))
     except MissingFileError as error:
         logger.exception("The file storage lacks a recording's points")
         request_points(user_id, row.points_key)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
-from flask import Response, jsonify
+from flask import Response
 
 from wend.auth.bearer import bearer_auth, get_current_user_id
 from wend.core.request_bodies import MAX_RECORDING_BODY_BYTES, limit_body_size
@@ -33,7 +33,7 @@ def list_recordings(query: PageQuery) -> RecordingPage:
 @blueprint.output(RecordingDetail)
 def get_recording(id: UUID) -> Response:
     """Return a recording with its points."""
-    return jsonify(service.get_recording(get_current_user_id(), id))
+    return Response(service.get_recording(get_current_user_id(), id), mimetype="application/json")
 
 
 @blueprint.put("/<uuid:id>")

@@ -19,7 +19,7 @@ _INCREMENT_COUNTER = (
 
 def find_or_create_user(verified_email: str, new_user_id: UUID) -> UUID:
     """Return the id of the address's account, whose row stays locked until the transaction ends."""
-    return db.session.scalars(
+    db.session.execute(
         create_insert(UserRow)
         .values(
             id=new_user_id,
@@ -28,11 +28,13 @@ def find_or_create_user(verified_email: str, new_user_id: UUID) -> UUID:
             created_at=get_current_time(),
             **_create_epoch_values(),
         )
-        .on_conflict_do_update(
-            index_elements=["verified_email"], set_={"verified_email": verified_email}
-        )
-        .returning(UserRow.id)
-    ).one()
+        .on_conflict_do_nothing()
+    )
+    query = select(UserRow.id).filter_by(verified_email=verified_email).with_for_update()
+    user_id = db.session.scalar(query)
+    if user_id is None:
+        raise _create_deleted_error()
+    return user_id
 
 
 def create_unverified_user(email: str, user_id: UUID) -> UUID:

@@ -21,7 +21,7 @@ export const heldData = {
     },
     {
       title: 'Routes and favourites',
-      body: 'Your favourites, the routes you’ve recorded walks on, and your last 50 routes with their start points, so that the next one is different. Older routes are cleared automatically.',
+      body: 'Your favourites, the routes you’ve recorded walks on, and your last 50 routes, so that the next one is different. A route you haven’t saved or walked is cleared after 30 days, start point and all; only a fingerprint of it remains.',
     },
     {
       title: 'Walks you save',
@@ -56,7 +56,7 @@ export const privacy = {
     },
     {
       title: 'Your choices',
-      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. A route you no longer keep is cleared once it isn’t among your last 50. Delete account, in Settings, erases your data from the server and this phone. For 90 days the server keeps a scrambled account ID, so that your other signed-in phones erase their copies when they connect.',
+      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. A route you no longer keep is cleared within 30 days. Delete account, in Settings, erases your data from the server and this phone. The server keeps only a scrambled account ID, so that your other phones erase their copies when they connect.',
     },
   ],
 } as const;
