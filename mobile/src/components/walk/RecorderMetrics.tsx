@@ -12,7 +12,7 @@ import { computePaceSecondsPerKm } from 'tracking/traceStep';
 import { describeWalkState } from 'store/walk/statusText';
 import { StateLabel } from './StateLabel';
 
-const IDLE_FIGURES = { elapsedMs: 0, distanceM: 0, movingMs: 0 };
+const IDLE_METRICS = { elapsedMs: 0, distanceM: 0, movingMs: 0 };
 
 /** `status` is missing while the recorder is idle. */
 export function RecorderMetrics({
@@ -22,8 +22,8 @@ export function RecorderMetrics({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatPace } = useFormat();
-  const figures = status ?? IDLE_FIGURES;
-  const time = formatStopwatch(figures.elapsedMs / 1000);
+  const metrics = status ?? IDLE_METRICS;
+  const time = formatStopwatch(metrics.elapsedMs / 1000);
 
   return (
     <View style={styles.figures}>
@@ -37,12 +37,12 @@ export function RecorderMetrics({
       <View style={styles.metrics}>
         <Metric
           isCentred
-          {...formatDistance(figures.distanceM / 1000, 2)}
+          {...formatDistance(metrics.distanceM / 1000, 2)}
           label={t('walk.distance')}
         />
         <Metric
           isCentred
-          {...formatPace(computePaceSecondsPerKm(figures))}
+          {...formatPace(computePaceSecondsPerKm(metrics))}
           label={t('recorder.pace')}
         />
       </View>

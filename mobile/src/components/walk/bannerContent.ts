@@ -39,7 +39,7 @@ interface BannerInput {
   units: Units;
 }
 
-function describeWayBack(returnPath: MapReturnPath | undefined): string {
+function describeReturnPath(returnPath: MapReturnPath | undefined): string {
   if (!returnPath) return i18n.t('guidance.banner.offRouteDetail');
   return i18n.t(
     `guidance.banner.${returnPath.isDirect ? 'directLine' : 'pathBack'}`,
@@ -121,7 +121,7 @@ export function getBannerContent({
       tone: 'alert',
       icon: 'warning',
       title: i18n.t('walk.states.offRoute'),
-      detail: describeWayBack(returnPath),
+      detail: describeReturnPath(returnPath),
       footnote: describeRejoin(rejoin, units),
     };
   }

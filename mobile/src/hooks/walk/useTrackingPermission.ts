@@ -10,7 +10,7 @@ import {
   requestForegroundPermission,
 } from 'store/location/locationThunks';
 import {
-  checkCanTrack,
+  isTrackingAllowed,
   getPermissionIssue,
   type PermissionIssue,
 } from 'utils/walk/trackingPermission';
@@ -57,7 +57,7 @@ export function useTrackingPermission(): TrackingPermission {
   }
 
   return {
-    canTrack: checkCanTrack(permission),
+    canTrack: isTrackingAllowed(permission),
     issue,
     resolveIssue,
     disclosure: {

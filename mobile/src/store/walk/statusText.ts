@@ -5,7 +5,7 @@ import type { Units } from 'types/domain';
 import { formatDistance, formatStopwatch, joinQuantity } from 'utils/format';
 
 /** The live activity's Swift views split the subtitle into columns at this text. */
-const FIGURE_SEPARATOR = ' · ';
+const METRIC_SEPARATOR = ' · ';
 
 export function getRouteFraction({ lengthM, remainingM }: RouteStatus): number {
   return Math.max(1 - remainingM / lengthM, 0);
@@ -30,7 +30,7 @@ export function describeWalkMetrics(
   { elapsedMs, distanceM, route }: TrackerStatus,
   units: Units,
 ): string {
-  const figures = [
+  const metrics = [
     formatStopwatch(elapsedMs / 1000),
     joinQuantity(formatDistance(distanceM / 1000, units, 2)),
   ];
@@ -38,9 +38,9 @@ export function describeWalkMetrics(
     const distance = joinQuantity(
       formatDistance(route.remainingM / 1000, units),
     );
-    figures.push(i18n.t('walk.distanceLeft', { distance }));
+    metrics.push(i18n.t('walk.distanceLeft', { distance }));
   }
-  return figures.join(FIGURE_SEPARATOR);
+  return metrics.join(METRIC_SEPARATOR);
 }
 
 export function buildLiveActivityContent(

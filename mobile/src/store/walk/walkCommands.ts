@@ -5,7 +5,7 @@ import { requestForegroundPermission } from 'store/location/locationThunks';
 import type { AppThunk } from 'store/types';
 import type { DistanceRange } from 'tracking/trimRecording';
 import type { Route } from 'types/domain';
-import { checkCanTrack } from 'utils/walk/trackingPermission';
+import { isTrackingAllowed } from 'utils/walk/trackingPermission';
 import type { NoteTarget } from 'walk/draftCommands';
 import type { UnsavedWalk } from 'walk/snapshot';
 import type { WalkSession } from 'walk/walkSession';
@@ -32,7 +32,7 @@ function sendCommand(
 /** Starts navigating `route`, or recording without one. Does nothing during a walk or without permission. */
 export function startWalk(route: Route | null): AppThunk {
   return async (dispatch, getState) => {
-    if (checkCanTrack(selectLocationPermission(getState()))) {
+    if (isTrackingAllowed(selectLocationPermission(getState()))) {
       await dispatch(sendCommand((session) => session.startWalk(route)));
     }
   };

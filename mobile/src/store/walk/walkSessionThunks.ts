@@ -9,7 +9,7 @@ import { selectPreferences } from 'store/preferences/preferencesSlice';
 import type { AppThunk } from 'store/types';
 import type { Geometry } from 'types/geo';
 import type { RecordingWithPoints } from 'types/library';
-import { checkCanTrack } from 'utils/walk/trackingPermission';
+import { isTrackingAllowed } from 'utils/walk/trackingPermission';
 import type { ReturnPathRequest } from 'walk/returnPath';
 import type { WalkSnapshot } from 'walk/snapshot';
 import { createWalkSession } from 'walk/walkSession';
@@ -101,7 +101,7 @@ export function syncAutoMode(): AppThunk {
     const { autoRecord, autoStartSpeedKmh } = selectPreferences(getState());
     await walkRuntime.session?.configureAutoMode({
       isEnabled:
-        autoRecord && checkCanTrack(selectLocationPermission(getState())),
+        autoRecord && isTrackingAllowed(selectLocationPermission(getState())),
       startSpeedKmh: autoStartSpeedKmh,
     });
     await dispatch(syncDeviceServices());

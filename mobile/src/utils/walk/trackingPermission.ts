@@ -13,7 +13,9 @@ export function getPermissionIssue({
 }
 
 /** Approximate location is no use: the accuracy filter drops all of its fixes. */
-export function checkCanTrack(permission: LocationPermission | null): boolean {
+export function isTrackingAllowed(
+  permission: LocationPermission | null,
+): boolean {
   if (!permission) return false;
   const issue = getPermissionIssue(permission);
   return issue === null || issue === 'whileUsing';
