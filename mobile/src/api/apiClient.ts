@@ -2,10 +2,12 @@ import { isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import type { Services } from 'services/services';
 import type { SessionTokens } from 'types/domain';
+import type { ClockSample } from 'utils/serverClock';
 import { createApiFailure } from './apiFailure';
 
 const ACCESS_TOKEN_KEY = 'accessToken';
 const REFRESH_TOKEN_KEY = 'refreshToken';
+const SERVER_TIME_HEADER = 'server-time';
 
 /** The tokens of one sign-in. A request keeps to the credentials that it started with. */
 interface Credentials {
@@ -13,16 +15,18 @@ interface Credentials {
   pendingRefresh: Promise<void> | null;
 }
 
-/** The server refused the current credentials, and refused to renew them. */
+/** The server rejected the access token and the refresh token. */
 export class SessionExpiredError extends Error {
   constructor(readonly isAccountDeleted: boolean) {
-    super('The server refused the refresh token');
+    super('The server rejected the refresh token');
   }
 }
 
 export interface ApiClient {
-  /** Sends the access token. A refused token triggers one refresh, shared by concurrent calls. */
+  /** Sends the access token. A rejected token triggers one refresh, shared by concurrent calls. */
   sendRequest(config: AxiosRequestConfig): Promise<unknown>;
+  /** Returns the clock readings of the latest response, or null before the first. */
+  getClockSample(): ClockSample | null;
   getTokens(): SessionTokens | null;
   /** Resolves to false when no tokens are stored. */
   restoreTokens(): Promise<boolean>;
@@ -30,16 +34,29 @@ export interface ApiClient {
   clearTokens(): Promise<void>;
 }
 
-function isTokenRefusal(error: unknown): boolean {
+function isUnauthorized(error: unknown): boolean {
   return isAxiosError(error) && error.response?.status === 401;
 }
 
 export function createApiClient({
+  clock,
   httpClient,
   secureStorage,
   settingsStorage,
 }: Services): ApiClient {
   let currentCredentials: Credentials | null = null;
+  let clockSample: ClockSample | null = null;
+
+  async function fetchData(config: AxiosRequestConfig): Promise<unknown> {
+    const sentAtMs = clock.getNowMs();
+    const { data, headers } = await httpClient.request(config);
+    const serverTime = headers[SERVER_TIME_HEADER];
+    if (serverTime) {
+      const serverTimeMs = Date.parse(serverTime);
+      clockSample = { sentAtMs, serverTimeMs, receivedAtMs: clock.getNowMs() };
+    }
+    return data;
+  }
 
   async function writeTokens(tokens: SessionTokens): Promise<void> {
     await Promise.all([
@@ -56,12 +73,12 @@ export function createApiClient({
     if (credentials === currentCredentials) await writeTokens(data);
   }
 
-  async function sendWithToken(
+  function sendWithToken(
     config: AxiosRequestConfig,
     { accessToken }: SessionTokens,
   ): Promise<unknown> {
     const headers = { Authorization: `Bearer ${accessToken}` };
-    return (await httpClient.request({ ...config, headers })).data;
+    return fetchData({ ...config, headers });
   }
 
   async function sendWithRefresh(
@@ -72,7 +89,7 @@ export function createApiClient({
     try {
       return await sendWithToken(config, sentTokens);
     } catch (error) {
-      if (!isTokenRefusal(error)) throw error;
+      if (!isUnauthorized(error)) throw error;
     }
     if (credentials.tokens === sentTokens) {
       credentials.pendingRefresh ??= refreshTokens(credentials).finally(() => {
@@ -86,17 +103,18 @@ export function createApiClient({
   return {
     async sendRequest(config) {
       const credentials = currentCredentials;
-      if (!credentials) return (await httpClient.request(config)).data;
+      if (!credentials) return fetchData(config);
       try {
         return await sendWithRefresh(config, credentials);
       } catch (error) {
-        if (isTokenRefusal(error) && credentials === currentCredentials) {
+        if (isUnauthorized(error) && credentials === currentCredentials) {
           const { code } = createApiFailure(error);
           throw new SessionExpiredError(code === 'account_deleted');
         }
         throw error;
       }
     },
+    getClockSample: () => clockSample,
     getTokens: () => currentCredentials?.tokens ?? null,
     async restoreTokens() {
       const accessToken = await settingsStorage.getItem(ACCESS_TOKEN_KEY);

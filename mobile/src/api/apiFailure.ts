@@ -27,12 +27,16 @@ export function createApiFailure(error: unknown): ApiFailure {
   return { code: isUnreachable ? 'no_connection' : 'internal_error', status };
 }
 
-/** Reads the code of whatever an RTK Query `unwrap()` rejected with. */
-export function getFailureCode(error: unknown): FailureCode {
-  const isApiFailure =
+export function isApiFailure(error: unknown): error is ApiFailure {
+  return (
     typeof error === 'object' &&
     error !== null &&
     'code' in error &&
-    'status' in error;
-  return isApiFailure ? (error as ApiFailure).code : 'internal_error';
+    'status' in error
+  );
+}
+
+/** Reads the code of whatever an RTK Query `unwrap()` rejected with. */
+export function getFailureCode(error: unknown): FailureCode {
+  return isApiFailure(error) ? error.code : 'internal_error';
 }

@@ -1,6 +1,8 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { isAxiosError } from 'axios';
 
+import type { Services } from 'services/services';
 import { SessionExpiredError, type ApiClient } from './apiClient';
 import { createApiFailure, type ApiFailure } from './apiFailure';
 
@@ -11,24 +13,33 @@ interface RequestArguments {
   params?: Record<string, unknown>;
 }
 
+/** The part of the store's `extra` argument that requests use. */
+export interface ApiDependencies {
+  apiClient: Pick<ApiClient, 'sendRequest'>;
+  services: Pick<Services, 'crashReporter'>;
+}
+
 /** The server rejected both the access token and the refresh token. */
 export const sessionExpired = createAction<{ isAccountDeleted: boolean }>(
   'api/sessionExpired',
 );
 
-const sendQuery: BaseQueryFn<RequestArguments, unknown, ApiFailure> = async (
+const sendQuery: BaseQueryFn<RequestArguments, unknown, ApiFailure, { timeoutMs?: number }> = async (
   { url, method, body, params },
   { dispatch, extra, signal },
+  options,
 ) => {
-  const { apiClient } = extra as { apiClient: ApiClient };
+  const { apiClient, services } = extra as ApiDependencies;
   try {
-    const config = { url, method, params, signal, data: body };
+    const timeout = options?.timeoutMs;
+    const config = { url, method, params, signal, timeout, data: body };
     return { data: await apiClient.sendRequest(config) };
   } catch (error) {
     if (error instanceof SessionExpiredError) {
       dispatch(sessionExpired({ isAccountDeleted: error.isAccountDeleted }));
       return { error: { code: 'unauthorized', status: 401 } };
     }
+    if (!isAxiosError(error)) services.crashReporter.reportUnhandledError(error);
     return { error: createApiFailure(error) };
   }
 };

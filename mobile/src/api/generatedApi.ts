@@ -30,23 +30,25 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
-    listFavourites: build.query<
+    listFavourites: build.mutation<
       ListFavouritesApiResponse,
       ListFavouritesApiArg
     >({
       query: (queryArg) => ({
         url: `/favourites`,
+        method: 'GET',
         params: {
           cursor: queryArg,
         },
       }),
     }),
-    listRecordings: build.query<
+    listRecordings: build.mutation<
       ListRecordingsApiResponse,
       ListRecordingsApiArg
     >({
       query: (queryArg) => ({
         url: `/recordings`,
+        method: 'GET',
         params: {
           cursor: queryArg,
         },
@@ -83,11 +85,11 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
-    getPreferences: build.query<
+    getPreferences: build.mutation<
       GetPreferencesApiResponse,
       GetPreferencesApiArg
     >({
-      query: () => ({ url: `/me/preferences` }),
+      query: () => ({ url: `/me/preferences`, method: 'GET' }),
     }),
     putPreferences: build.mutation<
       PutPreferencesApiResponse,
@@ -148,8 +150,8 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getRecording: build.query<GetRecordingApiResponse, GetRecordingApiArg>({
-      query: (queryArg) => ({ url: `/recordings/${queryArg}` }),
+    getRecording: build.mutation<GetRecordingApiResponse, GetRecordingApiArg>({
+      query: (queryArg) => ({ url: `/recordings/${queryArg}`, method: 'GET' }),
     }),
     putRecording: build.mutation<PutRecordingApiResponse, PutRecordingApiArg>({
       query: (queryArg) => ({
@@ -929,20 +931,20 @@ export const {
   useSearchPlacesQuery,
   useListRegionsQuery,
   useRequestCodeMutation,
-  useListFavouritesQuery,
-  useListRecordingsQuery,
+  useListFavouritesMutation,
+  useListRecordingsMutation,
   useVerifyCodeMutation,
   useSignInNativeMutation,
   useRefreshTokensMutation,
   useSignOutMutation,
-  useGetPreferencesQuery,
+  useGetPreferencesMutation,
   usePutPreferencesMutation,
   useSubmitReceiptMutation,
   useGenerateRouteMutation,
   useFindReturnPathMutation,
   usePutFavouriteMutation,
   useDeleteFavouriteMutation,
-  useGetRecordingQuery,
+  useGetRecordingMutation,
   usePutRecordingMutation,
   useDeleteRecordingMutation,
   useFindDeletedAccountsMutation,

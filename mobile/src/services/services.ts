@@ -17,7 +17,7 @@ import type { ServerEvents } from './serverEvents/serverEvents';
 import type { Sharing } from './sharing/sharing';
 import type { Speech } from './speech/speech';
 import type { SqliteDriver } from './sqlite/sqliteDriver';
-import type { KeyValueStorage } from './storage/keyValueStorage';
+import type { KeyValueStorage, ListableStorage } from './storage/keyValueStorage';
 
 /** Services whose implementation needs no phone-only module. */
 export interface SharedServices {
@@ -27,7 +27,7 @@ export interface SharedServices {
   generateId: () => string;
   httpClient: AxiosInstance;
   serverEvents: ServerEvents;
-  settingsStorage: KeyValueStorage;
+  settingsStorage: ListableStorage;
   sqliteDriver: SqliteDriver;
 }
 

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from 'services/storage/keyValueStorage';
+import type { ListableStorage } from 'services/storage/keyValueStorage';
 
 const SETTING_NAMES = [
   'onboarding',
@@ -18,13 +18,17 @@ export interface UserSettings {
     value: unknown,
   ): Promise<void>;
   eraseSettings(userId: string): Promise<void>;
+  /** Returns the users who have settings, which includes everyone who has saved anything. */
+  listUserIds(): Promise<string[]>;
 }
+
+const KEY_PATTERN = /^user\.([^.]+)\./;
 
 function getKey(userId: string, name: SettingName): string {
   return `user.${userId}.${name}`;
 }
 
-export function createUserSettings(storage: KeyValueStorage): UserSettings {
+export function createUserSettings(storage: ListableStorage): UserSettings {
   return {
     async readSetting(userId, name) {
       const json = await storage.getItem(getKey(userId, name));
@@ -36,6 +40,10 @@ export function createUserSettings(storage: KeyValueStorage): UserSettings {
       await Promise.all(
         SETTING_NAMES.map((name) => storage.removeItem(getKey(userId, name))),
       );
+    },
+    async listUserIds() {
+      const keys = await storage.getAllKeys();
+      return [...new Set(keys.flatMap((key) => KEY_PATTERN.exec(key)?.[1] ?? []))];
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { FavouritePage, RecordingPage } from 'api/generatedApi';
 import type { SqlExecutor } from 'database/database';
 import {
   findFavourite,
@@ -7,75 +8,76 @@ import {
   findRecording,
   mergeServerRecording,
 } from 'database/library/recordingRepository';
-import {
-  applyTombstone,
-  clearRefusals,
-  type Collection,
-} from 'database/library/syncRows';
+import { applyTombstone, type Collection } from 'database/library/syncRows';
 import { findTrace } from 'database/library/traceRepository';
-import { getRefusalCode, type ServerVersion } from './syncApi';
+import { getRejectionCode } from './syncApi';
 import type { SyncContext } from './syncContext';
 
+export type ChangePage = FavouritePage | RecordingPage;
+type Version<Page extends ChangePage> = Page['items'][number];
+
 /** What differs between the collections. */
-export interface CollectionHandler<Name extends Collection> {
-  collection: Name;
+export interface CollectionHandler<Page extends ChangePage> {
+  collection: Collection;
+  listChanges(cursor: string | undefined): Promise<Page>;
   /** Sends the item as it is now. Returns null if it has been deleted meanwhile. */
-  uploadItem(
-    context: SyncContext,
-    id: string,
-  ): Promise<ServerVersion<Name> | null>;
-  mergeVersion(
-    executor: SqlExecutor,
-    version: ServerVersion<Name>,
-  ): Promise<void>;
+  uploadItem(id: string): Promise<Version<Page> | null>;
+  deleteItem(id: string, updatedAt: string): Promise<Version<Page>>;
+  mergeVersion(executor: SqlExecutor, version: Version<Page>): Promise<void>;
 }
 
-export const favouriteHandler: CollectionHandler<'favourites'> = {
-  collection: 'favourites',
+export function createFavouriteHandler({
+  api,
+  database,
+}: SyncContext): CollectionHandler<FavouritePage> {
+  return {
+    collection: 'favourites',
+    listChanges: api.listFavourites,
+    deleteItem: api.deleteFavourite,
 
-  async uploadItem({ api, database }, id) {
-    const favourite = await findFavourite(database, id);
-    if (!favourite) return null;
-    const { name, savedAt, lastWalkedAt, updatedAt, route } = favourite;
-    return api.putFavourite(id, {
-      name,
-      savedAt,
-      lastWalkedAt,
-      updatedAt,
-      route,
-    });
-  },
+    async uploadItem(id) {
+      const favourite = await findFavourite(database, id);
+      if (!favourite) return null;
+      const { id: _id, routeId: _routeId, ...input } = favourite;
+      return api.putFavourite(id, input);
+    },
 
-  async mergeVersion(executor, version) {
-    if (!version.deleted) return mergeServerFavourite(executor, version);
-    await applyTombstone(executor, 'favourites', version);
-    // The count has fallen, so the free limit may now admit a refused favourite.
-    await clearRefusals(executor, 'favourites');
-  },
-};
+    mergeVersion: (executor, version) =>
+      version.deleted
+        ? applyTombstone(executor, 'favourites', version)
+        : mergeServerFavourite(executor, version),
+  };
+}
 
-export const recordingHandler: CollectionHandler<'recordings'> = {
-  collection: 'recordings',
+export function createRecordingHandler({
+  api,
+  database,
+}: SyncContext): CollectionHandler<RecordingPage> {
+  return {
+    collection: 'recordings',
+    listChanges: api.listRecordings,
+    deleteItem: api.deleteRecording,
 
-  async uploadItem({ api, database }, id) {
-    const local = await findRecording(database, id);
-    if (!local) return null;
-    const { id: _id, ...input } = local.recording;
+    async uploadItem(id) {
+      const local = await findRecording(database, id);
+      if (!local) return null;
+      const { id: _id, ...input } = local.recording;
 
-    if (local.isOnServer) {
-      try {
-        return await api.putRecording(id, input);
-      } catch (error) {
-        // The server erased the trace for a deletion that this version supersedes.
-        if (getRefusalCode(error) !== 'points_required') throw error;
+      if (local.isOnServer) {
+        try {
+          return await api.putRecording(id, input);
+        } catch (error) {
+          // The server erased the trace for a deletion that this version supersedes.
+          if (getRejectionCode(error) !== 'points_required') throw error;
+        }
       }
-    }
-    const points = await findTrace(database, id);
-    return points && api.putRecording(id, { ...input, points });
-  },
+      const points = await findTrace(database, id);
+      return points && api.putRecording(id, { ...input, points });
+    },
 
-  mergeVersion: (executor, version) =>
-    version.deleted
-      ? applyTombstone(executor, 'recordings', version)
-      : mergeServerRecording(executor, version),
-};
+    mergeVersion: (executor, version) =>
+      version.deleted
+        ? applyTombstone(executor, 'recordings', version)
+        : mergeServerRecording(executor, version),
+  };
+}

@@ -1,36 +1,39 @@
-import { SyncRequestError } from './syncApi';
+import { isApiFailure } from 'api/apiFailure';
 
 const MAX_CONSECUTIVE_SERVER_FAILURES = 3;
 
+interface ProcessOptions {
+  shouldStop(): boolean;
+  onError(error: unknown): void;
+}
+
 /** True if the next item would probably fail for the same reason. */
-function checkIsServerUnavailable(error: unknown): boolean {
-  return (
-    error instanceof SyncRequestError &&
-    (error.status === null || error.status < 500)
-  );
+function isServerUnavailable(error: unknown): boolean {
+  return isApiFailure(error) && (error.status === null || error.status < 500);
 }
 
 /**
- * Processes items in order, going on after a failure unless the server stops
- * answering. Returns whether every item succeeded.
+ * Processes items in order, continuing after a failure unless the server is
+ * unavailable. Returns whether every item succeeded.
  */
 export async function processItems<Item>(
   items: Item[],
   processItem: (item: Item) => Promise<void>,
-  checkShouldStop: () => boolean,
+  { shouldStop, onError }: ProcessOptions,
 ): Promise<boolean> {
   let isComplete = true;
   let failureCount = 0;
   for (const item of items) {
-    if (checkShouldStop() || failureCount >= MAX_CONSECUTIVE_SERVER_FAILURES) {
+    if (shouldStop() || failureCount >= MAX_CONSECUTIVE_SERVER_FAILURES) {
       return false;
     }
     try {
       await processItem(item);
       failureCount = 0;
     } catch (error) {
+      onError(error);
       isComplete = false;
-      if (checkIsServerUnavailable(error)) failureCount += 1;
+      if (isServerUnavailable(error)) failureCount += 1;
     }
   }
   return isComplete;

@@ -60,7 +60,7 @@ it('uploads nothing that the backup holds', async () => {
   await phone.sync();
 
   expect(
-    phone.requests.filter(({ method }) => method !== 'listChanges'),
+    phone.requests.filter(({ method }) => method.startsWith('put')),
   ).toEqual([]);
 });
 
@@ -82,4 +82,15 @@ it('downloads the remaining traces when the server has lost newer ones', async (
   await tablet.sync();
 
   expect(await findTrace(tablet.database, id)).toEqual(points);
+});
+
+it('uploads a setting that is newer than the backup', async () => {
+  const restoreBackup = server.createBackup();
+  phone.editPreferences({ units: 'mi' });
+  await phone.sync();
+
+  restoreBackup();
+  await phone.sync();
+
+  expect(await server.api.getPreferences()).toMatchObject({ units: 'mi' });
 });

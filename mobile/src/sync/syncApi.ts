@@ -1,71 +1,38 @@
-import type { Collection } from 'database/library/syncRows';
+import { isApiFailure } from 'api/apiFailure';
 import type {
-  Favourite,
   FavouriteInput,
-  Recording,
+  FavouritePage,
+  FavouriteVersion,
   RecordingDetail,
   RecordingInput,
-  Tombstone,
-} from 'types/domain';
+  RecordingPage,
+  RecordingVersion,
+} from 'api/generatedApi';
 
-interface ItemByCollection {
-  favourites: Favourite;
-  recordings: Recording;
-}
-
-/** The version that the server stores, which may be newer than the one sent. */
-export type ServerVersion<Name extends Collection> =
-  ItemByCollection[Name] | Tombstone;
-
-interface ChangePage<Name extends Collection> {
-  items: ServerVersion<Name>[];
-  nextCursor: string;
-  hasMore: boolean;
-  epoch: number;
-}
-
-/** The server, on behalf of one user. A failed call rejects with `SyncRequestError`. */
+/**
+ * The server, on behalf of one user. A write returns the stored version, which
+ * may be newer than the one sent. A failed call rejects with an `ApiFailure`.
+ */
 export interface SyncApi {
-  listChanges<Name extends Collection>(
-    collection: Name,
-    cursor: string | undefined,
-  ): Promise<ChangePage<Name>>;
-  deleteItem<Name extends Collection>(
-    collection: Name,
-    id: string,
-    updatedAt: string,
-  ): Promise<ServerVersion<Name>>;
-  putFavourite(
-    id: string,
-    input: FavouriteInput,
-  ): Promise<ServerVersion<'favourites'>>;
-  putRecording(
-    id: string,
-    input: RecordingInput,
-  ): Promise<ServerVersion<'recordings'>>;
+  listFavourites(cursor: string | undefined): Promise<FavouritePage>;
+  putFavourite(id: string, input: FavouriteInput): Promise<FavouriteVersion>;
+  deleteFavourite(id: string, updatedAt: string): Promise<FavouriteVersion>;
+  listRecordings(cursor: string | undefined): Promise<RecordingPage>;
   getRecording(id: string): Promise<RecordingDetail>;
+  putRecording(id: string, input: RecordingInput): Promise<RecordingVersion>;
+  deleteRecording(id: string, updatedAt: string): Promise<RecordingVersion>;
 }
 
-/** Statuses that concern the session or the moment, not the item. */
+/** Statuses that depend on the session or the time of the request, not on the item. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
-export class SyncRequestError extends Error {
-  /** `status` is null if no response arrived. */
-  constructor(
-    readonly status: number | null,
-    readonly code: string,
-  ) {
-    super(`Sync request failed with status ${status} and code ${code}`);
-  }
-}
-
-/** Returns the error code if the server rejected the item itself, so that resending it is futile. */
-export function getRefusalCode(error: unknown): string | null {
-  const isRefusal =
-    error instanceof SyncRequestError &&
+/** Returns the error code if the server rejected the item itself, so that a retry cannot succeed. */
+export function getRejectionCode(error: unknown): string | null {
+  const isRejection =
+    isApiFailure(error) &&
     error.status !== null &&
     error.status >= 400 &&
     error.status < 500 &&
     !RETRYABLE_CLIENT_STATUSES.includes(error.status);
-  return isRefusal ? error.code : null;
+  return isRejection ? error.code : null;
 }

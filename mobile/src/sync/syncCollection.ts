@@ -1,3 +1,5 @@
+import { getFailureCode } from 'api/apiFailure';
+import { applyClockSample } from 'database/library/editTimes';
 import {
   readPullPosition,
   resetSyncState,
@@ -5,24 +7,28 @@ import {
 } from 'database/library/pullPositions';
 import {
   listPendingChanges,
-  markRefused,
-  type Collection,
+  markRateLimited,
+  markRejected,
   type SyncColumns,
 } from 'database/library/syncRows';
 import { toIsoTime } from 'database/library/timestamps';
-import type { CollectionHandler } from './collectionHandlers';
+import type { ChangePage, CollectionHandler } from './collectionHandlers';
 import { processItems } from './processItems';
-import { getRefusalCode } from './syncApi';
+import { getRejectionCode } from './syncApi';
 import type { SyncContext } from './syncContext';
 
-async function pullChanges<Name extends Collection>(
-  { api, database, signal, onChange }: SyncContext,
-  { collection, mergeVersion }: CollectionHandler<Name>,
+/** Merges each page only after correcting the local edit times by that response's clock. */
+async function pullChanges<Page extends ChangePage>(
+  { clock, database, signal, getClockSample, onChange }: SyncContext,
+  { collection, listChanges, mergeVersion }: CollectionHandler<Page>,
 ): Promise<void> {
   let hasMore = true;
   while (hasMore && !signal.aborted) {
     const position = await readPullPosition(database, collection);
-    const page = await api.listChanges(collection, position?.cursor);
+    const page = await listChanges(position?.cursor);
+    const sample = getClockSample();
+    if (sample) await applyClockSample(database, sample, clock);
+
     const { items, nextCursor: cursor, epoch } = page;
     if (position && position.epoch !== epoch) {
       await database.runTransaction((executor) =>
@@ -41,45 +47,50 @@ async function pullChanges<Name extends Collection>(
 }
 
 /**
- * A response is merged like any pulled version, by comparing `updatedAt`. A
- * write made during the request is newer than the response, and so stays queued.
+ * A response is merged like any pulled version, field by field. A write made
+ * during the request is newer than the response, and so stays queued.
  */
-async function pushChange<Name extends Collection>(
-  context: SyncContext,
-  { collection, uploadItem, mergeVersion }: CollectionHandler<Name>,
+async function pushChange<Page extends ChangePage>(
+  { database, onChange }: SyncContext,
+  { collection, deleteItem, uploadItem, mergeVersion }: CollectionHandler<Page>,
   change: SyncColumns,
 ): Promise<void> {
-  const { api, database } = context;
   try {
     const version = await (change.sync_state === 'pending_delete'
-      ? api.deleteItem(collection, change.id, toIsoTime(change.updated_at_ms))
-      : uploadItem(context, change.id));
+      ? deleteItem(change.id, toIsoTime(change.updated_at_ms))
+      : uploadItem(change.id));
     if (!version) return;
     await database.runTransaction((executor) =>
       mergeVersion(executor, version),
     );
   } catch (error) {
-    const refusalCode = getRefusalCode(error);
-    if (refusalCode === null) throw error;
-    await markRefused(database, collection, change, refusalCode);
+    if (getFailureCode(error) === 'rate_limited') {
+      await markRateLimited(database, collection);
+      onChange(collection);
+    }
+    const rejectionCode = getRejectionCode(error);
+    if (rejectionCode === null) throw error;
+    await markRejected(database, collection, change, rejectionCode);
   }
-  context.onChange(collection);
+  onChange(collection);
 }
 
 /** Pulls, then pushes. Returns false, or rejects, if work remains for a retry. */
-export async function syncCollection<Name extends Collection>(
+export async function syncCollection<Page extends ChangePage>(
   context: SyncContext,
-  handler: CollectionHandler<Name>,
+  handler: CollectionHandler<Page>,
+  includesRejected: boolean,
 ): Promise<boolean> {
+  const { database, signal, onError } = context;
   await pullChanges(context, handler);
 
   let isComplete = true;
-  // Deletions go first, since they make room under the free limit.
+  // Deletions go first, since they free space under the limits.
   for (const syncState of ['pending_delete', 'local'] as const) {
     const isPushed = await processItems(
-      await listPendingChanges(context.database, handler.collection, syncState),
+      await listPendingChanges(database, handler.collection, syncState, includesRejected),
       (change) => pushChange(context, handler, change),
-      () => context.signal.aborted,
+      { shouldStop: () => signal.aborted, onError },
     );
     isComplete &&= isPushed;
   }

@@ -1,85 +1,95 @@
-import { clampFutureChanges, clearRefusals } from 'database/library/syncRows';
+import { isApiFailure } from 'api/apiFailure';
 import {
   listIdsWithoutTrace,
   storeDownloadedTrace,
 } from 'database/library/traceRepository';
-import type { Clock } from 'services/clock/clock';
-import { favouriteHandler, recordingHandler } from './collectionHandlers';
+import type { CrashReporter } from 'services/crashReporter/crashReporter';
+import {
+  createFavouriteHandler,
+  createRecordingHandler,
+} from './collectionHandlers';
 import { processItems } from './processItems';
-import { getRefusalCode } from './syncApi';
+import { getRejectionCode } from './syncApi';
 import { syncCollection } from './syncCollection';
 import type { SyncContext } from './syncContext';
 import { createSyncScheduler } from './syncScheduler';
 
-interface SyncEngineOptions extends SyncContext {
-  clock: Clock;
+interface SyncEngineOptions extends Omit<SyncContext, 'onError'> {
+  crashReporter: CrashReporter;
   /** Rejects if a retry is needed. */
   syncPreferences(): Promise<unknown>;
 }
 
 export interface SyncEngine {
   /** Resolves, and never rejects, once a run that started after this call has ended. */
-  requestSync(options?: { shouldRetryRefused?: boolean }): Promise<void>;
-  /** Downloads one trace ahead of the queue. */
+  requestSync(options?: { shouldRetryRejected?: boolean }): Promise<void>;
+  /** Downloads one trace ahead of the queue. Never rejects; the next run tries again. */
   downloadTrace(recordingId: string): Promise<void>;
 }
 
-/** Keeps one user's database in step with the server until `options.signal` aborts. */
+/** Synchronises one user's database with the server until `options.signal` aborts. */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { api, clock, database, signal, onChange, syncPreferences } = options;
-  let isRefusedRetryRequested = false;
+  const { api, crashReporter, database, signal, onChange, syncPreferences } = options;
+  const context: SyncContext = { ...options, onError: reportError };
+  const favouriteHandler = createFavouriteHandler(context);
+  const recordingHandler = createRecordingHandler(context);
+  const reportedErrors = new Set<string>();
+  let isRejectedRetryRequested = false;
 
-  async function requeueRefusedItems(): Promise<void> {
-    isRefusedRetryRequested = false;
-    await database.runTransaction(async (executor) => {
-      await clampFutureChanges(executor, clock.getNowMs());
-      await clearRefusals(executor, 'favourites');
-      await clearRefusals(executor, 'recordings');
+  /** Reports each error once, unless a failed request or the end of the session caused it. */
+  function reportError(error: unknown): void {
+    if (isApiFailure(error) || signal.aborted) return;
+    if (reportedErrors.has(String(error))) return;
+    reportedErrors.add(String(error));
+    crashReporter.reportUnhandledError(error);
+  }
+
+  /** Resolves to whether `step` completed. */
+  function awaitStep(step: Promise<boolean>): Promise<boolean> {
+    return step.catch((error: unknown) => {
+      reportError(error);
+      return false;
     });
   }
 
   async function downloadTrace(recordingId: string): Promise<void> {
-    const { points } = await api.getRecording(recordingId);
-    await storeDownloadedTrace(database, recordingId, points);
-    onChange('recordings');
-  }
-
-  /** A refusal means that the server lacks the recording, which a retry cannot change. */
-  async function downloadAvailableTrace(recordingId: string): Promise<void> {
     try {
-      await downloadTrace(recordingId);
+      const { points } = await api.getRecording(recordingId);
+      await storeDownloadedTrace(database, recordingId, points);
+      onChange('recordings');
     } catch (error) {
-      if (getRefusalCode(error) === null) throw error;
+      // A rejection means that the server lacks the trace, which a retry cannot change.
+      if (getRejectionCode(error) === null) throw error;
     }
   }
 
-  async function runSync(
-    checkIsNextRunRequested: () => boolean,
-  ): Promise<boolean> {
-    if (isRefusedRetryRequested) await requeueRefusedItems();
-    const results = await Promise.allSettled([
-      syncCollection(options, favouriteHandler),
-      syncCollection(options, recordingHandler),
-      syncPreferences().then(() => true),
+  /** A new phone may lack a thousand traces, so downloads yield to the next run. */
+  async function downloadTraces(hasNextRun: () => boolean): Promise<boolean> {
+    return processItems(await listIdsWithoutTrace(database), downloadTrace, {
+      shouldStop: () => signal.aborted || hasNextRun(),
+      onError: reportError,
+    });
+  }
+
+  async function runSync(hasNextRun: () => boolean): Promise<boolean> {
+    const includesRejected = isRejectedRetryRequested;
+    isRejectedRetryRequested = false;
+    const results = await Promise.all([
+      awaitStep(syncCollection(context, favouriteHandler, includesRejected)),
+      awaitStep(syncCollection(context, recordingHandler, includesRejected)),
+      awaitStep(syncPreferences().then(() => true)),
     ]);
-    // A new phone may lack a thousand traces, so downloads yield to the next run.
-    const hasAllTraces = await processItems(
-      await listIdsWithoutTrace(database),
-      downloadAvailableTrace,
-      () => signal.aborted || checkIsNextRunRequested(),
-    );
-    return (
-      hasAllTraces &&
-      results.every((result) => result.status === 'fulfilled' && result.value)
-    );
+    const isSynced = results.every(Boolean);
+    if (includesRejected && !isSynced) isRejectedRetryRequested = true;
+    return (await awaitStep(downloadTraces(hasNextRun))) && isSynced;
   }
 
   const scheduler = createSyncScheduler({ runSync, signal });
   return {
-    requestSync({ shouldRetryRefused = false } = {}) {
-      isRefusedRetryRequested ||= shouldRetryRefused;
+    requestSync({ shouldRetryRejected = false } = {}) {
+      isRejectedRetryRequested ||= shouldRetryRejected;
       return scheduler.requestRun();
     },
-    downloadTrace,
+    downloadTrace: (recordingId) => downloadTrace(recordingId).catch(reportError),
   };
 }

@@ -7,7 +7,7 @@ interface SyncScheduler {
 
 interface SchedulerOptions {
   /** Resolves to false, or rejects, when work remains that a retry could complete. */
-  runSync(checkIsNextRunRequested: () => boolean): Promise<boolean>;
+  runSync(hasNextRun: () => boolean): Promise<boolean>;
   signal: AbortSignal;
 }
 

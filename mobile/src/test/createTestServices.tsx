@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { Button } from 'react-native';
 
 import type { Services } from 'services/services';
-import type { KeyValueStorage } from 'services/storage/keyValueStorage';
+import type { ListableStorage } from 'services/storage/keyValueStorage';
 import { createBillingMock } from './fakeBilling';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createPushMock } from './fakePush';
@@ -14,7 +14,8 @@ export const START_TIME_MS = Date.parse('2026-06-01T09:00:00.000Z');
 
 function createMemoryStorage() {
   const values = new Map<string, string>();
-  const storage: KeyValueStorage = {
+  const storage: ListableStorage = {
+    getAllKeys: async () => [...values.keys()],
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),

@@ -8,6 +8,7 @@ import {
 import type { Preferences, User } from 'types/domain';
 import { createTestServices, type TestServices } from './createTestServices';
 import { buildPreferences, buildTokens, buildUser } from './factories';
+import { mergePreferences } from './syncServerModel';
 
 export interface TestApp {
   store: AppStore;
@@ -48,7 +49,7 @@ export function serveAccount(
   server.setHandler('GET /me', () => ({ data: user }));
   server.setHandler('GET /me/preferences', () => ({ data: storedPreferences }));
   server.setHandler('PUT /me/preferences', ({ body }) => {
-    storedPreferences = { ...body, userId: user.id };
+    storedPreferences = mergePreferences(storedPreferences, body);
     return { data: storedPreferences };
   });
 }

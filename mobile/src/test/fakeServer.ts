@@ -14,6 +14,7 @@ export interface FakeRequest {
 export interface FakeResponse {
   status?: number;
   data?: unknown;
+  headers?: Record<string, string>;
 }
 
 type Handler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
@@ -56,8 +57,8 @@ export function createFakeServer(): FakeServer {
     if (!server.isReachable || !handler) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const { status = 200, data = '' } = await handler(request);
-    const response = { status, data, config, statusText: '', headers: {} };
+    const { data = '', status = data ? 200 : 204, headers = {} } = await handler(request);
+    const response = { status, data, config, statusText: '', headers };
     if (status < 400) return response;
     throw new AxiosError(`Status ${status}`, undefined, config, null, response);
   };

@@ -1,7 +1,13 @@
+import type { ApiFailure } from 'api/apiFailure';
 import {
+  findFavourite,
+  insertDeletedFavourite,
   insertFavourite,
   markFavouriteDeleted,
   updateFavouriteName,
+  updateFavouriteRoute,
+  updateLastWalkedAt,
+  type DeletedFavourite,
 } from 'database/library/favouriteRepository';
 import {
   FIRST_PAGE_KEY,
@@ -12,23 +18,39 @@ import { applyNoteChange } from 'database/library/noteRepository';
 import {
   insertRecording,
   markRecordingDeleted,
+  updateRecordingName,
 } from 'database/library/recordingRepository';
 import { createUserDatabases } from 'database/userDatabases';
-import { SyncRequestError, type SyncApi } from 'sync/syncApi';
+import type { SqliteDriver } from 'services/sqlite/sqliteDriver';
+import {
+  correctPreferenceTimes,
+  createPreferencesUpload,
+  DEFAULT_PREFERENCES,
+  editPreferences,
+  mergeServerPreferences,
+  type PreferenceChanges,
+} from 'sync/localPreferences';
+import type { SyncApi } from 'sync/syncApi';
 import { createSyncEngine } from 'sync/syncEngine';
+import type { Preferences, PreferencesInput } from 'types/domain';
 import type { RecordingWithPoints } from 'types/library';
 import { buildRoute, USER_ID } from './factories';
 import { buildRecording, RECORDING_START_MS } from './libraryFactories';
 import { createSqlJsDriver } from './sqlJsDriver';
 
-export const NO_RESPONSE = new SyncRequestError(null, 'no_connection');
+export const NO_RESPONSE: ApiFailure = { status: null, code: 'no_connection' };
+
+export interface ServerApi extends SyncApi {
+  getPreferences(): Promise<Preferences>;
+  putPreferences(input: PreferencesInput): Promise<Preferences>;
+}
 
 export interface SyncRequest {
-  method: keyof SyncApi;
+  method: keyof ServerApi;
   args: any[];
 }
 
-/** Stands between a device and the server. `sendRequest` reaches the server. */
+/** Intercepts a device's requests. `sendRequest` reaches the server. */
 export type Network = (
   request: SyncRequest,
   sendRequest: () => Promise<unknown>,
@@ -37,66 +59,103 @@ export type Network = (
 export const RELIABLE_NETWORK: Network = (_request, sendRequest) =>
   sendRequest();
 
-/** A phone's database and sync engine. Use it with fake timers, which hold back its retries. */
-export async function createSyncDevice(serverApi: SyncApi) {
-  const databases = createUserDatabases(createSqlJsDriver());
+/**
+ * A phone's database, preferences and sync engine. `nowMs` is the true time,
+ * which responses report, and the phone's clock is `clockSkewMs` ahead of it.
+ * A favourite's route has the favourite's id.
+ */
+export async function createSyncDevice(
+  serverApi: ServerApi,
+  driver: SqliteDriver = createSqlJsDriver(),
+) {
+  const databases = createUserDatabases(driver);
   const database = await databases.openDatabase(USER_ID);
   const controller = new AbortController();
-  const state = { network: RELIABLE_NETWORK, nowMs: RECORDING_START_MS };
+  const state = {
+    network: RELIABLE_NETWORK,
+    nowMs: RECORDING_START_MS,
+    clockSkewMs: 0,
+    preferences: DEFAULT_PREFERENCES,
+  };
   const requests: SyncRequest[] = [];
+  const reportedErrors: unknown[] = [];
+  const getNowMs = () => state.nowMs + state.clockSkewMs;
+  const getClockSample = () => ({
+    sentAtMs: getNowMs(),
+    serverTimeMs: state.nowMs,
+    receivedAtMs: getNowMs(),
+  });
 
   const api = Object.fromEntries(
     Object.entries(serverApi).map(([method, callServer]) => [
       method,
       (...args: unknown[]) => {
-        const request = { method: method as keyof SyncApi, args };
+        const request = { method: method as keyof ServerApi, args };
         requests.push(request);
         return state.network(request, () => callServer(...args));
       },
     ]),
-  ) as unknown as SyncApi;
+  ) as unknown as ServerApi;
+
+  function receivePreferences(preferences: Preferences) {
+    const corrected = correctPreferenceTimes(state.preferences, getClockSample(), getNowMs());
+    state.preferences = mergeServerPreferences(corrected, preferences);
+  }
 
   const engine = createSyncEngine({
     api,
+    clock: { getNowMs },
+    crashReporter: { reportUnhandledError: (error) => reportedErrors.push(error) },
     database,
-    clock: { getNowMs: () => state.nowMs },
     signal: controller.signal,
+    getClockSample,
     onChange: () => undefined,
-    syncPreferences: async () => undefined,
+    async syncPreferences() {
+      receivePreferences(await api.getPreferences());
+      const upload = createPreferencesUpload(state.preferences);
+      if (upload) receivePreferences(await api.putPreferences(upload));
+    },
   });
 
   return Object.assign(state, {
     database,
     requests,
+    reportedErrors,
     sync: engine.requestSync,
     signOut: () => controller.abort(),
     freeDatabase: () => databases.deleteDatabase(USER_ID),
     listFavourites: () => listFavouritePage(database, FIRST_PAGE_KEY),
     listRecordings: () => listRecordingPage(database, FIRST_PAGE_KEY),
+    findFavourite: (id: string) => findFavourite(database, id),
     saveFavourite(id: string, name = id) {
-      const route = buildRoute({ id: `route-${id}` });
-      const favourite = { id, route, name, nowMs: state.nowMs };
+      const favourite = { id, route: buildRoute({ id }), name, nowMs: getNowMs() };
       return insertFavourite(database, favourite, null);
     },
     renameFavourite: (id: string, name: string) =>
-      updateFavouriteName(database, { id, name, nowMs: state.nowMs }),
-    deleteFavourite: (id: string) =>
-      markFavouriteDeleted(database, id, state.nowMs),
+      updateFavouriteName(database, { id, name, nowMs: getNowMs() }),
+    walkFavourite: (id: string, walkedAtMs = getNowMs()) =>
+      updateLastWalkedAt(database, id, walkedAtMs),
+    replaceRoute(id: string, routeName: string) {
+      const route = buildRoute({ id, name: routeName });
+      return updateFavouriteRoute(database, { id, route, nowMs: getNowMs() });
+    },
+    deleteFavourite: (id: string) => markFavouriteDeleted(database, id, getNowMs()),
+    restoreFavourite: (favourite: DeletedFavourite) =>
+      insertDeletedFavourite(database, { ...favourite, nowMs: getNowMs() }, null),
     async saveRecording(overrides: Partial<RecordingWithPoints> = {}) {
-      const updatedAt = new Date(state.nowMs).toISOString();
+      const updatedAt = new Date(getNowMs()).toISOString();
       const recording = buildRecording({ updatedAt, ...overrides });
       await insertRecording(database, recording);
       return recording;
     },
+    renameRecording: (id: string, name: string | null) =>
+      updateRecordingName(database, { id, name, nowMs: getNowMs() }),
     changeNote: (recordingId: string, noteId: string, text: string | null) =>
-      applyNoteChange(database, {
-        recordingId,
-        noteId,
-        text,
-        nowMs: state.nowMs,
-      }),
-    deleteRecording: (id: string) =>
-      markRecordingDeleted(database, id, state.nowMs),
+      applyNoteChange(database, { recordingId, noteId, text, nowMs: getNowMs() }),
+    deleteRecording: (id: string) => markRecordingDeleted(database, id, getNowMs()),
+    editPreferences(changes: PreferenceChanges) {
+      state.preferences = editPreferences(state.preferences, changes, getNowMs());
+    },
   });
 }
 

@@ -9,6 +9,8 @@ export type {
   Note,
   Place,
   Preferences,
+  PreferencesInput,
+  PreferredWalkOptions,
   Recording,
   RecordingDetail,
   RecordingInput,

@@ -3,21 +3,18 @@ import type { Category, Favourite, Recording, RecordingPoint } from './domain';
 
 export type SyncState = 'local' | 'synced' | 'pending_delete';
 
-/** The server rejected the current version for the tier (`needsSubscription`) or another reason (`refused`). */
-export type BackupStatus =
-  'backedUp' | 'pending' | 'needsSubscription' | 'refused';
+/** Why the server rejected an item's current version. */
+export type BackupProblem =
+  'needsSubscription' | 'overQuota' | 'rateLimited' | 'rejected';
+
+export type BackupStatus = 'backedUp' | 'pending' | BackupProblem;
 
 /** The database file belongs to one user, so stored items carry no user id. */
-export type StoredFavourite = Omit<
-  Favourite,
-  'userId' | 'deleted' | 'routeUpdatedAt'
->;
-export type StoredRecording = Omit<
-  Recording,
-  'userId' | 'deleted' | 'name' | 'nameUpdatedAt' | 'needsPoints'
->;
+export type StoredFavourite = Omit<Favourite, 'userId' | 'deleted'>;
+export type StoredRecording = Omit<Recording, 'userId' | 'deleted' | 'needsPoints'>;
 
-export interface RecordingWithPoints extends StoredRecording {
+export interface RecordingWithPoints extends Omit<StoredRecording, 'name' | 'nameUpdatedAt'> {
+  name?: string | null;
   points: RecordingPoint[];
 }
 
@@ -34,11 +31,13 @@ export interface FavouriteListItem extends PageKey {
   lastWalkedAtMs: number | null;
   outline: Outline;
   backupStatus: BackupStatus;
-  /** True for the oldest favourites, which stay editable on the free tier. */
+  /** True for the oldest favourites that the server has, which stay editable on the free tier. */
   isWithinFreeLimit: boolean;
 }
 
 export interface RecordingListItem extends PageKey {
+  /** Null until the user names the walk. */
+  name: string | null;
   distanceKm: number;
   movingSeconds: number;
   noteCount: number;

@@ -6,6 +6,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
+import { Touchable } from 'components/ui/Touchable';
 import { useAnnouncement } from 'components/ui/useAnnouncement';
 import {
   CORNER,
@@ -16,7 +17,7 @@ import {
   useStyles,
   type Palette,
 } from 'theme';
-import type { ToastTone } from 'utils/toast';
+import type { ToastAction, ToastTone } from 'utils/toast';
 import { SetToastAreaContext, type ToastArea } from './toastArea';
 
 /** Clears a floating button at either side of the screen. */
@@ -25,15 +26,15 @@ const DEFAULT_SIDE_INSET = SPACE.x4 + SIZE.touchTarget + SPACE.x2;
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1, isVisible }) =>
-    isVisible && text1 && <ToastCard tone='success' message={text1} />,
-  error: ({ text1, isVisible }) =>
-    isVisible && text1 && <ToastCard tone='error' message={text1} />,
+  success: ({ text1, isVisible, props }) =>
+    isVisible && text1 && <ToastCard tone='success' message={text1} action={props.action} />,
+  error: ({ text1, isVisible, props }) =>
+    isVisible && text1 && <ToastCard tone='error' message={text1} action={props.action} />,
 };
 
 /**
  * Shows toasts over `children`, by default between the buttons in the top corners. A screen
- * with other content there calls `useToastArea`. Touches pass through a toast.
+ * with other content there calls `useToastArea`. Touches pass through a toast without an action.
  */
 export function ToastHost({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles(buildStyles);
@@ -64,14 +65,15 @@ export function ToastHost({ children }: PropsWithChildren): ReactElement {
 interface ToastCardProps {
   tone: ToastTone;
   message: string;
+  action?: ToastAction;
 }
 
-function ToastCard({ tone, message }: ToastCardProps): ReactElement {
+function ToastCard({ tone, message, action }: ToastCardProps): ReactElement {
   const styles = useStyles(buildStyles);
   useAnnouncement(message);
 
   return (
-    <View role='status' style={styles.card}>
+    <View role='status' style={[styles.card, action && styles.actionCard]}>
       <Icon
         name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
         colour={tone === 'success' ? 'action' : 'destructive'}
@@ -83,13 +85,26 @@ function ToastCard({ tone, message }: ToastCardProps): ReactElement {
       >
         {message}
       </AppText>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        >
+          <AppText variant='detailBold' colour='action' maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
-    area: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
+    area: { position: 'absolute', bottom: 0, pointerEvents: 'box-none' },
     card: {
       ...FLOATING_SHADOW,
       alignSelf: 'stretch',
@@ -106,5 +121,12 @@ const buildStyles = (palette: Palette) =>
       borderColor: palette.divider,
       backgroundColor: palette.card,
     },
+    actionCard: { pointerEvents: 'auto', paddingVertical: 0, paddingRight: 0 },
     message: { flexShrink: 1 },
+    action: {
+      justifyContent: 'center',
+      minHeight: SIZE.touchTarget,
+      marginLeft: 'auto',
+      paddingHorizontal: SPACE.x3,
+    },
   });

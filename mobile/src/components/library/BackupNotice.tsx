@@ -4,23 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from 'components/ui/Notice';
 import { FREE_MAX_FAVOURITE_COUNT } from 'constants/limits';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
-import type { BackupStatus } from 'types/library';
+import type { BackupProblem, BackupStatus } from 'types/library';
 
-type Refusal = Exclude<BackupStatus, 'backedUp' | 'pending'>;
-
-export function findRefusal(
+export function findBackupProblem(
   items: { backupStatus: BackupStatus }[],
-): Refusal | undefined {
+): BackupProblem | undefined {
   return items
     .map((item) => item.backupStatus)
-    .find((status) => status === 'needsSubscription' || status === 'refused');
+    .find((status) => status !== 'backedUp' && status !== 'pending');
 }
 
 interface Props {
-  status: Refusal;
+  status: BackupProblem;
 }
 
-/** Explains why the server refused an item. */
+/** Explains why the server rejected an item. */
 export function BackupNotice({ status }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

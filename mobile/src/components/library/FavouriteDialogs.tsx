@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextEntryDialog } from 'components/ui/TextEntryDialog';
 import { MAX_FAVOURITE_NAME_LENGTH } from 'constants/limits';
 import { useAppDispatch } from 'hooks/common/useStore';
+import { libraryApi } from 'store/library/libraryApi';
 import { deleteFavourite, renameFavourite } from 'store/library/libraryThunks';
 import { DeleteDialog } from './DeleteDialog';
 
@@ -18,6 +19,7 @@ export function RenameFavouriteDialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isDeleted = libraryApi.useGetFavouriteQuery(favourite.id).currentData === null;
   return (
     <TextEntryDialog
       title={t('favourites.renameTitle')}
@@ -25,6 +27,7 @@ export function RenameFavouriteDialog({
       initialText={favourite.name}
       maxLength={MAX_FAVOURITE_NAME_LENGTH}
       submitLabel={t('common.save')}
+      blockedMessage={isDeleted ? t('favourites.deletedElsewhere') : undefined}
       onSubmit={(name) => dispatch(renameFavourite(favourite.id, name))}
       onClose={onClose}
     />

@@ -20,12 +20,12 @@ export function FavouriteToggle({
   onSave,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isSaved, isRemovalFinal, removeFavourite } =
+  const { isSaved, isRemovalFinal, removeFavourite, undoRemoval } =
     useRouteFavourite(routeId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function toggleFavourite(): void {
-    if (!isSaved) onSave();
+    if (!isSaved) (undoRemoval ?? onSave)();
     else if (isRemovalFinal) setIsConfirming(true);
     else
       removeFavourite().catch(() =>

@@ -17,15 +17,17 @@ export type NoteDraft = Pick<Note, 'id' | 'recordingId' | 'text'>;
 
 interface Props {
   note: NoteDraft;
+  isRecordingDeleted: boolean;
   onClose(): void;
 }
 
 /** Confirms a deletion inline, since iOS cannot reliably close two stacked modals at once. */
-export function NoteDialog({ note, onClose }: Props): ReactElement {
+export function NoteDialog({ note, isRecordingDeleted, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [deletionStatus, setDeletionStatus] = useState<'asking' | 'failed'>();
   const isNew = note.text === '';
+  const isDeletable = !isNew && !isRecordingDeleted;
 
   function writeText(text: string | null): Promise<void> {
     return dispatch(
@@ -50,17 +52,18 @@ export function NoteDialog({ note, onClose }: Props): ReactElement {
       initialText={note.text}
       maxLength={MAX_NOTE_LENGTH}
       submitLabel={t('common.save')}
+      blockedMessage={isRecordingDeleted ? t('recordings.deletedElsewhere') : undefined}
       onSubmit={saveNote}
       onClose={onClose}
     >
-      {!isNew && !deletionStatus && (
+      {isDeletable && !deletionStatus && (
         <ActionButton
           variant='destructiveLink'
           label={t('recordings.deleteNote')}
           onPress={() => setDeletionStatus('asking')}
         />
       )}
-      {deletionStatus && (
+      {isDeletable && deletionStatus && (
         <View style={styles.confirmation}>
           <AppText role='alert' variant='rowTitle' style={styles.question}>
             {t(

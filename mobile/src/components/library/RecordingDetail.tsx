@@ -10,7 +10,7 @@ import { useGpxExport } from 'hooks/library/useGpxExport';
 import { useServices } from 'services/servicesContext';
 import type { RecordingPoint } from 'types/domain';
 import { formatWalkTitle } from 'utils/walk/recordingText';
-import { BackupNotice, findRefusal } from './BackupNotice';
+import { BackupNotice, findBackupProblem } from './BackupNotice';
 import type { NoteDraft } from './NoteDialog';
 import { RecordingActions } from './RecordingActions';
 
@@ -33,7 +33,7 @@ export function RecordingDetail({
   const { exportRecording } = useGpxExport();
 
   const hasTrace = points !== null;
-  const refusal = findRefusal([local]);
+  const backupProblem = findBackupProblem([local]);
   const notes = local.recording.notes.filter((note) => note.deletedAt === null);
   const recording = { ...local.recording, notes, points: points ?? NO_POINTS };
 
@@ -70,7 +70,7 @@ export function RecordingDetail({
         recording={recording}
         onNotePress={hasTrace ? onEditNote : undefined}
       >
-        {refusal && <BackupNotice status={refusal} />}
+        {backupProblem && <BackupNotice status={backupProblem} />}
         {!hasTrace && (
           <Notice
             tone='info'

@@ -23,6 +23,8 @@ interface Props extends PropsWithChildren {
   maxLength: number;
   isMultiline?: boolean;
   submitLabel: string;
+  /** Disables submitting, and says why. */
+  blockedMessage?: string;
   /** Receives normalised text of 1 to `maxLength` characters. If it rejects, the text stays. */
   onSubmit: (text: string) => Promise<unknown>;
   /** Called after a successful submit and after a cancel. */
@@ -38,6 +40,7 @@ export function TextEntryDialog({
   maxLength,
   isMultiline = false,
   submitLabel,
+  blockedMessage,
   onSubmit,
   onClose,
   children,
@@ -53,7 +56,7 @@ export function TextEntryDialog({
     : normaliseLine(text);
   const characterCount = countCharacters(normalisedText);
   const isTooLong = characterCount > maxLength;
-  const isValid = characterCount > 0 && !isTooLong;
+  const canSubmit = characterCount > 0 && !isTooLong && !blockedMessage;
   const isConfirmingDiscard = status === 'confirmingDiscard';
 
   function changeText(newText: string): void {
@@ -62,7 +65,7 @@ export function TextEntryDialog({
   }
 
   function submitText(): void {
-    if (!isValid) return;
+    if (!canSubmit) return;
     setStatus('editing');
     void runExclusive(() =>
       onSubmit(normalisedText).then(onClose, () => setStatus('failed')),
@@ -89,8 +92,8 @@ export function TextEntryDialog({
       <AppText variant='footnote' colour='secondaryText' style={styles.counter}>
         {t('common.characterCount', { characterCount, maxLength })}
       </AppText>
-      {status === 'failed' && (
-        <Notice tone='error' title={t('errors.saveFailed')} />
+      {(blockedMessage || status === 'failed') && (
+        <Notice tone='error' title={blockedMessage ?? t('errors.saveFailed')} />
       )}
       {isConfirmingDiscard && (
         <Notice tone='caution' title={t('common.unsavedText')} />
@@ -105,7 +108,7 @@ export function TextEntryDialog({
         />
         <ActionButton
           label={submitLabel}
-          isDisabled={!isValid}
+          isDisabled={!canSubmit}
           isBusy={isSaving}
           isThrottled
           onPress={submitText}

@@ -1,66 +1,32 @@
 import type { Route } from 'types/domain';
-import type { StoredFavourite, SyncState } from 'types/library';
-import { buildOutline } from 'utils/routeOutline';
+import type { StoredFavourite } from 'types/library';
+import { computeEditTime } from 'utils/serverClock';
 import type { Database, SqlExecutor } from '../database';
+import { convertToServerTime } from './editTimes';
 import {
-  findSyncColumns,
-  IS_LIVE,
-  markChanged,
-  type SyncColumns,
-} from './syncRows';
-import { toIsoTime, toTimeMs } from './timestamps';
-import { upsertRow } from './upsertRow';
+  findFavouriteRecord,
+  writeFavourite,
+  type FavouriteRow,
+} from './favouriteRows';
+import { IS_LIVE, markChanged } from './syncRows';
+import { isLater, toIsoTime, toTimeMs } from './timestamps';
 
-export interface FavouriteRow extends SyncColumns {
-  route_id: string;
-  name: string;
-  saved_at_ms: number;
-  last_walked_at_ms: number | null;
-  distance_km: number;
-  categories_json: string;
-  outline_json: string;
-}
+export type SaveResult = 'saved' | 'limitReached';
 
-async function writeFavourite(
-  executor: SqlExecutor,
-  favourite: StoredFavourite,
-  syncState: SyncState,
-): Promise<void> {
-  const { route } = favourite;
-  const visitedCategories = new Set(
-    route.waypoints.map((waypoint) => waypoint.category),
-  );
-  visitedCategories.delete('neutral');
-  await upsertRow(executor, 'favourites', {
-    id: favourite.id,
-    route_id: favourite.routeId,
-    name: favourite.name,
-    saved_at_ms: toTimeMs(favourite.savedAt),
-    last_walked_at_ms: toTimeMs(favourite.lastWalkedAt),
-    distance_km: route.actualKm,
-    categories_json: JSON.stringify([...visitedCategories]),
-    outline_json: JSON.stringify(buildOutline([route.geometry])),
-    updated_at_ms: toTimeMs(favourite.updatedAt),
-    sync_state: syncState,
-    refusal_code: null,
-  } satisfies FavouriteRow);
-  await upsertRow(executor, 'favourite_routes', {
-    favourite_id: favourite.id,
-    route_json: JSON.stringify(route),
-  });
+/** Everything that `insertDeletedFavourite` needs to undo a deletion. */
+export interface DeletedFavourite {
+  row: FavouriteRow;
+  route: Route;
+  deletedAtMs: number;
 }
 
 export async function findFavourite(
   executor: SqlExecutor,
   id: string,
 ): Promise<StoredFavourite | null> {
-  const [row] = await executor.selectRows<
-    FavouriteRow & { route_json: string }
-  >(
-    'SELECT * FROM favourites JOIN favourite_routes ON favourite_id = id WHERE id = ?',
-    [id],
-  );
-  if (!row) return null;
+  const record = await findFavouriteRecord(executor, id);
+  if (!record?.route) return null;
+  const { row, route } = record;
   return {
     id: row.id,
     routeId: row.route_id,
@@ -68,7 +34,8 @@ export async function findFavourite(
     savedAt: toIsoTime(row.saved_at_ms),
     lastWalkedAt: toIsoTime(row.last_walked_at_ms),
     updatedAt: toIsoTime(row.updated_at_ms),
-    route: JSON.parse(row.route_json),
+    routeUpdatedAt: toIsoTime(row.route_updated_at_ms),
+    route,
   };
 }
 
@@ -84,35 +51,44 @@ export async function listFavouriteIdsByRoute(
   return rows.map((row) => row.id);
 }
 
+async function isLimitReached(
+  executor: SqlExecutor,
+  maxCount: number | null,
+): Promise<boolean> {
+  const [{ count }] = await executor.selectRows<{ count: number }>(
+    `SELECT COUNT(*) AS count FROM favourites WHERE ${IS_LIVE}`,
+  );
+  return maxCount !== null && count >= maxCount;
+}
+
 /** Saving a route that is a favourite already changes nothing. `maxCount` is null for no limit. */
 export function insertFavourite(
   database: Database,
   input: { id: string; route: Route; name: string; nowMs: number },
   maxCount: number | null,
-): Promise<'saved' | 'limitReached'> {
+): Promise<SaveResult> {
   const { id, route, name, nowMs } = input;
   return database.runTransaction(async (executor) => {
     const existingIds = await listFavouriteIdsByRoute(executor, route.id);
     if (existingIds.length > 0) return 'saved';
+    if (await isLimitReached(executor, maxCount)) return 'limitReached';
 
-    const [{ count }] = await executor.selectRows<{ count: number }>(
-      `SELECT COUNT(*) AS count FROM favourites WHERE ${IS_LIVE}`,
-    );
-    if (maxCount !== null && count >= maxCount) return 'limitReached';
-
-    const savedAt = toIsoTime(nowMs);
+    const savedAtMs = await convertToServerTime(executor, nowMs);
     await writeFavourite(
       executor,
       {
         id,
-        routeId: route.id,
         name,
-        savedAt,
-        lastWalkedAt: null,
-        updatedAt: savedAt,
-        route,
+        saved_at_ms: savedAtMs,
+        last_walked_at_ms: null,
+        route_updated_at_ms: null,
+        updated_at_ms: savedAtMs,
+        base_updated_at_ms: 0,
+        sync_state: 'local',
+        refusal_code: null,
+        is_on_server: 0,
       },
-      'local',
+      route,
     );
     return 'saved';
   });
@@ -134,51 +110,136 @@ export function updateFavouriteName(
   });
 }
 
+/** Keeps the later time. A walk is no edit, so `updatedAt` stays. */
 export function updateLastWalkedAt(
-  database: Database,
+  executor: SqlExecutor,
   routeId: string,
-  nowMs: number,
+  walkedAtMs: number,
 ): Promise<void> {
-  return database.runTransaction(async (executor) => {
-    for (const id of await listFavouriteIdsByRoute(executor, routeId)) {
-      await markChanged(executor, 'favourites', {
-        id,
-        nowMs,
-        syncState: 'local',
-      });
-      await executor.runStatement(
-        'UPDATE favourites SET last_walked_at_ms = ? WHERE id = ?',
-        [nowMs, id],
-      );
-    }
-  });
+  return executor.runStatement(
+    `UPDATE favourites SET last_walked_at_ms = ?1, sync_state = 'local'
+     WHERE route_id = ?2 AND ${IS_LIVE} AND IFNULL(last_walked_at_ms, 0) < ?1`,
+    [walkedAtMs, routeId],
+  );
 }
 
-/** Erases the route at once, and keeps the row as a tombstone until the server has it. */
-export function markFavouriteDeleted(
+/** A replacement is no edit, so `updatedAt` stays. Has no effect on a deleted favourite. */
+export function updateFavouriteRoute(
   database: Database,
-  id: string,
-  nowMs: number,
+  { id, route, nowMs }: { id: string; route: Route; nowMs: number },
 ): Promise<void> {
   return database.runTransaction(async (executor) => {
-    await markChanged(executor, 'favourites', {
-      id,
-      nowMs,
-      syncState: 'pending_delete',
-    });
-    await executor.runStatement(
-      'DELETE FROM favourite_routes WHERE favourite_id = ?',
-      [id],
+    const record = await findFavouriteRecord(executor, id);
+    if (!record?.route) return;
+    const routeUpdatedAtMs = computeEditTime(
+      await convertToServerTime(executor, nowMs),
+      record.row.route_updated_at_ms ?? 0,
+    );
+    await writeFavourite(
+      executor,
+      {
+        ...record.row,
+        route_updated_at_ms: routeUpdatedAtMs,
+        sync_state: 'local',
+        refusal_code: null,
+      },
+      route,
     );
   });
 }
 
-/** Stores the server's version unless the local one is newer. */
+/**
+ * Erases the route at once, and keeps the row as a tombstone until the server
+ * has it. Returns null if the favourite is deleted already.
+ */
+export function markFavouriteDeleted(
+  database: Database,
+  id: string,
+  nowMs: number,
+): Promise<DeletedFavourite | null> {
+  return database.runTransaction(async (executor) => {
+    const record = await findFavouriteRecord(executor, id);
+    const change = { id, nowMs, syncState: 'pending_delete' } as const;
+    const deletedAtMs = await markChanged(executor, 'favourites', change);
+    if (!record?.route || deletedAtMs === null) return null;
+    await executor.runStatement(
+      'DELETE FROM favourite_routes WHERE favourite_id = ?',
+      [id],
+    );
+    return { row: record.row, route: record.route, deletedAtMs };
+  });
+}
+
+/** Undoes a deletion, whether or not the server has it. Has no effect on a live favourite. */
+export function insertDeletedFavourite(
+  database: Database,
+  { row, route, deletedAtMs, nowMs }: DeletedFavourite & { nowMs: number },
+  maxCount: number | null,
+): Promise<SaveResult> {
+  return database.runTransaction(async (executor) => {
+    if (await findFavourite(executor, row.id)) return 'saved';
+    if (await isLimitReached(executor, maxCount)) return 'limitReached';
+
+    const serverNowMs = await convertToServerTime(executor, nowMs);
+    await writeFavourite(
+      executor,
+      {
+        ...row,
+        updated_at_ms: computeEditTime(serverNowMs, deletedAtMs),
+        // The earliest time that a clock correction can have given the tombstone.
+        base_updated_at_ms: row.base_updated_at_ms + 1,
+        sync_state: 'local',
+        refusal_code: null,
+      },
+      route,
+    );
+    return 'saved';
+  });
+}
+
+/** Keeps the newer name, route and walk. The row becomes `synced` only if the server has all three. */
 export async function mergeServerFavourite(
   executor: SqlExecutor,
   favourite: StoredFavourite,
 ): Promise<void> {
-  const local = await findSyncColumns(executor, 'favourites', favourite.id);
-  if (local && local.updated_at_ms > toTimeMs(favourite.updatedAt)) return;
-  await writeFavourite(executor, favourite, 'synced');
+  const serverUpdatedAtMs = toTimeMs(favourite.updatedAt);
+  const merged = {
+    name: favourite.name,
+    updated_at_ms: serverUpdatedAtMs,
+    last_walked_at_ms: toTimeMs(favourite.lastWalkedAt),
+    route_updated_at_ms: toTimeMs(favourite.routeUpdatedAt),
+  };
+  let { route } = favourite;
+  let hasLocalChanges = false;
+
+  const local = await findFavouriteRecord(executor, favourite.id);
+  if (local && local.row.updated_at_ms > serverUpdatedAtMs) {
+    if (local.row.sync_state === 'pending_delete') return;
+    merged.name = local.row.name;
+    merged.updated_at_ms = local.row.updated_at_ms;
+    hasLocalChanges = true;
+  }
+  if (local && isLater(local.row.last_walked_at_ms, merged.last_walked_at_ms)) {
+    merged.last_walked_at_ms = local.row.last_walked_at_ms;
+    hasLocalChanges = true;
+  }
+  if (local?.route && isLater(local.row.route_updated_at_ms, merged.route_updated_at_ms)) {
+    route = local.route;
+    merged.route_updated_at_ms = local.row.route_updated_at_ms;
+    hasLocalChanges = true;
+  }
+
+  await writeFavourite(
+    executor,
+    {
+      ...merged,
+      id: favourite.id,
+      saved_at_ms: toTimeMs(favourite.savedAt),
+      base_updated_at_ms: serverUpdatedAtMs,
+      sync_state: hasLocalChanges ? 'local' : 'synced',
+      refusal_code: null,
+      is_on_server: 1,
+    },
+    route,
+  );
 }

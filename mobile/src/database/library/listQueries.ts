@@ -8,7 +8,7 @@ import type {
   WalkTotals,
 } from 'types/library';
 import type { SqlExecutor } from '../database';
-import type { FavouriteRow } from './favouriteRepository';
+import type { FavouriteRow } from './favouriteRows';
 import { readPullPosition } from './pullPositions';
 import type { RecordingRow } from './recordingRepository';
 import { getBackupStatus, IS_LIVE, type Collection } from './syncRows';
@@ -29,7 +29,8 @@ export async function listFavouritePage(
     FavouriteRow & { is_within_free_limit: 0 | 1 }
   >(
     `SELECT *, id IN (
-       SELECT id FROM favourites WHERE ${IS_LIVE} ORDER BY saved_at_ms, id LIMIT ?
+       SELECT id FROM favourites WHERE ${IS_LIVE}
+       ORDER BY is_on_server DESC, saved_at_ms, id LIMIT ?
      ) AS is_within_free_limit
      FROM favourites WHERE ${IS_LIVE} AND (saved_at_ms, id) < (?, ?)
      ORDER BY saved_at_ms DESC, id DESC LIMIT ?`,
@@ -63,6 +64,7 @@ export async function listRecordingPage(
   return rows.map((row) => ({
     id: row.id,
     timeMs: row.started_at_ms,
+    name: row.name,
     distanceKm: row.distance_km,
     movingSeconds: row.moving_seconds,
     noteCount: row.note_count,

@@ -1,9 +1,8 @@
 import type { Note } from 'types/domain';
-import { computeUpdatedAt } from 'utils/updatedAt';
+import { computeEditTime } from 'utils/serverClock';
 import type { Database, SqlExecutor } from '../database';
-import { markChanged } from './syncRows';
+import { markRecordingEdited } from './recordingEdits';
 import { toIsoTime, toTimeMs } from './timestamps';
-import { checkHasTrace } from './traceRepository';
 import { upsertRow } from './upsertRow';
 
 interface NoteRow {
@@ -60,23 +59,12 @@ export function writeNote(executor: SqlExecutor, note: Note): Promise<void> {
   } satisfies NoteRow);
 }
 
-/**
- * Requires the recording's trace: if the edit outlives a deletion on another
- * phone, this phone has to upload the trace again.
- */
 export function applyNoteChange(
   database: Database,
   { recordingId, noteId, text, nowMs }: NoteChange,
 ): Promise<void> {
   return database.runTransaction(async (executor) => {
-    const updatedAtMs = await markChanged(executor, 'recordings', {
-      id: recordingId,
-      nowMs,
-      syncState: 'local',
-    });
-    if (updatedAtMs === null || !(await checkHasTrace(executor, recordingId))) {
-      throw new Error(`Recording ${recordingId} has no local trace`);
-    }
+    const updatedAtMs = await markRecordingEdited(executor, recordingId, nowMs);
     const notes = await listNotes(executor, recordingId);
     const previous = notes.find((note) => note.id === noteId);
     const position = text === null ? undefined : previous;
@@ -87,7 +75,7 @@ export function applyNoteChange(
       lat: position?.lat ?? null,
       lon: position?.lon ?? null,
       createdAt: previous?.createdAt ?? toIsoTime(nowMs),
-      updatedAt: computeUpdatedAt(updatedAtMs, previous?.updatedAt),
+      updatedAt: toIsoTime(computeEditTime(updatedAtMs, previous && toTimeMs(previous.updatedAt))),
       deletedAt: text === null ? toIsoTime(nowMs) : null,
     });
   });

@@ -28,7 +28,7 @@ export function writePullPosition(
   return upsertRow(executor, 'pull_positions', { collection, ...position });
 }
 
-/** Queues every item for upload. The next pull, from the start, settles those that the server has. */
+/** Queues every item for upload. The next pull, from the start, dequeues those that the server has. */
 export async function resetSyncState(
   executor: SqlExecutor,
   collection: Collection,

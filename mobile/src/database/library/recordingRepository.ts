@@ -1,11 +1,13 @@
-import type { RecordingMode } from 'types/domain';
+import type { Recording, RecordingMode } from 'types/domain';
 import type {
   BackupStatus,
   RecordingWithPoints,
   StoredRecording,
 } from 'types/library';
 import type { Database, SqlExecutor } from '../database';
+import { readServerClock } from './editTimes';
 import { listNotes, mergeServerNotes, writeNote } from './noteRepository';
+import { markRecordingEdited } from './recordingEdits';
 import {
   findSyncColumns,
   getBackupStatus,
@@ -13,11 +15,13 @@ import {
   markChanged,
   type SyncColumns,
 } from './syncRows';
-import { toIsoTime, toTimeMs } from './timestamps';
-import { checkHasTrace, writeTrace } from './traceRepository';
+import { isLater, toIsoTime, toTimeMs } from './timestamps';
+import { isTraceStored, writeTrace } from './traceRepository';
 import { upsertRow } from './upsertRow';
 
 export interface RecordingRow extends SyncColumns {
+  name: string | null;
+  name_updated_at_ms: number | null;
   route_id: string | null;
   mode: RecordingMode;
   started_at_ms: number;
@@ -25,24 +29,20 @@ export interface RecordingRow extends SyncColumns {
   distance_km: number;
   moving_seconds: number;
   outline_json: string | null;
-  is_on_server: 0 | 1;
 }
 
 export interface LocalRecording {
   recording: StoredRecording;
   backupStatus: BackupStatus;
   hasTrace: boolean;
-  /** True once the server has returned any version, which implies that it has the trace. */
+  /** True if the server has the recording with its trace. */
   isOnServer: boolean;
 }
 
 function writeRecordingRow(
   executor: SqlExecutor,
-  recording: StoredRecording,
-  syncColumns: Pick<
-    RecordingRow,
-    'updated_at_ms' | 'sync_state' | 'is_on_server'
-  >,
+  recording: Omit<RecordingWithPoints, 'points'>,
+  mergedColumns: Pick<RecordingRow, 'name' | 'name_updated_at_ms'> & Omit<SyncColumns, 'id' | 'refusal_code'>,
 ): Promise<void> {
   return upsertRow(executor, 'recordings', {
     id: recording.id,
@@ -53,7 +53,7 @@ function writeRecordingRow(
     distance_km: recording.distanceKm,
     moving_seconds: recording.movingSeconds,
     refusal_code: null,
-    ...syncColumns,
+    ...mergedColumns,
   } satisfies Omit<RecordingRow, 'outline_json'>);
 }
 
@@ -70,6 +70,8 @@ export function findRecording(
     return {
       recording: {
         id,
+        name: row.name,
+        nameUpdatedAt: toIsoTime(row.name_updated_at_ms),
         routeId: row.route_id,
         mode: row.mode,
         startedAt: toIsoTime(row.started_at_ms),
@@ -80,26 +82,49 @@ export function findRecording(
         notes: await listNotes(executor, id),
       },
       backupStatus: getBackupStatus(row),
-      hasTrace: await checkHasTrace(executor, id),
+      hasTrace: await isTraceStored(executor, id),
       isOnServer: row.is_on_server === 1,
     };
   });
 }
 
-/** Has no effect if the id is stored already. */
+/** Has no effect if the id is stored already. Each `updatedAt` in `recording` is device time. */
 export function insertRecording(
   database: Database,
   recording: RecordingWithPoints,
 ): Promise<void> {
   return database.runTransaction(async (executor) => {
     if (await findSyncColumns(executor, 'recordings', recording.id)) return;
+    const { offsetMs } = await readServerClock(executor);
+    const updatedAtMs = toTimeMs(recording.updatedAt) + offsetMs;
     await writeRecordingRow(executor, recording, {
-      updated_at_ms: toTimeMs(recording.updatedAt),
+      name: recording.name ?? null,
+      name_updated_at_ms: recording.name ? updatedAtMs : null,
+      updated_at_ms: updatedAtMs,
+      base_updated_at_ms: 0,
       sync_state: 'local',
       is_on_server: 0,
     });
     await writeTrace(executor, recording.id, recording.points);
-    for (const note of recording.notes) await writeNote(executor, note);
+    for (const note of recording.notes) {
+      const updatedAt = toIsoTime(toTimeMs(note.updatedAt) + offsetMs);
+      await writeNote(executor, { ...note, updatedAt });
+    }
+  });
+}
+
+/** A null `name` restores the default title. */
+export function updateRecordingName(
+  database: Database,
+  { id, name, nowMs }: { id: string; name: string | null; nowMs: number },
+): Promise<void> {
+  return database.runTransaction(async (executor) => {
+    const updatedAtMs = await markRecordingEdited(executor, id, nowMs);
+    await executor.runStatement(
+      `UPDATE recordings SET name = ?, name_updated_at_ms = MAX(?, IFNULL(name_updated_at_ms, 0) + 1)
+       WHERE id = ?`,
+      [name, updatedAtMs, id],
+    );
   });
 }
 
@@ -125,23 +150,38 @@ export function markRecordingDeleted(
   });
 }
 
-/** Merges the server's version. The row becomes `synced` only if the server lacks nothing of it. */
+/** Keeps the newer name and notes. The row becomes `synced` only if the server lacks nothing of it. */
 export async function mergeServerRecording(
   executor: SqlExecutor,
-  recording: StoredRecording,
+  recording: Recording,
 ): Promise<void> {
-  const local = await findSyncColumns(executor, 'recordings', recording.id);
+  const [local] = await executor.selectRows<RecordingRow | undefined>(
+    'SELECT * FROM recordings WHERE id = ?',
+    [recording.id],
+  );
   const serverUpdatedAtMs = toTimeMs(recording.updatedAt);
-  const updatedAtMs = Math.max(local?.updated_at_ms ?? 0, serverUpdatedAtMs);
-  const isLocalNewer = updatedAtMs > serverUpdatedAtMs;
-  if (isLocalNewer && local?.sync_state === 'pending_delete') return;
+  const serverName = {
+    name: recording.name,
+    name_updated_at_ms: toTimeMs(recording.nameUpdatedAt),
+  };
+  const isLocalNewer = local && local.updated_at_ms > serverUpdatedAtMs;
+  if (isLocalNewer && local.sync_state === 'pending_delete') return;
+  const isLocalNameNewer =
+    local && isLater(local.name_updated_at_ms, serverName.name_updated_at_ms);
+  const { name, name_updated_at_ms } = isLocalNameNewer ? local : serverName;
 
   await writeRecordingRow(executor, recording, {
-    updated_at_ms: updatedAtMs,
-    sync_state: isLocalNewer ? 'local' : 'synced',
-    is_on_server: 1,
+    name,
+    name_updated_at_ms,
+    updated_at_ms: isLocalNewer ? local.updated_at_ms : serverUpdatedAtMs,
+    base_updated_at_ms: serverUpdatedAtMs,
+    sync_state: 'synced',
+    is_on_server: recording.needsPoints ? 0 : 1,
   });
-  if (await mergeServerNotes(executor, recording.id, recording.notes)) {
+  const hasNewerNotes = await mergeServerNotes(executor, recording.id, recording.notes);
+  const canRepairTrace =
+    recording.needsPoints && (await isTraceStored(executor, recording.id));
+  if (isLocalNewer || isLocalNameNewer || hasNewerNotes || canRepairTrace) {
     await executor.runStatement(
       `UPDATE recordings SET sync_state = 'local' WHERE id = ?`,
       [recording.id],

@@ -1,29 +1,41 @@
-import type { Tombstone } from 'types/domain';
-import type { BackupStatus, SyncState } from 'types/library';
-import { computeUpdatedAt } from 'utils/updatedAt';
+import type { ErrorCode, Tombstone } from 'types/domain';
+import type { BackupProblem, BackupStatus, SyncState } from 'types/library';
+import { computeEditTime } from 'utils/serverClock';
 import type { SqlExecutor } from '../database';
-import { toIsoTime, toTimeMs } from './timestamps';
+import { convertToServerTime } from './editTimes';
+import { toTimeMs } from './timestamps';
 
 /** The name of a table, and of the API collection that it mirrors. */
 export type Collection = 'favourites' | 'recordings';
 
 export interface SyncColumns {
   id: string;
+  /** The server time of the user's last edit or deletion. */
   updated_at_ms: number;
+  /** The `updatedAt` of the last version received from the server, or 0. */
+  base_updated_at_ms: number;
   sync_state: SyncState;
-  refusal_code: string | null;
+  /** The error with which the server rejected the current version. */
+  refusal_code: ErrorCode | null;
+  is_on_server: 0 | 1;
 }
 
 export const IS_LIVE = `sync_state != 'pending_delete'`;
 
-const TIER_REFUSAL_CODES = ['favourite_limit_reached', 'favourite_read_only'];
+const SYNC_COLUMNS =
+  'id, updated_at_ms, base_updated_at_ms, sync_state, refusal_code, is_on_server';
+
+const PROBLEM_BY_ERROR_CODE: Partial<Record<ErrorCode, BackupProblem>> = {
+  favourite_limit_reached: 'needsSubscription',
+  favourite_read_only: 'needsSubscription',
+  quota_exceeded: 'overQuota',
+  rate_limited: 'rateLimited',
+};
 
 export function getBackupStatus(row: SyncColumns): BackupStatus {
   if (row.sync_state === 'synced') return 'backedUp';
   if (row.refusal_code === null) return 'pending';
-  return TIER_REFUSAL_CODES.includes(row.refusal_code)
-    ? 'needsSubscription'
-    : 'refused';
+  return PROBLEM_BY_ERROR_CODE[row.refusal_code] ?? 'rejected';
 }
 
 export async function findSyncColumns(
@@ -32,15 +44,15 @@ export async function findSyncColumns(
   id: string,
 ): Promise<SyncColumns | undefined> {
   const [row] = await executor.selectRows<SyncColumns>(
-    `SELECT id, updated_at_ms, sync_state, refusal_code FROM ${collection} WHERE id = ?`,
+    `SELECT ${SYNC_COLUMNS} FROM ${collection} WHERE id = ?`,
     [id],
   );
   return row;
 }
 
 /**
- * Queues a live row for upload or deletion, and returns its new `updatedAt`, or
- * null if there is no such row.
+ * Dates a user's edit or deletion of a live row, and queues it. `nowMs` is the
+ * device's time. Returns the new `updatedAt`, or null if there is no such row.
  */
 export async function markChanged(
   executor: SqlExecutor,
@@ -49,8 +61,9 @@ export async function markChanged(
 ): Promise<number | null> {
   const row = await findSyncColumns(executor, collection, change.id);
   if (!row || row.sync_state === 'pending_delete') return null;
-  const updatedAtMs = toTimeMs(
-    computeUpdatedAt(change.nowMs, toIsoTime(row.updated_at_ms)),
+  const updatedAtMs = computeEditTime(
+    await convertToServerTime(executor, change.nowMs),
+    row.updated_at_ms,
   );
   await executor.runStatement(
     `UPDATE ${collection} SET updated_at_ms = ?, sync_state = ?, refusal_code = NULL WHERE id = ?`,
@@ -59,68 +72,69 @@ export async function markChanged(
   return updatedAtMs;
 }
 
+/** A rate-limited row is always listed, since time alone lifts that rejection. */
 export function listPendingChanges(
   executor: SqlExecutor,
   collection: Collection,
   syncState: 'local' | 'pending_delete',
+  includesRejected: boolean,
 ): Promise<SyncColumns[]> {
   return executor.selectRows(
-    `SELECT id, updated_at_ms, sync_state, refusal_code FROM ${collection}
-     WHERE sync_state = ? AND refusal_code IS NULL ORDER BY updated_at_ms, id`,
-    [syncState],
+    `SELECT ${SYNC_COLUMNS} FROM ${collection}
+     WHERE sync_state = ? AND (? OR refusal_code IS NULL OR refusal_code = 'rate_limited')
+     ORDER BY updated_at_ms, id`,
+    [syncState, Number(includesRejected)],
   );
 }
 
 /** Has no effect if the row has changed since `change` was read. */
-export function markRefused(
+export function markRejected(
   executor: SqlExecutor,
   collection: Collection,
   change: SyncColumns,
-  refusalCode: string,
+  errorCode: string,
 ): Promise<void> {
   return executor.runStatement(
     `UPDATE ${collection} SET refusal_code = ? WHERE id = ? AND updated_at_ms = ?`,
-    [refusalCode, change.id, change.updated_at_ms],
+    [errorCode, change.id, change.updated_at_ms],
   );
 }
 
-export function clearRefusals(
+/** The write rate is per account, so it applies to every queued row. */
+export function markRateLimited(
   executor: SqlExecutor,
   collection: Collection,
 ): Promise<void> {
   return executor.runStatement(
-    `UPDATE ${collection} SET refusal_code = NULL
-     WHERE sync_state IN ('local', 'pending_delete')`,
+    `UPDATE ${collection} SET refusal_code = 'rate_limited'
+     WHERE sync_state = 'local' AND refusal_code IS NULL`,
   );
 }
 
-/** A change made while the clock was ahead would otherwise stay refused until that time comes. */
-export async function clampFutureChanges(
-  executor: SqlExecutor,
-  nowMs: number,
-): Promise<void> {
-  await executor.runStatement(
-    `UPDATE notes SET updated_at_ms = MIN(updated_at_ms, ?) WHERE recording_id IN
-       (SELECT id FROM recordings WHERE refusal_code = 'clock_ahead')`,
-    [nowMs],
-  );
+/** Requeues the rows that were rejected for lack of space, which a deletion may have freed. */
+async function clearLimitRejections(executor: SqlExecutor): Promise<void> {
   for (const collection of ['favourites', 'recordings']) {
     await executor.runStatement(
-      `UPDATE ${collection} SET updated_at_ms = MIN(updated_at_ms, ?)
-       WHERE refusal_code = 'clock_ahead'`,
-      [nowMs],
+      `UPDATE ${collection} SET refusal_code = NULL WHERE sync_state IN ('local', 'pending_delete')
+       AND refusal_code IN ('favourite_limit_reached', 'favourite_read_only', 'quota_exceeded')`,
     );
   }
 }
 
 /** Removes the row unless it is newer than the server's `tombstone`. */
-export function applyTombstone(
+export async function applyTombstone(
   executor: SqlExecutor,
   collection: Collection,
   tombstone: Tombstone,
 ): Promise<void> {
-  return executor.runStatement(
+  const deletedAtMs = toTimeMs(tombstone.updatedAt);
+  await executor.runStatement(
     `DELETE FROM ${collection} WHERE id = ? AND updated_at_ms <= ?`,
-    [tombstone.id, toTimeMs(tombstone.updatedAt)],
+    [tombstone.id, deletedAtMs],
   );
+  await executor.runStatement(
+    `UPDATE ${collection} SET is_on_server = 0, base_updated_at_ms = ? WHERE id = ?`,
+    [deletedAtMs, tombstone.id],
+  );
+  await clearLimitRejections(executor);
 }

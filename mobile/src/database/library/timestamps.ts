@@ -9,3 +9,8 @@ export function toTimeMs(isoTime: string | null): number | null;
 export function toTimeMs(isoTime: string | null): number | null {
   return isoTime === null ? null : Date.parse(isoTime);
 }
+
+/** Null precedes every time. */
+export function isLater(timeMs: number | null, otherTimeMs: number | null): boolean {
+  return (timeMs ?? -1) > (otherTimeMs ?? -1);
+}

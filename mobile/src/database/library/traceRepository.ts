@@ -66,7 +66,7 @@ export async function findTrace(
   }));
 }
 
-export async function checkHasTrace(
+export async function isTraceStored(
   executor: SqlExecutor,
   recordingId: string,
 ): Promise<boolean> {

@@ -1,3 +1,4 @@
+import { ADD_FIELD_TIMES } from './addFieldTimes';
 import { CREATE_LIBRARY } from './createLibrary';
 import { CREATE_WALK_DRAFTS } from './createWalkDrafts';
 
@@ -5,4 +6,5 @@ import { CREATE_WALK_DRAFTS } from './createWalkDrafts';
 export const MIGRATIONS: readonly string[] = [
   CREATE_LIBRARY,
   CREATE_WALK_DRAFTS,
+  ADD_FIELD_TIMES,
 ];

@@ -30,7 +30,7 @@ export function useRecordingDetail(recordingId: string): RecordingDetailState {
   useEffect(() => {
     // After a failure the screen says that the trace is missing, and sync keeps trying.
     if (isTraceMissing)
-      dispatch(downloadTrace(recordingId)).catch(() => undefined);
+      void dispatch(downloadTrace(recordingId));
   }, [dispatch, isTraceMissing, recordingId]);
 
   const failedQuery = [recordingQuery, traceQuery].find(

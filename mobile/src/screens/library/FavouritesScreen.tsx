@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { BackupNotice, findRefusal } from 'components/library/BackupNotice';
+import { BackupNotice, findBackupProblem } from 'components/library/BackupNotice';
 import { FavouriteCard } from 'components/library/FavouriteCard';
 import {
   DeleteFavouriteDialog,
@@ -27,15 +27,15 @@ export function FavouritesScreen(): ReactElement {
   const [renameTarget, setRenameTarget] = useState<FavouriteListItem>();
   const [deleteTarget, setDeleteTarget] = useState<FavouriteListItem>();
 
-  const checkIsReadOnly = (favourite: FavouriteListItem): boolean =>
+  const isReadOnly = (favourite: FavouriteListItem): boolean =>
     !isSubscriber && !favourite.isWithinFreeLimit;
 
   function renderNotice(): ReactElement | null {
-    const refusal = findRefusal(list.items);
-    if (!refusal && !list.items.some(checkIsReadOnly)) return null;
+    const backupProblem = findBackupProblem(list.items);
+    if (!backupProblem && !list.items.some(isReadOnly)) return null;
     return (
       <View style={styles.notice}>
-        {refusal ? <BackupNotice status={refusal} /> : <ReadOnlyNotice />}
+        {backupProblem ? <BackupNotice status={backupProblem} /> : <ReadOnlyNotice />}
       </View>
     );
   }
@@ -56,7 +56,7 @@ export function FavouritesScreen(): ReactElement {
           renderItem={({ item }) => (
             <FavouriteCard
               favourite={item}
-              isReadOnly={checkIsReadOnly(item)}
+              isReadOnly={isReadOnly(item)}
               todayMs={todayMs}
               onPress={() =>
                 navigation.navigate('RoutePreview', { favouriteId: item.id })

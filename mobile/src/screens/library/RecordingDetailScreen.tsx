@@ -54,7 +54,7 @@ export function RecordingDetailScreen({
       {renderContent()}
       {/* Outside the content, so that a change of status keeps the typed text. */}
       {noteDraft && (
-        <NoteDialog note={noteDraft} onClose={() => setNoteDraft(undefined)} />
+        <NoteDialog note={noteDraft} isRecordingDeleted={detail.status === 'deleted'} onClose={() => setNoteDraft(undefined)} />
       )}
     </>
   );

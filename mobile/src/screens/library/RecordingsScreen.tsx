@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { BackupNotice, findRefusal } from 'components/library/BackupNotice';
+import { BackupNotice, findBackupProblem } from 'components/library/BackupNotice';
 import { DeleteRecordingDialog } from 'components/library/DeleteRecordingDialog';
 import { LibraryPage, LIST_WINDOW_SIZE } from 'components/library/LibraryPage';
 import { RecordingCard } from 'components/library/RecordingCard';
@@ -20,7 +20,7 @@ export function RecordingsScreen(): ReactElement {
   const list = useRecordingList();
   const getOpenRowProps = useOpenRow();
   const [deleteTargetId, setDeleteTargetId] = useState<string>();
-  const refusal = findRefusal(list.items);
+  const backupProblem = findBackupProblem(list.items);
 
   return (
     <>
@@ -40,7 +40,7 @@ export function RecordingsScreen(): ReactElement {
           onEndReached={list.loadNextPage}
           ListHeaderComponent={
             <View style={styles.header}>
-              {refusal && <BackupNotice status={refusal} />}
+              {backupProblem && <BackupNotice status={backupProblem} />}
               <WeekSummary />
             </View>
           }

@@ -1,4 +1,4 @@
 export interface CrashReporter {
-  /** Reports an unhandled render error, which the error boundary keeps from the global handler. */
+  /** Reports, sanitised, an error that the app catches but does not expect, such as one in rendering or sync. */
   reportUnhandledError(error: unknown): void;
 }

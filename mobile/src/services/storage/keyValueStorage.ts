@@ -3,3 +3,7 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
+
+export interface ListableStorage extends KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+}

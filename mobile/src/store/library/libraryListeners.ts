@@ -46,6 +46,6 @@ export function addLibraryListeners(startListening: StartListening): void {
       appForegrounded.match(action) ||
       selectIsSubscriber(state) !== selectIsSubscriber(previousState),
     effect: (_action, { dispatch }) =>
-      dispatch(requestSync({ shouldRetryRefused: true })),
+      dispatch(requestSync({ shouldRetryRejected: true })),
   });
 }

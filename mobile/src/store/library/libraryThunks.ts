@@ -4,10 +4,14 @@ import {
 } from 'constants/limits';
 import type { Database } from 'database/database';
 import {
+  insertDeletedFavourite,
   insertFavourite,
   markFavouriteDeleted,
   updateFavouriteName,
+  updateFavouriteRoute,
   updateLastWalkedAt,
+  type DeletedFavourite,
+  type SaveResult,
 } from 'database/library/favouriteRepository';
 import {
   applyNoteChange,
@@ -16,11 +20,12 @@ import {
 import {
   insertRecording,
   markRecordingDeleted,
+  updateRecordingName,
 } from 'database/library/recordingRepository';
 import type { Collection } from 'database/library/syncRows';
 import { selectIsSubscriber } from 'store/session/sessionSlice';
 import { openUserDatabase } from 'store/session/sessionThunks';
-import type { AppThunk } from 'store/types';
+import type { AppThunk, RootState } from 'store/types';
 import type { Route } from 'types/domain';
 import type { RecordingWithPoints } from 'types/library';
 import { normaliseLine, truncateCharacters } from 'utils/userText';
@@ -40,6 +45,10 @@ function writeLocally<Result>(
   };
 }
 
+function selectMaxFavouriteCount(state: RootState): number | null {
+  return selectIsSubscriber(state) ? null : FREE_MAX_FAVOURITE_COUNT;
+}
+
 /** Idempotent by route id. Shortens a generated `name` that exceeds the limit. */
 export function saveFavourite({
   route,
@@ -47,11 +56,9 @@ export function saveFavourite({
 }: {
   route: Route;
   name: string;
-}): AppThunk<Promise<'saved' | 'limitReached'>> {
+}): AppThunk<Promise<SaveResult>> {
   return (dispatch, getState, { services }) => {
-    const maxCount = selectIsSubscriber(getState())
-      ? null
-      : FREE_MAX_FAVOURITE_COUNT;
+    const maxCount = selectMaxFavouriteCount(getState());
     const favourite = {
       id: services.generateId(),
       route,
@@ -71,16 +78,35 @@ export function renameFavourite(id: string, name: string): AppThunk {
   );
 }
 
-export function deleteFavourite(id: string): AppThunk {
+/** Replaces the route, which may keep its id. The name stays, and a deleted favourite stays deleted. */
+export function replaceFavouriteRoute(id: string, route: Route): AppThunk {
+  return writeLocally('favourites', (database, nowMs) =>
+    updateFavouriteRoute(database, { id, route, nowMs }),
+  );
+}
+
+/** Resolves to the argument of `restoreFavourite`, or to null if the favourite was deleted already. */
+export function deleteFavourite(id: string): AppThunk<Promise<DeletedFavourite | null>> {
   return writeLocally('favourites', (database, nowMs) =>
     markFavouriteDeleted(database, id, nowMs),
   );
 }
 
-/** Has no effect on a route that is not a favourite. */
-export function markRouteWalked(routeId: string): AppThunk {
-  return writeLocally('favourites', (database, nowMs) =>
-    updateLastWalkedAt(database, routeId, nowMs),
+export function restoreFavourite(favourite: DeletedFavourite): AppThunk<Promise<SaveResult>> {
+  return (dispatch, getState) => {
+    const maxCount = selectMaxFavouriteCount(getState());
+    return dispatch(
+      writeLocally('favourites', (database, nowMs) =>
+        insertDeletedFavourite(database, { ...favourite, nowMs }, maxCount),
+      ),
+    );
+  };
+}
+
+/** Keeps the later time. Has no effect on a route that is not a favourite. */
+export function markRouteWalked(routeId: string, walkedAtMs: number): AppThunk {
+  return writeLocally('favourites', (database) =>
+    updateLastWalkedAt(database, routeId, walkedAtMs),
   );
 }
 
@@ -88,6 +114,13 @@ export function markRouteWalked(routeId: string): AppThunk {
 export function saveRecording(recording: RecordingWithPoints): AppThunk {
   return writeLocally('recordings', (database) =>
     insertRecording(database, recording),
+  );
+}
+
+/** `name` has 1 to 60 characters, or is null for the default title. Rejects without a local trace. */
+export function renameRecording(id: string, name: string | null): AppThunk {
+  return writeLocally('recordings', (database, nowMs) =>
+    updateRecordingName(database, { id, name, nowMs }),
   );
 }
 

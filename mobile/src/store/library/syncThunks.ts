@@ -1,13 +1,12 @@
 import type { Database } from 'database/database';
 import { readLibrarySummary } from 'database/library/listQueries';
 import type { Collection } from 'database/library/syncRows';
-import { sessionExpired } from 'api/baseApi';
 import { syncPreferences } from 'store/preferences/preferencesThunks';
 import { selectUserId } from 'store/session/sessionSlice';
 import { openUserDatabase, refreshUser } from 'store/session/sessionThunks';
 import type { AppThunk } from 'store/types';
+import { createSyncApi } from 'sync/createSyncApi';
 import { createSyncEngine, type SyncEngine } from 'sync/syncEngine';
-import { createSyncApi } from './createSyncApi';
 import { libraryApi } from './libraryApi';
 import { summaryLoaded } from './librarySlice';
 
@@ -55,9 +54,9 @@ export function reloadCollection(collection: Collection): AppThunk {
 function subscribeToServerEvents(signal: AbortSignal): AppThunk<void> {
   return (dispatch, _getState, { apiClient, services }) => {
     const unsubscribe = services.serverEvents.subscribe({
-      async getAccessToken(wasRefused) {
+      async getAccessToken(wasRejected) {
         // Any request renews an expired token, or ends a session that is over.
-        if (wasRefused) await dispatch(refreshUser());
+        if (wasRejected) await dispatch(refreshUser());
         return apiClient.getTokens()?.accessToken ?? null;
       },
       onEvent: (event) =>
@@ -75,15 +74,12 @@ export function startSync(
   return (dispatch, _getState, { apiClient, services, syncSession }) => {
     if (signal.aborted) return;
     syncSession.engine = createSyncEngine({
-      api: createSyncApi({
-        apiClient,
-        signal,
-        onSessionExpired: ({ isAccountDeleted }) =>
-          dispatch(sessionExpired({ isAccountDeleted })),
-      }),
+      api: createSyncApi(dispatch, signal),
       clock: services.clock,
+      crashReporter: services.crashReporter,
       database,
       signal,
+      getClockSample: apiClient.getClockSample,
       onChange: (collection) => void dispatch(reloadCollection(collection)),
       syncPreferences: () => dispatch(syncPreferences()),
     });
@@ -91,7 +87,7 @@ export function startSync(
       syncSession.engine = null;
     });
     void dispatch(loadSummary());
-    void dispatch(requestSync({ shouldRetryRefused: true }));
+    void dispatch(requestSync({ shouldRetryRejected: true }));
     dispatch(subscribeToServerEvents(signal));
   };
 }

@@ -1,52 +1,34 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
-import { DEFAULT_WALLPAPER_ID } from 'constants/wallpapers';
+import {
+  correctPreferenceTimes,
+  DEFAULT_PREFERENCES,
+  editPreferences,
+  mergeServerPreferences,
+  type LocalPreferences,
+  type PreferenceChanges,
+} from 'sync/localPreferences';
 import type { Preferences } from 'types/domain';
+import type { ClockSample } from 'utils/serverClock';
 
-export type PreferenceValues = Omit<
-  Preferences,
-  'userId' | 'walkOptions' | 'weeklyGoalKm' | 'settingUpdatedAt'
->;
-
-export interface PreferencesState {
-  values: PreferenceValues;
-  isSynced: boolean;
-}
-
-const initialState: PreferencesState = {
-  values: {
-    categories: [],
-    units: 'km',
-    theme: 'system',
-    autoRecord: false,
-    autoStartSpeedKmh: DEFAULT_AUTO_START_SPEED_KMH,
-    voiceCuesEnabled: true,
-    widgetWallpaperId: DEFAULT_WALLPAPER_ID,
-    updatedAt: new Date(0).toISOString(),
-  },
-  isSynced: true,
-};
+export type { PreferenceValues } from 'sync/localPreferences';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState,
+  initialState: DEFAULT_PREFERENCES,
   reducers: {
-    preferencesRestored: (_state, action: PayloadAction<PreferencesState>) =>
+    preferencesRestored: (_state, action: PayloadAction<LocalPreferences>) =>
       action.payload,
-    preferencesEdited(state, action: PayloadAction<Partial<PreferenceValues>>) {
-      Object.assign(state.values, action.payload);
-      state.isSynced = false;
-    },
-    /** Keeps a local edit that is newer than the server's version. */
-    preferencesReceived(state, { payload }: PayloadAction<PreferenceValues>) {
-      if (Date.parse(payload.updatedAt) < Date.parse(state.values.updatedAt)) {
-        state.isSynced = false;
-        return;
-      }
-      state.values = payload;
-      state.isSynced = true;
-    },
+    preferencesEdited: (
+      state,
+      { payload }: PayloadAction<{ changes: PreferenceChanges; nowMs: number }>,
+    ) => editPreferences(state, payload.changes, payload.nowMs),
+    clockSampled: (
+      state,
+      { payload }: PayloadAction<{ sample: ClockSample; nowMs: number }>,
+    ) => correctPreferenceTimes(state, payload.sample, payload.nowMs),
+    preferencesReceived: (state, { payload }: PayloadAction<Preferences>) =>
+      mergeServerPreferences(state, payload),
   },
   selectors: {
     selectPreferences: (state) => state.values,
@@ -56,7 +38,7 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { preferencesEdited, preferencesReceived, preferencesRestored } =
+export const { clockSampled, preferencesEdited, preferencesReceived, preferencesRestored } =
   preferencesSlice.actions;
 
 export const {

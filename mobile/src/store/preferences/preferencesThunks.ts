@@ -1,18 +1,18 @@
-import { FRESH_QUERY, UNTRACKED_MUTATION } from 'api/baseApi';
+import { UNTRACKED_MUTATION } from 'api/baseApi';
 import { wendApi } from 'api/generatedApi';
 import { selectUserId } from 'store/session/sessionSlice';
 import type { AppThunk } from 'store/types';
-import { computeUpdatedAt } from 'utils/updatedAt';
+import { createPreferencesUpload, type PreferenceChanges } from 'sync/localPreferences';
+import type { Preferences } from 'types/domain';
 import {
+  clockSampled,
   preferencesEdited,
   preferencesReceived,
   preferencesRestored,
-  selectPreferences,
-  type PreferencesState,
-  type PreferenceValues,
 } from './preferencesSlice';
+import { upgradeStoredPreferences, type StoredPreferences } from './storedPreferences';
 
-export type PreferenceChanges = Partial<Omit<PreferenceValues, 'updatedAt'>>;
+export type { PreferenceChanges };
 
 function persistPreferences(): AppThunk {
   return async (_dispatch, getState, { userSettings }) => {
@@ -25,37 +25,43 @@ function persistPreferences(): AppThunk {
 
 export function restorePreferences(userId: string): AppThunk {
   return async (dispatch, _getState, { userSettings }) => {
-    const storedState = await userSettings.readSetting<PreferencesState>(
+    const stored = await userSettings.readSetting<StoredPreferences>(
       userId,
       'preferences',
     );
-    if (storedState) dispatch(preferencesRestored(storedState));
+    if (stored) dispatch(preferencesRestored(upgradeStoredPreferences(stored)));
   };
 }
 
 /** Applies `changes` at once and stores them on the phone; sync uploads them. */
 export function updatePreferences(changes: PreferenceChanges): AppThunk {
-  return async (dispatch, getState, { services }) => {
-    const updatedAt = computeUpdatedAt(
-      services.clock.getNowMs(),
-      selectPreferences(getState()).updatedAt,
-    );
-    dispatch(preferencesEdited({ ...changes, updatedAt }));
+  return async (dispatch, _getState, { services }) => {
+    dispatch(preferencesEdited({ changes, nowMs: services.clock.getNowMs() }));
     await dispatch(persistPreferences());
   };
 }
 
-/** One request: uploads an edit or reads the server's version. Rejects with an `ApiFailure`. */
+/** Ignores a response that arrives after its user signed out. */
+function receivePreferences(preferences: Preferences): AppThunk {
+  return async (dispatch, getState, { apiClient, services }) => {
+    if (preferences.userId !== selectUserId(getState())) return;
+    const sample = apiClient.getClockSample();
+    if (sample) dispatch(clockSampled({ sample, nowMs: services.clock.getNowMs() }));
+    dispatch(preferencesReceived(preferences));
+    await dispatch(persistPreferences());
+  };
+}
+
+/** Reads the server's version, then uploads the edits that it lacks. Rejects with an `ApiFailure`. */
 export function syncPreferences(): AppThunk {
   return async (dispatch, getState) => {
-    const { values, isSynced } = getState().preferences;
     const { getPreferences, putPreferences } = wendApi.endpoints;
-    const request = isSynced
-      ? dispatch(getPreferences.initiate(undefined, FRESH_QUERY))
-      : dispatch(putPreferences.initiate(values, UNTRACKED_MUTATION));
-    const { userId, ...storedValues } = await request.unwrap();
-    if (userId !== selectUserId(getState())) return;
-    dispatch(preferencesReceived(storedValues));
-    await dispatch(persistPreferences());
+    const pulled = await dispatch(getPreferences.initiate(undefined, UNTRACKED_MUTATION)).unwrap();
+    await dispatch(receivePreferences(pulled));
+
+    const upload = createPreferencesUpload(getState().preferences);
+    if (!upload) return;
+    const merged = await dispatch(putPreferences.initiate(upload, UNTRACKED_MUTATION)).unwrap();
+    await dispatch(receivePreferences(merged));
   };
 }

@@ -1,6 +1,6 @@
-import { sessionExpired } from 'api/baseApi';
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { sessionExpired } from 'api/baseApi';
 import { selectIsOnline } from 'store/device/deviceSlice';
 import {
   appForegrounded,

@@ -64,7 +64,8 @@ export function completeSignIn(tokens: SessionTokens): AppThunk {
         wendApi.endpoints.getMe.initiate(undefined, FRESH_QUERY),
       ).unwrap();
       await dispatch(loadAccount(user));
-      await dispatch(syncPreferences());
+      // The first screen should have the account's theme. After a failure, sync retries.
+      await dispatch(syncPreferences()).catch(() => undefined);
       await writeStoredUser(services.settingsStorage, user);
       dispatch(sessionOpened({ userId: user.id }));
     } catch (error) {
@@ -99,7 +100,7 @@ export function closeSession(reason: CloseReason): AppThunk {
   };
 }
 
-/** Signs out at once, also offline; revoking the refresh token does not hold it up. */
+/** Signs out at once, also offline; revoking the refresh token does not delay it. */
 export function signOut(): AppThunk {
   return async (dispatch, _getState, { apiClient }) => {
     const tokens = apiClient.getTokens();
@@ -110,17 +111,20 @@ export function signOut(): AppThunk {
   };
 }
 
-/** Removes the tokens, settings and database of `userId`, whose account the server has deleted. */
-export function eraseLocalAccount(userId: string): AppThunk {
-  return async (
-    dispatch,
-    _getState,
-    { purchaseClaims, userDatabases, userSettings },
-  ) => {
-    await dispatch(closeSession('accountDeleted'));
+/** The settings go last: while they exist, an interrupted erasure is repeated. */
+export function eraseUserData(userId: string): AppThunk {
+  return async (_dispatch, _getState, { purchaseClaims, userDatabases, userSettings }) => {
     await purchaseClaims.removeUser(userId);
-    await userSettings.eraseSettings(userId);
     await userDatabases.deleteDatabase(userId);
+    await userSettings.eraseSettings(userId);
+  };
+}
+
+/** Signs out `userId`, whose account the server has deleted, and erases their data. */
+export function eraseLocalAccount(userId: string): AppThunk {
+  return async (dispatch) => {
+    await dispatch(closeSession('accountDeleted'));
+    await dispatch(eraseUserData(userId));
   };
 }
 

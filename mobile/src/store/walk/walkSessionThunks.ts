@@ -62,7 +62,8 @@ function saveWalkedRecording(recording: RecordingWithPoints): AppThunk {
   return async (dispatch) => {
     await dispatch(saveRecording(recording));
     if (recording.routeId && recording.distanceKm > 0) {
-      await dispatch(markRouteWalked(recording.routeId));
+      const walkedAtMs = Date.parse(recording.endedAt ?? recording.startedAt);
+      await dispatch(markRouteWalked(recording.routeId, walkedAtMs));
     }
   };
 }

@@ -11,8 +11,12 @@ export const library = {
   backupDetail: {
     needsSubscription:
       'Free accounts can save and rename {{maxCount}} favourites. This change stays on this phone until you delete another or get Wend Plus.',
-    refused:
-      'It’s safe on this phone. Check the phone’s date and time; Wend tries again whenever you open it.',
+    overQuota:
+      'Your account’s backup is full. This is safe on this phone; delete walks or favourites you no longer need to make room.',
+    rateLimited:
+      'Your account has sent a lot of changes in a short time. This is safe on this phone, and Wend will back it up by itself later.',
+    rejected:
+      'The server didn’t accept this change. It’s safe on this phone, and Wend tries again whenever you open it.',
   },
 } as const;
 
@@ -43,6 +47,9 @@ export const favourites = {
   subscribe: 'See Wend Plus',
   saved: 'Saved to favourites',
   removed: 'Removed from favourites',
+  undo: 'Undo',
+  restored: 'Back in favourites',
+  deletedElsewhere: 'This favourite was deleted on another phone, so it can’t be renamed.',
   walkTooShort: 'This walk is too short to make a route.',
 } as const;
 
@@ -69,6 +76,7 @@ export const recordings = {
   dayDistance: '{{weekday}}: {{distance}}',
   detailTitle: 'Walk',
   deleted: 'This walk has been deleted',
+  deletedElsewhere: 'This walk was deleted on another phone, so the note can’t be saved. Copy the text if you want to keep it.',
   backToList: 'Back to Recordings',
   traceMissing: 'The map of this walk isn’t on this phone yet',
   traceMissingDetail:
