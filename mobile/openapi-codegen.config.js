@@ -9,7 +9,12 @@ module.exports = {
   // As mutations, sync's reads can skip the cache, which would copy each trace into the store.
   endpointOverrides: [
     {
-      pattern: ['listFavourites', 'listRecordings', 'getRecording', 'getPreferences'],
+      pattern: [
+        'listFavourites',
+        'listRecordings',
+        'getRecording',
+        'getPreferences',
+      ],
       type: 'mutation',
     },
   ],

@@ -20,6 +20,16 @@ async function launchOnTab(phones: AppDriver[], tabName: string) {
   }
 }
 
+async function renameFavourite(
+  { page }: AppDriver,
+  name: string,
+  newName: string,
+) {
+  await showCardActions(page, name);
+  await tapButton(page, 'Rename');
+  await submitText(page, newName);
+}
+
 test('a rename and a deletion reach the other phone over the socket', async ({
   app,
   secondApp,
@@ -28,9 +38,7 @@ test('a rename and a deletion reach the other phone over the socket', async ({
   await launchOnTab([app, secondApp], 'Favourites');
   await expect(getCard(secondApp.page, 'Lunch break')).toBeVisible();
 
-  await showCardActions(app.page, 'Lunch break');
-  await tapButton(app.page, 'Rename');
-  await submitText(app.page, 'Harbour loop');
+  await renameFavourite(app, 'Lunch break', 'Harbour loop');
   await expect(getCard(secondApp.page, 'Harbour loop')).toBeVisible();
 
   await showCardActions(secondApp.page, 'Harbour loop');
@@ -39,7 +47,30 @@ test('a rename and a deletion reach the other phone over the socket', async ({
   await expect(app.page.getByText('No favourites yet')).toBeVisible();
 });
 
-test('the socket connects with a renewed token after the server refuses the stored one', async ({
+test('a rename from a clock two days ahead is backed up, and loses to a later offline rename', async ({
+  app,
+  secondApp,
+}) => {
+  await (await createRemoteLibrary(app)).saveFavourite('Lunch break');
+  await launchOnTab([app, secondApp], 'Favourites');
+  await expect(getCard(secondApp.page, 'Lunch break')).toBeVisible();
+  await secondApp.goOffline();
+  await app.advanceClock(2 * 86_400_000);
+
+  const upload = app.page.waitForResponse(
+    (response) =>
+      response.request().method() === 'PUT' &&
+      response.url().includes('/favourites/'),
+  );
+  await renameFavourite(app, 'Lunch break', 'Earlier name');
+  expect((await upload).status()).toBe(200);
+  await renameFavourite(secondApp, 'Lunch break', 'Later name');
+  await secondApp.goOnline();
+
+  await expect(getCard(app.page, 'Later name')).toBeVisible();
+});
+
+test('the socket connects with a renewed token after the server rejects the stored one', async ({
   app,
   page,
 }) => {

@@ -110,7 +110,7 @@ test('favourites', async ({ app, page, capture }) => {
   await expect(
     page.getByRole('alert').filter({ hasText: 'Free accounts' }),
   ).toBeVisible();
-  await capture('favourites-refused');
+  await capture('favourites-rejected');
 });
 
 test('favourites after a lapse', async ({ app, page, capture }) => {
@@ -184,7 +184,7 @@ test('recordings', async ({ app, page, capture }) => {
   await page.evaluate(() =>
     wendDev.store.dispatch({
       type: 'preferences/preferencesEdited',
-      payload: { units: 'mi' },
+      payload: { changes: { units: 'mi' }, nowMs: Date.now() },
     }),
   );
   await capture('recordings-miles-not-backed-up');

@@ -24,7 +24,12 @@ export const sessionExpired = createAction<{ isAccountDeleted: boolean }>(
   'api/sessionExpired',
 );
 
-const sendQuery: BaseQueryFn<RequestArguments, unknown, ApiFailure, { timeoutMs?: number }> = async (
+const sendQuery: BaseQueryFn<
+  RequestArguments,
+  unknown,
+  ApiFailure,
+  { timeoutMs?: number }
+> = async (
   { url, method, body, params },
   { dispatch, extra, signal },
   options,
@@ -39,7 +44,8 @@ const sendQuery: BaseQueryFn<RequestArguments, unknown, ApiFailure, { timeoutMs?
       dispatch(sessionExpired({ isAccountDeleted: error.isAccountDeleted }));
       return { error: { code: 'unauthorized', status: 401 } };
     }
-    if (!isAxiosError(error)) services.crashReporter.reportUnhandledError(error);
+    if (!isAxiosError(error))
+      services.crashReporter.reportUnhandledError(error);
     return { error: createApiFailure(error) };
   }
 };

@@ -17,7 +17,10 @@ import type { ServerEvents } from './serverEvents/serverEvents';
 import type { Sharing } from './sharing/sharing';
 import type { Speech } from './speech/speech';
 import type { SqliteDriver } from './sqlite/sqliteDriver';
-import type { KeyValueStorage, ListableStorage } from './storage/keyValueStorage';
+import type {
+  KeyValueStorage,
+  ListableStorage,
+} from './storage/keyValueStorage';
 
 /** Services whose implementation needs no phone-only module. */
 export interface SharedServices {

@@ -43,7 +43,9 @@ export function createUserSettings(storage: ListableStorage): UserSettings {
     },
     async listUserIds() {
       const keys = await storage.getAllKeys();
-      return [...new Set(keys.flatMap((key) => KEY_PATTERN.exec(key)?.[1] ?? []))];
+      return [
+        ...new Set(keys.flatMap((key) => KEY_PATTERN.exec(key)?.[1] ?? [])),
+      ];
     },
   };
 }

@@ -71,26 +71,38 @@ describe.each([
   it.each([
     ['walk', () => tablet.walkFavourite('a')],
     ['route replacement', () => tablet.replaceRoute('a', 'Matched')],
-  ])('a later %s does not revive a deleted favourite', async (_change, applyChange) => {
-    await phone.deleteFavourite('a');
-    advanceTime();
-    await applyChange();
-    await syncDevices(getOrder());
-    expect(await tablet.listFavourites()).toEqual([]);
-  });
+  ])(
+    'a later %s does not revive a deleted favourite',
+    async (_change, applyChange) => {
+      await phone.deleteFavourite('a');
+      advanceTime();
+      await applyChange();
+      await syncDevices(getOrder());
+      expect(await tablet.listFavourites()).toEqual([]);
+    },
+  );
 
   it('a recording’s name and a later note both hold', async () => {
     await phone.renameRecording('walk-1', 'Harbour');
     advanceTime();
     await tablet.changeNote('walk-1', 'note-1', 'Heron');
     await syncDevices(getOrder());
-    expect(await tablet.listRecordings()).toMatchObject([{ name: 'Harbour', noteCount: 1 }]);
+    expect(await tablet.listRecordings()).toMatchObject([
+      { name: 'Harbour', noteCount: 1 },
+    ]);
   });
 
   it('changes to different settings all hold', async () => {
-    phone.editPreferences({ units: 'mi', theme: 'dark', walkOptions: { stepFree: true } });
+    phone.editPreferences({
+      units: 'mi',
+      theme: 'dark',
+      walkOptions: { stepFree: true },
+    });
     advanceTime();
-    tablet.editPreferences({ categories: ['park'], walkOptions: { hills: 'flatter' } });
+    tablet.editPreferences({
+      categories: ['park'],
+      walkOptions: { hills: 'flatter' },
+    });
     await syncDevices(getOrder());
     expect(phone.preferences.values).toMatchObject({
       units: 'mi',
@@ -101,76 +113,87 @@ describe.each([
   });
 });
 
-describe.each([12, 48, 24 * 365, -12, -48])('with a clock that is off by %d hours', (hours) => {
-  /** The phone edits offline with a wrong clock. */
-  async function editWithSkew(value: string) {
-    phone.clockSkewMs = hours * HOUR_MS;
-    await applyEdits(phone, value);
-  }
-
-  async function applyEdits(device: SyncDevice, value: string) {
-    await device.renameFavourite('a', value);
-    await device.renameRecording('walk-1', value);
-    await device.changeNote('walk-1', 'note-1', value);
-    device.editPreferences({ widgetWallpaperId: value });
-    advanceTime();
-  }
-
-  async function expectValues(value: string) {
-    await syncDevices();
-    for (const device of [phone, tablet]) {
-      expect(await device.listFavourites()).toMatchObject([{ name: value }]);
-      expect(await device.listRecordings()).toMatchObject([{ name: value }]);
-      expect(await listNotes(device.database, 'walk-1')).toMatchObject([{ text: value }]);
-      expect(device.preferences.values.widgetWallpaperId).toBe(value);
+describe.each([12, 48, 24 * 365, -12, -48])(
+  'with a clock that is off by %d hours',
+  (hours) => {
+    /** The phone edits offline with a wrong clock. */
+    async function editWithSkew(value: string) {
+      phone.clockSkewMs = hours * HOUR_MS;
+      await applyEdits(phone, value);
     }
-  }
 
-  it('an edit wins over an earlier one', async () => {
-    await applyEdits(tablet, 'Earlier');
-    await editWithSkew('Skewed');
-    await expectValues('Skewed');
-  });
+    async function applyEdits(device: SyncDevice, value: string) {
+      await device.renameFavourite('a', value);
+      await device.renameRecording('walk-1', value);
+      await device.changeNote('walk-1', 'note-1', value);
+      device.editPreferences({ widgetWallpaperId: value });
+      advanceTime();
+    }
 
-  it('an edit is uploaded after the clock is set right', async () => {
-    await editWithSkew('Skewed');
-    phone.clockSkewMs = 0;
-    await expectValues('Skewed');
-  });
+    async function expectValues(value: string) {
+      await syncDevices();
+      for (const device of [phone, tablet]) {
+        expect(await device.listFavourites()).toMatchObject([{ name: value }]);
+        expect(await device.listRecordings()).toMatchObject([{ name: value }]);
+        expect(await listNotes(device.database, 'walk-1')).toMatchObject([
+          { text: value },
+        ]);
+        expect(device.preferences.values.widgetWallpaperId).toBe(value);
+      }
+    }
 
-  it('an edit loses to a later one after the clock is set right', async () => {
-    await editWithSkew('Skewed');
-    phone.clockSkewMs = 0;
-    await applyEdits(tablet, 'Later');
-    await expectValues('Later');
-  });
+    it('an edit wins over an earlier one', async () => {
+      await applyEdits(tablet, 'Earlier');
+      await editWithSkew('Skewed');
+      await expectValues('Skewed');
+    });
 
-  it('an uploaded edit loses to a later offline deletion', async () => {
-    await editWithSkew('Skewed');
-    await phone.sync();
-    advanceTime();
-    await tablet.deleteFavourite('a');
-    await syncDevices();
-    expect(await phone.listFavourites()).toEqual([]);
-  });
-});
+    it('an edit is uploaded after the clock is set right', async () => {
+      await editWithSkew('Skewed');
+      phone.clockSkewMs = 0;
+      await expectValues('Skewed');
+    });
+
+    it('an edit loses to a later one after the clock is set right', async () => {
+      await editWithSkew('Skewed');
+      phone.clockSkewMs = 0;
+      await applyEdits(tablet, 'Later');
+      await expectValues('Later');
+    });
+
+    it('an uploaded edit loses to a later offline deletion', async () => {
+      await editWithSkew('Skewed');
+      await phone.sync();
+      advanceTime();
+      await tablet.deleteFavourite('a');
+      await syncDevices();
+      expect(await phone.listFavourites()).toEqual([]);
+    });
+  },
+);
 
 it('dates a walk from a clock that is ahead no later than its upload', async () => {
   phone.clockSkewMs = 48 * HOUR_MS;
   await phone.walkFavourite('a');
   await syncDevices();
-  expect(await tablet.listFavourites()).toMatchObject([{ lastWalkedAtMs: phone.nowMs }]);
+  expect(await tablet.listFavourites()).toMatchObject([
+    { lastWalkedAtMs: phone.nowMs },
+  ]);
 });
 
 it.each([
   ['before', async () => undefined],
   ['after', () => syncDevices()],
-])('restores a favourite whole %s the server has its deletion', async (_case, syncDeletion) => {
-  await phone.walkFavourite('a');
-  const { updatedAt: _updatedAt, ...original } = (await phone.findFavourite('a'))!;
-  const deleted = await phone.deleteFavourite('a');
-  await syncDeletion();
-  await phone.restoreFavourite(deleted!);
-  await syncDevices();
-  expect(await tablet.findFavourite('a')).toMatchObject(original);
-});
+])(
+  'restores a favourite whole %s the server has its deletion',
+  async (_case, syncDeletion) => {
+    await phone.walkFavourite('a');
+    const { updatedAt: _updatedAt, ...original } =
+      (await phone.findFavourite('a'))!;
+    const deleted = await phone.deleteFavourite('a');
+    await syncDeletion();
+    await phone.restoreFavourite(deleted!);
+    await syncDevices();
+    expect(await tablet.findFavourite('a')).toMatchObject(original);
+  },
+);

@@ -1,4 +1,8 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 
 import { UNTRACKED_MUTATION } from 'api/baseApi';
 import { wendApi } from 'api/generatedApi';
@@ -22,7 +26,12 @@ interface Endpoint<Argument, Result> {
   initiate(
     argument: Argument,
     options: typeof UNTRACKED_MUTATION,
-  ): ThunkAction<{ unwrap(): Promise<Result>; abort(): void }, unknown, unknown, UnknownAction>;
+  ): ThunkAction<
+    { unwrap(): Promise<Result>; abort(): void },
+    unknown,
+    unknown,
+    UnknownAction
+  >;
 }
 
 /** `signal` must abort before the store receives another user's tokens. */

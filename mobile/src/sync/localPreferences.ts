@@ -1,6 +1,10 @@
 import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
 import { DEFAULT_WALLPAPER_ID } from 'constants/wallpapers';
-import type { Preferences, PreferencesInput, PreferredWalkOptions } from 'types/domain';
+import type {
+  Preferences,
+  PreferencesInput,
+  PreferredWalkOptions,
+} from 'types/domain';
 import {
   computeClockCorrection,
   computeEditTime,
@@ -9,9 +13,14 @@ import {
   type ServerClock,
 } from 'utils/serverClock';
 
-export type PreferenceValues = Omit<Preferences, 'userId' | 'updatedAt' | 'settingUpdatedAt'>;
+export type PreferenceValues = Omit<
+  Preferences,
+  'userId' | 'updatedAt' | 'settingUpdatedAt'
+>;
 
-export interface PreferenceChanges extends Partial<Omit<PreferenceValues, 'walkOptions'>> {
+export interface PreferenceChanges extends Partial<
+  Omit<PreferenceValues, 'walkOptions'>
+> {
   walkOptions?: Partial<PreferredWalkOptions>;
 }
 
@@ -55,7 +64,10 @@ function mapValues<Input, Output>(
   mapValue: (value: Input, name: string) => Output,
 ): Record<string, Output> {
   return Object.fromEntries(
-    Object.entries(record).map(([name, value]) => [name, mapValue(value, name)]),
+    Object.entries(record).map(([name, value]) => [
+      name,
+      mapValue(value, name),
+    ]),
   );
 }
 
@@ -67,7 +79,10 @@ function pickSettings<Settings extends object>(
   return Object.fromEntries(entries) as Partial<Settings>;
 }
 
-function applyChanges(values: PreferenceValues, changes: PreferenceChanges): PreferenceValues {
+function applyChanges(
+  values: PreferenceValues,
+  changes: PreferenceChanges,
+): PreferenceValues {
   const walkOptions = { ...values.walkOptions, ...changes.walkOptions };
   return { ...values, ...changes, walkOptions };
 }
@@ -79,8 +94,13 @@ export function editPreferences(
 ): LocalPreferences {
   const { walkOptions, ...otherChanges } = changes;
   const nowMs = deviceNowMs + local.serverClock.offsetMs;
-  const editTimes = mapValues({ ...otherChanges, ...walkOptions }, (_value, name) =>
-    computeEditTime(nowMs, local.pendingTimes[name] ?? local.serverTimes[name]),
+  const editTimes = mapValues(
+    { ...otherChanges, ...walkOptions },
+    (_value, name) =>
+      computeEditTime(
+        nowMs,
+        local.pendingTimes[name] ?? local.serverTimes[name],
+      ),
   );
   return {
     ...local,
@@ -94,7 +114,11 @@ export function correctPreferenceTimes(
   sample: ClockSample,
   deviceNowMs: number,
 ): LocalPreferences {
-  const { clock, correctEditTime } = computeClockCorrection(local.serverClock, sample, deviceNowMs);
+  const { clock, correctEditTime } = computeClockCorrection(
+    local.serverClock,
+    sample,
+    deviceNowMs,
+  );
   const pendingTimes = mapValues(local.pendingTimes, (timeMs, name) =>
     correctEditTime(timeMs, local.serverTimes[name] ?? 0),
   );
@@ -104,11 +128,17 @@ export function correctPreferenceTimes(
 /** A setting that is newer here stays pending, also if a restore from backup removed it there. */
 export function mergeServerPreferences(
   local: LocalPreferences,
-  { userId: _userId, updatedAt: _updatedAt, settingUpdatedAt, ...serverValues }: Preferences,
+  {
+    userId: _userId,
+    updatedAt: _updatedAt,
+    settingUpdatedAt,
+    ...serverValues
+  }: Preferences,
 ): LocalPreferences {
   const serverTimes = mapValues(settingUpdatedAt, (time) => Date.parse(time));
   const localTimes = { ...local.serverTimes, ...local.pendingTimes };
-  const isPending = (name: string): boolean => localTimes[name] > (serverTimes[name] ?? 0);
+  const isPending = (name: string): boolean =>
+    localTimes[name] > (serverTimes[name] ?? 0);
   return {
     ...local,
     values: applyChanges(serverValues, {
@@ -126,6 +156,8 @@ export function createPreferencesUpload({
   pendingTimes,
 }: LocalPreferences): PreferencesInput | null {
   if (Object.keys(pendingTimes).length === 0) return null;
-  const editedAt = mapValues(pendingTimes, (timeMs) => new Date(timeMs).toISOString());
+  const editedAt = mapValues(pendingTimes, (timeMs) =>
+    new Date(timeMs).toISOString(),
+  );
   return { ...values, editedAt };
 }

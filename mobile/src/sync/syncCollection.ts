@@ -88,7 +88,12 @@ export async function syncCollection<Page extends ChangePage>(
   // Deletions go first, since they free space under the limits.
   for (const syncState of ['pending_delete', 'local'] as const) {
     const isPushed = await processItems(
-      await listPendingChanges(database, handler.collection, syncState, includesRejected),
+      await listPendingChanges(
+        database,
+        handler.collection,
+        syncState,
+        includesRejected,
+      ),
       (change) => pushChange(context, handler, change),
       { shouldStop: () => signal.aborted, onError },
     );

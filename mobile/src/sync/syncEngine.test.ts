@@ -209,11 +209,10 @@ describe('failures', () => {
 
   it('syncs recordings when the favourites cannot be listed', async () => {
     await phone.saveRecording();
-    failRequests(
-      phone,
-      ({ method }) => method === 'listFavourites',
-      { status: 500, code: 'internal_error' },
-    );
+    failRequests(phone, ({ method }) => method === 'listFavourites', {
+      status: 500,
+      code: 'internal_error',
+    });
     await phone.sync();
     expect(server.listLiveIds('recordings')).toEqual(['walk-1']);
   });
@@ -259,12 +258,17 @@ describe('failures', () => {
 describe('recordings over the write rate', () => {
   beforeEach(async () => {
     for (const id of 'abcde') await phone.saveRecording({ id });
-    failRequests(phone, ({ method }) => method === 'putRecording', { status: 429, code: 'rate_limited' });
+    failRequests(phone, ({ method }) => method === 'putRecording', {
+      status: 429,
+      code: 'rate_limited',
+    });
     await phone.sync();
   });
 
   it('are all marked with the cause', async () => {
-    const statuses = (await phone.listRecordings()).map((item) => item.backupStatus);
+    const statuses = (await phone.listRecordings()).map(
+      (item) => item.backupStatus,
+    );
     expect(statuses).toEqual(Array(5).fill('rateLimited'));
   });
 
@@ -279,7 +283,10 @@ describe('a recording over the quota', () => {
   beforeEach(async () => {
     await phone.saveFavourite('a');
     await phone.saveRecording();
-    failRequests(phone, ({ method }) => method === 'putRecording', { status: 403, code: 'quota_exceeded' });
+    failRequests(phone, ({ method }) => method === 'putRecording', {
+      status: 403,
+      code: 'quota_exceeded',
+    });
     await phone.sync();
     phone.network = RELIABLE_NETWORK;
   });
@@ -287,7 +294,9 @@ describe('a recording over the quota', () => {
   it('stays marked with the cause while a retry finds no connection', async () => {
     failRequests(phone, () => true, NO_RESPONSE);
     await phone.sync({ shouldRetryRejected: true });
-    expect(await phone.listRecordings()).toMatchObject([{ backupStatus: 'overQuota' }]);
+    expect(await phone.listRecordings()).toMatchObject([
+      { backupStatus: 'overQuota' },
+    ]);
   });
 
   it('is uploaded after a favourite is deleted', async () => {

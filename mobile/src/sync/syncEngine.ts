@@ -29,7 +29,8 @@ export interface SyncEngine {
 
 /** Synchronises one user's database with the server until `options.signal` aborts. */
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { api, crashReporter, database, signal, onChange, syncPreferences } = options;
+  const { api, crashReporter, database, signal, onChange, syncPreferences } =
+    options;
   const context: SyncContext = { ...options, onError: reportError };
   const favouriteHandler = createFavouriteHandler(context);
   const recordingHandler = createRecordingHandler(context);
@@ -90,6 +91,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       isRejectedRetryRequested ||= shouldRetryRejected;
       return scheduler.requestRun();
     },
-    downloadTrace: (recordingId) => downloadTrace(recordingId).catch(reportError),
+    downloadTrace: (recordingId) =>
+      downloadTrace(recordingId).catch(reportError),
   };
 }

@@ -57,7 +57,11 @@ export function createFakeServer(): FakeServer {
     if (!server.isReachable || !handler) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const { data = '', status = data ? 200 : 204, headers = {} } = await handler(request);
+    const {
+      data = '',
+      status = data ? 200 : 204,
+      headers = {},
+    } = await handler(request);
     const response = { status, data, config, statusText: '', headers };
     if (status < 400) return response;
     throw new AxiosError(`Status ${status}`, undefined, config, null, response);

@@ -98,14 +98,20 @@ export async function createSyncDevice(
   ) as unknown as ServerApi;
 
   function receivePreferences(preferences: Preferences) {
-    const corrected = correctPreferenceTimes(state.preferences, getClockSample(), getNowMs());
+    const corrected = correctPreferenceTimes(
+      state.preferences,
+      getClockSample(),
+      getNowMs(),
+    );
     state.preferences = mergeServerPreferences(corrected, preferences);
   }
 
   const engine = createSyncEngine({
     api,
     clock: { getNowMs },
-    crashReporter: { reportUnhandledError: (error) => reportedErrors.push(error) },
+    crashReporter: {
+      reportUnhandledError: (error) => reportedErrors.push(error),
+    },
     database,
     signal: controller.signal,
     getClockSample,
@@ -128,7 +134,12 @@ export async function createSyncDevice(
     listRecordings: () => listRecordingPage(database, FIRST_PAGE_KEY),
     findFavourite: (id: string) => findFavourite(database, id),
     saveFavourite(id: string, name = id) {
-      const favourite = { id, route: buildRoute({ id }), name, nowMs: getNowMs() };
+      const favourite = {
+        id,
+        route: buildRoute({ id }),
+        name,
+        nowMs: getNowMs(),
+      };
       return insertFavourite(database, favourite, null);
     },
     renameFavourite: (id: string, name: string) =>
@@ -139,9 +150,14 @@ export async function createSyncDevice(
       const route = buildRoute({ id, name: routeName });
       return updateFavouriteRoute(database, { id, route, nowMs: getNowMs() });
     },
-    deleteFavourite: (id: string) => markFavouriteDeleted(database, id, getNowMs()),
+    deleteFavourite: (id: string) =>
+      markFavouriteDeleted(database, id, getNowMs()),
     restoreFavourite: (favourite: DeletedFavourite) =>
-      insertDeletedFavourite(database, { ...favourite, nowMs: getNowMs() }, null),
+      insertDeletedFavourite(
+        database,
+        { ...favourite, nowMs: getNowMs() },
+        null,
+      ),
     async saveRecording(overrides: Partial<RecordingWithPoints> = {}) {
       const updatedAt = new Date(getNowMs()).toISOString();
       const recording = buildRecording({ updatedAt, ...overrides });
@@ -151,10 +167,20 @@ export async function createSyncDevice(
     renameRecording: (id: string, name: string | null) =>
       updateRecordingName(database, { id, name, nowMs: getNowMs() }),
     changeNote: (recordingId: string, noteId: string, text: string | null) =>
-      applyNoteChange(database, { recordingId, noteId, text, nowMs: getNowMs() }),
-    deleteRecording: (id: string) => markRecordingDeleted(database, id, getNowMs()),
+      applyNoteChange(database, {
+        recordingId,
+        noteId,
+        text,
+        nowMs: getNowMs(),
+      }),
+    deleteRecording: (id: string) =>
+      markRecordingDeleted(database, id, getNowMs()),
     editPreferences(changes: PreferenceChanges) {
-      state.preferences = editPreferences(state.preferences, changes, getNowMs());
+      state.preferences = editPreferences(
+        state.preferences,
+        changes,
+        getNowMs(),
+      );
     },
   });
 }

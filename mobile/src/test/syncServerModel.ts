@@ -1,6 +1,11 @@
 import type { ApiFailure } from 'api/apiFailure';
 import type { Collection } from 'database/library/syncRows';
-import type { Note, Preferences, PreferencesInput, RecordingPoint } from 'types/domain';
+import type {
+  Note,
+  Preferences,
+  PreferencesInput,
+  RecordingPoint,
+} from 'types/domain';
 import { buildPreferences, USER_ID } from './factories';
 import type { ServerApi } from './syncDevice';
 
@@ -24,7 +29,10 @@ function mergeNotes(storedNotes: Note[], sentNotes: Note[]): Note[] {
   return [...notesById.values()];
 }
 
-export function mergePreferences(stored: Preferences, input: PreferencesInput): Preferences {
+export function mergePreferences(
+  stored: Preferences,
+  input: PreferencesInput,
+): Preferences {
   const merged: any = JSON.parse(JSON.stringify(stored));
   const sentSettings: any = { ...input, ...input.walkOptions };
   for (const [name, time] of Object.entries(input.editedAt!)) {
@@ -78,7 +86,11 @@ export function createSyncServerModel() {
     };
   }
 
-  async function deleteItem(collection: Collection, id: string, updatedAt: string) {
+  async function deleteItem(
+    collection: Collection,
+    id: string,
+    updatedAt: string,
+  ) {
     const stored = findVersion(collection, id);
     if (!isLater(updatedAt, stored?.updatedAt)) return stored;
     tracesById.delete(id);
@@ -91,13 +103,16 @@ export function createSyncServerModel() {
     deleteFavourite: (id, time) => deleteItem('favourites', id, time),
     deleteRecording: (id, time) => deleteItem('recordings', id, time),
     getPreferences: async () => preferences,
-    putPreferences: async (input) => (preferences = mergePreferences(preferences, input)),
+    putPreferences: async (input) =>
+      (preferences = mergePreferences(preferences, input)),
 
     async putFavourite(id, input) {
       const stored = findVersion('favourites', id);
       const isNewer = isLater(input.updatedAt, stored?.updatedAt);
       if (!isNewer && stored.deleted) return stored;
-      const otherIds = listLiveIds('favourites').filter((other) => other !== id);
+      const otherIds = listLiveIds('favourites').filter(
+        (other) => other !== id,
+      );
       if (otherIds.length >= settings.maxFavouriteCount) {
         return rejectRequest(403, 'favourite_limit_reached');
       }
@@ -122,9 +137,12 @@ export function createSyncServerModel() {
       if (!isNewer && stored.deleted) return stored;
       const previous = stored?.deleted ? undefined : stored;
       if (!previous && !points) return rejectRequest(409, 'points_required');
-      if (points && !tracesById.has(id)) tracesById.set(id, points as RecordingPoint[]);
+      if (points && !tracesById.has(id))
+        tracesById.set(id, points as RecordingPoint[]);
       const { name, nameUpdatedAt } =
-        !previous || isLater(input.nameUpdatedAt, previous.nameUpdatedAt) ? input : previous;
+        !previous || isLater(input.nameUpdatedAt, previous.nameUpdatedAt)
+          ? input
+          : previous;
       return storeVersion('recordings', {
         ...(isNewer ? input : previous),
         id,

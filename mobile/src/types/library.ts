@@ -11,9 +11,15 @@ export type BackupStatus = 'backedUp' | 'pending' | BackupProblem;
 
 /** The database file belongs to one user, so stored items carry no user id. */
 export type StoredFavourite = Omit<Favourite, 'userId' | 'deleted'>;
-export type StoredRecording = Omit<Recording, 'userId' | 'deleted' | 'needsPoints'>;
+export type StoredRecording = Omit<
+  Recording,
+  'userId' | 'deleted' | 'needsPoints'
+>;
 
-export interface RecordingWithPoints extends Omit<StoredRecording, 'name' | 'nameUpdatedAt'> {
+export interface RecordingWithPoints extends Omit<
+  StoredRecording,
+  'name' | 'nameUpdatedAt'
+> {
   name?: string | null;
   points: RecordingPoint[];
 }

@@ -21,10 +21,15 @@ export interface ClockCorrection {
   correctEditTime(timeMs: number, baseTimeMs: number): number;
 }
 
-export const UNMEASURED_CLOCK: ServerClock = { offsetMs: 0, measuredAtMs: null };
+export const UNMEASURED_CLOCK: ServerClock = {
+  offsetMs: 0,
+  measuredAtMs: null,
+};
 
 /** An offset is exact only to the duration of a request. */
 const TOLERANCE_MS = 60_000;
+/** While the clock is behind, each edit adds 1 ms to the time of the version that it replaces. */
+const MAX_INCREMENT_MS = 100;
 
 /** Returns the time of a new edit, which exceeds `previousTimeMs` even if the clock went back. */
 export function computeEditTime(nowMs: number, previousTimeMs = 0): number {
@@ -46,15 +51,17 @@ export function computeClockCorrection(
   const earliestMs = previous.measuredAtMs ?? 0;
 
   /** The edit happened between the two measurements, before or after the clock changed. */
-  function estimateEditTime(timeMs: number): number {
+  function estimateEditTime(timeMs: number, baseTimeMs: number): number {
     const shiftedMs = timeMs + shiftMs;
+    // The edit predates the previous measurement, or the clock was behind.
+    if (timeMs <= Math.max(earliestMs, baseTimeMs + MAX_INCREMENT_MS)) {
+      return Math.max(timeMs, Math.min(shiftedMs, nowMs));
+    }
     const plausibleMs = [shiftedMs, timeMs].find(
       (candidateMs) =>
         candidateMs > earliestMs && candidateMs <= nowMs + TOLERANCE_MS,
     );
     if (plausibleMs !== undefined) return plausibleMs;
-    // The clock was behind, or the edit predates the previous measurement.
-    if (timeMs <= earliestMs) return Math.min(Math.max(timeMs, shiftedMs), nowMs);
     // The clock was ahead by an unknown amount. The earliest time overrides no later edit.
     return previous.measuredAtMs === null ? nowMs : earliestMs + 1;
   }
@@ -62,6 +69,6 @@ export function computeClockCorrection(
   return {
     clock: { offsetMs, measuredAtMs: nowMs },
     correctEditTime: (timeMs, baseTimeMs) =>
-      computeEditTime(estimateEditTime(timeMs), baseTimeMs),
+      computeEditTime(estimateEditTime(timeMs, baseTimeMs), baseTimeMs),
   };
 }

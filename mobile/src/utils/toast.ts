@@ -10,7 +10,11 @@ export interface ToastAction {
 /** Twice the default, so that there is time to reach the button. */
 const ACTION_VISIBILITY_MS = 8000;
 
-export function showToast(tone: ToastTone, message: string, action?: ToastAction): void {
+export function showToast(
+  tone: ToastTone,
+  message: string,
+  action?: ToastAction,
+): void {
   Toast.show({
     type: tone,
     text1: message,

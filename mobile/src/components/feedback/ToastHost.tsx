@@ -27,9 +27,11 @@ const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1, isVisible, props }) =>
-    isVisible && text1 && <ToastCard tone='success' message={text1} action={props.action} />,
+    isVisible &&
+    text1 && <ToastCard tone='success' message={text1} action={props.action} />,
   error: ({ text1, isVisible, props }) =>
-    isVisible && text1 && <ToastCard tone='error' message={text1} action={props.action} />,
+    isVisible &&
+    text1 && <ToastCard tone='error' message={text1} action={props.action} />,
 };
 
 /**
@@ -93,7 +95,11 @@ function ToastCard({ tone, message, action }: ToastCardProps): ReactElement {
             action.onPress();
           }}
         >
-          <AppText variant='detailBold' colour='action' maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <AppText
+            variant='detailBold'
+            colour='action'
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -19,7 +19,8 @@ export function RenameFavouriteDialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isDeleted = libraryApi.useGetFavouriteQuery(favourite.id).currentData === null;
+  const isDeleted =
+    libraryApi.useGetFavouriteQuery(favourite.id).currentData === null;
   return (
     <TextEntryDialog
       title={t('favourites.renameTitle')}

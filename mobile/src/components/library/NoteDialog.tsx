@@ -22,7 +22,11 @@ interface Props {
 }
 
 /** Confirms a deletion inline, since iOS cannot reliably close two stacked modals at once. */
-export function NoteDialog({ note, isRecordingDeleted, onClose }: Props): ReactElement {
+export function NoteDialog({
+  note,
+  isRecordingDeleted,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [deletionStatus, setDeletionStatus] = useState<'asking' | 'failed'>();
@@ -52,7 +56,9 @@ export function NoteDialog({ note, isRecordingDeleted, onClose }: Props): ReactE
       initialText={note.text}
       maxLength={MAX_NOTE_LENGTH}
       submitLabel={t('common.save')}
-      blockedMessage={isRecordingDeleted ? t('recordings.deletedElsewhere') : undefined}
+      blockedMessage={
+        isRecordingDeleted ? t('recordings.deletedElsewhere') : undefined
+      }
       onSubmit={saveNote}
       onClose={onClose}
     >

@@ -64,7 +64,11 @@ export function applyClockSample(
 ): Promise<void> {
   return database.runTransaction(async (executor) => {
     const previous = await readServerClock(executor);
-    const correction = computeClockCorrection(previous, sample, clock.getNowMs());
+    const correction = computeClockCorrection(
+      previous,
+      sample,
+      clock.getNowMs(),
+    );
     const { offsetMs, measuredAtMs } = correction.clock;
     await correctPendingEdits(executor, correction);
     await executor.runStatement(

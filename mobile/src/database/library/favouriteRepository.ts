@@ -223,7 +223,10 @@ export async function mergeServerFavourite(
     merged.last_walked_at_ms = local.row.last_walked_at_ms;
     hasLocalChanges = true;
   }
-  if (local?.route && isLater(local.row.route_updated_at_ms, merged.route_updated_at_ms)) {
+  if (
+    local?.route &&
+    isLater(local.row.route_updated_at_ms, merged.route_updated_at_ms)
+  ) {
     route = local.route;
     merged.route_updated_at_ms = local.row.route_updated_at_ms;
     hasLocalChanges = true;

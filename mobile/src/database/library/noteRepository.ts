@@ -75,7 +75,9 @@ export function applyNoteChange(
       lat: position?.lat ?? null,
       lon: position?.lon ?? null,
       createdAt: previous?.createdAt ?? toIsoTime(nowMs),
-      updatedAt: toIsoTime(computeEditTime(updatedAtMs, previous && toTimeMs(previous.updatedAt))),
+      updatedAt: toIsoTime(
+        computeEditTime(updatedAtMs, previous && toTimeMs(previous.updatedAt)),
+      ),
       deletedAt: text === null ? toIsoTime(nowMs) : null,
     });
   });

@@ -42,7 +42,8 @@ export interface LocalRecording {
 function writeRecordingRow(
   executor: SqlExecutor,
   recording: Omit<RecordingWithPoints, 'points'>,
-  mergedColumns: Pick<RecordingRow, 'name' | 'name_updated_at_ms'> & Omit<SyncColumns, 'id' | 'refusal_code'>,
+  mergedColumns: Pick<RecordingRow, 'name' | 'name_updated_at_ms'> &
+    Omit<SyncColumns, 'id' | 'refusal_code'>,
 ): Promise<void> {
   return upsertRow(executor, 'recordings', {
     id: recording.id,
@@ -178,7 +179,11 @@ export async function mergeServerRecording(
     sync_state: 'synced',
     is_on_server: recording.needsPoints ? 0 : 1,
   });
-  const hasNewerNotes = await mergeServerNotes(executor, recording.id, recording.notes);
+  const hasNewerNotes = await mergeServerNotes(
+    executor,
+    recording.id,
+    recording.notes,
+  );
   const canRepairTrace =
     recording.needsPoints && (await isTraceStored(executor, recording.id));
   if (isLocalNewer || isLocalNameNewer || hasNewerNotes || canRepairTrace) {

@@ -11,6 +11,9 @@ export function toTimeMs(isoTime: string | null): number | null {
 }
 
 /** Null precedes every time. */
-export function isLater(timeMs: number | null, otherTimeMs: number | null): boolean {
+export function isLater(
+  timeMs: number | null,
+  otherTimeMs: number | null,
+): boolean {
   return (timeMs ?? -1) > (otherTimeMs ?? -1);
 }

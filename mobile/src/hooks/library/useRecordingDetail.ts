@@ -29,8 +29,7 @@ export function useRecordingDetail(recordingId: string): RecordingDetailState {
 
   useEffect(() => {
     // After a failure the screen says that the trace is missing, and sync keeps trying.
-    if (isTraceMissing)
-      void dispatch(downloadTrace(recordingId));
+    if (isTraceMissing) void dispatch(downloadTrace(recordingId));
   }, [dispatch, isTraceMissing, recordingId]);
 
   const failedQuery = [recordingQuery, traceQuery].find(

@@ -29,12 +29,16 @@ export function useRouteFavourite(routeId: string): RouteFavourite {
   const favouriteCount = useAppSelector(selectFavouriteCount);
   const { currentData: favouriteIds = [] } =
     libraryApi.useListRouteFavouriteIdsQuery(routeId);
-  const [removedFavourites, setRemovedFavourites] = useState<DeletedFavourite[]>([]);
+  const [removedFavourites, setRemovedFavourites] = useState<
+    DeletedFavourite[]
+  >([]);
   const isSaved = favouriteIds.length > 0;
   const isRemovalFinal =
     isSaved && !isSubscriber && favouriteCount > FREE_MAX_FAVOURITE_COUNT;
 
-  async function restoreFavourites(favourites: DeletedFavourite[]): Promise<void> {
+  async function restoreFavourites(
+    favourites: DeletedFavourite[],
+  ): Promise<void> {
     const results = await Promise.all(
       favourites.map((favourite) => dispatch(restoreFavourite(favourite))),
     ).catch(() => null);
@@ -46,13 +50,18 @@ export function useRouteFavourite(routeId: string): RouteFavourite {
     } else {
       const [{ route, row }] = favourites;
       navigation.navigate('Paywall', {
-        lockedAction: { type: 'favourite', route: { ...route, name: row.name } },
+        lockedAction: {
+          type: 'favourite',
+          route: { ...route, name: row.name },
+        },
       });
     }
   }
 
   async function removeFavourite(): Promise<void> {
-    const results = await Promise.all(favouriteIds.map((id) => dispatch(deleteFavourite(id))));
+    const results = await Promise.all(
+      favouriteIds.map((id) => dispatch(deleteFavourite(id))),
+    );
     const favourites = results.filter((favourite) => favourite !== null);
     setRemovedFavourites(favourites);
     const undoAction = {
@@ -60,7 +69,11 @@ export function useRouteFavourite(routeId: string): RouteFavourite {
       onPress: () => void restoreFavourites(favourites),
     };
     const canUndo = favourites.length > 0 && !isRemovalFinal;
-    showToast('success', t('favourites.removed'), canUndo ? undoAction : undefined);
+    showToast(
+      'success',
+      t('favourites.removed'),
+      canUndo ? undoAction : undefined,
+    );
   }
 
   return {

@@ -5,7 +5,12 @@ import {
   userEvent,
 } from '@testing-library/react-native';
 
-import { saveFavourite } from 'store/library/libraryThunks';
+import { listFavouriteIdsByRoute } from 'database/library/favouriteRepository';
+import {
+  deleteFavourite,
+  markRouteWalked,
+  saveFavourite,
+} from 'store/library/libraryThunks';
 import { userUpdated } from 'store/session/sessionSlice';
 import { openUserDatabase } from 'store/session/sessionThunks';
 import {
@@ -154,3 +159,33 @@ describe('after a lapse', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('says why a favourite cannot be renamed once it is deleted elsewhere', async () => {
+  const { store } = await renderFavourites(['First']);
+  await runCardAction('First', 'Rename');
+  const database = await store.dispatch(openUserDatabase());
+  const [id] = await listFavouriteIdsByRoute(database, 'First');
+
+  await act(() => store.dispatch(deleteFavourite(id)));
+
+  await screen.findByText(/deleted on another phone/);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it.each(['Undo', 'Save to favourites'])(
+  'restores an unstarred favourite with its name and last walk on %s',
+  async (buttonName) => {
+    const { store, services } = await renderFavourites(['First']);
+    await act(() =>
+      store.dispatch(markRouteWalked('First', services.clock.nowMs)),
+    );
+    await userEvent.press(await findCard('First'));
+    await tapButton('Remove from favourites');
+
+    await tapButton(buttonName);
+
+    await screen.findByText('Back in favourites');
+    await tapButton('Back');
+    expect(await findCard('First')).toHaveAccessibleName(/Walked today/);
+  },
+);

@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { BackupNotice, findBackupProblem } from 'components/library/BackupNotice';
+import {
+  BackupNotice,
+  findBackupProblem,
+} from 'components/library/BackupNotice';
 import { FavouriteCard } from 'components/library/FavouriteCard';
 import {
   DeleteFavouriteDialog,
@@ -35,7 +38,11 @@ export function FavouritesScreen(): ReactElement {
     if (!backupProblem && !list.items.some(isReadOnly)) return null;
     return (
       <View style={styles.notice}>
-        {backupProblem ? <BackupNotice status={backupProblem} /> : <ReadOnlyNotice />}
+        {backupProblem ? (
+          <BackupNotice status={backupProblem} />
+        ) : (
+          <ReadOnlyNotice />
+        )}
       </View>
     );
   }

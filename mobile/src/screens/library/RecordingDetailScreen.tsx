@@ -54,7 +54,11 @@ export function RecordingDetailScreen({
       {renderContent()}
       {/* Outside the content, so that a change of status keeps the typed text. */}
       {noteDraft && (
-        <NoteDialog note={noteDraft} isRecordingDeleted={detail.status === 'deleted'} onClose={() => setNoteDraft(undefined)} />
+        <NoteDialog
+          note={noteDraft}
+          isRecordingDeleted={detail.status === 'deleted'}
+          onClose={() => setNoteDraft(undefined)}
+        />
       )}
     </>
   );

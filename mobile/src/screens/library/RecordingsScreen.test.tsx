@@ -9,6 +9,7 @@ import {
 import { deleteRecording, saveRecording } from 'store/library/libraryThunks';
 import { requestSync } from 'store/library/syncThunks';
 import { createSignedInStore, type TestApp } from 'test/createTestStore';
+import { createErrorResponse } from 'test/fakeServer';
 import { buildNote, buildRecording } from 'test/libraryFactories';
 import { buildPageResponse, pullEmptyLibrary } from 'test/libraryServer';
 import { renderWithApp } from 'test/renderWithApp';
@@ -44,7 +45,15 @@ async function renderDetailWithoutTrace() {
     notes: [buildNote()],
   });
   app.services.server.setHandler('GET /recordings', () =>
-    buildPageResponse([{ ...recording, deleted: false }]),
+    buildPageResponse([
+      {
+        ...recording,
+        name: null,
+        nameUpdatedAt: null,
+        needsPoints: false,
+        deleted: false,
+      },
+    ]),
   );
   await act(() => app.store.dispatch(requestSync()));
   await tapButton(/1 note/);
@@ -66,6 +75,23 @@ function buildWalkAt(localTime: string, distanceKm: number) {
     distanceKm,
   });
 }
+
+it.each([
+  [403, 'quota_exceeded', /backup is full/],
+  [429, 'rate_limited', /a lot of changes/],
+] as const)(
+  'says why a walk is not backed up after status %d %s',
+  async (status, code, text) => {
+    const { store, services } = await renderRecordings([buildRecording()]);
+    services.server.setHandler('PUT /recordings/walk-1', () =>
+      createErrorResponse(status, code),
+    );
+
+    await act(() => store.dispatch(requestSync()));
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
 
 it('shows the empty state', async () => {
   await renderRecordings([]);
@@ -152,6 +178,16 @@ describe('the detail', () => {
     await screen.findByText('This walk has been deleted');
 
     expect(screen.getByDisplayValue('Heron')).toBeOnTheScreen();
+  });
+
+  it('says why a note cannot be saved once its walk is deleted elsewhere', async () => {
+    const { store } = await renderDetail();
+    await tapButton('Edit note: Bench by pond');
+
+    await act(() => store.dispatch(deleteRecording('walk-1')));
+
+    await screen.findByText(/deleted on another phone/);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   it('keeps notes read-only until the trace has downloaded', async () => {

@@ -2,7 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { BackupNotice, findBackupProblem } from 'components/library/BackupNotice';
+import {
+  BackupNotice,
+  findBackupProblem,
+} from 'components/library/BackupNotice';
 import { DeleteRecordingDialog } from 'components/library/DeleteRecordingDialog';
 import { LibraryPage, LIST_WINDOW_SIZE } from 'components/library/LibraryPage';
 import { RecordingCard } from 'components/library/RecordingCard';

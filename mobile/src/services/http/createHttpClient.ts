@@ -30,7 +30,8 @@ function requireApiResponse(response: AxiosResponse): AxiosResponse {
 export function createHttpClient(apiUrl: string): AxiosInstance {
   const client = create({ baseURL: apiUrl, timeout: HTTP_TIMEOUT_MS });
   client.interceptors.response.use(requireApiResponse, (error: unknown) => {
-    if (isAxiosError(error) && error.response) requireApiResponse(error.response);
+    if (isAxiosError(error) && error.response)
+      requireApiResponse(error.response);
     throw error;
   });
   return client;

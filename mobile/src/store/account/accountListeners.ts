@@ -2,7 +2,13 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { i18n } from 'i18n';
 import { selectIsOnline } from 'store/device/deviceSlice';
-import { appForegrounded, appLaunched, connectivityChanged, sessionClosed, sessionOpened } from 'store/lifecycle';
+import {
+  appForegrounded,
+  appLaunched,
+  connectivityChanged,
+  sessionClosed,
+  sessionOpened,
+} from 'store/lifecycle';
 import type { StartListening } from 'store/types';
 import { createTaskQueue } from 'utils/taskQueue';
 import { showToast } from 'utils/toast';
@@ -13,7 +19,12 @@ export function addAccountListeners(startListening: StartListening): void {
   const enqueueCheck = createTaskQueue();
 
   startListening({
-    matcher: isAnyOf(appLaunched, appForegrounded, connectivityChanged, sessionOpened),
+    matcher: isAnyOf(
+      appLaunched,
+      appForegrounded,
+      connectivityChanged,
+      sessionOpened,
+    ),
     effect: async (_action, { dispatch, getState }) => {
       if (!selectIsOnline(getState())) return;
       await enqueueCheck(() => dispatch(eraseDeletedAccounts()));

@@ -4,15 +4,15 @@ import { readLibrarySummary } from 'database/library/listQueries';
 import { createUserDatabases } from 'database/userDatabases';
 import { saveRecording } from 'store/library/libraryThunks';
 import { selectSessionStatus } from 'store/session/sessionSlice';
-import { refreshUser } from 'store/session/sessionThunks';
+import { refreshUser, signOut } from 'store/session/sessionThunks';
 import { purchasePlan } from 'store/subscription/purchaseThunks';
 import type { TestServices } from 'test/createTestServices';
-import { createSignedInStore } from 'test/createTestStore';
+import { createSignedInStore, launchStore } from 'test/createTestStore';
 import { USER_ID } from 'test/factories';
 import { createErrorResponse } from 'test/fakeServer';
 import { buildRecording } from 'test/libraryFactories';
 import type { ErrorCode } from 'types/domain';
-import { deleteAccount } from './accountThunks';
+import { deleteAccount, eraseDeletedAccounts } from './accountThunks';
 
 async function createStoreWithWalk() {
   const app = await createSignedInStore();
@@ -26,7 +26,7 @@ async function countStoredWalks({ sqliteDriver }: TestServices) {
   return (await readLibrarySummary(database)).recordings.itemCount;
 }
 
-function refuseTokens({ server }: TestServices, code: ErrorCode) {
+function rejectTokens({ server }: TestServices, code: ErrorCode) {
   server.setHandler('GET /me', () => createErrorResponse(401, 'unauthorized'));
   server.setHandler('DELETE /me', () =>
     createErrorResponse(401, 'unauthorized'),
@@ -67,7 +67,7 @@ it('keeps the session and the walks when the server is unreachable', async () =>
 
 it('keeps the walks when the session had expired before the deletion', async () => {
   const { store, services } = await createStoreWithWalk();
-  refuseTokens(services, 'unauthorized');
+  rejectTokens(services, 'unauthorized');
 
   expect(await store.dispatch(deleteAccount())).toBe('unauthorized');
 
@@ -77,10 +77,42 @@ it('keeps the walks when the session had expired before the deletion', async () 
 it('erases the database when a later request reveals the deletion', async () => {
   const { store, services } = await createStoreWithWalk();
   const deleteFile = jest.spyOn(services.sqliteDriver, 'deleteFile');
-  refuseTokens(services, 'account_deleted');
+  rejectTokens(services, 'account_deleted');
 
   await store.dispatch(refreshUser());
 
   await waitFor(() => expect(deleteFile).toHaveBeenCalledTimes(1));
   expect(await countStoredWalks(services)).toBe(0);
+});
+
+describe('on a phone that is signed out', () => {
+  async function createSignedOutStore(deletedUserIds: string[]) {
+    const app = await createStoreWithWalk();
+    await app.store.dispatch(signOut());
+    app.services.server.setHandler('POST /auth/deleted-accounts', () => ({
+      data: { deletedUserIds },
+    }));
+    return app;
+  }
+
+  it('erases a deleted account’s database and settings at the next launch', async () => {
+    const { services } = await createSignedOutStore([USER_ID]);
+
+    await launchStore(services);
+
+    await waitFor(async () =>
+      expect(
+        (await services.settingsStorage.getAllKeys()).join(),
+      ).not.toContain(USER_ID),
+    );
+    expect(services.sqliteDriver.files.size).toBe(0);
+  });
+
+  it('keeps the walks of an account that the server does not report as deleted', async () => {
+    const { store, services } = await createSignedOutStore([]);
+
+    await store.dispatch(eraseDeletedAccounts());
+
+    expect(await countStoredWalks(services)).toBe(1);
+  });
 });

@@ -35,7 +35,10 @@ export function eraseDeletedAccounts(): AppThunk {
       .slice(0, MAX_USER_ID_COUNT);
     if (userIds.length === 0) return;
     const { data } = await dispatch(
-      wendApi.endpoints.findDeletedAccounts.initiate({ userIds }, UNTRACKED_MUTATION),
+      wendApi.endpoints.findDeletedAccounts.initiate(
+        { userIds },
+        UNTRACKED_MUTATION,
+      ),
     );
     for (const userId of data?.deletedUserIds ?? []) {
       await dispatch(eraseUserData(userId));

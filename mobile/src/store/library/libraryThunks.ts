@@ -86,13 +86,17 @@ export function replaceFavouriteRoute(id: string, route: Route): AppThunk {
 }
 
 /** Resolves to the argument of `restoreFavourite`, or to null if the favourite was deleted already. */
-export function deleteFavourite(id: string): AppThunk<Promise<DeletedFavourite | null>> {
+export function deleteFavourite(
+  id: string,
+): AppThunk<Promise<DeletedFavourite | null>> {
   return writeLocally('favourites', (database, nowMs) =>
     markFavouriteDeleted(database, id, nowMs),
   );
 }
 
-export function restoreFavourite(favourite: DeletedFavourite): AppThunk<Promise<SaveResult>> {
+export function restoreFavourite(
+  favourite: DeletedFavourite,
+): AppThunk<Promise<SaveResult>> {
   return (dispatch, getState) => {
     const maxCount = selectMaxFavouriteCount(getState());
     return dispatch(

@@ -1,7 +1,11 @@
 import { selectSessionStatus } from 'store/session/sessionSlice';
 import { completeSignIn } from 'store/session/sessionThunks';
 import { START_TIME_MS } from 'test/createTestServices';
-import { createSignedInStore, launchStore, serveAccount } from 'test/createTestStore';
+import {
+  createSignedInStore,
+  launchStore,
+  serveAccount,
+} from 'test/createTestStore';
 import { buildPreferences, buildTokens } from 'test/factories';
 import { createErrorResponse } from 'test/fakeServer';
 import { preferencesReceived, selectUnits } from './preferencesSlice';
@@ -42,7 +46,10 @@ it('replaces an edit that is older than the version received', async () => {
 
   store.dispatch(
     preferencesReceived(
-      buildPreferences({ units: 'km', settingUpdatedAt: { units: '2026-06-01T10:00:00.000Z' } }),
+      buildPreferences({
+        units: 'km',
+        settingUpdatedAt: { units: '2026-06-01T10:00:00.000Z' },
+      }),
     ),
   );
 
@@ -68,7 +75,9 @@ it('dates an edit by the server’s clock when the phone’s is two days ahead',
 it('signs in when the preferences fail to sync', async () => {
   const { store, services } = await launchStore();
   serveAccount(services);
-  services.server.setHandler('GET /me/preferences', () => createErrorResponse(500, 'internal_error'));
+  services.server.setHandler('GET /me/preferences', () =>
+    createErrorResponse(500, 'internal_error'),
+  );
 
   await store.dispatch(completeSignIn(buildTokens()));
 

@@ -38,8 +38,12 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { clockSampled, preferencesEdited, preferencesReceived, preferencesRestored } =
-  preferencesSlice.actions;
+export const {
+  clockSampled,
+  preferencesEdited,
+  preferencesReceived,
+  preferencesRestored,
+} = preferencesSlice.actions;
 
 export const {
   selectPreferences,

@@ -2,7 +2,10 @@ import { UNTRACKED_MUTATION } from 'api/baseApi';
 import { wendApi } from 'api/generatedApi';
 import { selectUserId } from 'store/session/sessionSlice';
 import type { AppThunk } from 'store/types';
-import { createPreferencesUpload, type PreferenceChanges } from 'sync/localPreferences';
+import {
+  createPreferencesUpload,
+  type PreferenceChanges,
+} from 'sync/localPreferences';
 import type { Preferences } from 'types/domain';
 import {
   clockSampled,
@@ -10,7 +13,10 @@ import {
   preferencesReceived,
   preferencesRestored,
 } from './preferencesSlice';
-import { upgradeStoredPreferences, type StoredPreferences } from './storedPreferences';
+import {
+  upgradeStoredPreferences,
+  type StoredPreferences,
+} from './storedPreferences';
 
 export type { PreferenceChanges };
 
@@ -46,7 +52,8 @@ function receivePreferences(preferences: Preferences): AppThunk {
   return async (dispatch, getState, { apiClient, services }) => {
     if (preferences.userId !== selectUserId(getState())) return;
     const sample = apiClient.getClockSample();
-    if (sample) dispatch(clockSampled({ sample, nowMs: services.clock.getNowMs() }));
+    if (sample)
+      dispatch(clockSampled({ sample, nowMs: services.clock.getNowMs() }));
     dispatch(preferencesReceived(preferences));
     await dispatch(persistPreferences());
   };
@@ -56,12 +63,16 @@ function receivePreferences(preferences: Preferences): AppThunk {
 export function syncPreferences(): AppThunk {
   return async (dispatch, getState) => {
     const { getPreferences, putPreferences } = wendApi.endpoints;
-    const pulled = await dispatch(getPreferences.initiate(undefined, UNTRACKED_MUTATION)).unwrap();
+    const pulled = await dispatch(
+      getPreferences.initiate(undefined, UNTRACKED_MUTATION),
+    ).unwrap();
     await dispatch(receivePreferences(pulled));
 
     const upload = createPreferencesUpload(getState().preferences);
     if (!upload) return;
-    const merged = await dispatch(putPreferences.initiate(upload, UNTRACKED_MUTATION)).unwrap();
+    const merged = await dispatch(
+      putPreferences.initiate(upload, UNTRACKED_MUTATION),
+    ).unwrap();
     await dispatch(receivePreferences(merged));
   };
 }

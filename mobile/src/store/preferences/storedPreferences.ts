@@ -7,13 +7,17 @@ import {
 
 /** The format of app version 1.0, with one time for all settings. */
 interface PreferencesVersion1 {
-  values: Omit<PreferenceValues, 'walkOptions' | 'weeklyGoalKm'> & { updatedAt: string };
+  values: Omit<PreferenceValues, 'walkOptions' | 'weeklyGoalKm'> & {
+    updatedAt: string;
+  };
   isSynced: boolean;
 }
 
 export type StoredPreferences = LocalPreferences | PreferencesVersion1;
 
-export function upgradeStoredPreferences(stored: StoredPreferences): LocalPreferences {
+export function upgradeStoredPreferences(
+  stored: StoredPreferences,
+): LocalPreferences {
   if (!('isSynced' in stored)) return stored;
   // Version 1.0 also stored the response fields that it did not know, so each is named.
   const { values } = stored;

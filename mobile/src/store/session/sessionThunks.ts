@@ -113,7 +113,11 @@ export function signOut(): AppThunk {
 
 /** The settings go last: while they exist, an interrupted erasure is repeated. */
 export function eraseUserData(userId: string): AppThunk {
-  return async (_dispatch, _getState, { purchaseClaims, userDatabases, userSettings }) => {
+  return async (
+    _dispatch,
+    _getState,
+    { purchaseClaims, userDatabases, userSettings },
+  ) => {
     await purchaseClaims.removeUser(userId);
     await userDatabases.deleteDatabase(userId);
     await userSettings.eraseSettings(userId);

@@ -36,7 +36,8 @@ export function createEditLog(devices: SyncDevice[]) {
     editCount += 1;
     const text = `edit-${editCount}`;
     const newId = `00000000-0000-4000-8000-${String(editCount).padStart(12, '0')}`;
-    const pickItem = <Item>(items: Item[]): Item | undefined => items[itemIndex % items.length];
+    const pickItem = <Item>(items: Item[]): Item | undefined =>
+      items[itemIndex % items.length];
     const logWrites = (itemId: string, fields: Record<string, unknown>) => {
       for (const [field, value] of Object.entries(fields)) {
         writes.push({ itemId, field, value, timeMs: device.nowMs });
@@ -88,7 +89,11 @@ export function createEditLog(devices: SyncDevice[]) {
       const [name, createValue] = pickItem(SETTINGS)!;
       const setting = { [name]: createValue(editCount) };
       const isWalkOption = name in device.preferences.values.walkOptions;
-      device.editPreferences((isWalkOption ? { walkOptions: setting } : setting) as PreferenceChanges);
+      device.editPreferences(
+        (isWalkOption
+          ? { walkOptions: setting }
+          : setting) as PreferenceChanges,
+      );
       logWrites(PREFERENCES_ID, setting);
     }
   }

@@ -5,9 +5,13 @@ import type { Outcome } from './runScenario';
 
 /** Edits in one millisecond are dated a few milliseconds apart. Distinct times differ by a second. */
 function listNewestValues(writes: Write[], { itemId, field }: Write) {
-  const fieldWrites = writes.filter((write) => write.itemId === itemId && write.field === field);
+  const fieldWrites = writes.filter(
+    (write) => write.itemId === itemId && write.field === field,
+  );
   const newestMs = Math.max(...fieldWrites.map((write) => write.timeMs));
-  return fieldWrites.filter((write) => write.timeMs === newestMs).map((write) => write.value);
+  return fieldWrites
+    .filter((write) => write.timeMs === newestMs)
+    .map((write) => write.value);
 }
 
 function assertNewestValue({ states: [state], writes }: Outcome, write: Write) {

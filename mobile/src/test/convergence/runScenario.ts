@@ -46,7 +46,10 @@ async function syncOver(device: SyncDevice, network: Network) {
 }
 
 /** Runs `scenario` on two devices of an empty account, and then lets them and a new device sync. */
-export async function runScenario(api: ServerApi, { skewsMs, steps }: Scenario) {
+export async function runScenario(
+  api: ServerApi,
+  { skewsMs, steps }: Scenario,
+) {
   const devices = await Promise.all(skewsMs.map(() => createSyncDevice(api)));
   const { writes, tracesById, applyEdit } = createEditLog(devices);
 

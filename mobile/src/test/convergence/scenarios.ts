@@ -68,7 +68,10 @@ const skewsArbitrary = fc.tuple(
 export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
   skewsMs: skewsArbitrary,
   steps: fc.array(
-    fc.oneof({ arbitrary: editArbitrary, weight: 2 }, { arbitrary: syncArbitrary, weight: 1 }),
+    fc.oneof(
+      { arbitrary: editArbitrary, weight: 2 },
+      { arbitrary: syncArbitrary, weight: 1 },
+    ),
     { maxLength: 30, size: 'max' },
   ),
 });

@@ -49,7 +49,8 @@ export const favourites = {
   removed: 'Removed from favourites',
   undo: 'Undo',
   restored: 'Back in favourites',
-  deletedElsewhere: 'This favourite was deleted on another phone, so it can’t be renamed.',
+  deletedElsewhere:
+    'This favourite was deleted on another phone, so it can’t be renamed.',
   walkTooShort: 'This walk is too short to make a route.',
 } as const;
 
@@ -76,7 +77,8 @@ export const recordings = {
   dayDistance: '{{weekday}}: {{distance}}',
   detailTitle: 'Walk',
   deleted: 'This walk has been deleted',
-  deletedElsewhere: 'This walk was deleted on another phone, so the note can’t be saved. Copy the text if you want to keep it.',
+  deletedElsewhere:
+    'This walk was deleted on another phone, so the note can’t be saved. Copy the text if you want to keep it.',
   backToList: 'Back to Recordings',
   traceMissing: 'The map of this walk isn’t on this phone yet',
   traceMissingDetail:
