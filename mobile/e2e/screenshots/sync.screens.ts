@@ -16,7 +16,7 @@ test('undoing a removal', async ({ app, page, capture }) => {
   await app.launchSignedIn();
   await openTab(page, 'Favourites');
   await getCard(page, 'Lunch break').click();
-  await app.expectLineOnMap('route');
+  await app.expectLineOnMap('planned');
   await tapButton(page, 'Remove from favourites');
   await capture('favourite-undo');
 });
