@@ -40,7 +40,7 @@ async function pickWallpaper(page: Page, name: string) {
   await page.getByRole('radio', { name }).click();
 }
 
-test('acceptance 3: dragging past 5 km opens the Paywall and the slider stays at 5', async ({
+test('dragging past 5 km opens the Paywall and the slider stays at 5', async ({
   app,
   page,
 }) => {
@@ -53,7 +53,7 @@ test('acceptance 3: dragging past 5 km opens the Paywall and the slider stays at
   await expectDistance(page, '5.0 km');
 });
 
-test('acceptance 11: buying monthly makes a subscriber and unlocks 30 km', async ({
+test('buying monthly makes a subscriber and unlocks 30 km', async ({
   app,
   page,
 }) => {
@@ -68,7 +68,7 @@ test('acceptance 11: buying monthly makes a subscriber and unlocks 30 km', async
   await expectDistance(page, '30.0 km');
 });
 
-test('acceptance 12: the widget shows the premium wallpaper that a subscriber picks', async ({
+test('the widget shows the premium wallpaper that a subscriber picks', async ({
   app,
   page,
 }) => {
