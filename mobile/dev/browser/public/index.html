@@ -38,6 +38,10 @@
       .maplibregl-canvas {
         filter: blur(0);
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role='switch']:checked) {
+        background-color: #fff !important;
+      }
       /* A phone draws neither focus rings nor permanent scroll bars. */
       * {
         outline: none;

@@ -4,6 +4,7 @@ import { Switch, View } from 'react-native';
 import { Touchable } from 'components/ui/Touchable';
 import { useServices } from 'services/servicesContext';
 import { usePalette } from 'theme';
+import { LIGHT_PALETTE } from 'theme/palettes';
 import { RowContent, type RowContentProps } from './RowContent';
 
 interface Props extends RowContentProps {
@@ -36,7 +37,7 @@ export function SwitchRow({ isOn, onChange, ...content }: Props): ReactElement {
             onValueChange={toggleSwitch}
             trackColor={{ false: palette.secondaryText, true: palette.action }}
             ios_backgroundColor={palette.secondaryText}
-            thumbColor={palette.card}
+            thumbColor={LIGHT_PALETTE.card}
           />
         </View>
       </RowContent>
