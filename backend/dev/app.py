@@ -1,6 +1,7 @@
 """Builds the dev application, and prepares its data directory."""
 
 import secrets
+from contextlib import suppress
 from pathlib import Path
 
 from flask import Flask
@@ -15,6 +16,7 @@ from dev.views import create_dev_blueprint
 from wend.app import AppConfig, create_app
 from wend.migration import upgrade_database
 from wend.regions.catalog import RegionCatalog
+from wend.regions.errors import OtherAreaError
 from wend.regions.importer import import_region
 from wend.services.container import Services
 from wend.settings import BACKEND_DIRECTORY, DataSettings
@@ -63,8 +65,13 @@ def _load_secret_key(path: Path) -> str:
 
 def _open_region_catalog(directory: Path) -> RegionCatalog:
     catalog = RegionCatalog(directory)
-    if all(region.id != BUNDLED_REGION_ID for region in catalog.list_regions()):
-        print("Importing the bundled region. The first start takes longer.", flush=True)
-        import_region(BUNDLED_EXTRACT_PATH, directory)
+    if not any(
+        region.id == BUNDLED_REGION_ID and region.has_way_attributes
+        for region in catalog.list_regions()
+    ):
+        print("Importing the bundled region. This start takes longer.", flush=True)
+        # The import fails where a developer has given that name to a larger extract.
+        with suppress(OtherAreaError):
+            import_region(BUNDLED_EXTRACT_PATH, directory)
     catalog.warm_up()
     return catalog

@@ -26,7 +26,7 @@ def build_basemap(catalog: RegionCatalog, bounds: Bounds) -> GeoJson:
     """Return a FeatureCollection in the form of the app's `BasemapFeatures`."""
     view = _build_box(bounds)
     features: list[BasemapFeature] = []
-    for region in catalog.load_regions():
+    for region in catalog.find_regions(bounds):
         if region.summary.has_way_attributes and view.intersects(_build_box(region.summary.bounds)):
             region_features, tree = _index_features(region.source_path, region.summary.bounds)
             features += [region_features[index] for index in tree.query(view)]

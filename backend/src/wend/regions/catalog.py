@@ -1,9 +1,10 @@
 """The regions of a directory, and the requests that they answer."""
 
-import logging
-import threading
-from contextlib import suppress
+import sqlite3
+from collections.abc import Callable, Sequence
+from functools import wraps
 from pathlib import Path
+from typing import ParamSpec, TypeVar
 
 from wend.engine.description.models import GeneratedRoute, ReturnPath
 from wend.engine.errors import NoWalkableWayError, OutsideCoverageError
@@ -11,73 +12,81 @@ from wend.engine.generator import generate_route
 from wend.engine.models import Coordinate, GenerationRequest, GeometryLike
 from wend.engine.network.snapping import Snap, snap_coordinate
 from wend.engine.paths.return_path import find_return_path
-from wend.regions.errors import RegionError
-from wend.regions.models import RegionSummary
+from wend.regions.directory_index import DirectoryIndex
+from wend.regions.models import Bounds, RegionSummary
 from wend.regions.places.geocoder import SearchableRegion, search_places
 from wend.regions.places.models import SearchResult
 from wend.regions.region import Region
-from wend.regions.storage import list_manifest_paths
 from wend.regions.warm_up import compile_kernels
 
-logger = logging.getLogger(__name__)
+P = ParamSpec("P")
+R = TypeVar("R")
 
+BOUNDS_MARGIN_M = 150.0
 # Overlapping regions whose nearest ways differ by less than this are equally near.
 SNAP_TOLERANCE_M = 25.0
 TYPICAL_RETURN_WALK_M = 2_000.0
+
+
+def _retry_after_replacement(method: Callable[P, R]) -> Callable[P, R]:
+    """Repeat a request once if an import deleted its region's files while it ran."""
+
+    @wraps(method)
+    def call_method(*arguments: P.args, **keywords: P.kwargs) -> R:
+        try:
+            return method(*arguments, **keywords)
+        except (FileNotFoundError, sqlite3.OperationalError):
+            return method(*arguments, **keywords)
+
+    return call_method
 
 
 class RegionCatalog:
     """Thread-safe. Every call sees the imports and removals that finished before it."""
 
     def __init__(self, directory: Path) -> None:
-        self._directory = directory
-        self._lock = threading.Lock()
-        self._regions_by_version: dict[tuple[Path, int, int], Region | None] = {}
+        self._index = DirectoryIndex(directory)
 
     def warm_up(self) -> None:
-        """Open the regions and compile the kernels, so that the first request does neither."""
+        """Upgrade and check the regions, and compile the kernels, before the first request."""
         self.load_regions()
         compile_kernels()
 
     def list_regions(self) -> list[RegionSummary]:
         return [region.summary for region in self.load_regions()]
 
+    @_retry_after_replacement
     def generate_route(self, request: GenerationRequest) -> GeneratedRoute:
         """Raises a RoutingError that names why there is no route."""
         region, start = self._locate_start(request.itinerary.start, request.requested_km * 1000)
         with region.tree_pool.acquire_trees() as trees:
             return generate_route(region.graph, trees, start, request)
 
+    @_retry_after_replacement
     def find_return_path(self, position: Coordinate, geometry: GeometryLike) -> ReturnPath:
         """Raises a RoutingError that names why there is no path."""
         region, start = self._locate_start(position, TYPICAL_RETURN_WALK_M)
         with region.tree_pool.acquire_trees() as trees:
             return find_return_path(region.graph, trees, position, start, geometry)
 
+    @_retry_after_replacement
     def search_places(self, query: str, near: Coordinate | None = None) -> SearchResult:
         regions = [
             SearchableRegion(region.summary, region.place_index) for region in self.load_regions()
         ]
         return search_places(regions, query, near)
 
-    def load_regions(self) -> list[Region]:
-        """Return the current regions, opening new ones and skipping unusable ones."""
-        with self._lock:
-            current = {}
-            for path in list_manifest_paths(self._directory):
-                with suppress(FileNotFoundError):
-                    status = path.stat()
-                    version = (path, status.st_ino, status.st_mtime_ns)
-                    is_known = version in self._regions_by_version
-                    current[version] = (
-                        self._regions_by_version[version] if is_known else _open_region(path)
-                    )
-            self._regions_by_version = current
-        return [region for region in current.values() if region is not None]
+    def load_regions(self) -> Sequence[Region]:
+        """Return the current regions, upgrading old ones and skipping unusable ones."""
+        return self._index.load_region_set().regions
+
+    def find_regions(self, bounds: Bounds) -> list[Region]:
+        """Return the current regions whose bounds intersect `bounds`."""
+        return self._index.load_region_set().find_regions(bounds)
 
     def _locate_start(self, coordinate: Coordinate, walk_m: float) -> tuple[Region, Snap]:
         """Of the regions with a way at `coordinate`, choose the one that extends furthest."""
-        regions = [region for region in self.load_regions() if region.is_within_bounds(coordinate)]
+        regions = self.find_regions(Bounds(*coordinate, *coordinate).expand(BOUNDS_MARGIN_M))
         regions.sort(key=lambda region: -region.compute_depth_m(coordinate))
         snaps = [
             (region, snap)
@@ -91,11 +100,3 @@ class RegionCatalog:
 
         max_distance_m = min(snap.distance_m for _, snap in snaps) + SNAP_TOLERANCE_M
         return next((region, snap) for region, snap in snaps if snap.distance_m <= max_distance_m)
-
-
-def _open_region(manifest_path: Path) -> Region | None:
-    try:
-        return Region(manifest_path)
-    except RegionError as error:
-        logger.warning("%s", error)
-        return None

@@ -1,6 +1,8 @@
 """`wend regions`: manages map data. Needs no secrets and no database."""
 
+import os
 import time
+from functools import partial
 from pathlib import Path
 
 import click
@@ -8,8 +10,29 @@ import click
 from wend.regions.errors import RegionError
 from wend.regions.importer import import_region
 from wend.regions.storage import list_manifest_paths, read_manifest, remove_region
+from wend.regions.upgrade import upgrade_region
 
-DEFAULT_DATA_DIRECTORY = Path(__file__).parents[3] / "var"
+BACKEND_DIRECTORY = Path(__file__).resolve().parents[3]
+DEFAULT_DATA_DIRECTORY = BACKEND_DIRECTORY / "var"
+
+
+class InputFile(click.Path):
+    """An existing file, whose relative path starts where the operator typed the command."""
+
+    def __init__(self) -> None:
+        super().__init__(exists=True, dir_okay=False, path_type=Path)
+
+    def convert(
+        self,
+        value: str | os.PathLike[str],
+        param: click.Parameter | None,
+        ctx: click.Context | None,
+    ) -> str | bytes | os.PathLike[str]:
+        # `poetry -C backend` changes the working directory, but leaves the shell's in PWD.
+        typed_path = Path(os.environ.get("PWD", ""), value)
+        if Path.cwd() == BACKEND_DIRECTORY and typed_path.exists():
+            value = typed_path
+        return super().convert(value, param, ctx)
 
 
 @click.group("regions")
@@ -28,10 +51,20 @@ def regions_group(context: click.Context, data_directory: Path) -> None:
 
 
 @regions_group.command("import")
-@click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.argument("file", type=InputFile())
 @click.option("--name", help="The name that users see. By default it comes from the file name.")
+@click.option(
+    "--elevation",
+    type=InputFile(),
+    multiple=True,
+    metavar="RASTER",
+    help="An SRTM tile (.hgt or .hgt.zip) or a GeoTIFF of heights in metres. Repeatable.",
+)
+@click.option("--replace", is_flag=True, help="Replace a region of this name that is elsewhere.")
 @click.pass_obj
-def run_import(directory: Path, file: Path, name: str | None) -> None:
+def run_import(
+    directory: Path, file: Path, name: str | None, elevation: tuple[Path, ...], replace: bool
+) -> None:
     """Import an OpenStreetMap extract (.osm.pbf, .osm, .osm.gz or .osm.bz2)."""
     started_at = time.monotonic()
 
@@ -39,7 +72,15 @@ def run_import(directory: Path, file: Path, name: str | None) -> None:
         click.echo(f"[{time.monotonic() - started_at:5.1f} s] {message}")
 
     try:
-        summary = import_region(file, directory, name, report_progress)
+        summary = import_region(
+            file,
+            directory,
+            name,
+            report_progress,
+            elevation,
+            replaces_other_area=replace,
+            is_isolated=True,
+        )
     except (RegionError, OSError) as error:
         raise click.ClickException(str(error)) from error
     report_progress(f"Imported {summary.name} as {summary.id}")
@@ -48,12 +89,13 @@ def run_import(directory: Path, file: Path, name: str | None) -> None:
 @regions_group.command("list")
 @click.pass_obj
 def run_list(directory: Path) -> None:
-    """List the imported regions."""
+    """List the imported regions, after upgrading any that an earlier version imported."""
     paths = list_manifest_paths(directory)
     if not paths:
         click.echo("No regions. Add one with `wend regions import FILE`.")
     for path in paths:
         try:
+            upgrade_region(path, partial(click.echo, err=True))
             manifest = read_manifest(path)
         except RegionError as error:
             click.echo(str(error))
@@ -62,6 +104,8 @@ def run_list(directory: Path) -> None:
         click.echo(
             f"{summary.id}\t{summary.name}\t{manifest.network_km:,.0f} km of ways"
             f"\tcentre {summary.centre.lat:.4f}, {summary.centre.lon:.4f}"
+            f"\t{'with' if summary.has_elevation else 'no'} elevation"
+            + ("" if summary.has_way_attributes else "\tno way attributes: import it again")
         )
 
 

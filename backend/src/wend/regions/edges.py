@@ -74,7 +74,7 @@ def build_edges(tile: Tile, facts: SegmentFacts, is_node: Booleans) -> tuple[Rec
     open_water = average_segments(tile.average_ends(surroundings.is_by_open_water))
     traffic = average_segments(roadside.traffic)
 
-    arcs = _copy_fields(profiles, ARC_DTYPE)
+    arcs = copy_shared_fields(profiles, ARC_DTYPE)
     arcs["length_m"], arcs["schedule"] = lengths_m, facts.schedules[firsts]
     arcs["is_open"], arcs["is_twin_open"] = profiles["allows_forward"], profiles["allows_backward"]
     cells = compute_raster_cells(tile.get_segment_positions(0.5)[middles])
@@ -92,7 +92,7 @@ def build_edges(tile: Tile, facts: SegmentFacts, is_node: Booleans) -> tuple[Rec
     is_park_path = np.isin(arcs["kind"], UNLIT_IN_GREEN_KINDS) & (green >= MIN_UNLIT_GREEN_FRACTION)
     arcs["lighting"][is_park_path & (arcs["lighting"] == Lighting.UNKNOWN)] = Lighting.UNLIT
 
-    shapes = _copy_fields(profiles, SHAPE_DTYPE)
+    shapes = copy_shared_fields(profiles, SHAPE_DTYPE)
     shapes["first_point"], shapes["last_point"] = firsts, lasts
     shapes["name"] = roadside.names[middles]
     shapes["crossed_name"] = np.maximum.reduceat(roadside.crossed_names, firsts)
@@ -112,10 +112,11 @@ def reverse_edges(arcs: Records, shapes: Records) -> tuple[Records, Records]:
     return reversed_arcs, reversed_shapes
 
 
-def _copy_fields(profiles: Records, dtype: np.dtype[np.void]) -> Records:
-    records = np.zeros(len(profiles), dtype)
-    for field in set(dtype.names or ()).intersection(profiles.dtype.names or ()):
-        records[field] = profiles[field]
+def copy_shared_fields(source: Records, dtype: np.dtype[np.void]) -> Records:
+    """Return records of `dtype` with the fields that `source` also has, and 0 in the rest."""
+    records = np.zeros(len(source), dtype)
+    for field in set(dtype.names or ()).intersection(source.dtype.names or ()):
+        records[field] = source[field]
     return records
 
 

@@ -27,6 +27,7 @@ MIN_HEIGHT_M, MAX_HEIGHT_M = -500.0, 9_000.0
 # A void is filled from the heights within this many pixels.
 FILL_DISTANCE_PIXELS = 40
 BLOCK_SIZE = 256
+EXCERPT_PATTERN = "elevation-*.tif"
 
 
 class ElevationRasters:
@@ -48,10 +49,11 @@ class ElevationRasters:
         return heights_m
 
     def save_excerpts(self, bounds: Bounds, directory: Path) -> None:
-        """Write the part of each raster within `bounds` as `elevation-N.tif`."""
+        """Write the part of each raster within `bounds` to a file that matches EXCERPT_PATTERN."""
         for index, dataset in enumerate(self._datasets):
             if window := _find_window(dataset, bounds):
-                _copy_window(dataset, window, directory / f"elevation-{index:04}.tif")
+                file_name = EXCERPT_PATTERN.replace("*", f"{index:04}")
+                _copy_window(dataset, window, directory / file_name)
 
 
 @contextmanager

@@ -4,17 +4,31 @@ import re
 import secrets
 import shutil
 from collections.abc import Sequence
+from functools import partial
 from pathlib import Path
+
+import shapely
 
 from wend.regions.builder import ProgressReporter, build_region
 from wend.regions.elevation import open_rasters
-from wend.regions.errors import RegionError
+from wend.regions.errors import OtherAreaError, RegionError
+from wend.regions.isolation import run_isolated
 from wend.regions.models import RegionSummary
 from wend.regions.places.terms import split_terms
 from wend.regions.source import FILE_EXTENSIONS, write_source
-from wend.regions.storage import SOURCE_FILE_NAME, publish_region
+from wend.regions.storage import (
+    SOURCE_FILE_NAME,
+    Manifest,
+    find_data_directory,
+    lock_regions,
+    publish_region,
+    read_common_manifest,
+)
 
 MAX_NAME_LENGTH = 60
+# An extract updates a region if it covers this much of the region's bounds.
+MIN_COVERED_FRACTION = 0.5
+BOUNDS_TOLERANCE_M = 100.0
 # The extensions, and the "-latest" or date that download sites append.
 FILE_NAME_SUFFIX = re.compile(rf"(-latest|-\d{{6}})?({FILE_EXTENSIONS.pattern}|$)", re.IGNORECASE)
 
@@ -25,11 +39,18 @@ def import_region(
     name: str | None = None,
     report_progress: ProgressReporter = lambda _message: None,
     elevation_paths: Sequence[Path] = (),
+    *,
+    replaces_other_area: bool = False,
+    is_isolated: bool = False,
 ) -> RegionSummary:
-    """Add a region to `directory`, replacing one of the same id. A failure changes nothing.
+    """Add a region to `directory`, or update the one of the same id. A failure changes nothing.
+
+    Args:
+        replaces_other_area: Replace a region of the same id even if it covers another area.
+        is_isolated: Build in a child process, which turns a lack of memory into a RegionError.
 
     Raises:
-        RegionError: The file is unreadable or has no walkable ways, or `name` is unusable.
+        RegionError: A file is unusable, `name` is unusable, or it names another area.
     """
     name = " ".join(name.split()) if name is not None else _derive_name(extract_path)
     region_id = "-".join(split_terms(name))
@@ -40,16 +61,48 @@ def import_region(
 
     data_directory = directory / f"data-{secrets.token_hex(8)}"
     data_directory.mkdir(parents=True)
+    build = partial(_build_files, extract_path, elevation_paths, data_directory, region_id, name)
     try:
-        with open_rasters(elevation_paths) as rasters:
-            report_progress(f"Reading {extract_path}")
-            write_source(extract_path, data_directory / SOURCE_FILE_NAME)
-            manifest = build_region(data_directory, region_id, name, rasters, report_progress)
+        manifest = run_isolated(build, report_progress) if is_isolated else build(report_progress)
+        with lock_regions(directory):
+            if not replaces_other_area:
+                _check_same_area(directory / f"{region_id}.json", manifest.summary)
+            publish_region(directory, manifest)
     except BaseException:
-        shutil.rmtree(data_directory)
+        if find_data_directory(directory / f"{region_id}.json") != data_directory:
+            shutil.rmtree(data_directory)
         raise
-    publish_region(directory, manifest)
     return manifest.summary
+
+
+def _build_files(
+    extract_path: Path,
+    elevation_paths: Sequence[Path],
+    data_directory: Path,
+    region_id: str,
+    name: str,
+    report_progress: ProgressReporter,
+) -> Manifest:
+    with open_rasters(elevation_paths) as rasters:
+        report_progress(f"Reading {extract_path}")
+        write_source(extract_path, data_directory / SOURCE_FILE_NAME)
+        return build_region(data_directory, region_id, name, rasters, report_progress)
+
+
+def _check_same_area(manifest_path: Path, summary: RegionSummary) -> None:
+    """Raise OtherAreaError if `summary` would replace a region of which it covers too little."""
+    try:
+        previous = read_common_manifest(manifest_path).summary
+    except RegionError:
+        return
+    previous_box = shapely.box(*previous.bounds.expand(BOUNDS_TOLERANCE_M))
+    covered = previous_box.intersection(shapely.box(*summary.bounds.expand(BOUNDS_TOLERANCE_M)))
+    if covered.area < MIN_COVERED_FRACTION * previous_box.area:
+        raise OtherAreaError(
+            f"Region {summary.id} exists and covers another area, around "
+            f"{previous.centre.lat:.2f}, {previous.centre.lon:.2f}. Pass --name with another name "
+            "to keep both, or --replace to replace it."
+        )
 
 
 def _derive_name(extract_path: Path) -> str:

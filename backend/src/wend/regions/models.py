@@ -1,10 +1,15 @@
 """Descriptions of regions."""
 
+import math
 from dataclasses import dataclass
 from typing import NamedTuple
 
 from wend.engine.arrays import Floats
 from wend.engine.models import Coordinate
+from wend.engine.network.geodesy import METERS_PER_DEGREE
+
+# Closer to a pole, a degree of longitude has almost no width.
+MAX_LAT = 89.0
 
 
 class Bounds(NamedTuple):
@@ -17,6 +22,13 @@ class Bounds(NamedTuple):
     def from_points(cls, coordinates: Floats) -> "Bounds":
         """Return the bounds of (lat, lon) rows."""
         return cls(*coordinates.min(axis=0).tolist(), *coordinates.max(axis=0).tolist())
+
+    def expand(self, margin_m: float) -> "Bounds":
+        lat_margin = margin_m / METERS_PER_DEGREE
+        max_lat = min(max(abs(self.south), abs(self.north)), MAX_LAT)
+        lon_margin = lat_margin / math.cos(math.radians(max_lat))
+        south, west, north, east = self
+        return Bounds(south - lat_margin, west - lon_margin, north + lat_margin, east + lon_margin)
 
     def contains(self, coordinate: Coordinate) -> bool:
         return (

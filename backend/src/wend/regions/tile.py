@@ -10,7 +10,7 @@ import numpy as np
 import shapely
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records, expand_ranges
-from wend.engine.network.geodesy import METERS_PER_DEGREE, Projection, compute_distances_m
+from wend.engine.network.geodesy import Projection, compute_distances_m
 from wend.regions.chains import Chains
 from wend.regions.extract import UNITS_PER_DEGREE
 from wend.regions.geometry_store import Geometries, GeometryStore, Layer
@@ -61,11 +61,7 @@ class Tile:
 
     def load_geometries(self, store: GeometryStore, layer: Layer) -> tuple[Records, Geometries]:
         """Return the rows and the (lat, lon) geometries of `layer` around the tile."""
-        lowest, highest = self.coordinates.min(axis=0), self.coordinates.max(axis=0)
-        lon_scale = np.cos(np.radians(np.abs(self.coordinates[:, 0]).max()))
-        margins = MARGIN_M / METERS_PER_DEGREE / np.array((1, max(lon_scale, 0.01)))
-        bounds = Bounds(*(lowest - margins).tolist(), *(highest + margins).tolist())
-        return store.find_geometries(layer, bounds)
+        return store.find_geometries(layer, Bounds.from_points(self.coordinates).expand(MARGIN_M))
 
     def project_geometries(self, geometries: Geometries) -> Geometries:
         return shapely.transform(geometries, self.projection.project_points)
