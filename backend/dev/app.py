@@ -46,7 +46,7 @@ def create_dev_app(settings: DataSettings) -> Flask:
         purchase_verifier=FakePurchaseVerifier(),
         identity_verifier=identity_provider.create_verifier(),
         apple_token_client=DevAppleTokenClient(),
-        region_catalog=_open_region_catalog(settings.regions_directory),
+        region_catalog=open_region_catalog(settings.regions_directory),
     )
     app = create_app(config, services)
     app.register_blueprint(create_dev_blueprint(inbox, identity_provider))
@@ -63,7 +63,7 @@ def _load_secret_key(path: Path) -> str:
     return path.read_text()
 
 
-def _open_region_catalog(directory: Path) -> RegionCatalog:
+def open_region_catalog(directory: Path) -> RegionCatalog:
     catalog = RegionCatalog(directory)
     if not any(
         region.id == BUNDLED_REGION_ID and region.has_way_attributes

@@ -50,9 +50,13 @@ class OsmMap:
     def add_street(self, *positions, **tags):
         return self.add_way(positions, **{"highway": "residential", **tags})
 
-    def add_multipolygon(self, outer_ways, **tags):
-        way_ids = [self.add_way(positions) for positions in outer_ways]
-        self._relations.append((way_ids, {"type": "multipolygon", **tags}))
+    def add_multipolygon(self, outer_ways, inner_ways=(), **tags):
+        members = [(self.add_way(positions), "outer") for positions in outer_ways]
+        members += [(self.add_way(positions), "inner") for positions in inner_ways]
+        self._relations.append((members, {"type": "multipolygon", **tags}))
+
+    def add_route(self, way_ids, **tags):
+        self._relations.append(([(way_id, "") for way_id in way_ids], {"type": "route", **tags}))
 
     def add_grid(self, west, south, east, north, spacing=100):
         columns, rows = range(west, east + 1, spacing), range(south, north + 1, spacing)
@@ -72,11 +76,11 @@ class OsmMap:
         for way_id, (node_ids, tags) in enumerate(self._ways, start=1):
             way = _add_element(root, "way", way_id, tags)
             way[:0] = [ElementTree.Element("nd", ref=str(node_id)) for node_id in node_ids]
-        for relation_id, (way_ids, tags) in enumerate(self._relations, start=1):
+        for relation_id, (members, tags) in enumerate(self._relations, start=1):
             relation = _add_element(root, "relation", relation_id, tags)
             relation[:0] = [
-                ElementTree.Element("member", type="way", ref=str(way_id), role="outer")
-                for way_id in way_ids
+                ElementTree.Element("member", type="way", ref=str(way_id), role=role)
+                for way_id, role in members
             ]
         ElementTree.ElementTree(root).write(path, encoding="utf-8")
         return path

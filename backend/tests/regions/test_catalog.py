@@ -1,7 +1,10 @@
+import gc
 import json
+import os
 import shutil
 import subprocess
 import sys
+from pathlib import Path
 
 import pytest
 
@@ -10,6 +13,8 @@ from tests.regions.osm import OsmMap
 from wend.engine.errors import OutsideCoverageError
 from wend.regions.catalog import RegionCatalog
 from wend.regions.importer import import_region
+from wend.regions.places.index import PlaceIndex
+from wend.regions.region import MAX_OPEN_GRAPHS
 from wend.regions.storage import remove_region
 
 COMPILATION_SCRIPT = """
@@ -127,3 +132,49 @@ def test_no_request_compiles_a_kernel_after_warm_up(tmp_path):
     )
 
     assert output.strip() == "0"
+
+
+def copy_region(directory, count):
+    """Publish the region `town` under `count` more ids."""
+    for index in range(count):
+        shutil.copyfile(directory / "town.json", directory / f"town-{index}.json")
+
+
+def count_open_files():
+    gc.collect()
+    return len(list(Path("/dev/fd").iterdir()))
+
+
+def test_open_files_do_not_grow_with_the_number_of_used_regions(tmp_path):
+    catalog = import_map(create_town(), tmp_path)
+    copy_region(tmp_path / "regions", 3 * MAX_OPEN_GRAPHS)
+    initial_count = count_open_files()
+
+    node_counts = [len(region.graph.nodes) for region in catalog.load_regions()]
+
+    assert len(node_counts) == 3 * MAX_OPEN_GRAPHS + 1
+    assert count_open_files() - initial_count <= MAX_OPEN_GRAPHS
+
+
+def test_catalog_sees_an_import_into_a_directory_that_was_long_unchanged(tmp_path):
+    catalog = import_map(create_town(), tmp_path)
+    os.utime(tmp_path / "regions", (0, 1_000))
+    catalog.list_regions()
+
+    import_region(tmp_path / "town.osm", tmp_path / "regions", "Twin")
+
+    assert [region.id for region in catalog.list_regions()] == ["town", "twin"]
+
+
+def test_search_succeeds_if_an_import_replaces_the_region_meanwhile(tmp_path, monkeypatch):
+    catalog = import_map(create_town(), tmp_path)
+    open_reader = PlaceIndex.open_reader
+
+    def replace_and_open_reader(index):
+        monkeypatch.undo()
+        import_map(create_town(), tmp_path)
+        return open_reader(index)
+
+    monkeypatch.setattr(PlaceIndex, "open_reader", replace_and_open_reader)
+
+    assert catalog.search_places("avenue").places

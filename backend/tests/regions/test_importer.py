@@ -87,7 +87,7 @@ def test_centre_is_a_junction_among_the_places(tmp_path):
     ],
     ids=["garbage", "truncated", "empty", "broken XML", "broken gzip", "unknown format", "no ways"],
 )
-def test_unusable_file_is_refused_and_changes_nothing(
+def test_unusable_file_is_rejected_and_changes_nothing(
     tmp_path, file_name, content, expected_message
 ):
     import_map(create_town(), tmp_path)
@@ -100,7 +100,7 @@ def test_unusable_file_is_refused_and_changes_nothing(
     assert read_files(tmp_path / "regions") == files
 
 
-def test_file_with_ways_before_their_nodes_is_refused_with_the_remedy(tmp_path):
+def test_file_with_ways_before_their_nodes_is_rejected_with_the_remedy(tmp_path):
     path = tmp_path / "town.osm"
     path.write_text(
         """<osm version="0.6">
@@ -113,7 +113,7 @@ def test_file_with_ways_before_their_nodes_is_refused_with_the_remedy(tmp_path):
         import_region(path, tmp_path / "regions")
 
 
-def test_extract_of_motorways_only_is_refused(tmp_path):
+def test_extract_of_motorways_only_is_rejected(tmp_path):
     town = OsmMap()
     town.add_way([(0, 0), (5_000, 0)], highway="motorway")
 

@@ -54,6 +54,7 @@ class Town(NamedTuple):
 
     rank: int
     population: int
+    is_capital: bool
     lat: float
     lon: float
 

@@ -117,8 +117,7 @@ class _Reader:
         if profile is not None and (profile.category or not profile.scenery):
             self._add_feature(profile, tags, shapely.Point(lat, lon))
         if tags.get("place") in TOWN_RANKS:
-            population = int(re.sub(r"\D", "", tags.get("population", ""))[:9] or 0)
-            self.extract.towns.append(Town(TOWN_RANKS[tags["place"]], population, lat, lon))
+            self.extract.towns.append(_read_town(tags, lat, lon))
         self._places.add_feature(tags, profile, lat, lon)
 
     def read_way(self, way: Way) -> None:
@@ -227,6 +226,12 @@ def _read_tags(tags: TagList) -> dict[str, str]:
 def _read_nodes(way: Way) -> Integers:
     """Return (id, lat units, lon units) rows."""
     return np.array([(node.ref, node.y, node.x) for node in way.nodes], np.int64)
+
+
+def _read_town(tags: Tags, lat: float, lon: float) -> Town:
+    digits = re.match(r"\d{0,9}", re.sub(r"[\s,.']", "", tags.get("population", "")))
+    population = int(digits[0] or 0) if digits else 0
+    return Town(TOWN_RANKS[tags["place"]], population, tags.get("capital") == "yes", lat, lon)
 
 
 def _is_area_relation(tags: Tags) -> bool:

@@ -42,7 +42,7 @@ class Schedule(BaseModel):
 
     @property
     def is_unparsable(self) -> bool:
-        return not all(map(validate, self.open_during + self.closed_during))
+        return not all(map(_is_parsable, self.open_during + self.closed_during))
 
     def find_closing_time(self, start: datetime, end: datetime) -> datetime | None:
         """Return the first closed instant from `start` to `end`, in the local time zone."""
@@ -71,11 +71,16 @@ class Schedule(BaseModel):
                         yield begins_at, ends_at or end
 
 
+def _is_parsable(expression: str) -> bool:
+    # A bare comment, such as "by appointment", is valid syntax but gives no times.
+    return not expression.startswith('"') and validate(expression)
+
+
 @lru_cache(maxsize=8_192)
 def _parse_expression(
     expression: str, lat: float, lon: float, has_holidays: bool
 ) -> OpeningHours | None:
-    if not validate(expression):
+    if not _is_parsable(expression):
         return None
     return OpeningHours(expression, coords=(lat, lon), auto_country=has_holidays)
 
