@@ -4,7 +4,7 @@ import zipfile
 
 import numpy as np
 import rasterio
-from rasterio.transform import from_origin
+from rasterio.transform import from_origin, xy
 from rasterio.warp import transform
 
 from tests.regions.osm import ORIGIN, to_position
@@ -19,7 +19,7 @@ def write_geotiff(path, compute_height_m, *, origin=ORIGIN, crs="EPSG:4326", **p
     (x,), (y,) = transform("EPSG:4326", crs, [origin.lon], [origin.lat])
     affine = from_origin(x - 135 * pixel_size, y + 135 * pixel_size, pixel_size, pixel_size)
     rows, columns = np.indices((270, 270)).reshape(2, -1)
-    lon, lat = np.array(transform(crs, "EPSG:4326", *affine * (columns + 0.5, rows + 0.5)))
+    lon, lat = np.array(transform(crs, "EPSG:4326", *xy(affine, rows, columns)))
     heights_m = np.broadcast_to(compute_height_m(*to_position(lat, lon)), lat.shape)
     profile = {"dtype": "float32", "count": 1, "nodata": VOID, **profile}
     with rasterio.open(

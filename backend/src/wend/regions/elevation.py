@@ -11,6 +11,7 @@ import rasterio
 from rasterio.errors import NotGeoreferencedWarning, RasterioError
 from rasterio.fill import fillnodata
 from rasterio.io import DatasetReader
+from rasterio.transform import rowcol
 from rasterio.warp import transform, transform_bounds
 from rasterio.windows import Window
 from scipy.ndimage import map_coordinates
@@ -87,11 +88,11 @@ def _find_window(dataset: DatasetReader, bounds: Bounds) -> Window | None:
     """Return the pixels within `bounds` and a margin for filling voids, if there are any."""
     south, west, north, east = bounds
     left, bottom, right, top = transform_bounds(WGS84, dataset.crs, west, south, east, north)
-    corners = np.array(((left, left, right, right), (bottom, top, bottom, top)))
-    pixels = np.array(~dataset.transform * tuple(corners))
+    rows, columns = rowcol(dataset.transform, (left, right) * 2, (bottom, bottom, top, top))
+    pixels = np.array((columns, rows))
     size = (dataset.width, dataset.height)
-    starts = np.clip(np.floor(pixels.min(axis=1)) - FILL_DISTANCE_PIXELS, 0, size)
-    stops = np.clip(np.ceil(pixels.max(axis=1)) + FILL_DISTANCE_PIXELS, 0, size)
+    starts = np.clip(pixels.min(axis=1) - FILL_DISTANCE_PIXELS, 0, size)
+    stops = np.clip(pixels.max(axis=1) + 1 + FILL_DISTANCE_PIXELS, 0, size)
     if not (starts < stops).all():
         return None
     return Window(*starts.astype(int).tolist(), *(stops - starts).astype(int).tolist())
@@ -104,7 +105,8 @@ def _sample_dataset(dataset: DatasetReader, coordinates: Floats) -> Floats:
     if is_valid.any() and not is_valid.all():
         grid_m = fillnodata(grid_m, is_valid, FILL_DISTANCE_PIXELS)
     x, y = np.array(transform(WGS84, dataset.crs, coordinates[:, 1], coordinates[:, 0]))
-    columns, rows = ~dataset.window_transform(window) * (x, y)
+    # The default operation would round to whole pixels.
+    rows, columns = rowcol(dataset.window_transform(window), x, y, op=np.positive)
     is_inside = (columns >= 0) & (columns <= grid_m.shape[1]) & (rows >= 0) & (rows <= len(grid_m))
     heights_m = map_coordinates(grid_m, (rows - 0.5, columns - 0.5), order=1, mode="nearest")
     return np.where(is_inside, heights_m, np.nan)

@@ -22,8 +22,8 @@ def build_segment_profiles(
     tile: Tile, dictionaries: Dictionaries, closed_grounds: Geometries
 ) -> Records:
     """Return, per point, the WayProfile of its segment with the facts of nodes and grounds."""
-    profiles: Records = tabulate_profiles(dictionaries.way_profiles.values, WayProfile)
-    profiles = profiles[tile.ways["profile"]]
+    way_profiles = tabulate_profiles(dictionaries.way_profiles.values, WayProfile)
+    profiles: Records = way_profiles[tile.ways["profile"]]
     nodes = tabulate_profiles(dictionaries.node_profiles.values, NodeProfile)
     nodes = nodes[tile.tagged_nodes["profile"]]
     is_road = profiles["kind"] >= FIRST_ROAD_KIND
