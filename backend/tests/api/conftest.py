@@ -86,17 +86,17 @@ def app(config, services):
 
 
 @pytest.fixture
-def guest(app, inbox):
+def anonymous_client(app, inbox):
     return ApiClient(app, inbox)
 
 
 @pytest.fixture
-def walker(guest):
-    return guest.sign_in("walker@example.com")
+def walker(anonymous_client):
+    return anonymous_client.sign_in("walker@example.com")
 
 
 @pytest.fixture
-def subscriber(guest):
-    client = guest.sign_in("subscriber@example.com")
+def subscriber(anonymous_client):
+    client = anonymous_client.sign_in("subscriber@example.com")
     client.submit_receipt(create_receipt())
     return client

@@ -28,14 +28,14 @@ EMAIL = "ada@example.com"
 
 
 @pytest.fixture
-def apple_user(guest, identity_provider):
+def apple_user(anonymous_client, identity_provider):
     body = {
         "provider": "apple",
         "idToken": identity_provider.issue_token(NativeProvider.APPLE, EMAIL, "nonce"),
         "nonce": "nonce",
         "authorizationCode": "code",
     }
-    return guest.use_tokens(guest.post("/auth/native", body))
+    return anonymous_client.use_tokens(anonymous_client.post("/auth/native", body))
 
 
 def test_deletion_removes_every_row_and_file(app, apple_user, storage):
@@ -56,8 +56,8 @@ def test_deletion_removes_every_row_and_file(app, apple_user, storage):
     assert storage.files == {}
 
 
-def test_deletion_ends_the_tokens_of_every_device(guest, walker):
-    other_device = guest.sign_in("walker@example.com")
+def test_deletion_ends_the_tokens_of_every_device(anonymous_client, walker):
+    other_device = anonymous_client.sign_in("walker@example.com")
 
     walker.delete("/me")
 
@@ -74,11 +74,11 @@ def test_account_missing_after_a_restore_is_not_reported_as_deleted(app, walker)
     assert get_error(walker.refresh_tokens()) == (401, "unauthorized")
 
 
-def test_same_address_gets_a_new_empty_account(guest, walker):
+def test_same_address_gets_a_new_empty_account(anonymous_client, walker):
     walker.put_favourite(create_favourite())
     walker.delete("/me")
 
-    assert guest.sign_in("walker@example.com").list_items("favourites") == []
+    assert anonymous_client.sign_in("walker@example.com").list_items("favourites") == []
 
 
 def test_deletion_revokes_the_apple_token_once(app, apple_user, apple_client):

@@ -84,18 +84,18 @@ def list_recording_ids(client):
 
 
 def test_restore_returns_a_deleted_recording_with_its_points(
-    guest, walker, recording, backup_directory, restore_backup
+    anonymous_client, walker, recording, backup_directory, restore_backup
 ):
     walker.delete_item("recordings", recording)
 
     restore_backup(backup_directory)
 
-    response = guest.sign_in(EMAIL).get(f"/recordings/{recording['id']}")
+    response = anonymous_client.sign_in(EMAIL).get(f"/recordings/{recording['id']}")
     assert response.json["points"] == recording["points"]
 
 
 def test_cursor_from_after_the_backup_sees_writes_after_the_restore(
-    guest, walker, backup_directory, restore_backup
+    anonymous_client, walker, backup_directory, restore_backup
 ):
     for _ in range(3):
         walker.put_favourite(create_favourite())
@@ -103,7 +103,7 @@ def test_cursor_from_after_the_backup_sees_writes_after_the_restore(
 
     restore_backup(backup_directory)
 
-    walker = guest.sign_in(EMAIL)
+    walker = anonymous_client.sign_in(EMAIL)
     favourite = walker.put_favourite(create_favourite()).json
     assert walker.list_items("favourites", page["nextCursor"]) == [favourite]
     assert walker.get("/favourites").json["epoch"] != page["epoch"]
@@ -129,20 +129,20 @@ def test_account_deleted_after_the_backup_stays_deleted(
 
 
 def test_account_created_after_the_backup_gets_its_user_id_again(
-    guest, backup_directory, restore_backup
+    anonymous_client, backup_directory, restore_backup
 ):
-    user_id = guest.sign_in("ada@example.com").get("/me").json["id"]
+    user_id = anonymous_client.sign_in("ada@example.com").get("/me").json["id"]
 
     restore_backup(backup_directory)
 
-    assert guest.sign_in("ada@example.com").get("/me").json["id"] == user_id
+    assert anonymous_client.sign_in("ada@example.com").get("/me").json["id"] == user_id
 
 
 def test_orphaned_files_move_from_the_storage_to_the_kept_directory(
-    guest, storage, restorer, backup_directory, restore_backup
+    anonymous_client, storage, restorer, backup_directory, restore_backup
 ):
     expected_files = dict(storage.files)
-    guest.sign_in("ada@example.com").put_recording(create_recording())
+    anonymous_client.sign_in("ada@example.com").put_recording(create_recording())
     (orphan_key,) = storage.files.keys() - expected_files.keys()
 
     restore_backup(backup_directory)
@@ -152,7 +152,7 @@ def test_orphaned_files_move_from_the_storage_to_the_kept_directory(
 
 
 def test_kept_directory_undoes_the_restore(
-    app, guest, walker, restorer, backup_directory, restore_backup, tmp_path
+    app, anonymous_client, walker, restorer, backup_directory, restore_backup, tmp_path
 ):
     later_recording = create_recording()
     walker.put_recording(later_recording)
@@ -161,7 +161,7 @@ def test_kept_directory_undoes_the_restore(
 
     restore_backup(undo_directory, has_manifest=False)
 
-    response = guest.sign_in(EMAIL).get(f"/recordings/{later_recording['id']}")
+    response = anonymous_client.sign_in(EMAIL).get(f"/recordings/{later_recording['id']}")
     assert response.json["points"] == later_recording["points"]
 
 
@@ -225,7 +225,7 @@ def test_backup_of_a_newer_schema_is_rejected(app, database, storage, restore_ba
 
 
 def test_backup_of_an_older_schema_is_migrated(
-    guest, database, storage, recording, restore_backup, tmp_path
+    anonymous_client, database, storage, recording, restore_backup, tmp_path
 ):
     with create_migration_app(database.url).app_context():
         downgrade(revision="0001")
@@ -234,7 +234,7 @@ def test_backup_of_an_older_schema_is_migrated(
 
     restore_backup(tmp_path / "backup")
 
-    assert list_recording_ids(guest.sign_in(EMAIL)) == [recording["id"]]
+    assert list_recording_ids(anonymous_client.sign_in(EMAIL)) == [recording["id"]]
 
 
 def test_restore_is_rejected_while_the_server_is_connected(restorer, backup_directory):
@@ -260,14 +260,20 @@ def test_storage_failure_during_a_restore_keeps_the_live_database(
 
 @pytest.mark.parametrize("destroy_database", [Path.unlink, lambda path: path.write_text("x" * 999)])
 def test_restore_replaces_a_destroyed_database(
-    app, guest, sqlite_path, recording, backup_directory, restore_backup, destroy_database
+    app,
+    anonymous_client,
+    sqlite_path,
+    recording,
+    backup_directory,
+    restore_backup,
+    destroy_database,
 ):
     close_connections(app)
     destroy_database(sqlite_path)
 
     restore_backup(backup_directory)
 
-    assert list_recording_ids(guest.sign_in(EMAIL)) == [recording["id"]]
+    assert list_recording_ids(anonymous_client.sign_in(EMAIL)) == [recording["id"]]
 
 
 def test_failed_backup_is_not_marked_complete(database, storage, recording, tmp_path):
@@ -302,7 +308,7 @@ def test_backup_does_not_wait_for_a_writer(database, storage, sqlite_path, recor
 
 
 def test_recording_deleted_during_the_backup_is_not_restored(
-    guest, walker, database, storage, recording, restore_backup, tmp_path, monkeypatch
+    anonymous_client, walker, database, storage, recording, restore_backup, tmp_path, monkeypatch
 ):
     def read_after_deletion(key):
         monkeypatch.undo()
@@ -314,18 +320,18 @@ def test_recording_deleted_during_the_backup_is_not_restored(
 
     restore_backup(tmp_path / "backup")
 
-    assert list_recording_ids(guest.sign_in(EMAIL)) == []
+    assert list_recording_ids(anonymous_client.sign_in(EMAIL)) == []
 
 
 def test_restore_requests_the_points_of_a_lost_file(
-    guest, database, storage, recording, restore_backup, tmp_path
+    anonymous_client, database, storage, recording, restore_backup, tmp_path
 ):
     storage.files.clear()
     create_backup(database, storage, tmp_path / "backup")
 
     restore_backup(tmp_path / "backup")
 
-    assert guest.sign_in(EMAIL).list_items("recordings")[0]["needsPoints"]
+    assert anonymous_client.sign_in(EMAIL).list_items("recordings")[0]["needsPoints"]
 
 
 def test_restore_command_fails_for_a_missing_directory(tmp_path):

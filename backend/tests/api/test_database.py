@@ -31,15 +31,17 @@ def advance_cursors(database_url, data_directory):
     CliRunner().invoke(cli, ["advance-cursors"], env=environment, catch_exceptions=False)
 
 
-def test_advance_cursors_starts_a_new_epoch(guest, walker, database_url, tmp_path):
+def test_advance_cursors_starts_a_new_epoch(anonymous_client, walker, database_url, tmp_path):
     epoch = walker.get("/recordings").json["epoch"]
 
     advance_cursors(database_url, tmp_path)
 
-    assert guest.sign_in("walker@example.com").get("/recordings").json["epoch"] != epoch
+    assert anonymous_client.sign_in("walker@example.com").get("/recordings").json["epoch"] != epoch
 
 
-def test_cursor_from_before_a_restore_sees_later_writes(app, guest, walker, database_url, tmp_path):
+def test_cursor_from_before_a_restore_sees_later_writes(
+    app, anonymous_client, walker, database_url, tmp_path
+):
     walker.put_favourite(create_favourite())
     cursor = walker.get("/favourites").json["nextCursor"]
     with app.app_context():
@@ -48,7 +50,7 @@ def test_cursor_from_before_a_restore_sees_later_writes(app, guest, walker, data
 
     advance_cursors(database_url, tmp_path)
 
-    walker = guest.sign_in("walker@example.com")
+    walker = anonymous_client.sign_in("walker@example.com")
     favourite = walker.put_favourite(create_favourite()).json
     assert walker.list_items("favourites", cursor) == [favourite]
 

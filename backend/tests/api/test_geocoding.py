@@ -24,7 +24,7 @@ def test_query_without_a_match_gives_no_places(walker, query):
 
 
 @pytest.mark.parametrize("query", ["q=a&lat=60", "q=a&lat=nan&lon=0", "q=a&lat=91&lon=0", "q=%00"])
-def test_invalid_query_is_refused(walker, query):
+def test_invalid_query_is_rejected(walker, query):
     assert get_error(walker.get(f"/geocode?{query}")) == (422, "validation_failed")
 
 

@@ -82,8 +82,8 @@ def create_requests(owner):
 
 
 @pytest.mark.parametrize(("method", "path"), PRIVATE_OPERATIONS)
-def test_operation_needs_an_access_token(guest, method, path):
-    response = guest.send_request(method, path.format(id=uuid4()))
+def test_operation_needs_an_access_token(anonymous_client, method, path):
+    response = anonymous_client.send_request(method, path.format(id=uuid4()))
 
     assert get_error(response) == (401, "unauthorized")
 
@@ -140,6 +140,6 @@ def test_another_users_tombstone_does_not_block_an_id(owner, walker):
     assert walker.put_favourite(owner.favourite).json["deleted"] is False
 
 
-def test_receipt_of_another_account_is_refused(owner, walker):
+def test_receipt_of_another_account_is_rejected(owner, walker):
     assert get_error(walker.submit_receipt(create_receipt())) == (409, "receipt_in_use")
     assert walker.get("/me").json["tier"] == "free"

@@ -17,14 +17,14 @@ def log_stream(caplog):
     logging.getLogger().removeHandler(handler)
 
 
-def test_log_line_has_the_request_id_of_the_response(guest, log_stream):
-    request_id = guest.get("/health").headers["X-Request-Id"]
+def test_log_line_has_the_request_id_of_the_response(anonymous_client, log_stream):
+    request_id = anonymous_client.get("/health").headers["X-Request-Id"]
 
     assert f"[{request_id}] wend.core.logs: GET /health 200" in log_stream.getvalue()
 
 
-def test_requests_log_no_personal_data(guest, inbox, log_stream):
-    client = guest.sign_in("ada@example.com")
+def test_requests_log_no_personal_data(anonymous_client, inbox, log_stream):
+    client = anonymous_client.sign_in("ada@example.com")
     client.get("/geocode?q=Kaivokatu&lat=60.1699&lon=24.9445")
     client.put_recording(create_recording())
     client.get("/ada@example.com")

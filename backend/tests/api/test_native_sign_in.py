@@ -33,11 +33,11 @@ def services(services, key_set_url):
 
 
 @pytest.fixture
-def sign_in(guest, identity_provider):
+def sign_in(anonymous_client, identity_provider):
     def post_token(provider, sent_nonce=NONCE, issuer=identity_provider, **claims):
         id_token = issuer.issue_token(NativeProvider(provider), EMAIL, NONCE, **claims)
         body = {"provider": provider, "idToken": id_token, "nonce": sent_nonce}
-        return guest.post("/auth/native", body)
+        return anonymous_client.post("/auth/native", body)
 
     return post_token
 
@@ -47,8 +47,8 @@ def get_user_id(client):
 
 
 @pytest.mark.parametrize("provider", ["apple", "google"])
-def test_valid_token_signs_in(guest, sign_in, provider):
-    assert guest.use_tokens(sign_in(provider)).get("/me").json["email"] == EMAIL
+def test_valid_token_signs_in(anonymous_client, sign_in, provider):
+    assert anonymous_client.use_tokens(sign_in(provider)).get("/me").json["email"] == EMAIL
 
 
 def test_google_has_two_issuer_spellings(sign_in):
@@ -70,25 +70,27 @@ def test_google_has_two_issuer_spellings(sign_in):
     ],
     ids=str,
 )
-def test_apple_token_with_a_bad_claim_is_refused(sign_in, claims):
+def test_apple_token_with_a_bad_claim_is_rejected(sign_in, claims):
     assert get_error(sign_in("apple", **claims)) == (400, "native_token_invalid")
 
 
-def test_token_signed_with_another_key_is_refused(sign_in):
+def test_token_signed_with_another_key_is_rejected(sign_in):
     response = sign_in("google", issuer=DevIdentityProvider())
 
     assert get_error(response) == (400, "native_token_invalid")
 
 
-def test_malformed_token_is_refused(guest):
-    response = guest.post("/auth/native", {"provider": "google", "idToken": "not.a.token"})
+def test_malformed_token_is_rejected(anonymous_client):
+    response = anonymous_client.post(
+        "/auth/native", {"provider": "google", "idToken": "not.a.token"}
+    )
 
     assert get_error(response) == (400, "native_token_invalid")
 
 
-def test_account_is_keyed_by_subject_not_by_email(guest, sign_in):
-    first = guest.use_tokens(sign_in("apple"))
-    second = guest.use_tokens(sign_in("apple", email="changed@example.com"))
+def test_account_is_keyed_by_subject_not_by_email(anonymous_client, sign_in):
+    first = anonymous_client.use_tokens(sign_in("apple"))
+    second = anonymous_client.use_tokens(sign_in("apple", email="changed@example.com"))
 
     assert get_user_id(second) == get_user_id(first)
 
@@ -101,10 +103,12 @@ def test_account_is_keyed_by_subject_not_by_email(guest, sign_in):
         ("google", {"email": "ada@gmail.com", "hd": None}),
     ],
 )
-def test_verified_email_links_to_the_existing_account(guest, sign_in, provider, claims):
-    existing = guest.sign_in(claims["email"])
+def test_verified_email_links_to_the_existing_account(anonymous_client, sign_in, provider, claims):
+    existing = anonymous_client.sign_in(claims["email"])
 
-    assert get_user_id(guest.use_tokens(sign_in(provider, **claims))) == get_user_id(existing)
+    assert get_user_id(anonymous_client.use_tokens(sign_in(provider, **claims))) == get_user_id(
+        existing
+    )
 
 
 @pytest.mark.parametrize(
@@ -115,16 +119,20 @@ def test_verified_email_links_to_the_existing_account(guest, sign_in, provider, 
         ("google", {"hd": None}),
     ],
 )
-def test_unverified_email_does_not_link_to_the_existing_account(guest, sign_in, provider, claims):
-    existing = guest.sign_in(EMAIL)
+def test_unverified_email_does_not_link_to_the_existing_account(
+    anonymous_client, sign_in, provider, claims
+):
+    existing = anonymous_client.sign_in(EMAIL)
 
-    assert get_user_id(guest.use_tokens(sign_in(provider, **claims))) != get_user_id(existing)
+    assert get_user_id(anonymous_client.use_tokens(sign_in(provider, **claims))) != get_user_id(
+        existing
+    )
 
 
-def test_unverified_email_does_not_capture_the_owners_later_sign_in(guest, sign_in):
-    unverified = guest.use_tokens(sign_in("google", hd=None))
+def test_unverified_email_does_not_capture_the_owners_later_sign_in(anonymous_client, sign_in):
+    unverified = anonymous_client.use_tokens(sign_in("google", hd=None))
 
-    assert get_user_id(guest.sign_in(EMAIL)) != get_user_id(unverified)
+    assert get_user_id(anonymous_client.sign_in(EMAIL)) != get_user_id(unverified)
 
 
 def test_concurrent_first_sign_ins_create_one_account(app, sign_in):

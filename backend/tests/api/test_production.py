@@ -29,7 +29,7 @@ def environment(monkeypatch, tmp_path):
 
 
 @pytest.mark.parametrize("name", ENVIRONMENT)
-def test_start_is_refused_without_a_required_variable(monkeypatch, name):
+def test_start_is_rejected_without_a_required_variable(monkeypatch, name):
     monkeypatch.delenv(name)
 
     with pytest.raises(SystemExit, match=name):
@@ -46,7 +46,7 @@ def test_gunicorn_exits_without_its_secret_key(monkeypatch):
     assert b"WEND_SECRET_KEY" in result.stderr
 
 
-def test_short_secret_key_is_refused_without_printing_it(monkeypatch):
+def test_short_secret_key_is_rejected_without_printing_it(monkeypatch):
     monkeypatch.setenv("WEND_SECRET_KEY", "hunter2")
 
     with pytest.raises(SystemExit, match="WEND_SECRET_KEY") as error:
@@ -72,26 +72,26 @@ def test_google_client_ids_are_separated_by_commas(monkeypatch):
     assert load_settings().google_client_ids == ["first", "second"]
 
 
-def test_receipt_of_the_dev_store_is_refused():
+def test_receipt_of_the_dev_store_is_rejected():
     verifier = create_production_services(load_settings()).purchase_verifier
 
     assert verifier.verify_receipt(create_receipt()) is None
 
 
 @pytest.mark.parametrize("provider", NativeProvider)
-def test_provider_that_is_not_configured_is_refused(provider):
+def test_provider_that_is_not_configured_is_rejected(provider):
     verifier = create_production_services(load_settings()).identity_verifier
 
     with pytest.raises(InvalidIdentityTokenError, match="not configured"):
         verifier.verify_token(provider, "token", "nonce")
 
 
-def test_product_has_no_dev_endpoints(guest):
-    assert guest.get("/dev/inbox?email=walker@example.com").status_code == 404
+def test_product_has_no_dev_endpoints(anonymous_client):
+    assert anonymous_client.get("/dev/inbox?email=walker@example.com").status_code == 404
 
 
-def test_product_allows_no_browser_origin(guest):
-    response = guest.get("/health", headers={"Origin": "http://localhost:8081"})
+def test_product_allows_no_browser_origin(anonymous_client):
+    response = anonymous_client.get("/health", headers={"Origin": "http://localhost:8081"})
 
     assert "Access-Control-Allow-Origin" not in response.headers
 

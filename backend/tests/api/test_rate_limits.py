@@ -13,15 +13,20 @@ def config(config):
     return replace(config, has_rate_limits=True, proxy_count=1)
 
 
-def request_code(guest, email, forwarded_for):
-    return guest.post("/auth/code", {"email": email}, headers={"X-Forwarded-For": forwarded_for})
+def request_code(anonymous_client, email, forwarded_for):
+    return anonymous_client.post(
+        "/auth/code", {"email": email}, headers={"X-Forwarded-For": forwarded_for}
+    )
 
 
-def test_one_client_gets_five_codes_for_an_address_whatever_its_spelling(guest):
+def test_one_client_gets_five_codes_for_an_address_whatever_its_spelling(anonymous_client):
     for _ in range(5):
-        assert request_code(guest, "ada@example.com", "192.0.2.1").status_code == 204
+        assert request_code(anonymous_client, "ada@example.com", "192.0.2.1").status_code == 204
 
-    assert get_error(request_code(guest, " ADA@example.com", "192.0.2.1")) == (429, "rate_limited")
+    assert get_error(request_code(anonymous_client, " ADA@example.com", "192.0.2.1")) == (
+        429,
+        "rate_limited",
+    )
 
 
 @pytest.mark.parametrize(
@@ -29,62 +34,71 @@ def test_one_client_gets_five_codes_for_an_address_whatever_its_spelling(guest):
     ["192.0.2.1", "2001:db8::{index}", "198.51.100.{index}, 192.0.2.1"],
     ids=["one address", "one IPv6 network", "a forged first hop"],
 )
-def test_codes_are_limited_per_client(guest, forwarded_for):
+def test_codes_are_limited_per_client(anonymous_client, forwarded_for):
     statuses = [
-        request_code(guest, f"{index}@example.com", forwarded_for.format(index=index)).status_code
+        request_code(
+            anonymous_client, f"{index}@example.com", forwarded_for.format(index=index)
+        ).status_code
         for index in range(21)
     ]
 
     assert statuses == [204] * 20 + [429]
 
 
-def test_limit_of_one_client_does_not_affect_another(guest):
+def test_limit_of_one_client_does_not_affect_another(anonymous_client):
     for index in range(21):
-        request_code(guest, f"{index}@example.com", "192.0.2.1")
+        request_code(anonymous_client, f"{index}@example.com", "192.0.2.1")
 
-    assert request_code(guest, "ada@example.com", "192.0.2.2").status_code == 204
+    assert request_code(anonymous_client, "ada@example.com", "192.0.2.2").status_code == 204
 
 
-def test_limited_client_cannot_use_up_the_codes_of_an_address(guest):
+def test_limited_client_cannot_use_up_the_codes_of_an_address(anonymous_client):
     for index in range(20):
-        request_code(guest, f"{index}@example.com", "192.0.2.1")
+        request_code(anonymous_client, f"{index}@example.com", "192.0.2.1")
     for _ in range(5):
-        request_code(guest, "ada@example.com", "192.0.2.1")
+        request_code(anonymous_client, "ada@example.com", "192.0.2.1")
 
-    assert request_code(guest, "ada@example.com", "192.0.2.2").status_code == 204
+    assert request_code(anonymous_client, "ada@example.com", "192.0.2.2").status_code == 204
 
 
-def test_codes_that_could_not_be_sent_are_not_counted(guest, inbox):
+def test_codes_that_could_not_be_sent_are_not_counted(anonymous_client, inbox):
     with patch.object(inbox, "send_email", side_effect=EmailDeliveryError):
         for _ in range(5):
-            request_code(guest, "ada@example.com", "192.0.2.1")
+            request_code(anonymous_client, "ada@example.com", "192.0.2.1")
 
-    assert request_code(guest, "ada@example.com", "192.0.2.1").status_code == 204
+    assert request_code(anonymous_client, "ada@example.com", "192.0.2.1").status_code == 204
 
 
-def test_requests_are_limited_per_address_before_their_codes_are_sent(guest, inbox):
+def test_requests_are_limited_per_address_before_their_codes_are_sent(anonymous_client, inbox):
     with patch.object(inbox, "send_email", side_effect=EmailDeliveryError):
-        responses = [request_code(guest, "ada@example.com", "192.0.2.1") for _ in range(11)]
+        responses = [
+            request_code(anonymous_client, "ada@example.com", "192.0.2.1") for _ in range(11)
+        ]
 
     assert [response.status_code for response in responses] == [503] * 10 + [429]
 
 
-def test_verifications_are_limited_per_client(guest):
-    statuses = [guest.verify_code(f"{index}@example.com", "0").status_code for index in range(31)]
+def test_verifications_are_limited_per_client(anonymous_client):
+    statuses = [
+        anonymous_client.verify_code(f"{index}@example.com", "0").status_code for index in range(31)
+    ]
 
     assert statuses == [400] * 30 + [429]
 
 
-def test_invalid_body_is_refused_before_its_address_is_counted(guest):
-    assert get_error(guest.post("/auth/code", {"email": 1})) == (422, "validation_failed")
+def test_invalid_body_is_rejected_before_its_address_is_counted(anonymous_client):
+    assert get_error(anonymous_client.post("/auth/code", {"email": 1})) == (
+        422,
+        "validation_failed",
+    )
 
 
-def test_invalid_address_does_not_reset_the_limits(guest):
+def test_invalid_address_does_not_reset_the_limits(anonymous_client):
     for _ in range(5):
-        request_code(guest, "ada@example.com", "192.0.2.1")
-    request_code(guest, "invalid", "192.0.2.1")
+        request_code(anonymous_client, "ada@example.com", "192.0.2.1")
+    request_code(anonymous_client, "invalid", "192.0.2.1")
 
-    assert request_code(guest, "ada@example.com", "192.0.2.1").status_code == 429
+    assert request_code(anonymous_client, "ada@example.com", "192.0.2.1").status_code == 429
 
 
 class TestWithoutRedis:
@@ -92,7 +106,9 @@ class TestWithoutRedis:
     def config(self, config):
         return replace(config, redis_url=f"redis://127.0.0.1:{find_free_port()}")
 
-    def test_limits_still_apply(self, guest):
-        responses = [request_code(guest, "ada@example.com", "192.0.2.1") for _ in range(6)]
+    def test_limits_still_apply(self, anonymous_client):
+        responses = [
+            request_code(anonymous_client, "ada@example.com", "192.0.2.1") for _ in range(6)
+        ]
 
         assert [response.status_code for response in responses] == [204] * 5 + [429]

@@ -193,13 +193,13 @@ def test_note_must_have_one_to_five_hundred_characters(walker, recording, text):
     assert walker.put_recording(edit_item(recording, notes=notes)).status_code == 422
 
 
-def test_note_over_a_day_ahead_is_refused(walker, recording):
+def test_note_over_a_day_ahead_is_rejected(walker, recording):
     notes = [create_note(recording, updatedAt=create_timestamp(days=2))]
 
     assert get_error(walker.put_recording({**recording, "notes": notes})) == (422, "clock_ahead")
 
 
-def test_merge_beyond_the_note_limit_is_refused(walker, recording):
+def test_merge_beyond_the_note_limit_is_rejected(walker, recording):
     notes = [create_note(recording) for _ in range(1_000)]
 
     assert walker.put_recording(edit_item(recording, notes=notes)).status_code == 422

@@ -35,9 +35,9 @@ def database_url(tmp_path):
 
 
 @pytest.fixture
-def walker(guest, storage):
+def walker(anonymous_client, storage):
     storage.files.update({key: b64decode(content) for key, content in RELEASED["files"].items()})
-    return replace(guest, tokens=RELEASED["tokens"])
+    return replace(anonymous_client, tokens=RELEASED["tokens"])
 
 
 def remove_added_fields(value, released_value):
@@ -65,20 +65,23 @@ def test_session_can_be_refreshed(walker):
     assert walker.refresh_tokens().status_code == 200
 
 
-def test_address_signs_in_to_its_account(guest):
-    user = guest.sign_in("walker@example.com").get("/me").json
+def test_address_signs_in_to_its_account(anonymous_client):
+    user = anonymous_client.sign_in("walker@example.com").get("/me").json
 
     assert user["id"] == RELEASED["responses"]["/me"]["id"]
 
 
-def test_pending_code_works(guest):
-    assert guest.verify_code("pending@example.com", RELEASED["pendingCode"]).status_code == 200
+def test_pending_code_works(anonymous_client):
+    assert (
+        anonymous_client.verify_code("pending@example.com", RELEASED["pendingCode"]).status_code
+        == 200
+    )
 
 
-def test_deleted_account_is_still_reported(guest):
+def test_deleted_account_is_still_reported(anonymous_client):
     user_ids = [RELEASED["deletedUserId"]]
 
-    response = guest.post("/auth/deleted-accounts", {"userIds": user_ids})
+    response = anonymous_client.post("/auth/deleted-accounts", {"userIds": user_ids})
 
     assert response.json["deletedUserIds"] == user_ids
 

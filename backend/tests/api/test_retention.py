@@ -21,9 +21,9 @@ def list_route_ids(app):
         return {str(route_id) for route_id in db.session.scalars(select(RouteRow.id))}
 
 
-def test_expired_credentials_are_deleted(app, guest, walker, subscriber, clock):
+def test_expired_credentials_are_deleted(app, anonymous_client, walker, subscriber, clock):
     subscriber.delete("/me")
-    guest.request_code("ada@example.com")
+    anonymous_client.request_code("ada@example.com")
     clock.advance(days=90)
 
     run_task(app, delete_expired_credentials)
@@ -31,16 +31,16 @@ def test_expired_credentials_are_deleted(app, guest, walker, subscriber, clock):
     assert count_rows(app) == {"users": 1, "deleted_accounts": 1}
 
 
-def test_credentials_in_use_are_kept(app, guest, walker, clock):
+def test_credentials_in_use_are_kept(app, anonymous_client, walker, clock):
     clock.advance(days=89)
     walker.sign_in_again()
     clock.advance(days=89)
-    code = guest.request_code("ada@example.com")
+    code = anonymous_client.request_code("ada@example.com")
 
     run_task(app, delete_expired_credentials)
 
     assert walker.refresh_tokens().status_code == 200
-    assert guest.verify_code("ada@example.com", code).status_code == 200
+    assert anonymous_client.verify_code("ada@example.com", code).status_code == 200
 
 
 def test_only_unreferenced_routes_outside_the_last_fifty_are_deleted(app, walker, subscriber):

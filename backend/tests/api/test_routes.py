@@ -72,7 +72,7 @@ def test_lapsed_subscriber_has_the_free_limit(subscriber, clock):
 
 
 @pytest.mark.parametrize("requested_km", [0.5, 30.5])
-def test_distance_outside_the_range_is_refused(subscriber, requested_km):
+def test_distance_outside_the_range_is_rejected(subscriber, requested_km):
     response = generate_route(subscriber, requestedKm=requested_km)
 
     assert list(response.json["details"]) == ["requestedKm"]
@@ -166,7 +166,7 @@ def test_return_path_outside_every_region_is_reported(walker):
     assert get_error(walker.post("/routes/return-path", body)) == (422, "outside_coverage")
 
 
-def test_return_path_to_a_line_over_a_thousand_kilometres_is_refused(walker):
+def test_return_path_to_a_line_over_a_thousand_kilometres_is_rejected(walker):
     body = {"position": HELSINKI_START, "geometry": [[60.16, 24.93], [60.18, 24.96]] * 200}
 
     assert list(walker.post("/routes/return-path", body).json["details"]) == ["geometry"]

@@ -61,7 +61,7 @@ def test_tokens_are_not_interchangeable(walker):
 @pytest.mark.parametrize(
     ("key", "algorithm"), [(jwt.Key.from_secret("k" * 32, "HS256"), "HS256"), (None, "none")]
 )
-def test_token_without_the_servers_signature_is_refused(walker, key, algorithm):
+def test_token_without_the_servers_signature_is_rejected(walker, key, algorithm):
     claims = jwt.decode(walker.tokens["accessToken"], options={"verify_signature": False})
     forged = replace(walker, tokens={"accessToken": jwt.encode(claims, key, algorithm)})
 
@@ -81,19 +81,21 @@ def test_sign_out_can_be_repeated(walker):
     assert sign_out(walker).status_code == 204
 
 
-def test_sign_out_keeps_other_devices_signed_in(guest, walker):
-    other_device = guest.sign_in("walker@example.com")
+def test_sign_out_keeps_other_devices_signed_in(anonymous_client, walker):
+    other_device = anonymous_client.sign_in("walker@example.com")
 
     sign_out(walker)
 
     assert other_device.get("/me").status_code == 200
 
 
-def test_sign_in_beyond_the_session_limit_ends_the_oldest_session(guest, clock, monkeypatch):
+def test_sign_in_beyond_the_session_limit_ends_the_oldest_session(
+    anonymous_client, clock, monkeypatch
+):
     monkeypatch.setattr("wend.auth.sessions.MAX_SESSION_COUNT", 2)
     devices = []
     for _ in range(3):
-        devices.append(guest.sign_in("walker@example.com"))
+        devices.append(anonymous_client.sign_in("walker@example.com"))
         clock.advance(seconds=1)
 
     assert [device.get("/me").status_code for device in devices] == [401, 200, 200]

@@ -13,8 +13,8 @@ def create_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06d}"
 
 
-def test_first_sign_in_creates_a_free_account(guest):
-    user = guest.sign_in(EMAIL).get("/me").json
+def test_first_sign_in_creates_a_free_account(anonymous_client):
+    user = anonymous_client.sign_in(EMAIL).get("/me").json
 
     assert user == {
         "id": user["id"],
@@ -27,14 +27,14 @@ def test_first_sign_in_creates_a_free_account(guest):
     }
 
 
-def test_address_matches_whatever_its_case_or_surrounding_spaces(guest):
-    user = guest.sign_in(EMAIL).get("/me").json
+def test_address_matches_whatever_its_case_or_surrounding_spaces(anonymous_client):
+    user = anonymous_client.sign_in(EMAIL).get("/me").json
 
-    assert guest.sign_in("  Ada@Example.COM\n").get("/me").json == user
+    assert anonymous_client.sign_in("  Ada@Example.COM\n").get("/me").json == user
 
 
-def test_international_domain_is_delivered_in_ascii(guest, inbox):
-    guest.post("/auth/code", {"email": "ada@Bücher.example.com"})
+def test_international_domain_is_delivered_in_ascii(anonymous_client, inbox):
+    anonymous_client.post("/auth/code", {"email": "ada@Bücher.example.com"})
 
     assert list(inbox.codes_by_email) == ["ada@xn--bcher-kva.example.com"]
 
@@ -50,123 +50,138 @@ def test_international_domain_is_delivered_in_ascii(guest, inbox):
         "a\0@example.com",
     ],
 )
-def test_invalid_address_is_refused(guest, email):
-    assert get_error(guest.post("/auth/code", {"email": email})) == (422, "invalid_email")
+def test_invalid_address_is_rejected(anonymous_client, email):
+    assert get_error(anonymous_client.post("/auth/code", {"email": email})) == (
+        422,
+        "invalid_email",
+    )
 
 
-def test_code_request_does_not_reveal_whether_an_account_exists(guest):
-    guest.sign_in(EMAIL)
+def test_code_request_does_not_reveal_whether_an_account_exists(anonymous_client):
+    anonymous_client.sign_in(EMAIL)
 
-    known = guest.post("/auth/code", {"email": EMAIL})
-    unknown = guest.post("/auth/code", {"email": "nobody@example.com"})
+    known = anonymous_client.post("/auth/code", {"email": EMAIL})
+    unknown = anonymous_client.post("/auth/code", {"email": "nobody@example.com"})
 
     assert (known.status_code, known.data) == (unknown.status_code, unknown.data)
 
 
-def test_code_request_creates_no_account(app, guest):
-    guest.request_code(EMAIL)
+def test_code_request_creates_no_account(app, anonymous_client):
+    anonymous_client.request_code(EMAIL)
 
     assert count_rows(app) == {"sign_in_codes": 1}
 
 
-def test_code_is_stored_as_a_hash_that_depends_on_the_server_key(app, guest):
-    code = guest.request_code(EMAIL)
+def test_code_is_stored_as_a_hash_that_depends_on_the_server_key(app, anonymous_client):
+    code = anonymous_client.request_code(EMAIL)
     with app.app_context():
         assert db.session.scalar(select(SignInCodeRow.code_hash)) != code
 
     app.secret_key = "another key, as whoever copies the database would have"
 
-    assert get_error(guest.verify_code(EMAIL, code)) == (400, "code_incorrect")
+    assert get_error(anonymous_client.verify_code(EMAIL, code)) == (400, "code_incorrect")
 
 
-def test_wrong_code_is_refused(guest):
-    wrong_code = create_wrong_code(guest.request_code(EMAIL))
+def test_wrong_code_is_rejected(anonymous_client):
+    wrong_code = create_wrong_code(anonymous_client.request_code(EMAIL))
 
-    assert get_error(guest.verify_code(EMAIL, wrong_code)) == (400, "code_incorrect")
-
-
-def test_code_of_another_address_is_refused(guest):
-    code = guest.request_code(EMAIL)
-
-    assert get_error(guest.verify_code("eve@example.com", code)) == (400, "code_incorrect")
+    assert get_error(anonymous_client.verify_code(EMAIL, wrong_code)) == (400, "code_incorrect")
 
 
-def test_code_may_be_typed_with_spaces(guest):
-    code = guest.request_code(EMAIL)
+def test_code_of_another_address_is_rejected(anonymous_client):
+    code = anonymous_client.request_code(EMAIL)
 
-    assert guest.verify_code(EMAIL, f" {code[:3]} {code[3:]} ").status_code == 200
-
-
-def test_code_may_be_typed_in_arabic_digits(guest):
-    code = guest.request_code(EMAIL).translate(str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩"))
-
-    assert guest.verify_code(EMAIL, code).status_code == 200
+    assert get_error(anonymous_client.verify_code("eve@example.com", code)) == (
+        400,
+        "code_incorrect",
+    )
 
 
-def test_code_works_until_ten_minutes_have_passed(guest, clock):
-    code = guest.request_code(EMAIL)
+def test_code_may_be_typed_with_spaces(anonymous_client):
+    code = anonymous_client.request_code(EMAIL)
+
+    assert anonymous_client.verify_code(EMAIL, f" {code[:3]} {code[3:]} ").status_code == 200
+
+
+def test_code_may_be_typed_in_arabic_digits(anonymous_client):
+    code = anonymous_client.request_code(EMAIL).translate(str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩"))
+
+    assert anonymous_client.verify_code(EMAIL, code).status_code == 200
+
+
+def test_code_works_until_ten_minutes_have_passed(anonymous_client, clock):
+    code = anonymous_client.request_code(EMAIL)
     clock.advance(minutes=9, seconds=59)
 
-    assert guest.verify_code(EMAIL, code).status_code == 200
+    assert anonymous_client.verify_code(EMAIL, code).status_code == 200
 
 
-def test_code_expires_after_ten_minutes(guest, clock):
-    code = guest.request_code(EMAIL)
+def test_code_expires_after_ten_minutes(anonymous_client, clock):
+    code = anonymous_client.request_code(EMAIL)
     clock.advance(minutes=10)
 
-    assert get_error(guest.verify_code(EMAIL, code)) == (400, "code_expired")
+    assert get_error(anonymous_client.verify_code(EMAIL, code)) == (400, "code_expired")
 
 
 @pytest.mark.parametrize(("wrong_attempt_count", "expected_status"), [(4, 200), (5, 429)])
-def test_code_allows_five_attempts(guest, wrong_attempt_count, expected_status):
-    code = guest.request_code(EMAIL)
+def test_code_allows_five_attempts(anonymous_client, wrong_attempt_count, expected_status):
+    code = anonymous_client.request_code(EMAIL)
     for _ in range(wrong_attempt_count):
-        guest.verify_code(EMAIL, create_wrong_code(code))
+        anonymous_client.verify_code(EMAIL, create_wrong_code(code))
 
-    assert guest.verify_code(EMAIL, code).status_code == expected_status
+    assert anonymous_client.verify_code(EMAIL, code).status_code == expected_status
 
 
-def test_concurrent_attempts_are_limited_to_five(guest):
-    wrong_code = create_wrong_code(guest.request_code(EMAIL))
+def test_concurrent_attempts_are_limited_to_five(anonymous_client):
+    wrong_code = create_wrong_code(anonymous_client.request_code(EMAIL))
 
-    responses = run_concurrently(lambda code: guest.verify_code(EMAIL, code), [wrong_code] * 12)
+    responses = run_concurrently(
+        lambda code: anonymous_client.verify_code(EMAIL, code), [wrong_code] * 12
+    )
 
     codes = sorted(response.json["code"] for response in responses)
     assert codes == ["code_incorrect"] * 5 + ["too_many_attempts"] * 7
 
 
-def test_code_works_once_under_concurrent_requests(guest):
-    code = guest.request_code(EMAIL)
+def test_code_works_once_under_concurrent_requests(anonymous_client):
+    code = anonymous_client.request_code(EMAIL)
 
-    responses = run_concurrently(lambda code: guest.verify_code(EMAIL, code), [code] * 5)
+    responses = run_concurrently(lambda code: anonymous_client.verify_code(EMAIL, code), [code] * 5)
 
     assert sorted(response.status_code for response in responses) == [200, 400, 400, 400, 400]
 
 
-def test_retry_after_a_lost_response_is_told_to_request_a_new_code(guest):
-    code = guest.request_code(EMAIL)
-    guest.verify_code(EMAIL, code)
+def test_retry_after_a_lost_response_is_told_to_request_a_new_code(anonymous_client):
+    code = anonymous_client.request_code(EMAIL)
+    anonymous_client.verify_code(EMAIL, code)
 
-    assert get_error(guest.verify_code(EMAIL, code)) == (400, "code_expired")
+    assert get_error(anonymous_client.verify_code(EMAIL, code)) == (400, "code_expired")
 
 
-def test_new_code_works_after_the_attempts_are_used_up(guest):
-    wrong_code = create_wrong_code(guest.request_code(EMAIL))
+def test_new_code_works_after_the_attempts_are_used_up(anonymous_client):
+    wrong_code = create_wrong_code(anonymous_client.request_code(EMAIL))
     for _ in range(5):
-        guest.verify_code(EMAIL, wrong_code)
+        anonymous_client.verify_code(EMAIL, wrong_code)
 
-    assert guest.verify_code(EMAIL, guest.request_code(EMAIL)).status_code == 200
+    assert (
+        anonymous_client.verify_code(EMAIL, anonymous_client.request_code(EMAIL)).status_code == 200
+    )
 
 
-def test_failed_delivery_is_reported_and_keeps_the_previous_code(guest, inbox, monkeypatch):
+def test_failed_delivery_is_reported_and_keeps_the_previous_code(
+    anonymous_client, inbox, monkeypatch
+):
     def fail_delivery(*_arguments):
         raise EmailDeliveryError
 
-    code = guest.request_code(EMAIL)
+    code = anonymous_client.request_code(EMAIL)
     monkeypatch.setattr(inbox, "send_email", fail_delivery)
 
-    assert get_error(guest.post("/auth/code", {"email": EMAIL})) == (503, "email_unavailable")
-    assert guest.verify_code(EMAIL, code).status_code == 200
+    assert get_error(anonymous_client.post("/auth/code", {"email": EMAIL})) == (
+        503,
+        "email_unavailable",
+    )
+    assert anonymous_client.verify_code(EMAIL, code).status_code == 200
 
 
 @pytest.mark.parametrize(
@@ -174,16 +189,18 @@ def test_failed_delivery_is_reported_and_keeps_the_previous_code(guest, inbox, m
     ["\u202aada@example.com\u202c", "ada@example.com \u200b", "ａｄａ＠example.com"],
     ids=["direction marks", "zero-width space", "full-width"],
 )
-def test_pasted_or_full_width_address_reaches_its_account(guest, inbox, text):
-    expected_user = guest.sign_in("ada@example.com").get("/me").json
-    guest.post("/auth/code", {"email": text})
+def test_pasted_or_full_width_address_reaches_its_account(anonymous_client, inbox, text):
+    expected_user = anonymous_client.sign_in("ada@example.com").get("/me").json
+    anonymous_client.post("/auth/code", {"email": text})
 
-    response = guest.verify_code(text, inbox.codes_by_email["ada@example.com"])
+    response = anonymous_client.verify_code(text, inbox.codes_by_email["ada@example.com"])
 
-    assert guest.use_tokens(response).get("/me").json == expected_user
+    assert anonymous_client.use_tokens(response).get("/me").json == expected_user
 
 
-def test_address_with_an_encoded_word_is_refused(guest):
-    response = guest.post("/auth/code", {"email": "=?utf-8?q?bob=40example.org=0A?=@example.com"})
+def test_address_with_an_encoded_word_is_rejected(anonymous_client):
+    response = anonymous_client.post(
+        "/auth/code", {"email": "=?utf-8?q?bob=40example.org=0A?=@example.com"}
+    )
 
     assert get_error(response) == (422, "invalid_email")

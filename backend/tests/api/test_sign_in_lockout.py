@@ -30,14 +30,14 @@ def inbox():
     return RecordingEmailSender()
 
 
-def post_from(guest, client_address, path, body=None):
-    return guest.post(path, body, headers={"X-Forwarded-For": client_address})
+def post_from(anonymous_client, client_address, path, body=None):
+    return anonymous_client.post(path, body, headers={"X-Forwarded-For": client_address})
 
 
-def request_email(guest, client_address):
+def request_email(anonymous_client, client_address):
     """Return the newest e-mail of the mailbox."""
-    post_from(guest, client_address, "/auth/code", {"email": EMAIL})
-    return guest.inbox.bodies[-1]
+    post_from(anonymous_client, client_address, "/auth/code", {"email": EMAIL})
+    return anonymous_client.inbox.bodies[-1]
 
 
 def extract_code(text):
@@ -48,102 +48,111 @@ def extract_link(text):
     return re.search(r"http://\S+", text)[0]
 
 
-def verify_code(guest, client_address, code):
-    return post_from(guest, client_address, "/auth/verify", {"email": EMAIL, "code": code})
+def verify_code(anonymous_client, client_address, code):
+    return post_from(
+        anonymous_client, client_address, "/auth/verify", {"email": EMAIL, "code": code}
+    )
 
 
-def guess_wrongly(guest, client_address, guess_count=6):
+def guess_wrongly(anonymous_client, client_address, guess_count=6):
     for _ in range(guess_count):
-        verify_code(guest, client_address, "0")
+        verify_code(anonymous_client, client_address, "0")
 
 
-def use_up_daily_codes(guest):
+def use_up_daily_codes(anonymous_client):
     for index in range(30):
-        request_email(guest, f"198.51.100.{index}")
+        request_email(anonymous_client, f"198.51.100.{index}")
 
 
-def test_owner_signs_in_after_a_stranger_used_up_their_own_limits(guest):
+def test_owner_signs_in_after_a_stranger_used_up_their_own_limits(anonymous_client):
     for _ in range(12):
-        request_email(guest, STRANGER)
-        guess_wrongly(guest, STRANGER)
+        request_email(anonymous_client, STRANGER)
+        guess_wrongly(anonymous_client, STRANGER)
 
-    code = extract_code(request_email(guest, OWNER))
+    code = extract_code(request_email(anonymous_client, OWNER))
 
-    assert verify_code(guest, OWNER, code).status_code == 200
-
-
-def test_stranger_cannot_use_up_the_attempts_of_the_owners_code(guest):
-    code = extract_code(request_email(guest, OWNER))
-    guess_wrongly(guest, STRANGER)
-
-    assert verify_code(guest, OWNER, code).status_code == 200
+    assert verify_code(anonymous_client, OWNER, code).status_code == 200
 
 
-def test_stranger_cannot_replace_the_owners_code(guest):
-    code = extract_code(request_email(guest, OWNER))
-    request_email(guest, STRANGER)
+def test_stranger_cannot_use_up_the_attempts_of_the_owners_code(anonymous_client):
+    code = extract_code(request_email(anonymous_client, OWNER))
+    guess_wrongly(anonymous_client, STRANGER)
 
-    assert verify_code(guest, OWNER, code).status_code == 200
-
-
-def test_code_works_after_the_phone_changes_networks(guest):
-    code = extract_code(request_email(guest, OWNER))
-
-    assert verify_code(guest, "192.0.2.2", code).status_code == 200
+    assert verify_code(anonymous_client, OWNER, code).status_code == 200
 
 
-def test_other_clients_share_five_attempts_at_a_code(guest):
-    code = extract_code(request_email(guest, OWNER))
+def test_stranger_cannot_replace_the_owners_code(anonymous_client):
+    code = extract_code(request_email(anonymous_client, OWNER))
+    request_email(anonymous_client, STRANGER)
+
+    assert verify_code(anonymous_client, OWNER, code).status_code == 200
+
+
+def test_code_works_after_the_phone_changes_networks(anonymous_client):
+    code = extract_code(request_email(anonymous_client, OWNER))
+
+    assert verify_code(anonymous_client, "192.0.2.2", code).status_code == 200
+
+
+def test_other_clients_share_five_attempts_at_a_code(anonymous_client):
+    code = extract_code(request_email(anonymous_client, OWNER))
     for index in range(5):
-        guess_wrongly(guest, f"198.51.100.{index}", 1)
+        guess_wrongly(anonymous_client, f"198.51.100.{index}", 1)
 
-    assert get_error(verify_code(guest, "198.51.100.9", code)) == (429, "too_many_attempts")
+    assert get_error(verify_code(anonymous_client, "198.51.100.9", code)) == (
+        429,
+        "too_many_attempts",
+    )
 
 
-def test_address_gets_thirty_codes_and_then_one_link_however_many_clients_ask(guest, inbox):
+def test_address_gets_thirty_codes_and_then_one_link_however_many_clients_ask(
+    anonymous_client, inbox
+):
     for index in range(40):
-        request_email(guest, f"198.51.100.{index}")
+        request_email(anonymous_client, f"198.51.100.{index}")
 
     assert ["http" in body for body in inbox.bodies] == [False] * 30 + [True]
 
 
-def test_owner_signs_in_by_link_after_strangers_used_up_the_daily_codes(guest):
-    use_up_daily_codes(guest)
-    link = extract_link(request_email(guest, OWNER))
-    code = extract_code(post_from(guest, "192.0.2.2", link).text)
-    guess_wrongly(guest, STRANGER)
+def test_owner_signs_in_by_link_after_strangers_used_up_the_daily_codes(anonymous_client):
+    use_up_daily_codes(anonymous_client)
+    link = extract_link(request_email(anonymous_client, OWNER))
+    code = extract_code(post_from(anonymous_client, "192.0.2.2", link).text)
+    guess_wrongly(anonymous_client, STRANGER)
 
-    assert verify_code(guest, OWNER, code).status_code == 200
-
-
-def test_owner_signs_in_by_the_link_that_a_stranger_requested(guest):
-    use_up_daily_codes(guest)
-    request_email(guest, STRANGER)
-    link = extract_link(request_email(guest, OWNER))
-    code = extract_code(post_from(guest, OWNER, link).text)
-    guess_wrongly(guest, STRANGER)
-
-    assert verify_code(guest, OWNER, code).status_code == 200
+    assert verify_code(anonymous_client, OWNER, code).status_code == 200
 
 
-def test_link_that_a_mail_scanner_follows_creates_no_code(guest, clock):
-    use_up_daily_codes(guest)
+def test_owner_signs_in_by_the_link_that_a_stranger_requested(anonymous_client):
+    use_up_daily_codes(anonymous_client)
+    request_email(anonymous_client, STRANGER)
+    link = extract_link(request_email(anonymous_client, OWNER))
+    code = extract_code(post_from(anonymous_client, OWNER, link).text)
+    guess_wrongly(anonymous_client, STRANGER)
+
+    assert verify_code(anonymous_client, OWNER, code).status_code == 200
+
+
+def test_link_that_a_mail_scanner_follows_creates_no_code(anonymous_client, clock):
+    use_up_daily_codes(anonymous_client)
     clock.advance(minutes=10)
 
-    response = guest.get(extract_link(request_email(guest, STRANGER)))
+    response = anonymous_client.get(extract_link(request_email(anonymous_client, STRANGER)))
 
     assert "Show my code" in response.text
-    assert get_error(verify_code(guest, STRANGER, "0")) == (400, "code_expired")
+    assert get_error(verify_code(anonymous_client, STRANGER, "0")) == (400, "code_expired")
 
 
-def test_link_expires_after_thirty_minutes(guest, clock):
-    use_up_daily_codes(guest)
-    link = extract_link(request_email(guest, OWNER))
+def test_link_expires_after_thirty_minutes(anonymous_client, clock):
+    use_up_daily_codes(anonymous_client)
+    link = extract_link(request_email(anonymous_client, OWNER))
     clock.advance(minutes=31)
 
-    assert post_from(guest, OWNER, link).status_code == 410
+    assert post_from(anonymous_client, OWNER, link).status_code == 410
 
 
 @pytest.mark.parametrize("token", ["", "forged", "ä"])
-def test_link_with_an_invalid_token_is_rejected(guest, token):
-    assert guest.post("/auth/code-link", query_string={"token": token}).status_code == 410
+def test_link_with_an_invalid_token_is_rejected(anonymous_client, token):
+    assert (
+        anonymous_client.post("/auth/code-link", query_string={"token": token}).status_code == 410
+    )

@@ -11,11 +11,11 @@ from wend.subscriptions.tasks import announce_lapses
 
 
 @pytest.mark.parametrize("auth", [None, {}, {"token": "forged"}, {"token": 1}, {"token": "\ud800"}])
-def test_connection_without_a_valid_token_is_refused(app, auth):
+def test_connection_without_a_valid_token_is_rejected(app, auth):
     assert not app.extensions["socketio"].test_client(app, auth=auth).is_connected()
 
 
-def test_connection_with_an_expired_token_is_refused(walker, clock):
+def test_connection_with_an_expired_token_is_rejected(walker, clock):
     clock.advance(minutes=15)
 
     assert not walker.connect_socket().is_connected()
@@ -33,16 +33,16 @@ def test_connection_with_an_expired_token_is_refused(walker, clock):
         (lambda client: client.delete("/me"), "user"),
     ],
 )
-def test_write_reaches_the_users_other_device(guest, walker, write, expected_event):
-    socket_client = guest.sign_in("walker@example.com").connect_socket()
+def test_write_reaches_the_users_other_device(anonymous_client, walker, write, expected_event):
+    socket_client = anonymous_client.sign_in("walker@example.com").connect_socket()
 
     write(walker)
 
     assert list_event_names(socket_client) == [expected_event]
 
 
-def test_connection_receives_no_event_after_its_sign_out(guest, walker):
-    other_device = guest.sign_in("walker@example.com")
+def test_connection_receives_no_event_after_its_sign_out(anonymous_client, walker):
+    other_device = anonymous_client.sign_in("walker@example.com")
     socket_client = other_device.connect_socket()
     sign_out(other_device)
 
@@ -121,5 +121,5 @@ def test_connections_of_one_client_are_limited_across_users(walker, subscriber, 
     assert not subscriber.connect_socket().is_connected()
 
 
-def test_polling_transport_is_rejected(guest):
-    assert guest.get("/socket.io/?EIO=4&transport=polling").status_code == 400
+def test_polling_transport_is_rejected(anonymous_client):
+    assert anonymous_client.get("/socket.io/?EIO=4&transport=polling").status_code == 400

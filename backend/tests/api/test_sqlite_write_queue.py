@@ -11,7 +11,7 @@ ITEMS = Table("items", MetaData(), Column("id", Integer, primary_key=True))
 
 @pytest.fixture
 def engine(tmp_path):
-    """An engine on which SQLite itself refuses to wait for a lock."""
+    """An engine on which SQLite itself does not wait for a lock."""
     engine = create_engine(f"sqlite:///{tmp_path / 'queue.sqlite3'}")
     event.listen(
         engine, "checkout", lambda connection, *_: connection.execute("PRAGMA busy_timeout = 0")

@@ -71,8 +71,8 @@ def test_expired_older_purchase_does_not_end_the_current_one(subscriber):
     assert subscriber.submit_receipt(receipt).json["tier"] == "subscriber"
 
 
-def test_receipt_serves_one_account_under_concurrent_requests(guest):
-    clients = [guest.sign_in(f"{index}@example.com") for index in range(4)]
+def test_receipt_serves_one_account_under_concurrent_requests(anonymous_client):
+    clients = [anonymous_client.sign_in(f"{index}@example.com") for index in range(4)]
 
     responses = run_concurrently(lambda client: client.submit_receipt(create_receipt()), clients)
 

@@ -59,7 +59,7 @@ class HttpAppleTokenClient:
         try:
             response = requests.post(self._origin + path, fields, timeout=REQUEST_TIMEOUT_SECONDS)
             if response.status_code == 400 and response.json().get("error") == "invalid_grant":
-                raise InvalidIdentityTokenError("Apple refused the grant as expired or used")
+                raise InvalidIdentityTokenError("Apple rejected the grant as expired or used")
             response.raise_for_status()
         except requests.RequestException as error:
             raise ProviderUnavailableError(f"Apple's {path} failed") from error

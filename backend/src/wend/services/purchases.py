@@ -34,7 +34,7 @@ class PurchaseVerifier(Protocol):
 
 
 class NoStorePurchaseVerifier:
-    """Refuses every receipt, since no store is attached."""
+    """Rejects every receipt, since no store is attached."""
 
     def verify_receipt(self, receipt: str) -> VerifiedPurchase | None:
         return None
