@@ -1,5 +1,6 @@
 import type { Route } from 'types/domain';
 import type { StoredFavourite } from 'types/library';
+import { getTraceWalkedAtMs } from 'utils/routeFromTrace';
 import { computeEditTime } from 'utils/serverClock';
 import type { Database, SqlExecutor } from '../database';
 import { convertToServerTime } from './editTimes';
@@ -80,7 +81,7 @@ export function insertFavourite(
         id,
         name,
         saved_at_ms: savedAtMs,
-        last_walked_at_ms: null,
+        last_walked_at_ms: getTraceWalkedAtMs(route),
         route_updated_at_ms: null,
         updated_at_ms: savedAtMs,
         base_updated_at_ms: 0,

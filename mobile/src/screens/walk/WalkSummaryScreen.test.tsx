@@ -1,4 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 import { selectFavouriteCount } from 'store/library/librarySlice';
 import {
@@ -126,6 +131,18 @@ describe('Save as favourite route', () => {
     await openSummary('0,0 300,0');
     await tapButton('Save as favourite route');
     expect(await screen.findByText('Saved as favourite')).toBeTruthy();
+  });
+
+  it('counts the route as walked', async () => {
+    await openSummary('0,0 300,0');
+    await tapButton('Save as favourite route');
+    await tapButton('Save recording');
+
+    await userEvent.press(
+      await screen.findByRole('tab', { name: 'Favourites' }),
+    );
+
+    expect(await screen.findByText(/Walked /)).toBeTruthy();
   });
 
   it.each([
