@@ -1,16 +1,18 @@
 import { offsetCoordinate } from 'tracking/coordinates';
-import { createCourses, selectCourse, type GuidedRoute } from 'tracking/course';
+import { createCourses, type GuidedRoute } from 'tracking/course';
 import {
   createMeasuredLine,
   getCoordinateAt,
   matchToLine,
   type MeasuredLine,
 } from 'tracking/measuredLine';
+import { OFF_ROUTE_DISTANCE_M } from 'tracking/routeMatching';
 import type { Coordinate } from 'types/geo';
 import { computeDistanceM, convertToLatLon, projectToMetres } from 'utils/geo';
 import { simulateCoordinates } from './simulatedWalks';
 import { createTrackerDriver } from './trackerDriver';
 
+const WALKING_SPEED_MPS = 5 / 3.6;
 const NOISE_M = 4;
 const PATH_SPACING_M = 5;
 const PARALLEL_PATH_SPACING_M = 10;
@@ -87,7 +89,8 @@ export function simulateRouteWalk(
   plan: WalkPlan,
 ): WalkOutcome {
   const driver = createTrackerDriver('manual', route);
-  const { line } = selectCourse(createCourses(route), false);
+  const { line } = createCourses(route).forward;
+  const endM = plan.turnAroundFraction === null ? line.lengthM : 0;
   let offsetM = 0;
   let seed = plan.seed;
   let remainingAtArrivalM = 0;
@@ -112,7 +115,7 @@ export function simulateRouteWalk(
     }
   }
 
-  function followLine(toM: number, endM: number): void {
+  function followLine(toM: number): void {
     const path = samplePath(line, offsetM, toM);
     const fixes = simulateCoordinates(path, {
       startMs: driver.nowMs + 1000,
@@ -137,7 +140,9 @@ export function simulateRouteWalk(
     walkPath([getCoordinateAt(line, offsetM), farthest]);
     const { rejoin, remainingM } = driver.getRouteStatus();
     const guidedM = rejoin?.offsetM ?? line.lengthM - remainingM;
-    const isOffLine = !matchToLine(line, farthest, { maxDistanceM: 40 });
+    const isOffLine = !matchToLine(line, farthest, {
+      maxDistanceM: OFF_ROUTE_DISTANCE_M,
+    });
     const targetM = isOffLine ? guidedM : offsetM;
     const parallelPath =
       type === 'missedTurnWithParallelReturn' && isOffLine
@@ -150,7 +155,6 @@ export function simulateRouteWalk(
   }
 
   const lastM = line.lengthM * (plan.turnAroundFraction ?? 1);
-  const endM = plan.turnAroundFraction === null ? line.lengthM : -lastM;
   for (const incident of plan.incidents) {
     const fromM = Math.max(offsetM, line.lengthM * incident.fraction);
     const startM =
@@ -158,21 +162,21 @@ export function simulateRouteWalk(
     if (startM === undefined || startM + incident.lengthM > lastM) {
       continue;
     }
-    followLine(startM, endM);
+    followLine(startM);
     if (incident.type === 'signalLoss') {
       offsetM += incident.lengthM;
-      driver.tickAfter(Math.round(incident.lengthM / (5 / 3.6)));
+      driver.tickAfter(Math.round(incident.lengthM / WALKING_SPEED_MPS));
     } else {
       missTurn(incident);
     }
   }
-  followLine(Math.max(lastM, offsetM), endM);
+  followLine(Math.max(lastM, offsetM));
 
   const countReversals = (): number =>
     driver.getCueTypes().filter((type) => type === 'reversed').length;
   const falseReversalCount = countReversals();
   if (plan.turnAroundFraction !== null) {
-    followLine(0, 0);
+    followLine(0);
   }
   const end = getCoordinateAt(line, offsetM);
   walkPath([end, offsetCoordinate(end, { x: 5, y: 0 }), end]);

@@ -213,6 +213,23 @@ it('reports the gap of a manual walk that reopens hours later', () => {
   ]);
 });
 
+it('reports a gap that lasts until Stop', () => {
+  const driver = startWalk('manual');
+  driver.tickAfter(3 * 3600);
+  driver.finish();
+  expect(driver.getExclusionTypes()).toEqual(['gap']);
+});
+
+it('adds nothing for a long gap just after a ride', () => {
+  const driver = startWalk('manual');
+  driver.walk(parsePath('1000,0 2000,0'), { speedKmh: 36 });
+  driver.walk(parsePath('2000,0 2015,0'));
+  driver.tickAfter(900);
+  driver.walk(parsePath('3000,0 3200,0'));
+  driver.finish();
+  expectWithin(driver.getStatus().distanceM, 1200, 20);
+});
+
 it('bridges a gap that begins during an automatic pause', () => {
   const driver = startWalk('auto');
   driver.stand([1000, 0], 300);

@@ -60,16 +60,13 @@ export function createMovement(): Movement {
 export function holdUntilMoving(movement: Movement, fix: LocationFix): void {
   movement.heldSinceMs ??= fix.timestampMs;
   movement.fastOnset = null;
+  movement.lastRideFix = null;
   movement.jump = { settledAtMs: fix.timestampMs, anchor: fix };
 }
 
 function isPositionJump(fixes: LocationFix[], noise: NoiseEstimate): boolean {
   const [previous, fix] = fixes.slice(-2);
-  if (
-    !fix ||
-    (fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS ||
-    !isDisplacementExcessive(noise, previous, fix)
-  ) {
+  if (!fix || !isDisplacementExcessive(noise, previous, fix)) {
     return false;
   }
   const speedsMps = fixes
@@ -133,7 +130,6 @@ function classifyDuringRide(
     return { type: 'rideContinued', from };
   }
   if (fix.timestampMs - from.timestampMs > MAX_RIDE_STOP_MS) {
-    movement.lastRideFix = null;
     holdUntilMoving(movement, fix);
   }
   return HELD;
@@ -151,7 +147,10 @@ export function classifyMovement(
   const fixes = history.map((sample) => sample.fix);
   const fix = fixes[fixes.length - 1];
   const heldSinceMs = (movement.heldSinceMs ??= fix.timestampMs);
-  if (isPositionJump(fixes, noise)) {
+  // A reported speed confirms a displacement, except the one that ends a series of jumps.
+  const isConfirmed =
+    !movement.jump && (fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS;
+  if (!isConfirmed && isPositionJump(fixes, noise)) {
     observeJump(movement, fixes);
   }
 

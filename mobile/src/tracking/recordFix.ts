@@ -5,6 +5,7 @@ import { computeAverageSpeedMps } from './averageSpeed';
 import {
   createExclusion,
   isExcludedGap,
+  MAX_BRIDGED_GAP_MS,
   MAX_FIX_INTERVAL_MS,
   type Exclusion,
 } from './exclusions';
@@ -56,16 +57,19 @@ function handleDiscontinuity(
 ): TracePoint[] {
   const { history, movement, trace } = recorder;
   const previousFix = history.at(-1)?.fix;
-  if (!previousFix || movement.lastRideFix) {
+  if (!previousFix) {
     return [];
   }
+  const intervalMs = fix.timestampMs - previousFix.timestampMs;
   const speedMps = computeAverageSpeedMps(trace, previousFix.timestampMs);
+
+  // A tunnel is part of a ride.
+  if (movement.lastRideFix && intervalMs <= MAX_BRIDGED_GAP_MS) {
+    return [];
+  }
   if (isExcludedGap(previousFix, fix, speedMps)) {
     addExclusion(recorder, createExclusion('gap', previousFix, fix));
-  } else if (
-    !isJump ||
-    fix.timestampMs - previousFix.timestampMs > MAX_FIX_INTERVAL_MS
-  ) {
+  } else if (!isJump || intervalMs > MAX_FIX_INTERVAL_MS) {
     return [];
   }
   const points = endSegment(recorder);

@@ -1,6 +1,10 @@
 import type { RecordingMode } from 'types/domain';
 import type { AutoStart } from './autoStart';
-import type { Exclusion } from './exclusions';
+import {
+  createExclusion,
+  MAX_BRIDGED_GAP_MS,
+  type Exclusion,
+} from './exclusions';
 import { createFixFilter, type FixFilter } from './fixFilter';
 import type { MotionSample, TimedPosition } from './motion';
 import { createMovement, type Movement } from './movement';
@@ -101,6 +105,14 @@ export function pauseRecorder(recorder: Recorder, nowMs: number): TracePoint[] {
   const endMs = nowMs - lastFixMs > MAX_END_DELAY_MS ? lastFixMs : nowMs;
   recorder.endedAtMs = Math.max(endMs, recorder.stateSinceMs);
   recorder.pausePosition = lastSample?.smoothed ?? null;
+  if (lastSample && nowMs - lastFixMs > MAX_BRIDGED_GAP_MS) {
+    // No accepted fix ends this gap, but one that awaits confirmation gives its length.
+    const end = {
+      ...(recorder.filter.outliers.at(-1) ?? lastSample.fix),
+      timestampMs: nowMs,
+    };
+    recorder.exclusions.push(createExclusion('gap', lastSample.fix, end));
+  }
   enterState(recorder, 'paused', nowMs);
   return points;
 }

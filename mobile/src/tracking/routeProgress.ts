@@ -1,5 +1,6 @@
 import type { Coordinate } from 'types/geo';
 import { computeDistanceM } from 'utils/geo';
+import { ARRIVAL_DISTANCE_M, hasDeparted, isAtEnd } from './arrival';
 import { selectCourse, type Courses } from './course';
 import { MAX_FIX_INTERVAL_MS } from './exclusions';
 import type { MotionSample } from './motion';
@@ -29,11 +30,6 @@ const BACKTRACK_LIMITS_M = {
   // The way back to the line often runs along it, against its direction.
   rejoining: { wrongWayM: 150, reversalM: 300 },
 };
-
-const ARRIVAL_DISTANCE_M = 20;
-const DEPARTURE_DISTANCE_M = 150;
-const MAX_DEPARTURE_FRACTION = 1 / 8;
-const MIN_COVERED_FRACTION = 1 / 3;
 
 export interface RouteProgress {
   isReversed: boolean;
@@ -137,6 +133,13 @@ function resolveDirection(
   return match;
 }
 
+/** True at the step that reaches the confirmation distance, so that noise after it changes nothing. */
+function isHeadingConfirmed(previousM: number, currentM: number): boolean {
+  return (
+    previousM < HEADING_CONFIRMATION_M && currentM >= HEADING_CONFIRMATION_M
+  );
+}
+
 /** Accumulates the walker's movement along the line from the previous match to `match`. */
 function followLine(progress: RouteProgress, match: LineMatch): void {
   const stepM = match.offsetM - progress.offsetM;
@@ -145,12 +148,13 @@ function followLine(progress: RouteProgress, match: LineMatch): void {
     return;
   }
   progress.coveredM = Math.max(progress.coveredM + stepM, 0);
-  progress.forwardM = Math.max(progress.forwardM + stepM, 0);
-  progress.backwardM = Math.max(progress.backwardM - stepM, 0);
-  if (stepM < 0 && progress.backwardM >= HEADING_CONFIRMATION_M) {
+  const { forwardM, backwardM } = progress;
+  progress.forwardM = Math.max(forwardM + stepM, 0);
+  progress.backwardM = Math.max(backwardM - stepM, 0);
+  if (isHeadingConfirmed(backwardM, progress.backwardM)) {
     progress.forwardM = 0;
   }
-  if (stepM > 0 && progress.forwardM >= HEADING_CONFIRMATION_M) {
+  if (isHeadingConfirmed(forwardM, progress.forwardM)) {
     progress.backwardM = 0;
     progress.isWrongWay = false;
   }
@@ -228,38 +232,19 @@ function handleBacktrack(
   }
 }
 
-function handleArrival(
-  lengthM: number,
-  isLoop: boolean,
+function handleEnd(
+  { isLoop, forward }: Courses,
   progress: RouteProgress,
 ): void {
-  if (lengthM - progress.offsetM > ARRIVAL_DISTANCE_M) {
-    return;
-  }
   if (progress.canArrive) {
     progress.hasArrived = true;
-    joinLine(progress, lengthM);
+    joinLine(progress, forward.line.lengthM);
   } else if (isLoop) {
     progress.isDirectionConfirmed = false;
     progress.isRejoining = false;
     progress.coveredM = 0;
     joinLine(progress, 0);
   }
-}
-
-function hasDeparted(
-  { isLoop, forward: { line } }: Courses,
-  { minStartDistanceM, coveredM }: RouteProgress,
-  startDistanceM: number,
-): boolean {
-  const departureM = Math.min(
-    DEPARTURE_DISTANCE_M,
-    line.lengthM * MAX_DEPARTURE_FRACTION,
-  );
-  return (
-    coveredM >= (isLoop ? line.lengthM * MIN_COVERED_FRACTION : departureM) ||
-    startDistanceM - (minStartDistanceM ?? Infinity) >= departureM
-  );
 }
 
 export function advanceProgress(
@@ -286,5 +271,7 @@ export function advanceProgress(
     );
   }
   handleBacktrack(line, courses.isLoop, progress, sample);
-  handleArrival(line.lengthM, courses.isLoop, progress);
+  if (isAtEnd(courses, progress)) {
+    handleEnd(courses, progress);
+  }
 }

@@ -16,7 +16,7 @@ const MAX_NOISE_DETOUR_FACTOR = 2;
 const MIN_CORNER_DETOUR_M = 1;
 
 /** Below this speed, a receiver's error wanders a good part of `MIN_STEP_M` during one step. */
-const SLOW_WALK_SPEED_MPS = 1.2;
+const SLOW_WALK_SPEED_MPS = 1.3;
 const MAX_STEP_SCALE = 2;
 /** The detour that a wandering error makes in a step of the largest scale. */
 const WANDER_DETOUR_M = 6;
