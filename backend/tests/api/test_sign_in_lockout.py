@@ -1,7 +1,9 @@
 """Other clients can neither lock the owner of an address out nor guess without bound."""
 
 import re
+import time
 from dataclasses import replace
+from types import SimpleNamespace
 
 import pytest
 
@@ -72,6 +74,16 @@ def test_owner_signs_in_after_a_stranger_used_up_their_own_limits(anonymous_clie
     code = extract_code(request_email(anonymous_client, OWNER))
 
     assert verify_code(anonymous_client, OWNER, code).status_code == 200
+
+
+def test_one_stranger_cannot_use_up_the_daily_codes(anonymous_client, monkeypatch):
+    for hour in range(8):
+        limiter_clock = SimpleNamespace(time=lambda hour=hour: time.time() + hour * 3_600)
+        monkeypatch.setattr("limits.storage.memory.time", limiter_clock)
+        for _ in range(5):
+            request_email(anonymous_client, STRANGER)
+
+    assert "Your Wend sign-in code is" in request_email(anonymous_client, OWNER)
 
 
 def test_stranger_cannot_use_up_the_attempts_of_the_owners_code(anonymous_client):

@@ -1,15 +1,9 @@
-from collections.abc import Callable
-from contextlib import suppress
-from http import HTTPStatus
-
 from apiflask import APIBlueprint
-from flask import request
-from flask_limiter import RateLimitExceeded, RouteLimit
 
 from wend.auth import code_links, codes, native, sessions
 from wend.auth.account_ids import is_account_deleted
+from wend.auth.code_limits import send_code_or_link
 from wend.auth.email_addresses import normalize_typed_email
-from wend.auth.hashing import compute_keyed_hash
 from wend.auth.schemas import (
     CodeRequest,
     CodeVerification,
@@ -26,46 +20,6 @@ blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 blueprint.register_blueprint(code_links.blueprint)
 
 
-def _get_email_key() -> str:
-    """Return the rate-limit key of the validated body's address, which Redis must not hold."""
-    return compute_keyed_hash(normalize_typed_email(request.get_json(force=True)["email"]))
-
-
-def _get_requester_key() -> str:
-    return f"{_get_email_key()}/{get_client_key()}"
-
-
-def _limit_emails(limit: str, get_key: Callable[[], str]) -> RouteLimit:
-    """Count only the requests that succeed, so that a mail outage locks nobody out."""
-    return limiter.limit(
-        limit,
-        key_func=get_key,
-        deduct_when=lambda response: response.status_code == HTTPStatus.NO_CONTENT,
-    )
-
-
-@_limit_emails(rate_limits.DAILY_CODES_PER_REQUESTER, _get_requester_key)
-@_limit_emails(rate_limits.DAILY_CODES_PER_EMAIL, _get_email_key)
-def _send_limited_code(email: str) -> None:
-    codes.send_code(email, get_client_key())
-
-
-@_limit_emails(rate_limits.LINKS_PER_EMAIL, _get_email_key)
-def _send_limited_link(email: str) -> None:
-    code_links.send_code_link(email, get_client_key())
-
-
-@_limit_emails(rate_limits.CODES_PER_REQUESTER, _get_requester_key)
-@limiter.limit(rate_limits.CODE_REQUESTS_PER_REQUESTER, key_func=_get_requester_key)
-def _send_code_or_link(email: str) -> None:
-    try:
-        _send_limited_code(email)
-    except RateLimitExceeded:
-        # Over this limit too, the mailbox already holds a link that works.
-        with suppress(RateLimitExceeded):
-            _send_limited_link(email)
-
-
 @blueprint.post("/code")
 @blueprint.input(CodeRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
@@ -73,7 +27,7 @@ def _send_code_or_link(email: str) -> None:
 def request_code(body: CodeRequest) -> str:
     """Send a six-digit sign-in code to an e-mail address, or after many of them a link to one."""
     # The limiter treats any error of a key function as an outage of Redis, so validate first.
-    _send_code_or_link(normalize_typed_email(body.email))
+    send_code_or_link(normalize_typed_email(body.email))
     return ""
 
 

@@ -15,6 +15,8 @@ from wend.services.container import get_services
 from wend.services.storage import MissingFileError, StorageError
 
 COMPRESSION_LEVEL = 3
+# Of a typical walk.
+COMPRESSION_RATIO = 4
 
 _points_adapter = TypeAdapter(list[RecordingPointInput])
 

@@ -8,13 +8,14 @@ from sqlalchemy import select
 from wend.core.clock_skew import check_clock_skew, is_later
 from wend.core.database import db
 from wend.core.errors import ErrorCode, RequestError
+from wend.core.large_transfers import reserve_transfer
 from wend.core.task_queue import enqueue_task
 from wend.files.service import retain_file, schedule_file_deletion
 from wend.files.tasks import purge_files
 from wend.quotas.storage import Quota, check_quota, sum_user_bytes
 from wend.recordings.models import RecordingRow
 from wend.recordings.notes import compute_notes_bytes, merge_notes
-from wend.recordings.points import is_file_stored, read_points, write_points
+from wend.recordings.points import COMPRESSION_RATIO, is_file_stored, read_points, write_points
 from wend.recordings.schemas import Note, Recording, RecordingInput, RecordingPage
 from wend.recordings.walked_cells import encode_walked_cells
 from wend.recordings.walked_tiles import add_walked_cells, drop_walked_tiles
@@ -83,7 +84,9 @@ def get_recording(user_id: UUID, recording_id: UUID) -> bytes:
         raise RequestError(ErrorCode.NOT_FOUND, f"There is no recording {recording_id}.")
     fields = _convert_row(row).model_dump_json(by_alias=True).encode().removesuffix(b"}")
     try:
-        return b'%b,"points":%b}' % (fields, read_points(row.points_key))
+        # Without a free slot the response would be rejected, so do not build it.
+        with reserve_transfer(row.points_bytes * COMPRESSION_RATIO):
+            return b'%b,"points":%b}' % (fields, read_points(row.points_key))
     except MissingFileError as error:
         logger.exception("The file storage lacks a recording's points")
         request_points(user_id, row.points_key)
