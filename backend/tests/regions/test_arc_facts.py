@@ -59,6 +59,20 @@ def test_public_way_through_closed_grounds_is_not_restricted(tmp_path, tags):
     assert not find_arc(import_graph(town, tmp_path))["is_restricted"]
 
 
+def test_path_in_a_wood_for_forestry_vehicles_is_not_restricted(tmp_path):
+    town = create_block_map()
+    town.add_way(GROUNDS, landuse="forest", access="forestry")
+
+    assert not find_arc(import_graph(town, tmp_path))["is_restricted"]
+
+
+def test_path_just_inside_closed_grounds_is_restricted(tmp_path):
+    town = create_block_map()
+    town.add_way(get_rectangle(100, -0.5, 300, 100), amenity="school")
+
+    assert find_arc(import_graph(town, tmp_path))["is_restricted"]
+
+
 def test_path_along_the_fence_of_closed_grounds_is_not_restricted(tmp_path):
     town = create_block_map()
     town.add_way([WEST, MIDDLE, EAST, (400, -100), (0, -100), WEST], amenity="school")

@@ -88,11 +88,12 @@ class RegionCatalog:
         """Of the regions with a way at `coordinate`, choose the one that extends furthest."""
         regions = self.find_regions(Bounds(*coordinate, *coordinate).expand(BOUNDS_MARGIN_M))
         regions.sort(key=lambda region: -region.compute_depth_m(coordinate))
-        snaps = [
-            (region, snap)
-            for region in regions
-            if (snap := snap_coordinate(region.graph, coordinate, walk_m)) is not None
-        ]
+        snaps: list[tuple[Region, Snap]] = []
+        for region in regions:
+            if (snap := snap_coordinate(region.graph, coordinate, walk_m)) is not None:
+                snaps.append((region, snap))
+                if snap.distance_m <= SNAP_TOLERANCE_M:
+                    break  # No other region can be nearer by more than the tolerance.
         if not snaps:
             if any(region.has_ways_around(coordinate) for region in regions):
                 raise NoWalkableWayError("No walkable way is near the coordinate.")

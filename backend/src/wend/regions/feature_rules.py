@@ -181,11 +181,11 @@ def classify_feature(tags: Tags) -> FeatureProfile | None:
     profile = _classify_category(tags) or _classify_historic(tags) or _classify_landmark(tags)
     if profile is None:
         return None
-    if tags.get("access") in CLOSING_ACCESS and not is_access_allowed(tags):
+    if _is_private(tags):
         # Private water is still seen from its bank, and a café is for its customers anyway.
         if profile.scenery == Scenery.WATER:
             return FeatureProfile(profile.kind, scenery=profile.scenery)
-        if tags["access"] != "customers" or profile.scenery or not profile.category:
+        if tags.get("access") != "customers" or profile.scenery or not profile.category:
             return None
     if profile.scenery == Scenery.GREEN and tags.get("fee") == "yes":
         return FeatureProfile(profile.kind, scenery=profile.scenery)
@@ -201,9 +201,14 @@ def is_closed_grounds(tags: Tags) -> bool:
     """Return whether an area with `tags` is closed to the public or charges for entry."""
     if "highway" in tags or "building" in tags or tags.get("natural") == "water":
         return False
-    if tags.get("fee") == "yes" or is_access_allowed(tags) is False:
+    if tags.get("fee") == "yes" or _is_private(tags):
         return any(key in tags for key in GROUNDS_KEYS) or _has_any_tag(tags, CLOSED_GROUNDS)
     return _has_any_tag(tags, CLOSED_GROUNDS) and not is_access_allowed(tags)
+
+
+def _is_private(tags: Tags) -> bool:
+    """On an area, a value such as `access=forestry` is about vehicles."""
+    return tags.get("foot", tags.get("access")) in CLOSING_ACCESS and not is_access_allowed(tags)
 
 
 def _has_any_tag(tags: Tags, values_by_key: dict[str, set[str]]) -> bool:

@@ -12,8 +12,8 @@ from wend.regions.schedule_builder import ScheduleBuilder
 from wend.regions.tile import Tile
 from wend.regions.way_rules import WayProfile
 
-# A way that is drawn along the fence of an area is outside it.
-AREA_INSET_M = 1.0
+# A way that shares its nodes with the outline of an area is outside it.
+AREA_INSET_M = 0.05
 # These lie on a street, whatever area is drawn across them.
 STREET_SIDE_KINDS = (WayKind.PAVEMENT, WayKind.CROSSING)
 
