@@ -51,7 +51,7 @@ function saveRoutes(app: TestApp, routeIds: string[]) {
 }
 
 describe('saveFavourite', () => {
-  it('refuses a free user’s fourth favourite, offline and in concurrent calls', async () => {
+  it('rejects a free user’s fourth favourite, offline and in concurrent calls', async () => {
     const app = await createSignedInStore();
     app.services.server.isReachable = false;
     expect(await saveRoutes(app, ['a', 'b', 'c', 'd'])).toEqual([
@@ -133,7 +133,7 @@ describe('sync', () => {
     await waitFor(() => expect(countPulls()).toBeGreaterThan(previousCount));
   });
 
-  it('resends a refused favourite when the tier changes', async () => {
+  it('resends a rejected favourite when the tier changes', async () => {
     const app = await createSyncedApp();
     const { server } = app.services;
     jest.spyOn(app.services, 'generateId').mockReturnValue('id' as never);
@@ -148,7 +148,7 @@ describe('sync', () => {
     );
   });
 
-  it('returns to Sign-in when the server refuses both tokens', async () => {
+  it('returns to Sign-in when the server rejects both tokens', async () => {
     const { store, services } = await createSyncedApp();
     for (const endpoint of ['GET /favourites', 'POST /auth/refresh']) {
       services.server.setHandler(endpoint, () =>
@@ -206,7 +206,7 @@ describe('server events', () => {
     );
   });
 
-  it('get a renewed token after a refusal', async () => {
+  it('get a renewed token after a rejection', async () => {
     const { services } = await createSyncedApp();
     services.server.setHandler('POST /auth/refresh', () => ({
       data: buildTokens('2'),

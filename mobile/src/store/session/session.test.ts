@@ -47,11 +47,11 @@ it('applies the last known tier without a connection', async () => {
   expect(selectIsSubscriber(store.getState())).toBe(true);
 });
 
-it('returns to sign-in when both tokens are refused', async () => {
+it('returns to sign-in when both tokens are rejected', async () => {
   const { store, services } = await createSignedInStore();
-  const refuseToken = () => createErrorResponse(401, 'unauthorized');
-  services.server.setHandler('GET /me', refuseToken);
-  services.server.setHandler('POST /auth/refresh', refuseToken);
+  const rejectToken = () => createErrorResponse(401, 'unauthorized');
+  services.server.setHandler('GET /me', rejectToken);
+  services.server.setHandler('POST /auth/refresh', rejectToken);
 
   await store.dispatch(refreshUser());
 
