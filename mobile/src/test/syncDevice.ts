@@ -186,3 +186,19 @@ export async function createSyncDevice(
 }
 
 export type SyncDevice = Awaited<ReturnType<typeof createSyncDevice>>;
+
+export function failRequests(
+  device: SyncDevice,
+  isMatch: (request: SyncRequest) => boolean,
+  error: ApiFailure | Error,
+) {
+  device.network = (request, sendRequest) =>
+    isMatch(request) ? Promise.reject(error) : sendRequest();
+}
+
+export function listRequests(
+  device: SyncDevice,
+  method: SyncRequest['method'],
+) {
+  return device.requests.filter((request) => request.method === method);
+}
