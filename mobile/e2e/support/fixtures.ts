@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { AppDriver } from './AppDriver';
 import { captureScreen } from './captureScreen';
+import { spaceOutClicks } from './spaceOutClicks';
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
@@ -18,6 +19,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   app: async ({ page }, provide) => {
+    await page.addInitScript(spaceOutClicks);
     const app = new AppDriver(
       page,
       `walker-${randomUUID().slice(0, 8)}@example.com`,
@@ -28,6 +30,7 @@ export const test = base.extend<Fixtures>({
 
   secondApp: async ({ app, browser }, provide) => {
     const context = await browser.newContext();
+    await context.addInitScript(spaceOutClicks);
     const secondApp = new AppDriver(await context.newPage(), app.email);
     await provide(secondApp);
     await finishTest(secondApp);

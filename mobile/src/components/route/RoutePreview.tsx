@@ -86,7 +86,6 @@ export function RoutePreview({
                 icon='shuffle'
                 label={t('routePreview.regenerate')}
                 isBusy={isRegenerating}
-                isThrottled
                 onPress={onRegenerate}
                 style={styles.action}
               />
