@@ -9,7 +9,7 @@ from scipy.spatial import KDTree
 
 from tests.regions.osm import ORIGIN, to_coordinate, to_position
 from wend.engine.description.models import WaypointCategory
-from wend.engine.models import GenerationRequest, Itinerary
+from wend.engine.models import GenerationRequest, Itinerary, WalkOptions
 from wend.regions.catalog import RegionCatalog
 from wend.regions.importer import import_region
 
@@ -56,10 +56,12 @@ def regenerate_routes(catalog, request, count):
     return routes
 
 
-def find_path(catalog, position, target_line):
+def find_path(catalog, position, target_line, **options):
     """Return the return path from `position` to a line of positions."""
     geometry = [to_coordinate(*point) for point in target_line]
-    return catalog.find_return_path(to_coordinate(*position), geometry)
+    return catalog.find_return_path(
+        to_coordinate(*position), geometry, WalkOptions(**options), MIDDAY
+    )
 
 
 def to_line(result, origin=ORIGIN):

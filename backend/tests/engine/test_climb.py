@@ -1,32 +1,20 @@
-import numpy as np
 import pytest
-import rasterio
-from rasterio.transform import from_origin
 
 from tests.engine.described_lines import describe_walk
 from tests.engine.support import generate_routes
-from tests.regions.osm import ORIGIN, OsmMap
-from wend.engine.network.geodesy import METERS_PER_DEGREE
+from tests.regions.osm import OsmMap
+from tests.regions.rasters import write_geotiff
 from wend.regions.catalog import RegionCatalog
 from wend.regions.importer import import_region
 
 GRADE = 0.05
-PIXEL_DEGREES = 0.0005
-SIZE = 100
 
 
 @pytest.fixture(scope="module")
 def slope(tmp_path_factory):
     """A grid that is 500 m high at y = 0, and rises northwards by GRADE."""
     directory = tmp_path_factory.mktemp("slope")
-    north_m = (SIZE / 2 - 0.5 - np.arange(SIZE)) * PIXEL_DEGREES * METERS_PER_DEGREE
-    margin = SIZE / 2 * PIXEL_DEGREES
-    transform = from_origin(ORIGIN.lon - margin, ORIGIN.lat + margin, PIXEL_DEGREES, PIXEL_DEGREES)
-    raster_path = directory / "heights.tif"
-    with rasterio.open(
-        raster_path, "w", "GTiff", SIZE, SIZE, 1, "EPSG:4326", transform, "float32"
-    ) as raster:
-        raster.write(np.tile(500 + GRADE * north_m[:, None], SIZE), 1)
+    raster_path = write_geotiff(directory / "heights.tif", lambda _x, y: 500 + GRADE * y)
     extract_path = OsmMap().add_grid(-1_000, -1_000, 1_000, 1_000).write_file(directory / "a.osm")
     import_region(extract_path, directory / "regions", elevation_paths=[raster_path])
     return RegionCatalog(directory / "regions")

@@ -59,3 +59,22 @@ def test_position_on_the_line_gives_a_path_of_no_length(catalog):
 def test_line_that_no_path_reaches_raises_no_route(catalog):
     with pytest.raises(NoRouteFoundError):
         find_path(catalog, (0, 100), [(0, 2_000), (200, 2_000)])
+
+
+def test_path_has_directions(catalog):
+    path = find_path(catalog, (0, 100), [(100, 0), (100, 200)])
+
+    turns = [(instruction.type, instruction.street_name) for instruction in path.instructions]
+    assert turns[1:-1] == [("right", None), ("right", "Avenue 100")]
+
+
+@pytest.mark.parametrize(("step_free", "expected_km"), [(False, 0.1), (True, 0.3)])
+def test_path_avoids_steps_on_request(tmp_path, step_free, expected_km):
+    town = OsmMap().add_grid(-500, -500, 0, 500).add_grid(100, -500, 600, 500)
+    town.add_way([(0, 0), (100, 0)], highway="steps")
+    town.add_street((0, 200), (100, 200))
+    catalog = import_map(town, tmp_path)
+
+    path = find_path(catalog, (0, 0), [(100, -500), (100, 500)], step_free=step_free)
+
+    assert path.distance_km == pytest.approx(expected_km, abs=0.002)

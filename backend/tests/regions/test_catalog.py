@@ -41,7 +41,11 @@ for requested_km in (1, 2.5, 4):
             start, requested_km, loop=loop, categories=[Category.CAFE], recent_geometries=history
         )
         history.append(catalog.generate_route(request).geometry)
-catalog.find_return_path(start, history[0])
+catalog.find_return_path(start, history[0], request.options, request.departure_time)
+end = start._replace(lat=start.lat + 0.002)
+catalog.find_direct_path(start, end, request.options, request.departure_time)
+catalog.match_trace(history[0], request.departure_time)
+catalog.build_offline_map(history[0], request.options, request.departure_time)
 catalog.generate_route(create_request_at(start, 2, walked_cells=compute_cells(history)))
 catalog.search_places("street").places
 print(count_signatures() - count)

@@ -78,9 +78,26 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    matchTrace: build.mutation<MatchTraceApiResponse, MatchTraceApiArg>({
+      query: (queryArg) => ({
+        url: `/routes/match`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: (queryArg) => ({
         url: `/auth/sign-out`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    findDirectPath: build.mutation<
+      FindDirectPathApiResponse,
+      FindDirectPathApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/routes/direct`,
         method: 'POST',
         body: queryArg,
       }),
@@ -121,12 +138,32 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg,
       }),
     }),
+    buildBackdrop: build.mutation<
+      BuildBackdropApiResponse,
+      BuildBackdropApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/routes/backdrop`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
     findReturnPath: build.mutation<
       FindReturnPathApiResponse,
       FindReturnPathApiArg
     >({
       query: (queryArg) => ({
         url: `/routes/return-path`,
+        method: 'POST',
+        body: queryArg,
+      }),
+    }),
+    buildOfflineMap: build.mutation<
+      BuildOfflineMapApiResponse,
+      BuildOfflineMapApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/routes/offline-map`,
         method: 'POST',
         body: queryArg,
       }),
@@ -229,8 +266,14 @@ export type SignInNativeApiArg = NativeSignInRequest;
 export type RefreshTokensApiResponse =
   /** status 200 Successful response */ SessionTokens;
 export type RefreshTokensApiArg = RefreshRequest;
+export type MatchTraceApiResponse =
+  /** status 200 Successful response */ WalkingPath;
+export type MatchTraceApiArg = MatchRequest;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = RefreshRequest;
+export type FindDirectPathApiResponse =
+  /** status 200 Successful response */ WalkingPath;
+export type FindDirectPathApiArg = DirectPathRequest;
 export type GetPreferencesApiResponse =
   /** status 200 Successful response */ Preferences;
 export type GetPreferencesApiArg = void;
@@ -243,9 +286,15 @@ export type SubmitReceiptApiArg = ReceiptSubmission;
 export type GenerateRouteApiResponse =
   /** status 200 Successful response */ Route;
 export type GenerateRouteApiArg = GenerateRouteRequest;
+export type BuildBackdropApiResponse =
+  /** status 200 Successful response */ Backdrop;
+export type BuildBackdropApiArg = BackdropRequest;
 export type FindReturnPathApiResponse =
-  /** status 200 Successful response */ ReturnPath;
+  /** status 200 Successful response */ WalkingPath;
 export type FindReturnPathApiArg = ReturnPathRequest;
+export type BuildOfflineMapApiResponse =
+  /** status 200 Successful response */ OfflineMap;
+export type BuildOfflineMapApiArg = OfflineMapRequest;
 export type PutFavouriteApiResponse =
   /** status 200 Successful response */ FavouriteVersion;
 export type PutFavouriteApiArg = {
@@ -720,6 +769,34 @@ export type NativeSignInRequest = {
 export type RefreshRequest = {
   refreshToken: string;
 };
+export type WalkingPath = {
+  /** [lat, lon] pairs. */
+  geometry: [number, number][];
+  instructions: Instruction[];
+  /** For the reversed `geometry`, which their indices refer to. */
+  reverseInstructions?: Instruction[] | null;
+  /** False if a way is one-way. */
+  isReversible?: boolean;
+  sections?: Section[];
+  scheduledRanges?: ScheduledRange[];
+  warnings?: RouteWarning[];
+  highlights?: Highlight[];
+  ascentM?: number | null;
+  descentM?: number | null;
+  maxGradePercent?: number | null;
+  elevationProfile?: [number, number][] | null;
+  distanceKm: number;
+};
+export type MatchRequest = {
+  /** [lat, lon] pairs. */
+  geometry: [number, number][];
+};
+export type DirectPathRequest = {
+  start: Coordinate;
+  /** Within 30 km. */
+  end: Coordinate;
+  options?: WalkOptions | null;
+};
 export type Units = 'km' | 'mi';
 export type ThemeChoice = 'system' | 'light' | 'dark';
 export type PreferredWalkOptions = {
@@ -787,14 +864,62 @@ export type GenerateRouteRequest = {
   /** Random by default. */
   seed?: string | null;
 };
-export type ReturnPath = {
-  geometry: [number, number][];
-  distanceKm: number;
+export type ShapeKind =
+  'park' | 'wood' | 'water' | 'waterway' | 'railway' | 'street';
+export type MapShape = {
+  kind: ShapeKind;
+  parts: number[][];
+};
+export type Backdrop = {
+  shapes: MapShape[];
+};
+export type BackdropRequest = {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
 };
 export type ReturnPathRequest = {
   position: Coordinate;
   /** [lat, lon] pairs. */
   geometry: [number, number][];
+  options?: WalkOptions | null;
+};
+export type OfflineWays = {
+  /** Of all ways, from start node to end node. */
+  points: number[];
+  pointCounts: number[];
+  startNodes: number[];
+  endNodes: number[];
+  kinds: WayKind[];
+  /** In `names`. */
+  nameIndices: number[];
+  names: (string | null)[];
+  isBusy: boolean[];
+  /** False if the options exclude the way. */
+  isUsable: boolean[];
+};
+export type MapLabel = {
+  name: string;
+  category: Category;
+  lat: number;
+  lon: number;
+};
+export type OfflineMap = {
+  ways: OfflineWays;
+  /** Per node, the way to take; -1 at the target, -2 without a path. */
+  nextWaysToLine: number[];
+  /** Per node, the way to take; -1 at the target, -2 without a path. */
+  nextWaysToEnd: number[];
+  /** The way nearest to the line's last point. */
+  endWay: number | null;
+  shapes: MapShape[];
+  labels: MapLabel[];
+};
+export type OfflineMapRequest = {
+  /** [lat, lon] pairs. */
+  geometry: [number, number][];
+  options?: WalkOptions | null;
 };
 export type FavouriteVersion = Favourite | Tombstone;
 export type RouteInput = {
@@ -936,12 +1061,16 @@ export const {
   useVerifyCodeMutation,
   useSignInNativeMutation,
   useRefreshTokensMutation,
+  useMatchTraceMutation,
   useSignOutMutation,
+  useFindDirectPathMutation,
   useGetPreferencesMutation,
   usePutPreferencesMutation,
   useSubmitReceiptMutation,
   useGenerateRouteMutation,
+  useBuildBackdropMutation,
   useFindReturnPathMutation,
+  useBuildOfflineMapMutation,
   usePutFavouriteMutation,
   useDeleteFavouriteMutation,
   useGetRecordingMutation,

@@ -21,6 +21,8 @@ CODES_PER_CLIENT = "20 per minute; 100 per hour"
 SIGN_INS_PER_CLIENT = "30 per minute; 300 per hour"
 SESSION_REQUESTS_PER_CLIENT = "600 per minute"
 ROUTES_PER_USER = "300 per minute"
+# Matched traces, and likewise offline maps. The largest take about a second.
+MAPS_PER_USER = "60 per minute; 1000 per hour"
 
 IPV6_CLIENT_PREFIX_LENGTH = 64
 

@@ -2,17 +2,25 @@
 
 import sqlite3
 from collections.abc import Callable, Sequence
+from contextlib import suppress
+from datetime import datetime
 from functools import wraps
 from pathlib import Path
 from typing import ParamSpec, TypeVar
 
-from wend.engine.description.models import GeneratedRoute, ReturnPath
-from wend.engine.errors import NoWalkableWayError, OutsideCoverageError
+from wend.engine.description.line_description import describe_line
+from wend.engine.description.models import DescribedLine, GeneratedRoute
+from wend.engine.errors import NoWalkableWayError, OutsideCoverageError, RoutingError
 from wend.engine.generator import generate_route
-from wend.engine.models import Coordinate, GenerationRequest, GeometryLike
+from wend.engine.models import Coordinate, GenerationRequest, GeometryLike, WalkOptions
 from wend.engine.network.snapping import Snap, snap_coordinate
+from wend.engine.paths.direct_path import find_direct_path
+from wend.engine.paths.matching import match_trace
+from wend.engine.paths.path_router import TYPICAL_WALK_M
 from wend.engine.paths.return_path import find_return_path
 from wend.regions.directory_index import DirectoryIndex
+from wend.regions.map_shapes import Shape
+from wend.regions.maps import OfflineMap, build_backdrop, build_offline_map
 from wend.regions.models import Bounds, RegionSummary
 from wend.regions.places.geocoder import SearchableRegion, search_places
 from wend.regions.places.models import SearchResult
@@ -25,7 +33,7 @@ R = TypeVar("R")
 BOUNDS_MARGIN_M = 150.0
 # Overlapping regions whose nearest ways differ by less than this are equally near.
 SNAP_TOLERANCE_M = 25.0
-TYPICAL_RETURN_WALK_M = 2_000.0
+LINE_PROBE_COUNT = 8
 
 
 def _retry_after_replacement(method: Callable[P, R]) -> Callable[P, R]:
@@ -63,11 +71,48 @@ class RegionCatalog:
             return generate_route(region.graph, trees, start, request)
 
     @_retry_after_replacement
-    def find_return_path(self, position: Coordinate, geometry: GeometryLike) -> ReturnPath:
+    def find_return_path(
+        self, position: Coordinate, geometry: GeometryLike, options: WalkOptions, now: datetime
+    ) -> DescribedLine:
         """Raises a RoutingError that names why there is no path."""
-        region, start = self._locate_start(position, TYPICAL_RETURN_WALK_M)
+        region, start = self._locate_start(position, TYPICAL_WALK_M)
         with region.tree_pool.acquire_trees() as trees:
-            return find_return_path(region.graph, trees, position, start, geometry)
+            path = find_return_path(region.graph, trees, start, position, geometry, options, now)
+        return describe_line(path, options, now)
+
+    @_retry_after_replacement
+    def find_direct_path(
+        self, start: Coordinate, end: Coordinate, options: WalkOptions, now: datetime
+    ) -> DescribedLine:
+        """Raises a RoutingError that names why there is no path."""
+        region, snap = self._locate_start(start, TYPICAL_WALK_M)
+        with region.tree_pool.acquire_trees() as trees:
+            path = find_direct_path(region.graph, trees, snap, (start, end), options, now)
+        return describe_line(path, options, now)
+
+    @_retry_after_replacement
+    def match_trace(self, geometry: GeometryLike, now: datetime) -> DescribedLine:
+        """Raises a RoutingError if no region has ways near `geometry`."""
+        region, _ = self._locate_line(geometry)
+        path = match_trace(region.graph, geometry)
+        return describe_line(path, WalkOptions(), now, has_reverse_instructions=True)
+
+    @_retry_after_replacement
+    def build_offline_map(
+        self, geometry: GeometryLike, options: WalkOptions, now: datetime
+    ) -> OfflineMap:
+        """Raises a RoutingError if no region has ways near `geometry`."""
+        region, snap = self._locate_line(geometry)
+        return build_offline_map(region, snap, geometry, options, now)
+
+    @_retry_after_replacement
+    def build_backdrop(self, bounds: Bounds) -> list[Shape]:
+        """Draw from the region that extends furthest around the centre of `bounds`, if any."""
+        centre = Coordinate((bounds.south + bounds.north) / 2, (bounds.west + bounds.east) / 2)
+        regions = self.find_regions(bounds)
+        regions.sort(key=lambda region: -region.compute_depth_m(centre))
+        region = next((region for region in regions if region.has_ways_around(centre)), None)
+        return build_backdrop(region, bounds) if region else []
 
     @_retry_after_replacement
     def search_places(self, query: str, near: Coordinate | None = None) -> SearchResult:
@@ -83,6 +128,13 @@ class RegionCatalog:
     def find_regions(self, bounds: Bounds) -> list[Region]:
         """Return the current regions whose bounds intersect `bounds`."""
         return self._index.load_region_set().find_regions(bounds)
+
+    def _locate_line(self, geometry: GeometryLike) -> tuple[Region, Snap]:
+        """Locate the first of a few points of `geometry` that is near a way."""
+        for index in range(0, len(geometry) - 1, len(geometry) // LINE_PROBE_COUNT + 1):
+            with suppress(RoutingError):
+                return self._locate_start(Coordinate(*geometry[index]), 0.0)
+        return self._locate_start(Coordinate(*geometry[-1]), 0.0)
 
     def _locate_start(self, coordinate: Coordinate, walk_m: float) -> tuple[Region, Snap]:
         """Of the regions with a way at `coordinate`, choose the one that extends furthest."""

@@ -64,10 +64,10 @@ class Region:
             has_way_attributes=self.summary.has_way_attributes,
         )
 
-    def find_outlines(self, bounds: Bounds) -> list[Outline]:
+    def find_outlines(self, bounds: Bounds, max_count: int | None = None) -> list[Outline]:
         """Return the green space, water, coastline and railways around `bounds`."""
         with closing(self._connect_database()) as connection:
-            return find_outlines(connection, bounds)
+            return find_outlines(connection, bounds, max_count)
 
     def compute_depth_m(self, coordinate: Coordinate) -> float:
         """Return how far inside the bounds `coordinate` lies; negative outside them."""

@@ -48,12 +48,15 @@ def write_outlines(connection: sqlite3.Connection, outlines: Iterable[Outline]) 
         )
 
 
-def find_outlines(connection: sqlite3.Connection, bounds: Bounds) -> list[Outline]:
-    """Return the whole outlines whose bounds intersect `bounds`."""
+def find_outlines(
+    connection: sqlite3.Connection, bounds: Bounds, max_count: int | None
+) -> list[Outline]:
+    """Return the `max_count` largest outlines whose bounds intersect `bounds`, uncut."""
     rows = connection.execute(
-        "SELECT kind, poi_kind, name, wkb FROM scenery_bounds CROSS JOIN scenery USING (id)"
-        " WHERE north >= ? AND east >= ? AND south <= ? AND west <= ? ORDER BY id",
-        bounds,
+        "SELECT kind, poi_kind, name, wkb FROM scenery WHERE id IN ("
+        " SELECT id FROM scenery_bounds WHERE north >= ? AND east >= ? AND south <= ? AND west <= ?"
+        " ORDER BY north - south + east - west DESC LIMIT ifnull(?, -1)) ORDER BY id",
+        (*bounds, max_count),
     )
     return [
         Outline(OutlineKind(kind), PoiKind(poi_kind), name, shapely.from_wkb(wkb))

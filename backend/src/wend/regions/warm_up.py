@@ -1,6 +1,7 @@
 """Compiles the Numba kernels by routing on a tiny network, whether or not a region exists."""
 
 from contextlib import closing
+from dataclasses import replace
 from datetime import UTC, datetime
 from functools import cache
 from pathlib import Path
@@ -8,11 +9,13 @@ from tempfile import TemporaryDirectory
 
 import numpy as np
 
+from wend.engine.description.line_description import describe_line
 from wend.engine.generator import generate_route
 from wend.engine.models import Coordinate, GenerationRequest, Itinerary
 from wend.engine.network.facts import WayKind
 from wend.engine.network.graph import Graph
 from wend.engine.network.snapping import snap_coordinate
+from wend.engine.paths.matching import match_trace
 from wend.engine.search.tree import SearchTree
 from wend.regions.chains import build_chains
 from wend.regions.elevation import ElevationRasters
@@ -42,6 +45,10 @@ def compile_kernels() -> None:
     snap = snap_coordinate(graph, start, 0.0)
     if snap is not None:
         generate_route(graph, (SearchTree(graph), SearchTree(graph)), snap, request)
+    heights_m = np.zeros(len(graph.point_positions), graph.point_heights_m.dtype)
+    heights_m.setflags(write=False)
+    trace = match_trace(replace(graph, point_heights_m=heights_m), [start, (0.001, 0.003)])
+    describe_line(trace, request.options, request.departure_time)
 
 
 def _build_grid_graph() -> Graph:

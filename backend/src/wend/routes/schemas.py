@@ -1,12 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-import numpy as np
 from pydantic import Field, StrictBool, ValidationInfo, field_validator
 
 from wend.core.schemas import (
     Coordinate,
-    Geometry,
     Label,
     Latitude,
     Longitude,
@@ -18,15 +16,12 @@ from wend.core.schemas import (
 from wend.engine.description.models import WaypointCategory
 from wend.engine.models import HillPreference, LightingPreference
 from wend.engine.network.facts import PoiKind
-from wend.engine.network.geodesy import compute_offsets_m
 from wend.routes.description_schemas import DescribedLine, Instructions, Schedule
 from wend.users.schemas import Categories
 
 MIN_REQUESTED_KM = 1
 MAX_REQUESTED_KM = 30
 MAX_STOP_COUNT = 3
-# The search for a return path slows with the length of the line.
-MAX_LINE_LENGTH_KM = 1_000
 
 Ratio = Annotated[Number, Field(ge=0, le=1)]
 
@@ -119,20 +114,3 @@ class GenerateRouteRequest(Schema):
         if end is not None and info.data.get("loop"):
             raise ValueError("end requires loop to be false")
         return end
-
-
-class ReturnPathRequest(Schema):
-    position: Coordinate
-    geometry: Geometry
-
-    @field_validator("geometry")
-    @classmethod
-    def check_line_length(cls, geometry: Geometry) -> Geometry:
-        if compute_offsets_m(np.array(geometry))[-1] > MAX_LINE_LENGTH_KM * 1000:
-            raise ValueError(f"geometry must be at most {MAX_LINE_LENGTH_KM:,} km long")
-        return geometry
-
-
-class ReturnPath(Schema):
-    geometry: list[tuple[Latitude, Longitude]]
-    distance_km: NonNegativeNumber

@@ -15,8 +15,6 @@ from wend.routes.engine_conversion import (
 from wend.routes.schemas import (
     GenerateRouteRequest,
     RequiredStop,
-    ReturnPath,
-    ReturnPathRequest,
     Route,
     WalkOptions,
 )
@@ -40,13 +38,6 @@ def generate_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
         if _add_to_history(user_id, route):
             return route
     raise RequestError(ErrorCode.NO_ROUTE_FOUND, "Concurrent requests took every route found.")
-
-
-def find_return_path(request: ReturnPathRequest) -> ReturnPath:
-    position = convert_coordinate(request.position)
-    with translate_routing_errors():
-        path = get_services().region_catalog.find_return_path(position, request.geometry)
-    return ReturnPath.model_validate(path)
 
 
 def _compute_route(user_id: UUID, request: GenerateRouteRequest) -> Route:

@@ -193,11 +193,3 @@ class GeneratedRoute(DescribedLine):
     @property
     def actual_km(self) -> float:
         return self.distance_km
-
-
-@dataclass(frozen=True, slots=True)
-class ReturnPath:
-    """The shortest walking path from a position to a route's line."""
-
-    geometry: Geometry
-    distance_km: float

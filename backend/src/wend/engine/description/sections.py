@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from wend.engine.arrays import Integers, Records
+from wend.engine.arrays import Booleans, Integers, Records
 from wend.engine.description.models import Section, Surface, Traffic
 from wend.engine.description.traversal import OFF_NETWORK, WAY_KINDS, Traversal, find_run_bounds
 from wend.engine.network import facts
@@ -53,6 +53,12 @@ def list_sections(traversal: Traversal) -> list[Section]:
             map(_IS_LIT.get, lightings),
         )
     )
+
+
+def find_busy_roads(records: Records) -> Booleans:
+    """Flag the rows of `Graph.arcs` in `records` that are a busy road's own carriageway."""
+    is_busy: Booleans = _TRAFFIC_INDICES[records["kind"]] == _BUSY
+    return is_busy
 
 
 def _classify_traffic(records: Records) -> Integers:

@@ -1,1 +1,1 @@
-"""Paths to or along a given line."""
+"""Paths to or along a given line: return path, direct path, map matching and offline map."""
