@@ -70,4 +70,5 @@ export interface LibrarySummary {
   favourites: CollectionSummary;
   recordings: CollectionSummary;
   lastWalkDistanceKm: number | null;
+  medianSpeedKmh: number | null;
 }

@@ -77,3 +77,32 @@ it('takes the last walk from the recordings that are not deleted', async () => {
     3,
   );
 });
+
+describe('median speed', () => {
+  /** Saves one walk of an hour per day, oldest first, so each distance is also a speed. */
+  async function readMedianOfWalks(distancesKm: number[]) {
+    for (const [index, distanceKm] of distancesKm.entries()) {
+      await device.saveRecording({
+        id: `walk-${index}`,
+        distanceKm,
+        movingSeconds: 3600,
+        startedAt: new Date(Date.UTC(2026, 4, 1 + index)).toISOString(),
+      });
+    }
+    return (await readLibrarySummary(device.database)).medianSpeedKmh;
+  }
+
+  it('is null without a walk of over 1 km', async () => {
+    expect(await readMedianOfWalks([0.5, 1])).toBeNull();
+  });
+
+  it('is not moved by one outlier', async () => {
+    expect(await readMedianOfWalks([4, 12, 5])).toBe(5);
+  });
+
+  it('covers the last ten walks only', async () => {
+    const distancesKm = [2, 2, 4, 4, 4, 4, 4, 5, 5, 5, 5, 5];
+
+    expect(await readMedianOfWalks(distancesKm)).toBe(4.5);
+  });
+});

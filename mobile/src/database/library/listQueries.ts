@@ -99,6 +99,24 @@ async function readCollectionSummary(
   return { ...counts, hasPulled: position !== undefined };
 }
 
+/** Returns the median moving speed of the last 10 walks of over 1 km, or null without one. */
+async function readMedianSpeedKmh(
+  executor: SqlExecutor,
+): Promise<number | null> {
+  const rows = await executor.selectRows<{ speed_kmh: number }>(
+    `SELECT speed_kmh FROM (
+       SELECT distance_km * 3600.0 / moving_seconds AS speed_kmh FROM recordings
+       WHERE ${IS_LIVE} AND distance_km > 1 AND moving_seconds > 0
+       ORDER BY started_at_ms DESC LIMIT 10
+     ) ORDER BY speed_kmh`,
+  );
+  if (rows.length === 0) return null;
+  const middleIndex = (rows.length - 1) / 2;
+  const lowerKmh = rows[Math.floor(middleIndex)].speed_kmh;
+  const upperKmh = rows[Math.ceil(middleIndex)].speed_kmh;
+  return (lowerKmh + upperKmh) / 2;
+}
+
 export async function readLibrarySummary(
   executor: SqlExecutor,
 ): Promise<LibrarySummary> {
@@ -109,5 +127,6 @@ export async function readLibrarySummary(
     favourites: await readCollectionSummary(executor, 'favourites'),
     recordings: await readCollectionSummary(executor, 'recordings'),
     lastWalkDistanceKm: lastWalk?.distance_km ?? null,
+    medianSpeedKmh: await readMedianSpeedKmh(executor),
   };
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { DEFAULT_WALKING_SPEED_KMH } from 'constants/walking';
 import type { LibrarySummary } from 'types/library';
 
 interface LibraryState {
@@ -24,6 +25,9 @@ export const librarySlice = createSlice({
       summary
         ? summary.favourites.unsyncedCount + summary.recordings.unsyncedCount
         : 0,
+    /** The user's own pace, or the default before a first walk. */
+    selectWalkingSpeedKmh: ({ summary }) =>
+      summary?.medianSpeedKmh ?? DEFAULT_WALKING_SPEED_KMH,
     /** Null without a walk, and undefined until the summary has been read. */
     selectLastWalkDistanceM({ summary }) {
       const distanceKm = summary?.lastWalkDistanceKm;
@@ -39,4 +43,5 @@ export const {
   selectLastWalkDistanceM,
   selectLibrarySummary,
   selectUnsyncedCount,
+  selectWalkingSpeedKmh,
 } = librarySlice.selectors;
