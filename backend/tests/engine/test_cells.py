@@ -8,7 +8,9 @@ from wend.engine.network.cells import (
     encode_cells,
     get_cell_centres,
     get_cell_ids,
+    project_cell_centres,
 )
+from wend.engine.network.geodesy import Projection
 
 
 def is_covered(cells, position):
@@ -43,3 +45,11 @@ def test_decoding_restores_encoded_cells(polylines):
     cells = compute_cells(polylines)
 
     assert decode_cells(encode_cells(cells)).tolist() == cells.tolist()
+
+
+def test_interpolated_cell_centres_are_within_a_decimetre_of_their_projections():
+    cell_ids = compute_cells([[(69.65, 18.9 + step / 100) for step in range(10)]])
+    projection = Projection(69.0, 17.0)
+
+    expected = projection.project_points(get_cell_centres(cell_ids))
+    assert project_cell_centres(cell_ids, projection) == pytest.approx(expected, abs=0.1)

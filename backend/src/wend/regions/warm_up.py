@@ -12,6 +12,7 @@ import numpy as np
 from wend.engine.description.line_description import describe_line
 from wend.engine.generator import generate_route
 from wend.engine.models import Coordinate, GenerationRequest, Itinerary
+from wend.engine.network.cells import compute_cells
 from wend.engine.network.facts import WayKind
 from wend.engine.network.graph import Graph
 from wend.engine.network.snapping import snap_coordinate
@@ -41,6 +42,7 @@ def compile_kernels() -> None:
         seed="",
         departure_time=datetime.now(UTC),
         recent_geometries=[[start, (0.0, 0.0)]],
+        walked_cells=compute_cells([[start, (0.0, 0.0)]]),
     )
     snap = snap_coordinate(graph, start, 0.0)
     if snap is not None:

@@ -7,9 +7,9 @@ from collections.abc import Iterable
 import numpy as np
 from numpy.typing import NDArray
 
-from wend.engine.arrays import expand_ranges
+from wend.engine.arrays import Floats, Integers, compile_kernel, expand_ranges
 from wend.engine.models import Coordinate, GeometryLike
-from wend.engine.network.geodesy import METERS_PER_DEGREE, compute_offsets_m
+from wend.engine.network.geodesy import METERS_PER_DEGREE, Projection, compute_offsets_m
 
 CELL_SIZE_M = 20.0
 SAMPLE_SPACING_M = 5.0
@@ -20,6 +20,8 @@ TRACE_MARGIN_M = 8.0
 
 _CELL_SIZE_DEGREES = CELL_SIZE_M / METERS_PER_DEGREE
 _COLUMN_COUNT = 1 << 21
+# A row of this many cells is straight to within a tenth of a metre.
+_MAX_RUN_LENGTH = 64
 
 
 def compute_cells(polylines: Iterable[GeometryLike]) -> NDArray[np.int64]:
@@ -71,6 +73,14 @@ def get_cell_centres(cell_ids: NDArray[np.int64]) -> NDArray[np.float64]:
     return np.column_stack([(rows + 0.5) * _CELL_SIZE_DEGREES, lon])
 
 
+def project_cell_centres(cell_ids: NDArray[np.int64], projection: Projection) -> Floats:
+    """Return the position of each cell's centre, interpolating along runs of consecutive ids."""
+    anchors = _find_run_ends(cell_ids)
+    return _interpolate_rows(
+        anchors, projection.project_points(get_cell_centres(cell_ids[anchors]))
+    )
+
+
 def encode_cells(cell_ids: NDArray[np.int64]) -> bytes:
     """Compress sorted cell ids for storage."""
     return zlib.compress(np.diff(cell_ids, prepend=0).astype("<i8").tobytes())
@@ -94,3 +104,28 @@ def _sample_polyline(polyline: GeometryLike) -> NDArray[np.float64]:
     step_indices = np.repeat(np.arange(len(steps)), counts)
     fractions = expand_ranges(np.ones_like(counts), counts + 1) / (counts[step_indices] + 1)
     return np.concatenate([points, points[step_indices] + steps[step_indices] * fractions[:, None]])
+
+
+@compile_kernel
+def _find_run_ends(cell_ids: NDArray[np.int64]) -> Integers:
+    """Return the indices of the first and the last id of each run."""
+    is_end = np.ones(len(cell_ids), np.bool_)
+    for index in range(1, len(cell_ids) - 1):
+        cell_id = cell_ids[index]
+        is_inner = (cell_ids[index - 1] == cell_id - 1) & (cell_ids[index + 1] == cell_id + 1)
+        is_end[index] = not is_inner or cell_id % _MAX_RUN_LENGTH == 0
+    return is_end.nonzero()[0]
+
+
+@compile_kernel
+def _interpolate_rows(indices: Integers, rows: Floats) -> Floats:
+    """Return a row for each index up to the last of `indices`, at which `rows` are known."""
+    result = np.empty((indices[-1] + 1, 2))
+    result[-1] = rows[-1]
+    for known in range(len(indices) - 1):
+        count = indices[known + 1] - indices[known]
+        for axis in range(2):
+            slope = (rows[known + 1, axis] - rows[known, axis]) / count
+            for step in range(count):
+                result[indices[known] + step, axis] = rows[known, axis] + step * slope
+    return result

@@ -5,7 +5,7 @@ import numpy as np
 from wend.engine import weights
 from wend.engine.arrays import Floats
 from wend.engine.models import GenerationRequest
-from wend.engine.network.cells import get_cell_centres, get_cell_ids
+from wend.engine.network.cells import get_cell_ids, project_cell_centres
 from wend.engine.network.geodesy import Projection
 from wend.engine.network.polyline import sample_line, select_nearby
 from wend.engine.network.raster import CELL_SIZE_M, FAMILIAR_LAYER, Raster, paint_raster
@@ -37,7 +37,7 @@ def paint_history(
             weights.NEWEST_ROUTE_FAMILIARITY * weights.FAMILIARITY_DECAY**age,
         )
     if len(request.walked_cells):
-        centres = projection.project_points(get_cell_centres(request.walked_cells))
+        centres = project_cell_centres(request.walked_cells, projection)
         paint_nearby(centres, weights.CELL_MARGIN_M, weights.WALKED_FAMILIARITY)
 
 
