@@ -1,6 +1,7 @@
 import { addAccountListeners } from './account/accountListeners';
 import { addLibraryListeners } from './library/libraryListeners';
 import { addLocationListeners } from './location/locationListeners';
+import { addMapMatchingListeners } from './mapMatching/mapMatchingListeners';
 import { addPlanListeners } from './plan/planListeners';
 import { addPushListeners } from './push/pushListeners';
 import { addSessionListeners } from './session/sessionListeners';
@@ -13,6 +14,7 @@ export function addListeners(startListening: StartListening): void {
   addAccountListeners(startListening);
   addLibraryListeners(startListening);
   addLocationListeners(startListening);
+  addMapMatchingListeners(startListening);
   addPlanListeners(startListening);
   addPushListeners(startListening);
   addSessionListeners(startListening);

@@ -1,6 +1,8 @@
 import type { ListableStorage } from 'services/storage/keyValueStorage';
 
 const SETTING_NAMES = [
+  'mapOrientation',
+  'matchRejections',
   'onboarding',
   'pendingPurchase',
   'plan',

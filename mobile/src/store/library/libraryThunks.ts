@@ -45,7 +45,7 @@ function writeLocally<Result>(
   };
 }
 
-function selectMaxFavouriteCount(state: RootState): number | null {
+export function selectMaxFavouriteCount(state: RootState): number | null {
   return selectIsSubscriber(state) ? null : FREE_MAX_FAVOURITE_COUNT;
 }
 
