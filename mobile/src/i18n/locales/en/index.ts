@@ -1,6 +1,14 @@
 import { about, heldData, privacy, terms } from './about';
 import { categories, common, errors, tabs, units } from './common';
-import { generation, home, routePreview, startSearch } from './plan';
+import { generation, home, startSearch } from './plan';
+import {
+  elevation,
+  placeKinds,
+  routePlaces,
+  routePreview,
+  routeWarnings,
+  routeWays,
+} from './preview';
 import { onboarding, signIn } from './signIn';
 import { map } from './map';
 import { favourites, library, recordings } from './library';
@@ -46,7 +54,12 @@ export const en = {
   generation,
   home,
   onboarding,
+  elevation,
+  placeKinds,
+  routePlaces,
   routePreview,
+  routeWarnings,
+  routeWays,
   signIn,
   startSearch,
   tabs,

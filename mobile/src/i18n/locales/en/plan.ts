@@ -55,22 +55,3 @@ export const startSearch = {
     locality: 'Neighbourhood',
   },
 } as const;
-
-export const routePreview = {
-  distance: 'Distance',
-  time: 'Time',
-  green: 'Green',
-  novelty: 'New to you',
-  noMatch: 'No matches for your preferences nearby',
-  noMatchDetail: 'This walk follows the best streets around instead.',
-  regenerate: 'Regenerate',
-  start: 'Start',
-  save: 'Save to favourites',
-  unsave: 'Remove from favourites',
-  export: 'Export as GPX',
-  startMarker: 'Start',
-  finishMarker: 'Finish',
-  missingTitle: 'Route',
-  missing: 'This route is no longer here',
-  missingDetail: 'It may have been deleted on another phone.',
-} as const;
