@@ -84,9 +84,11 @@ def _get_base_access(tags: Tags) -> bool | None:
 def _list_conditions(tags: Tags, access_values: set[str]) -> list[str]:
     """Return the conditions under which a walker's access is one of `access_values`."""
     # `foot` is more specific than `access:conditional`, and so overrides it.
-    text = tags.get("foot:conditional") or ("foot" not in tags and tags.get("access:conditional"))
+    text = tags.get(
+        "foot:conditional", "" if "foot" in tags else tags.get("access:conditional", "")
+    )
     return [
         (bracketed or bare).strip()
-        for value, bracketed, bare in CONDITIONAL_VALUE.findall(text or "")
+        for value, bracketed, bare in CONDITIONAL_VALUE.findall(text)
         if value.lower() in access_values and not VEHICLE_CONDITION.search(bracketed or bare)
     ]

@@ -158,7 +158,7 @@ def _write_arcs_and_points(tiles: TileResults, layout: _Layout, writer: GraphWri
         writer.update_array("point_positions", points, positions)
         tails, heads = layout.network.tails[edges], layout.network.heads[edges]
         if (heights_m := layout.node_heights_m) is not None:
-            _set_climb(tile.arcs, heights_m[tails], heights_m[heads])
+            _set_climb(tile.arcs, tile.shapes, heights_m[tails], heights_m[heads])
             point_heights_m = interpolate_point_heights_m(
                 positions, tile.shapes, heights_m[tails], heights_m[heads]
             )
@@ -175,7 +175,9 @@ def _write_arcs_and_points(tiles: TileResults, layout: _Layout, writer: GraphWri
             writer.update_array("shapes", layout.arc_indices[row, edges], shapes)
 
 
-def _set_climb(arcs: Records, tail_heights_m: Floats, head_heights_m: Floats) -> None:
+def _set_climb(
+    arcs: Records, shapes: Records, tail_heights_m: Floats, head_heights_m: Floats
+) -> None:
     # Rounding the heights, not their differences, makes ascent equal descent on every loop.
     rises_dm = np.round(head_heights_m * DECIMETRES_PER_METRE) - np.round(
         tail_heights_m * DECIMETRES_PER_METRE
@@ -183,7 +185,9 @@ def _set_climb(arcs: Records, tail_heights_m: Floats, head_heights_m: Floats) ->
     arcs["ascent_dm"], arcs["descent_dm"] = np.maximum(rises_dm, 0), np.maximum(-rises_dm, 0)
     lengths_m = np.maximum(arcs["length_m"], MIN_STEEP_LENGTH_M)
     gradients = np.abs(rises_dm) / DECIMETRES_PER_METRE / lengths_m
-    arcs["is_steep"] |= (gradients >= STEEP_GRADIENT) & (arcs["kind"] != WayKind.STEPS)
+    # Main roads and bridges are graded, so such a gradient on one is the raster's error.
+    is_graded = (arcs["kind"] >= WayKind.TERTIARY) | shapes["is_on_bridge"]
+    arcs["is_steep"] |= (gradients >= STEEP_GRADIENT) & (arcs["kind"] != WayKind.STEPS) & ~is_graded
 
 
 def _write_nodes(

@@ -2,6 +2,7 @@
 
 import math
 import re
+import sys
 from collections.abc import Callable
 from itertools import islice
 from pathlib import Path
@@ -39,6 +40,7 @@ from wend.regions.source import create_thread_pool
 from wend.regions.way_rules import WayProfile, classify_way, is_bridge, is_underground
 
 MAP_KEYS = frozenset((*FEATURE_KEYS, "highway", "railway", "public_transport"))
+AREA_KEYS = frozenset(FEATURE_KEYS) - {"highway"}
 RELEVANT_KEYS = MAP_KEYS.union(PLACE_KEYS, NODE_KEYS)
 WALKING_ROUTES = {"foot", "hiking", "walking"}
 LINEAR_FEATURES = {"river", "canal", "stream", "coastline"}
@@ -47,7 +49,8 @@ STREET_HIGHWAYS = {"tertiary", "unclassified", "residential", "living_street", "
 RAILWAYS = {"rail", "light_rail", "narrow_gauge", "subway", "tram"}
 TOWN_RANKS = {"village": 1, "town": 2, "city": 3}
 PROGRESS_INTERVAL = 200_000
-LOCATION_INDEX = "flex_mem"
+# Only Linux has the first, which grows without a copy and so needs half the memory at its peak.
+LOCATION_INDEX = "sparse_mmap_array" if sys.platform == "linux" else "flex_mem"
 
 
 def read_extract(
@@ -124,16 +127,17 @@ class _Reader:
         if way.id in self._outline_way_ids and len(way.nodes):
             self._store.add_member(way.id, _read_nodes(way))
         tags = _read_tags(way.tags)
-        profile = None
         if not MAP_KEYS.isdisjoint(tags) and len(way.nodes):
-            profile, nodes = classify_feature(tags), _read_nodes(way)
+            nodes = _read_nodes(way)
             way_profile = classify_way(tags, is_signed_route=way.id in self._signed_way_ids)
             if way_profile is not None:
                 self._add_walkable_way(nodes, way_profile, tags)
             self._add_traffic_line(nodes, tags)
-            if profile is not None or is_closed_grounds(tags):
-                self._add_area(_build_way_geometry(nodes, profile, tags), profile, tags)
-                return
+            if not AREA_KEYS.isdisjoint(tags):
+                profile = classify_feature(tags)
+                if profile is not None or is_closed_grounds(tags):
+                    self._add_area(_build_way_geometry(nodes, profile, tags), profile, tags)
+                    return
         if "highway" not in tags and self._places.is_searchable(tags):
             self._add_outline_place(way, tags)
 

@@ -19,8 +19,6 @@ from wend.regions.access_rules import (
     is_access_allowed,
 )
 
-__all__ = ["Tags", "WayProfile", "classify_way", "is_bridge", "is_underground"]
-
 HIGHWAY_KINDS = {
     "footway": WayKind.FOOTWAY,
     "path": WayKind.PATH,
@@ -60,6 +58,7 @@ SURFACE_VALUES = {
     "stepping_stones snow ice",
 }
 SURFACES = {value: kind for kind, values in SURFACE_VALUES.items() for value in values.split()}
+SURFACE_SEPARATOR = re.compile(r"[:;,/ ]")
 TRACK_SURFACES = {
     "grade1": Surface.PAVED,
     "grade2": Surface.GRAVEL,
@@ -80,6 +79,7 @@ RURAL_LIMIT_KMH = 80
 KMH_PER_MPH = 1.609
 FAST_ROAD_KMH = 70
 FORBIDDEN_ROAD_KMH = 80
+INCLINE_PERCENTAGE = re.compile(r"[-+]?(\d{1,3})[.\d]*\s*%")
 STEEP_INCLINE_PERCENT = 15
 
 EASY_SAC_SCALES = {"strolling", "hiking"}
@@ -254,7 +254,7 @@ def _parse_speed_kmh(tags: Tags) -> float:
 
 def _get_surface(kind: WayKind, tags: Tags) -> Surface:
     # Of a list or a subtype, such as `concrete:plates`, the first word decides.
-    value = re.split(r"[:;,/ ]", tags.get("footway:surface", tags.get("surface", "")))[0]
+    value = SURFACE_SEPARATOR.split(tags.get("footway:surface", tags.get("surface", "")))[0]
     if value == "unpaved" and "tracktype" in tags:
         value = ""
     is_usually_paved = kind >= FIRST_ROAD_KIND or kind in USUALLY_PAVED_PATHS
@@ -279,7 +279,7 @@ def _get_step_barrier(kind: WayKind, tags: Tags) -> StepBarrier:
 
 
 def _has_steep_incline(tags: Tags) -> bool:
-    match = re.match(r"[-+]?(\d+)[.\d]*\s*%", tags.get("incline", ""))
+    match = INCLINE_PERCENTAGE.match(tags.get("incline", ""))
     return match is not None and int(match[1]) >= STEEP_INCLINE_PERCENT
 
 

@@ -59,7 +59,7 @@ ARC_DTYPE = np.dtype(
         ("is_promenade", "?"),  # a traffic-free way along a coast, lake, river or canal
         ("is_ford", "?"),
         ("is_fast_road", "?"),  # 70 km/h or more, without a pavement
-        ("is_steep", "?"),  # by its `incline` tag or its heights, and not steps
+        ("is_steep", "?"),  # 15% or more by its `incline` tag or its heights, and not steps
         ("is_restricted", "?"),  # in closed grounds or behind a toll
         ("is_open", "?"),  # False against a one-way restriction for pedestrians
         ("is_twin_open", "?"),
