@@ -1,4 +1,3 @@
-import gc
 import json
 import os
 import shutil
@@ -145,7 +144,6 @@ def copy_region(directory, count):
 
 
 def count_open_files():
-    gc.collect()
     return len(list(Path("/dev/fd").iterdir()))
 
 

@@ -31,6 +31,8 @@ P = ParamSpec("P")
 R = TypeVar("R")
 
 BOUNDS_MARGIN_M = 150.0
+# The first search loads the list of world cities and each region's prefix filter.
+WARM_UP_QUERY = "station"
 # Overlapping regions whose nearest ways differ by less than this are equally near.
 SNAP_TOLERANCE_M = 25.0
 LINE_PROBE_COUNT = 8
@@ -59,6 +61,7 @@ class RegionCatalog:
         """Upgrade and check the regions, and compile the kernels, before the first request."""
         self.load_regions()
         compile_kernels()
+        self.search_places(WARM_UP_QUERY)
 
     def list_regions(self) -> list[RegionSummary]:
         return [region.summary for region in self.load_regions()]

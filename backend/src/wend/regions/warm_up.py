@@ -15,6 +15,7 @@ from wend.engine.models import Coordinate, GenerationRequest, Itinerary
 from wend.engine.network.cells import compute_cells
 from wend.engine.network.facts import WayKind
 from wend.engine.network.graph import Graph
+from wend.engine.network.schedules import Schedule
 from wend.engine.network.snapping import snap_coordinate
 from wend.engine.paths.matching import match_trace
 from wend.engine.search.tree import SearchTree
@@ -34,13 +35,15 @@ STREET_SPACING_UNITS = 10_000
 @cache
 def compile_kernels() -> None:
     graph = _build_grid_graph()
-    start = Coordinate(0.0035, 0.003)
+    start, now = Coordinate(0.0035, 0.003), datetime.now(UTC)
+    # The first schedule loads the maps of time zones and countries.
+    Schedule(open_during=("PH off",), lat=start.lat, lon=start.lon).find_closing_time(now, now)
     request = GenerationRequest(
         Itinerary.create_loop(start),
         requested_km=2.0,
         categories=(),
         seed="",
-        departure_time=datetime.now(UTC),
+        departure_time=now,
         recent_geometries=[[start, (0.0, 0.0)]],
         walked_cells=compute_cells([[start, (0.0, 0.0)]]),
     )

@@ -4,7 +4,7 @@ import threading
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import lru_cache
+from functools import lru_cache, partial
 from typing import cast
 from zoneinfo import ZoneInfo
 
@@ -95,6 +95,12 @@ class _Window:
     closures: Records
 
 
+def _create_window(schedule_count: int, first_day: int, last_day: int) -> _Window:
+    start = datetime.fromtimestamp(first_day * SECONDS_PER_DAY, UTC_ZONE)
+    end = start + timedelta(days=last_day - first_day + 1)
+    return _Window(start, end, np.zeros(schedule_count, np.bool_), np.empty(0, CLOSURE_DTYPE))
+
+
 class ScheduleTable:
     """A region's schedules as concatenated JSON, each evaluated once per day. Thread-safe."""
 
@@ -102,7 +108,8 @@ class ScheduleTable:
         self._json_bytes = json_bytes
         self._offsets = offsets
         self._lock = threading.Lock()
-        self._get_window = lru_cache(MAX_CACHED_WINDOWS)(self._create_window)
+        # A bound method would form a reference cycle, which keeps the region's file mapped.
+        self._get_window = lru_cache(MAX_CACHED_WINDOWS)(partial(_create_window, len(self)))
 
     def __len__(self) -> int:
         return len(self._offsets) - 1
@@ -124,11 +131,6 @@ class ScheduleTable:
         is_closed = np.zeros(len(self), np.bool_)
         is_closed[closures["schedule"][overlaps]] = True
         return is_closed
-
-    def _create_window(self, first_day: int, last_day: int) -> _Window:
-        start = datetime.fromtimestamp(first_day * SECONDS_PER_DAY, UTC_ZONE)
-        end = start + timedelta(days=last_day - first_day + 1)
-        return _Window(start, end, np.zeros(len(self), np.bool_), np.empty(0, CLOSURE_DTYPE))
 
     def _evaluate_schedules(self, window: _Window, schedule_ids: Integers) -> None:
         rows = [
