@@ -13,7 +13,7 @@ from wend.regions.extract import Dictionaries, Town
 from wend.regions.geometry_store import GeometryStore
 from wend.regions.graph_builder import write_graph
 from wend.regions.graph_file import GraphWriter, load_graph
-from wend.regions.models import RegionSummary
+from wend.regions.models import Bounds, RegionSummary
 from wend.regions.places.writer import PlaceWriter
 from wend.regions.reader import read_extract
 from wend.regions.scenery import iterate_stored_outlines, write_outlines
@@ -35,14 +35,19 @@ def build_region(
     name: str,
     rasters: ElevationRasters,
     report_progress: ProgressReporter,
+    check_bounds: Callable[[Bounds], None] = lambda _bounds: None,
 ) -> Manifest:
-    """Raises RegionError if the source has no walkable network, or `rasters` do not cover it."""
+    """`check_bounds` is called as soon as the network is known, and may raise.
+
+    Raises:
+        RegionError: The source has no walkable network, or `rasters` do not cover it.
+    """
     dictionaries = Dictionaries()
     graph_path = data_directory / GRAPH_FILE_NAME
     with TemporaryDirectory(prefix="scratch-", dir=data_directory) as scratch_name:
         scratch_directory = Path(scratch_name)
         tiles, towns = _write_database_and_tiles(
-            data_directory, scratch_directory, dictionaries, rasters, report_progress
+            data_directory, scratch_directory, dictionaries, rasters, report_progress, check_bounds
         )
         report_progress("Building the routing graph")
         writer = GraphWriter(scratch_directory)
@@ -68,6 +73,7 @@ def _write_database_and_tiles(
     dictionaries: Dictionaries,
     rasters: ElevationRasters,
     report_progress: ProgressReporter,
+    check_bounds: Callable[[Bounds], None],
 ) -> tuple[TileResults, list[Town]]:
     with (
         closing(GeometryStore(scratch_directory / "geometries.sqlite")) as store,
@@ -80,6 +86,7 @@ def _write_database_and_tiles(
         report_progress(f"Connecting {len(extract.get_ways()):,} walkable ways")
         chains, towns = build_chains(extract), extract.towns
         del extract
+        check_bounds(chains.compute_bounds())
 
         report_progress("Attaching places, parks, waters and roads")
         tiles = build_tiles(chains, dictionaries, store, rasters, scratch_directory / "tiles")

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from wend.engine.arrays import Booleans, Floats, Integers, Records
+from wend.engine.arrays import Booleans, Floats, Integers, Records, expand_ranges
 from wend.engine.network.geodesy import compute_distances_m
 from wend.regions.errors import RegionError
 from wend.regions.extract import (
@@ -13,6 +13,7 @@ from wend.regions.extract import (
     Extract,
     tabulate_profiles,
 )
+from wend.regions.models import Bounds
 from wend.regions.node_rules import NodeProfile
 from wend.regions.topology import Network, compute_component_lengths_m, find_cycles
 
@@ -49,6 +50,14 @@ class Chains:
     tagged_nodes: Records
     degrees: Integers
     is_vertex_on_cycle: Booleans
+
+    def compute_bounds(self) -> Bounds:
+        corners = []
+        for start in range(0, len(self.records), CHUNK_SIZE):
+            chunk = self.records[start : start + CHUNK_SIZE]
+            units = self.entry_units[expand_ranges(chunk["first_entry"], chunk["last_entry"] + 1)]
+            corners += [units.min(axis=0), units.max(axis=0)]
+        return Bounds.from_points(np.array(corners) / UNITS_PER_DEGREE)
 
 
 def build_chains(extract: Extract) -> Chains:

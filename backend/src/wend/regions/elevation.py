@@ -57,6 +57,11 @@ class ElevationRasters:
                 _copy_window(dataset, window, directory / file_name)
 
 
+def list_excerpts(data_directory: Path) -> list[Path]:
+    """Return the rasters that a region keeps, in their order of precedence."""
+    return sorted(data_directory.glob(EXCERPT_PATTERN))
+
+
 @contextmanager
 def open_rasters(paths: Sequence[Path]) -> Iterator[ElevationRasters]:
     """Raises RegionError if one of `paths` is not an elevation raster."""

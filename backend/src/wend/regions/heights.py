@@ -61,7 +61,7 @@ def check_coverage(raster_heights_m: Floats, coordinates: Floats) -> None:
         )
         raise RegionError(
             f"The elevation rasters cover {math.floor(100 * covered_fraction)}% of the region's "
-            f"ways. Add an --elevation raster for each of the tiles {names}."
+            f"ways. Pass --elevation for every tile; heights are missing in {names}."
         )
 
 

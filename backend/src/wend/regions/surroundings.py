@@ -11,7 +11,7 @@ from wend.engine.network.facts import FIRST_ROAD_KIND, PoiKind, WayKind
 from wend.engine.network.graph import NO_NAME
 from wend.regions.feature_rules import FeatureProfile, Scenery
 from wend.regions.geometry_store import Geometries
-from wend.regions.tile import MARGIN_M, Tile
+from wend.regions.tile import Tile
 
 SCENERY_DISTANCES_M = {Scenery.GREEN: 15.0, Scenery.WATER: 40.0}
 POI_DISTANCE_M = 50.0
@@ -187,8 +187,6 @@ def _find_nearby(
 ) -> tuple[Integers, Integers, Floats]:
     """Return (feature, point, distance) for each point within a feature's search distance."""
     points = np.asarray(shapely.points(tile.positions))
-    lowest, highest = tile.positions.min(axis=0) - MARGIN_M, tile.positions.max(axis=0) + MARGIN_M
-    geometries = shapely.clip_by_rect(geometries, *lowest.tolist(), *highest.tolist())
     searched = np.flatnonzero(table["search_distance_m"] > 0)
     matches, point_indices = shapely.STRtree(points).query(
         geometries[searched], predicate="dwithin", distance=table["search_distance_m"][searched]

@@ -75,18 +75,18 @@ def build_tiles(
     projection = Projection(*(np.median(first_units / UNITS_PER_DEGREE, axis=0)).tolist())
     del first_units
     builder = _TileBuilder(dictionaries, store, rasters, len(chains.is_vertex_on_cycle))
-    corners, network_m = [], 0.0
+    tile_count, network_m = 0, 0.0
     with scratch_path.open("wb") as file:
         for tile in iterate_tiles(chains, projection):
             pickle.dump(builder.build_result(tile), file)
-            corners.append(Bounds.from_points(tile.coordinates))
+            tile_count += 1
             network_m += float(tile.lengths_m.sum())
     return TileResults(
         path=scratch_path,
         projection=projection,
-        bounds=Bounds.from_points(np.reshape(corners, (-1, 2))),
+        bounds=chains.compute_bounds(),
         network_km=round(network_m / 1000, 1),
-        tile_count=len(corners),
+        tile_count=tile_count,
         vertex_count=builder.vertex_count,
         schedule_texts=builder.schedules.json_texts,
     )

@@ -5,7 +5,7 @@ import sqlite3
 from pathlib import Path
 
 from wend.regions.builder import ProgressReporter, build_region
-from wend.regions.elevation import EXCERPT_PATTERN, open_rasters
+from wend.regions.elevation import list_excerpts, open_rasters
 from wend.regions.errors import RegionError
 from wend.regions.format_6 import convert_region
 from wend.regions.storage import (
@@ -56,7 +56,7 @@ def _write_upgraded_files(manifest_path: Path) -> Manifest:
             return convert_region(manifest, old_directory, new_directory)
         shutil.copyfile(old_directory / SOURCE_FILE_NAME, new_directory / SOURCE_FILE_NAME)
         region_id, name = manifest.summary.id, manifest.summary.name
-        with open_rasters(sorted(old_directory.glob(EXCERPT_PATTERN))) as rasters:
+        with open_rasters(list_excerpts(old_directory)) as rasters:
             return build_region(new_directory, region_id, name, rasters, lambda _: None)
     except BaseException:
         shutil.rmtree(new_directory)
