@@ -1,12 +1,14 @@
 """The calls that return a path or map data for a given line."""
 
 import gzip
+from dataclasses import replace
 
 import numpy as np
 import pytest
 
 from tests.api.support.factories import HELSINKI_START, create_generation_request
 from tests.api.support.helpers import get_error
+from tests.engine.support import MIDDAY
 
 CATHEDRAL = {"lat": 60.1695, "lon": 24.9522}
 NULL_ISLAND_LINE = [[0, 0.001], [0, 0.002]]
@@ -47,6 +49,16 @@ def test_matching_a_route_returns_its_line_with_a_description(walker, line):
 
     assert path["distanceKm"] == pytest.approx(5, rel=0.1)
     assert path["sections"][-1]["endIndex"] == len(path["geometry"]) - 1
+
+
+def test_trace_with_more_turns_than_a_route_may_have_is_rejected(
+    walker, line, region_catalog, monkeypatch
+):
+    path = region_catalog.match_trace(line, MIDDAY)
+    winding_path = replace(path, instructions=path.instructions[:1] * 5_001)
+    monkeypatch.setattr(region_catalog, "match_trace", lambda *_: winding_path)
+
+    assert get_error(walker.post("/routes/match", {"geometry": line})) == (422, "validation_failed")
 
 
 def test_offline_map_of_a_five_kilometre_loop_is_under_300_kb(walker, line):

@@ -1,7 +1,7 @@
 from dataclasses import replace
 
 from tests.engine.support import create_request, generate_routes, import_map, list_pois
-from tests.regions.osm import OsmMap
+from tests.regions.osm import OsmMap, get_rectangle
 from wend.engine.models import Category
 
 POSITIONS = [(x, y) for x in (-250, 250) for y in (-290, 10, 310)]
@@ -45,3 +45,10 @@ def test_place_has_its_kind_and_hours(tmp_path):
 
     waypoint = list_pois(route)[0]
     assert (waypoint.kind, waypoint.schedule.text) == ("cafe", "05:00-23:00")
+
+
+def test_route_without_a_named_way_or_place_is_named_by_its_direction(tmp_path):
+    town = OsmMap()
+    town.add_way([(0, 0), *get_rectangle(-375, 0, 375, 750)[1:], (0, 0)], highway="path")
+
+    assert import_map(town, tmp_path).generate_route(create_request()).name == "Loop to the north"

@@ -133,7 +133,7 @@ class DescribedLine(Schema):
     is_reversible: StrictBool = Field(default=True, description="False if a way is one-way.")
     sections: list[Section] = Field(default_factory=list, max_length=10_000, fail_fast=True)
     scheduled_ranges: list[ScheduledRange] = Field(
-        default_factory=list, max_length=200, fail_fast=True
+        default_factory=list, max_length=2_000, fail_fast=True
     )
     warnings: list[RouteWarning] = Field(default_factory=list, max_length=2_000, fail_fast=True)
     highlights: list[Highlight] = Field(default_factory=list, max_length=100, fail_fast=True)

@@ -1,3 +1,6 @@
+from pydantic import ValidationError
+
+from wend.core.errors import ErrorCode, RequestError
 from wend.routes.engine_conversion import (
     convert_coordinate,
     convert_options,
@@ -32,4 +35,8 @@ def find_direct_path(request: DirectPathRequest) -> WalkingPath:
 @translate_routing_errors()
 def match_trace(request: MatchRequest) -> WalkingPath:
     path = get_services().region_catalog.match_trace(request.geometry, get_current_time())
-    return WalkingPath.model_validate(path)
+    try:
+        return WalkingPath.model_validate(path)
+    except ValidationError as error:
+        message = "The matched line has more turns or sections than a route may have."
+        raise RequestError(ErrorCode.VALIDATION_FAILED, message, {"geometry": [message]}) from error

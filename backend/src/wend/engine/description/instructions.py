@@ -42,19 +42,21 @@ def build_instructions(traversal: Traversal, nearby_pois: Records) -> list[Instr
     turns = turns.compress(turns["is_required"] | (abs(turns["angle"]) >= MIN_TURN_DEGREES))
     next_names, previous_names = _list_street_names(traversal, turns)
     points = line.arc_starts[turns["main_arc"]]
-    landmarks = find_landmarks(graph, nearby_pois, line.positions[points], next_names[1:])
-    way_kinds = _list_way_kinds(traversal)
+    landmarks = find_landmarks(traversal, nearby_pois, points, next_names[1:])
+    way_kinds = _select_way_kinds(traversal).tolist()
 
-    instructions = [Instruction(InstructionType.DEPART, 0, next_names[0], None, way_kinds[0])]
+    instructions = [
+        Instruction(InstructionType.DEPART, 0, next_names[0], None, WAY_KINDS[way_kinds[0]])
+    ]
     columns = [turns[name].tolist() for name in ("first_arc", "last_arc", "feature")]
     turn_types = map(_classify_turn, turns["angle"].tolist(), turns["fork_side"].tolist())
     rows = zip(*columns, turn_types, points.tolist(), strict=True)
     for index, (first_arc, last_arc, feature, turn_type, point) in enumerate(rows):
-        way_kind = _WAY_KIND_BY_FEATURE.get(feature) or way_kinds[last_arc]
+        way_kind = _WAY_KIND_BY_FEATURE.get(feature) or WAY_KINDS[way_kinds[last_arc]]
         crossed_name = exit_number = None
         if way_kind is WayKind.CROSSING:
             offset = features[first_arc : last_arc + 1].argmax() if feature == CROSSING else -1
-            crossed_name = graph.get_name(crossed_names[first_arc : last_arc + 1].item(offset))
+            crossed_name = traversal.get_name(crossed_names[first_arc : last_arc + 1].item(offset))
         elif way_kind is WayKind.ROUNDABOUT:
             exit_number = _count_exits(traversal, junctions, first_arc, last_arc)
         instructions.append(
@@ -82,17 +84,16 @@ def _list_street_names(
     shapes, offsets_m = traversal.shapes, traversal.offsets_m
     firsts = find_street_names(shapes, offsets_m, begins, ends, 1).tolist()
     lasts = find_street_names(shapes, offsets_m, ends - 1, begins - 1, -1).tolist()
-    names = {index: traversal.graph.get_name(index) for index in {*firsts, *lasts}}
-    return [names[index] for index in firsts], [names[index] for index in lasts]
+    return list(map(traversal.get_name, firsts)), list(map(traversal.get_name, lasts))
 
 
-def _list_way_kinds(traversal: Traversal) -> list[WayKind | None]:
-    """A bridge or tunnel is easier to recognise than the kind of way that uses it."""
+def _select_way_kinds(traversal: Traversal) -> Integers:
+    """Return indices in WAY_KINDS. A bridge or tunnel is easier to recognise than its way."""
     kinds = traversal.way_kinds.copy()
     kinds[traversal.shapes["is_on_bridge"]] = _BRIDGE
     kinds[traversal.records["is_tunnel"]] = _TUNNEL
     kinds[traversal.way_kinds == _STEPS] = _STEPS
-    return [WAY_KINDS[kind] for kind in kinds.tolist()]
+    return kinds
 
 
 def _count_exits(
@@ -107,10 +108,11 @@ def _count_exits(
 
 
 def _classify_turn(angle: float, fork_side: int) -> InstructionType:
-    if abs(angle) >= SHARP_LIMIT_DEGREES:
+    degrees = abs(angle)
+    if degrees >= SHARP_LIMIT_DEGREES:
         return InstructionType.SHARP_RIGHT if angle > 0 else InstructionType.SHARP_LEFT
-    if abs(angle) >= SLIGHT_LIMIT_DEGREES:
+    if degrees >= SLIGHT_LIMIT_DEGREES:
         return InstructionType.RIGHT if angle > 0 else InstructionType.LEFT
-    if abs(angle) >= MIN_TURN_DEGREES or angle * fork_side >= MIN_FORK_DEGREES:
+    if degrees >= MIN_TURN_DEGREES or angle * fork_side >= MIN_FORK_DEGREES:
         return InstructionType.SLIGHT_RIGHT if angle > 0 else InstructionType.SLIGHT_LEFT
     return InstructionType.STRAIGHT

@@ -39,7 +39,7 @@ def describe_line(
         sections=list_sections(traversal),
         scheduled_ranges=scheduled_ranges,
         warnings=sorted(warnings, key=lambda warning: warning.start_index),
-        highlights=list_highlights(traversal.graph, nearby_pois, waypoint_names),
+        highlights=list_highlights(traversal, nearby_pois, waypoint_names),
         ascent_m=elevation.ascent_m,
         descent_m=elevation.descent_m,
         max_grade_percent=elevation.max_grade_percent,

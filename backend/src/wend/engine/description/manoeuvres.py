@@ -56,16 +56,17 @@ def find_manoeuvres(
             continue
         if feature == NO_FEATURE and math.isinf(junction["other_angle"]):
             continue
-        turns[index] = _measure_turn(positions, offsets_m, point, point)
         own_degrees, other_degrees = abs(junction["own_angle"]), abs(junction["other_angle"])
         follows_street = shapes[index]["name"] == shapes[index - 1]["name"] != 0
         is_ambiguous = other_degrees < own_degrees + FORK_MARGIN_DEGREES
-        is_turn = abs(turns[index]) >= MIN_TURN_DEGREES and (is_ambiguous or not follows_street)
         is_fork = is_ambiguous and own_degrees < MIN_TURN_DEGREES
         if follows_street:
             is_fork &= other_degrees + FORK_MARGIN_DEGREES < own_degrees
         is_required = feature != NO_FEATURE or is_fork or junction["leaves_street"]
-        if not (is_turn or is_required):
+        if follows_street and not (is_ambiguous or is_required):
+            continue
+        turns[index] = _measure_turn(positions, offsets_m, point, point)
+        if abs(turns[index]) < MIN_TURN_DEGREES and not is_required:
             continue
 
         if count and _can_extend(manoeuvre, feature, arc_starts, offsets_m, point):
@@ -122,7 +123,9 @@ def _set_direction(
 ) -> None:
     """Set `angle` and `main_arc`, so that the line turns to the side of `angle` at `main_arc`."""
     first, last = int(manoeuvre["first_arc"]), int(manoeuvre["last_arc"])
-    angle = _measure_turn(positions, offsets_m, arc_starts[first], arc_starts[last])
+    angle = turns[first]
+    if first != last:
+        angle = _measure_turn(positions, offsets_m, arc_starts[first], arc_starts[last])
     main = first
     if manoeuvre["feature"] != ROUNDABOUT:
         for arc in range(first, last + 1):

@@ -1,5 +1,6 @@
 """Default names of routes and of waypoints."""
 
+import math
 from collections import defaultdict
 from collections.abc import Iterator
 from itertools import combinations
@@ -21,6 +22,9 @@ MAX_STREET_COUNT = 3
 MAX_HIGHLIGHT_COUNT = 3
 # An unnamed waypoint is located by a street within this distance along the line.
 MAX_STREET_DISTANCE_M = 300.0
+COMPASS_DIRECTIONS = (
+    "north", "north-east", "east", "south-east", "south", "south-west", "west", "north-west",
+)  # fmt: skip
 
 _LABEL_BY_CATEGORY = {
     Category.PARK: "Green space",
@@ -63,12 +67,13 @@ def build_route_name(
     highlights: list[Highlight],
     request: GenerationRequest,
 ) -> str:
-    """Return the best name that no recent route has, or else the best name."""
-    names = _generate_route_names(traversal, waypoints, highlights, request.itinerary.is_loop)
-    best_name = next(names)
-    if best_name not in request.recent_names:
-        return best_name
-    return next((name for name in names if name not in request.recent_names), best_name)
+    """Return the best name that no recent route has, or else the least recently used one."""
+    used_names = []
+    for name in _generate_route_names(traversal, waypoints, highlights, request.itinerary.is_loop):
+        if name not in request.recent_names:
+            return name
+        used_names.append(name)
+    return max(used_names, key=request.recent_names.index)
 
 
 def _generate_route_names(
@@ -90,13 +95,24 @@ def _generate_route_names(
         if not destination:
             yield _shorten_subject(template, subject)
 
+    direction = _find_compass_direction(traversal)
     if destination:
         longer_names = [f"Walk to {destination} via {subject}" for subject in subjects]
     else:
         longer_names = [template.format(" and ".join(pair)) for pair in combinations(subjects, 2)]
+        directed = f"Loop {direction} via {{}}" if loop else f"Walk {direction} via {{}}"
+        longer_names += map(directed.format, subjects)
     yield from (name for name in longer_names if len(name) <= MAX_NAME_LENGTH)
-    if not subjects and not destination:
-        yield "Local loop" if loop else "Local walk"
+    if not destination:
+        yield f"{'Loop' if loop else 'Walk'} to the {direction}"
+
+
+def _find_compass_direction(traversal: Traversal) -> str:
+    """Return where the line lies, seen from its start."""
+    positions = traversal.line.positions
+    east_m, north_m = (positions.mean(axis=0) - positions[0]).tolist()
+    turns = math.atan2(east_m, north_m) / math.tau
+    return COMPASS_DIRECTIONS[round(turns * len(COMPASS_DIRECTIONS)) % len(COMPASS_DIRECTIONS)]
 
 
 def _generate_subjects(traversal: Traversal, place_names: list[str | None]) -> Iterator[str]:
@@ -108,7 +124,7 @@ def _generate_subjects(traversal: Traversal, place_names: list[str | None]) -> I
         lengths_m[name] += length_m
     lengths_m.pop(NO_NAME, None)
     longest = sorted(lengths_m, key=lengths_m.__getitem__, reverse=True)[:MAX_STREET_COUNT]
-    yield from filter(None, map(traversal.graph.get_name, longest))
+    yield from filter(None, map(traversal.get_name, longest))
 
 
 def _get_subject(graph: Graph, waypoint: PlannedWaypoint) -> str | None:
@@ -137,7 +153,7 @@ def _find_nearest_street_name(traversal: Traversal, point_index: int) -> str | N
     gaps_m[names == NO_NAME] = np.inf
     nearest = int(gaps_m.argmin())
     is_near = gaps_m[nearest] <= MAX_STREET_DISTANCE_M
-    return traversal.graph.get_name(names.item(nearest)) if is_near else None
+    return traversal.get_name(names.item(nearest)) if is_near else None
 
 
 def _shorten_subject(template: str, subject: str) -> str:

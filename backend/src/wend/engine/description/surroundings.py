@@ -9,7 +9,7 @@ from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kern
 from wend.engine.description.models import Highlight, HighlightType, Landmark
 from wend.engine.description.traversal import Traversal
 from wend.engine.network.facts import POI_KINDS, PoiKind
-from wend.engine.network.graph import GRID_CELL_SIZE_M, NO_NAME, Graph
+from wend.engine.network.graph import GRID_CELL_SIZE_M, NO_NAME
 
 NEARBY_POI_DTYPE = np.dtype(
     [
@@ -67,65 +67,70 @@ def find_nearby_pois(traversal: Traversal) -> Records:
 
 
 def list_highlights(
-    graph: Graph, nearby_pois: Records, excluded_names: Set[int]
+    traversal: Traversal, nearby_pois: Records, excluded_names: Set[int]
 ) -> list[Highlight]:
     """Return the facilities and the most notable places, in walking order."""
     is_facility = _IS_FACILITY[nearby_pois["kind"]]
-    is_notable = ~is_facility & (nearby_pois["notability"] >= MIN_NOTABILITY)
-    highlights = [
-        *_list_notable_places(graph, nearby_pois.compress(is_notable), excluded_names),
-        *_list_facilities(graph, nearby_pois.compress(is_facility)),
+    rows = nearby_pois.compress(is_facility | (nearby_pois["notability"] >= MIN_NOTABILITY))
+    pois = traversal.graph.pois.take(rows["poi"])
+    names, kinds = pois["name"].tolist(), [POI_KINDS[kind] for kind in pois["kind"].tolist()]
+    offsets_m = rows["offset_m"].tolist()
+    selected = [
+        *_select_notable_places(names, kinds, pois["notability"].tolist(), excluded_names),
+        *_select_facilities(kinds, offsets_m),
     ]
-    return sorted(highlights[:MAX_HIGHLIGHT_COUNT], key=lambda highlight: highlight.offset_m)
+    lats, lons, points = pois["lat"].round(6), pois["lon"].round(6), rows["point_index"]
+    return [
+        Highlight(
+            _FACILITY_TYPES.get(kinds[index], HighlightType.NOTABLE_PLACE),
+            traversal.get_name(names[index]),
+            kinds[index],
+            lats.item(index),
+            lons.item(index),
+            points.item(index),
+            round(offsets_m[index]),
+        )
+        for index in sorted(selected[:MAX_HIGHLIGHT_COUNT], key=offsets_m.__getitem__)
+    ]
 
 
 def find_landmarks(
-    graph: Graph, nearby_pois: Records, positions: Floats, street_names: list[str | None]
+    traversal: Traversal, nearby_pois: Records, points: Integers, street_names: list[str | None]
 ) -> list[Landmark | None]:
-    """Return the landmark, if any, at each of `positions` that has no street name."""
+    """Return the landmark, if any, at each of the line's `points` that has no street name."""
+    landmarks: list[Landmark | None] = [None] * len(points)
+    unnamed = [index for index, name in enumerate(street_names) if name is None]
+    positions = traversal.line.positions.take(points.take(unnamed), axis=0)
     pois = _find_landmark_pois(nearby_pois, _IS_LANDMARK, positions).tolist()
-    names, kinds = graph.pois["name"], graph.pois["kind"]
-    return [
-        Landmark(graph.get_name(names.item(poi)), POI_KINDS[kinds.item(poi)])
-        if poi >= 0 and street_name is None
-        else None
-        for poi, street_name in zip(pois, street_names, strict=True)
-    ]
+    names, kinds = traversal.graph.pois["name"], traversal.graph.pois["kind"]
+    for index, poi in zip(unnamed, pois, strict=True):
+        if poi >= 0:
+            name = traversal.get_name(names.item(poi))
+            landmarks[index] = Landmark(name, POI_KINDS[kinds.item(poi)])
+    return landmarks
 
 
-def _list_notable_places(graph: Graph, rows: Records, excluded_names: Set[int]) -> list[Highlight]:
-    highlights: list[Highlight] = []
-    listed_names = {NO_NAME, *excluded_names}
-    for index in np.argsort(-rows["notability"], kind="stable").tolist():
-        name = graph.pois["name"].item(rows["poi"].item(index))
-        if name not in listed_names and len(highlights) < MAX_NOTABLE_PLACE_COUNT:
-            listed_names.add(name)
-            highlights.append(_create_highlight(graph, rows[index], HighlightType.NOTABLE_PLACE))
-    return highlights
+def _select_notable_places(
+    names: list[int], kinds: list[PoiKind], notabilities: list[float], excluded_names: Set[int]
+) -> list[int]:
+    """Return the indices of the most notable places, one for each name."""
+    indices_by_name: dict[int, int] = {}
+    for index in sorted(range(len(names)), key=notabilities.__getitem__, reverse=True):
+        is_excluded = names[index] == NO_NAME or names[index] in excluded_names
+        if kinds[index] not in _FACILITY_TYPES and not is_excluded:
+            indices_by_name.setdefault(names[index], index)
+    return list(indices_by_name.values())[:MAX_NOTABLE_PLACE_COUNT]
 
 
-def _list_facilities(graph: Graph, rows: Records) -> list[Highlight]:
-    highlights = []
-    previous_offsets_m: dict[PoiKind, float] = {}
-    for index in np.argsort(rows["offset_m"]).tolist():
-        kind, offset_m = POI_KINDS[rows["kind"].item(index)], rows["offset_m"].item(index)
-        if offset_m - previous_offsets_m.get(kind, -math.inf) >= MIN_FACILITY_SPACING_M:
-            previous_offsets_m[kind] = offset_m
-            highlights.append(_create_highlight(graph, rows[index], _FACILITY_TYPES[kind]))
-    return highlights
-
-
-def _create_highlight(graph: Graph, row: Records, highlight_type: HighlightType) -> Highlight:
-    poi = graph.pois[row["poi"]]
-    return Highlight(
-        highlight_type,
-        graph.get_name(int(poi["name"])),
-        POI_KINDS[poi["kind"]],
-        round(float(poi["lat"]), 6),
-        round(float(poi["lon"]), 6),
-        int(row["point_index"]),
-        round(float(row["offset_m"])),
-    )
+def _select_facilities(kinds: list[PoiKind], offsets_m: list[float]) -> list[int]:
+    indices = []
+    previous_offsets_m = dict.fromkeys(_FACILITY_TYPES, -math.inf)
+    for index in sorted(range(len(kinds)), key=offsets_m.__getitem__):
+        previous_m = previous_offsets_m.get(kinds[index], math.inf)
+        if offsets_m[index] - previous_m >= MIN_FACILITY_SPACING_M:
+            previous_offsets_m[kinds[index]] = offsets_m[index]
+            indices.append(index)
+    return indices
 
 
 @compile_kernel
@@ -178,6 +183,8 @@ def _find_landmark_pois(nearby_pois: Records, is_landmark: Booleans, positions: 
         best_rank_m = math.inf
         for row in nearby_pois:
             east_m, north_m = row["x"] - positions[index, 0], row["y"] - positions[index, 1]
+            if abs(east_m) > MAX_LANDMARK_GAP_M + MAX_RADIUS_M:
+                continue
             gap_m = math.sqrt(east_m**2 + north_m**2) - row["radius_m"]
             rank_m = gap_m - NOTABILITY_BONUS_M * row["notability"]
             if gap_m <= MAX_LANDMARK_GAP_M and rank_m < best_rank_m and is_landmark[row["kind"]]:

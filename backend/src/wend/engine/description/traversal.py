@@ -1,6 +1,8 @@
 """A line together with the facts of the arcs that it follows."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
+from functools import cache
 from itertools import pairwise
 
 import numpy as np
@@ -53,6 +55,7 @@ class Traversal:
         records: The arcs' rows of `Graph.arcs`; zeros off the network, like `shapes`.
         way_kinds: Indices in WAY_KINDS.
         offsets_m: The distance from the start to the beginning of each arc, then to the end.
+        get_name: `Graph.get_name`, memoised for this line.
     """
 
     graph: Graph
@@ -62,6 +65,7 @@ class Traversal:
     shapes: Records
     way_kinds: Integers
     offsets_m: Floats
+    get_name: Callable[[int], str | None]
 
     @property
     def length_m(self) -> float:
@@ -69,7 +73,7 @@ class Traversal:
 
     def list_runs(self, values: Integers | Booleans) -> list[tuple[int, int]]:
         """Return the (first arc, end arc) of each run of equal `values` that are not 0."""
-        if not values.any():
+        if not np.count_nonzero(values):
             return []
         return [run for run in pairwise(find_run_bounds(values).tolist()) if values[run[0]]]
 
@@ -81,16 +85,10 @@ class Traversal:
 
 
 def build_traversal(graph: Graph, arcs: Integers, line: Line) -> Traversal:
-    is_walked = line.arc_starts[1:] > line.arc_starts[:-1]
-    arcs = arcs[is_walked].astype(np.int32)
-    arc_starts = np.append(line.arc_starts[:-1][is_walked], line.arc_starts[-1])
-    records, shapes = graph.arcs.take(arcs), graph.shapes.take(arcs)
-    way_kinds = classify_ways(records)
-    is_off_network = arcs == OFF_NETWORK
-    if is_off_network.any():
-        records[is_off_network] = shapes[is_off_network] = way_kinds[is_off_network] = 0
-    line = Line(line.coordinates, line.positions, line.offsets_m, arc_starts)
-    return Traversal(graph, line, arcs, records, shapes, way_kinds, line.offsets_m[arc_starts])
+    is_kept = np.ones(len(line.arc_starts), np.bool_)
+    is_kept[:-1] = line.arc_starts[1:] > line.arc_starts[:-1]
+    line = Line(line.coordinates, line.positions, line.offsets_m, line.arc_starts[is_kept])
+    return _read_facts(graph, arcs[is_kept[:-1]].astype(np.int32), line, cache(graph.get_name))
 
 
 def reverse_traversal(traversal: Traversal) -> Traversal:
@@ -102,7 +100,7 @@ def reverse_traversal(traversal: Traversal) -> Traversal:
         line.offsets_m[-1] - line.offsets_m[::-1],
         line.arc_starts[-1] - line.arc_starts[::-1],
     )
-    return build_traversal(traversal.graph, twins[::-1], reversed_line)
+    return _read_facts(traversal.graph, twins[::-1].copy(), reversed_line, traversal.get_name)
 
 
 def classify_ways(records: Records) -> Integers:
@@ -115,3 +113,15 @@ def find_run_bounds(values: Integers | Booleans) -> Integers:
     is_bound = np.ones(len(values) + 1, np.bool_)
     is_bound[1:-1] = values[1:] != values[:-1]
     return is_bound.nonzero()[0]
+
+
+def _read_facts(
+    graph: Graph, arcs: Integers, line: Line, get_name: Callable[[int], str | None]
+) -> Traversal:
+    records, shapes = graph.arcs.take(arcs), graph.shapes.take(arcs)
+    way_kinds = classify_ways(records)
+    off_network = (arcs == OFF_NETWORK).nonzero()[0]
+    if len(off_network):
+        records[off_network] = shapes[off_network] = way_kinds[off_network] = 0
+    offsets_m = line.offsets_m[line.arc_starts]
+    return Traversal(graph, line, arcs, records, shapes, way_kinds, offsets_m, get_name)

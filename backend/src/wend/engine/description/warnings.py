@@ -2,6 +2,8 @@
 
 from datetime import datetime, timedelta
 
+import numpy as np
+
 from wend.engine.description.models import RouteWarning, ScheduledRange, WarningType
 from wend.engine.description.seasons import build_weekly_schedule
 from wend.engine.description.traversal import Traversal
@@ -29,7 +31,7 @@ def list_hazard_warnings(
     if options.firm_ground:
         flags_by_type[WarningType.SOFT_GROUND] = records["surface"] == Surface.SOFT.value
     is_unlit = records["lighting"] == Lighting.UNLIT.value
-    if is_unlit.any() and _needs_lighting(traversal, options, departure_time):
+    if np.count_nonzero(is_unlit) and _needs_lighting(traversal, options, departure_time):
         flags_by_type[WarningType.UNLIT] = is_unlit
     return [
         RouteWarning(*traversal.measure_run(*run), warning_type, _get_run_name(traversal, run))
@@ -82,4 +84,4 @@ def _needs_lighting(traversal: Traversal, options: WalkOptions, departure_time: 
 
 
 def _get_run_name(traversal: Traversal, run: tuple[int, int]) -> str | None:
-    return traversal.graph.get_name(traversal.shapes["name"].item(sum(run) // 2))
+    return traversal.get_name(traversal.shapes["name"].item(sum(run) // 2))
