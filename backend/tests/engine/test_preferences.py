@@ -1,6 +1,7 @@
 """How categories and history shape a route."""
 
 import math
+from dataclasses import replace
 from itertools import combinations, product
 from statistics import mean, median
 
@@ -194,3 +195,17 @@ def test_novelty_ratio_is_zero_when_the_only_loop_was_walked(tmp_path):
     walked_cells = compute_cells([catalog.generate_route(create_request()).geometry])
 
     assert catalog.generate_route(create_request(walked_cells=walked_cells)).novelty_ratio == 0
+
+
+def test_daily_walker_goes_on_to_places_beyond_the_first_radius(tmp_path):
+    town = create_town()
+    town.add_node((200, 205), amenity="cafe", name="Near Café")
+    town.add_node((-800, 5), amenity="cafe", name="Far Café")
+    catalog = import_map(town, tmp_path)
+    request = create_request(categories=[Category.CAFE])
+    first = catalog.generate_route(request)
+
+    second = catalog.generate_route(replace(request, walked_cells=compute_cells([first.geometry])))
+
+    assert [poi.name for poi in list_pois(first)] == ["Near Café"]
+    assert "Far Café" in [poi.name for poi in list_pois(second)]

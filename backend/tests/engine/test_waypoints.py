@@ -3,6 +3,7 @@
 from itertools import product
 
 import numpy as np
+import pytest
 
 from tests.engine.support import (
     create_request,
@@ -10,9 +11,10 @@ from tests.engine.support import (
     generate_routes,
     import_map,
     list_pois,
+    to_line,
 )
 from tests.regions.osm import OsmMap, get_rectangle
-from wend.engine.models import Category
+from wend.engine.models import Category, Coordinate
 from wend.engine.network.geodesy import compute_offsets_m
 
 
@@ -91,3 +93,68 @@ def test_one_way_walks_visit_nearly_all_of_four_chosen_categories(grid_town):
 
     counts = [len({poi.category for poi in list_pois(route)}) for route in routes]
     assert np.mean(counts) >= 3.7
+
+
+@pytest.mark.parametrize("requested_km", [1, 1.5])
+def test_short_loop_by_the_esplanade_lists_a_park(helsinki, requested_km):
+    requests = (
+        create_request_at(
+            Coordinate(60.1699, 24.944), requested_km, categories=[Category.PARK], seed=str(seed)
+        )
+        for seed in range(10)
+    )
+
+    assert all(helsinki.generate_route(request).has_preference_match for request in requests)
+
+
+def test_radius_expands_to_the_only_chosen_place(tmp_path):
+    town = create_town()
+    town.add_node((800, 5), amenity="cafe", name="Far Café")
+
+    routes = generate_routes(import_map(town, tmp_path), categories=[Category.CAFE])
+
+    assert {poi.name for route in routes for poi in list_pois(route)} == {"Far Café"}
+    assert all(route.has_preference_match for route in routes)
+
+
+def test_place_that_the_line_passes_beyond_any_radius_is_a_match(tmp_path):
+    town = OsmMap()
+    town.add_street(*get_rectangle(0, 0, 100, 1_400))
+    town.add_node((50, 1_405), amenity="cafe", name="End Café")
+
+    route = import_map(town, tmp_path).generate_route(
+        create_request((50, 0), categories=[Category.CAFE])
+    )
+
+    assert [poi.name for poi in list_pois(route)] == ["End Café"]
+
+
+def test_route_visits_one_branch_of_a_chain(tmp_path):
+    town = create_town()
+    for x, y in product((-300, 300), repeat=2):
+        town.add_node((x, y + 5), amenity="cafe", name=f"Brew {x} {y}", brand="Brew")
+
+    routes = generate_routes(import_map(town, tmp_path), categories=[Category.CAFE])
+
+    assert {len(list_pois(route)) for route in routes} == {1}
+
+
+def test_notable_place_is_chosen_before_plaques(tmp_path):
+    town = create_town()
+    town.add_node((300, 205), building="cathedral", historic="church", name="Minster")
+    for x, y in product((-300, -100, 100), (-295, 305)):
+        town.add_node((x, y), historic="memorial", memorial="plaque", name=f"Plaque {x} {y}")
+
+    routes = generate_routes(import_map(town, tmp_path), categories=[Category.HISTORIC])
+
+    assert all("Minster" in [poi.name for poi in list_pois(route)] for route in routes)
+
+
+def test_route_takes_no_tunnel_to_reach_the_water_above_it(tmp_path):
+    town = OsmMap().add_grid(-1_000, -1_000, 1_000, 0)
+    town.add_street((0, 0), (0, 300), (400, 300), (400, 0), tunnel="yes", layer="-1")
+    town.add_way(get_rectangle(-100, 200, 500, 600), natural="water", name="Harbour")
+
+    routes = generate_routes(import_map(town, tmp_path), categories=[Category.WATER])
+
+    assert max(to_line(route).bounds[3] for route in routes) < 1

@@ -1,7 +1,7 @@
 """Every tuned number of the engine. The limits that the specification sets are in `rules.py`.
 
-Costs are in metres of a plain footway. A `_SURCHARGE` is the extra cost per metre walked, and a
-`_COST` is paid once. A `_RATIO` is a fraction of the requested length. Numba's cache does not
+Costs are in metres of a plain footway. A `_SURCHARGE` or `_DISCOUNT` applies per metre walked,
+and a `_COST` once. A `_RATIO` is a fraction of the requested length. Numba's cache does not
 notice a changed constant of another module, so kernels receive theirs as a named tuple.
 """
 
@@ -12,6 +12,8 @@ from wend.engine.network.facts import Surface, WayKind
 
 # --- The cost of an arc (search/costs.py) ---
 
+# On every way, which leaves room for the discounts below to add up.
+BASE_SURCHARGE = 0.9
 KIND_SURCHARGES = {
     WayKind.FOOTWAY: 0.0,
     WayKind.PATH: 0.0,
@@ -30,10 +32,10 @@ KIND_SURCHARGES = {
     WayKind.RESIDENTIAL: 0.15,
     WayKind.UNCLASSIFIED: 0.3,
     WayKind.ALLEY: 0.5,
-    WayKind.SERVICE: 0.7,
-    WayKind.DRIVEWAY: 2.0,
-    WayKind.PARKING_AISLE: 5.0,
-    WayKind.TERTIARY: 0.6,
+    WayKind.SERVICE: 1.0,
+    WayKind.DRIVEWAY: 3.0,
+    WayKind.PARKING_AISLE: 7.0,
+    WayKind.TERTIARY: 0.8,
     WayKind.SECONDARY: 0.9,
     WayKind.PRIMARY: 1.3,
     WayKind.TRUNK: 2.0,
@@ -43,30 +45,30 @@ PAVEMENT_FACTOR = 0.6
 # On a tertiary or larger road whose pavement is absent, or mapped as a way of its own.
 CARRIAGEWAY_SURCHARGE = 1.2
 # On or beside a busy road, pavements included.
-TRAFFIC_SURCHARGE = 4.0
+TRAFFIC_SURCHARGE = 6.5
 # Per side on which an arc meets a busy road; a crossing pays it twice.
-BUSY_CONTACT_COST = 60.0
+BUSY_CONTACT_COST = 130.0
 TUNNEL_SURCHARGE = 3.0
 STEEP_SURCHARGE = 0.5
 # Replaces STEEP_SURCHARGE for a step-free or flatter walk.
 AVOIDED_STEEP_SURCHARGE = 4.0
 # After dark. It exceeds FAMILIAR_SURCHARGE, so that variety never buys an unlit way.
-UNLIT_SURCHARGE = 12.0
+UNLIT_SURCHARGE = 18.0
 # After dark, on a pavement or crossing in green space whose lighting is not mapped.
-POSSIBLY_UNLIT_SURCHARGE = 3.0
+POSSIBLY_UNLIT_SURCHARGE = 6.0
 # With `firm_ground`.
 SURFACE_SURCHARGES = {
-    Surface.UNKNOWN: 1.5,
+    Surface.UNKNOWN: 2.0,
     Surface.PAVED: 0.0,
     Surface.COBBLES: 0.5,
     Surface.GRAVEL: 0.5,
-    Surface.SOFT: 12.0,
+    Surface.SOFT: 16.0,
 }
 # With flatter hills, per metre of height.
-ASCENT_COST = 22.0
-DESCENT_COST = 14.0
+ASCENT_COST = 35.0
+DESCENT_COST = 25.0
 # With hillier hills, on level ground. It falls to 0 at HILLY_GRADE, in metres per metre.
-LEVEL_SURCHARGE = 2.0
+LEVEL_SURCHARGE = 3.0
 HILLY_GRADE = 0.15
 # A ford or a fast road. These exceed what any preference or retracing can cost.
 FORD_COST = 20_000.0
@@ -74,28 +76,28 @@ HAZARD_SURCHARGE = 200.0
 # A path or candidate is as safe as another if its hazards cost at most this much more.
 HAZARD_TOLERANCE_COST = 1_000.0
 
-# The fraction of a metre's base cost that scenery saves: when parks or water are chosen,
-CHOSEN_SCENERY_DISCOUNT = 0.82
-# and when no category is.
-DEFAULT_SCENERY_DISCOUNT = 0.4
-# These ways save a further fraction, up to MAX_DISCOUNT in all.
-PROMENADE_DISCOUNT = 0.2
-SIGNED_ROUTE_DISCOUNT = 0.1
-MAX_DISCOUNT = 0.97
+# Scenery saves this much per metre: when parks or water are chosen,
+CHOSEN_SCENERY_DISCOUNT = 1.35
+# and when no category is, or only the other of those two.
+DEFAULT_SCENERY_DISCOUNT = 0.6
+# These ways save more, down to MIN_COST per metre.
+PROMENADE_DISCOUNT = 0.5
+SIGNED_ROUTE_DISCOUNT = 0.2
+MIN_COST = 0.05
 
 # On the most familiar ground.
-FAMILIAR_SURCHARGE = 3.0
+FAMILIAR_SURCHARGE = 5.0
 # Within USED_MARGIN_M of the rest of the route, which reaches a wide street's other pavement.
-RETRACE_SURCHARGE = 9.0
+RETRACE_SURCHARGE = 11.0
 USED_MARGIN_M = 36.0
 # For a right angle; it grows with the square of the angle.
-TURN_COST = 40.0
-REVERSAL_COST = 250.0
+TURN_COST = 58.0
+REVERSAL_COST = 400.0
 # For an arc that bends by a right angle between its nodes.
-BEND_COST = 25.0
+BEND_COST = 50.0
 
-# The cost per metre of an ordinary mix of streets, and the fraction of it that is scenery.
-TYPICAL_COST = 1.3
+# The surcharge of an ordinary mix of streets and turns, and the fraction of it that is scenery.
+TYPICAL_SURCHARGE = 0.25
 TYPICAL_SCENERY_SHARE = 0.3
 # A*'s estimate, relative to the typical cost. Above the least cost, it trades exactness for speed.
 HEURISTIC_FACTOR = 0.8
@@ -154,6 +156,8 @@ SEARCH_MARGIN_M = 200.0
 DISTANT_CANDIDATE_FRACTION = 0.6
 # The least ratio of walking to straight distance in the detour that a candidate needs.
 MIN_DETOUR_FACTOR = 1.15
+# Scales the weight of a POI that has no name.
+UNNAMED_POI_FACTOR = 0.6
 # A POI of less weight, such as a plaque, is a waypoint only of a path that has no other.
 MIN_POI_WEIGHT = 0.1
 # A line passes a POI within this distance of one of its access points,
@@ -165,12 +169,13 @@ SCENIC_PASSING_DISTANCE_M = 110.0
 # --- Selection (planning/selection.py) ---
 
 SET_COUNT = 120
-# A set holds up to this many candidates, and one more per LENGTH_PER_STOP_M of spare length.
-BASE_SET_SIZE = 3
-LENGTH_PER_STOP_M = 1_500
+# A set holds up to this many candidates, or one per chosen category, and one more per
+# LENGTH_PER_STOP_M of spare length.
+BASE_SET_SIZE = 2
+LENGTH_PER_STOP_M = 2_000
 # Sets aim at this fraction of the spare length, which leaves the length fit room to choose good
 # ground. That search grows with the square of the gap, so the fraction rises with the length.
-MIN_LENGTH_TARGET = 0.6
+MIN_LENGTH_TARGET = 0.5
 MAX_LENGTH_TARGET = 0.85
 LENGTH_TARGET_PER_M = 0.000015
 RETRY_LENGTH_TARGETS = (0.5, 1.05)
@@ -197,7 +202,7 @@ MAX_SPARSE_COUNT = 10
 FAMILIAR_DRAW_DISCOUNT = 0.8
 # This length of dead end halves a candidate's probability, and so does this surcharge at its node.
 HALVING_DEAD_END_M = 20.0
-HALVING_SURCHARGE = 1.0
+HALVING_SURCHARGE = 3.0
 # Points in a set's score per metre of height between its stops, per metre requested.
 CLIMB_REWARDS = {
     HillPreference.ANY: 0.0,
@@ -219,16 +224,16 @@ class SetWeights(NamedTuple):
     too_long_penalty: float = 3.0
     too_short_penalty: float = 1.5
     dead_end_penalty: float = 8.0
-    same_place_reward: float = 3.0
+    same_place_reward: float = 4.5
     # Per unit of the members' mean: familiarity, relative cost, and surcharge at their nodes.
     familiarity_penalty: float = 3.0
-    relative_cost_penalty: float = 1.6
+    relative_cost_penalty: float = 2.5
     max_relative_cost: float = 3.0
     surcharge_penalty: float = 0.5
     max_surcharge: float = 10.0
     # Per POI or category that a set gains.
     first_poi_reward: float = 10.0
-    second_poi_reward: float = 0.6
+    second_poi_reward: float = 0.4
     category_reward: float = 0.6
     # Per unit of the POIs' mean and total weight.
     mean_weight_reward: float = 0.8
@@ -251,30 +256,30 @@ MAX_REROUTE_STEPS = 6
 MAX_FORCED_STEPS = 2
 MAX_SECTION_LEGS = 3
 # A section's priority for rerouting, in metres: its length up to this,
-MAX_SECTION_PRIORITY_RATIO = 0.35
+MAX_SECTION_PRIORITY_RATIO = 0.6
 # plus these per metre between its ends, per repeated metre and per unit of cost,
 SPAN_PRIORITY = 0.5
 REPEAT_PRIORITY = 4.0
-DISCOMFORT_PRIORITY = 0.5
+DISCOMFORT_PRIORITY = 0.7
 # plus or minus these per spur, dropped POI and leg.
 SPUR_PRIORITY_RATIO = 0.5
-DROPPED_POI_PRIORITY_RATIO = 0.3
-LEG_PRIORITY_RATIO = 0.1
+DROPPED_POI_PRIORITY_RATIO = 0.25
+LEG_PRIORITY_RATIO = 0.08
 
 # The least ratio of walking to straight distance that a section's searches assume. It rises with
 # the length, as a short path can be nearly straight and a long one never is.
-MAX_SECTION_DETOUR_FACTOR = 1.45
+MAX_SECTION_DETOUR_FACTOR = 1.55
 SECTION_DETOUR_FACTOR_PER_M = 0.0001
 # A section may come out too long by the lesser of these.
 MAX_OVERSHOOT_M = 700.0
 MAX_OVERSHOOT_RATIO = 0.095
 # Per metre of length error. The forced one outweighs retracing.
-LENGTH_ERROR_SURCHARGE = 1.5
-FORCED_LENGTH_ERROR_SURCHARGE = 14.0
+LENGTH_ERROR_SURCHARGE = 2.2
+FORCED_LENGTH_ERROR_SURCHARGE = 20.0
 # Per metre requested: for an error above LENGTH_TOLERANCE_RATIO, and for enclosing a circle's area.
 LENGTH_TOLERANCE_RATIO = 0.027
-LENGTH_MISS_SURCHARGE = 0.4
-ROUNDNESS_DISCOUNT = 0.5
+LENGTH_MISS_SURCHARGE = 1.4
+ROUNDNESS_DISCOUNT = 0.35
 # The two halves of a section overlap within the greater of these distances.
 MIN_CLEARANCE_M = 40.0
 CLEARANCE_RATIO = 0.006
@@ -296,10 +301,10 @@ MAX_SMALL_CYCLE_M = 350.0
 # The search stops at a path within these targets. Every loop runs alongside itself for some
 # ALONGSIDE_ALLOWANCE_M, near the start and at crossings.
 TARGET_RETRACED_RATIO = 0.04
-TARGET_ALONGSIDE_RATIO = 0.018
+TARGET_ALONGSIDE_RATIO = 0.025
 ALONGSIDE_ALLOWANCE_M = 100.0
-# Per metre requested.
-TARGET_DISCOMFORT = 0.9
+# Discomfort less scenery, per metre requested.
+TARGET_DISCOMFORT = 3.0
 TARGET_FAMILIARITY = 0.3
 # Each step that misses the targets relaxes them by these.
 RETRACED_RELAXATION = 0.006
@@ -311,9 +316,9 @@ FAMILIARITY_RELAXATION = 0.03
 LENGTH_ERROR_PENALTY = 1.5
 RETRACED_PENALTY = 1.2
 REPEATED_PENALTY = 1.8
-DISCOMFORT_PENALTY = 0.35
+DISCOMFORT_PENALTY = 0.25
 FAMILIARITY_PENALTY = 1.0
-SCENERY_REWARD = 0.4
+SCENERY_REWARD = 0.5
 # Per unit of hazard cost.
 HAZARD_PENALTY = 0.001
 # Once: beyond ACCURATE_ERROR_RATIO, beyond RETRY_RETRACED_RATIO, and per spur.

@@ -8,7 +8,7 @@ import numpy as np
 from wend.engine import rules, weights
 from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel, compute_norms
 from wend.engine.models import Category, HillPreference
-from wend.engine.network.graph import CATEGORIES, compute_grid_keys, find_in_square
+from wend.engine.network.graph import CATEGORIES, NO_NAME, compute_grid_keys, find_in_square
 from wend.engine.network.polyline import measure_distances_m
 from wend.engine.network.raster import FAMILIAR_LAYER, read_raster
 from wend.engine.planning.context import Context
@@ -164,6 +164,7 @@ def _create_records(context: Context, access_indices: Integers, neutral_nodes: I
     pois["access_point"] = access_indices
     for field in ("group", "category", "weight"):
         pois[field] = access_points[field]
+    pois["weight"][access_points["name"] == NO_NAME] *= weights.UNNAMED_POI_FACTOR
     pois["is_scenery"] = _IS_SCENERY[access_points["category"]]
     neutral_points["access_point"] = neutral_points["group"] = NEUTRAL
     neutral_points["category"], neutral_points["weight"] = NEUTRAL_CATEGORY, 1.0

@@ -105,7 +105,7 @@ def build_context(
     """
     itinerary, requested_m = request.itinerary, request.requested_km * 1000
     router = _build_router(graph, trees, nearest, request)
-    start = snap_usable_way(router, itinerary.start, requested_m)
+    start = snap_usable_way(router, itinerary.start, requested_m, nearest=nearest)
     if start is None:
         raise NoWalkableWayError("No usable way is near the start.")
     anchors = [start]
@@ -147,7 +147,9 @@ def _snap_location(router: Router, start: Snap, location: Location) -> Snap | No
     nearest = snap_coordinate(router.graph, location.coordinate, 0.0)
     if nearest is None or nearest.distance_m > weights.MAX_STOP_DISTANCE_M:
         return None
-    usable = snap_usable_way(router, location.coordinate, 0.0, reachable_from=start)
+    usable = snap_usable_way(
+        router, location.coordinate, 0.0, nearest=nearest, reachable_from=start
+    )
     if usable is None or usable.distance_m > nearest.distance_m + weights.MAX_STOP_SHIFT_M:
         return None
     return usable

@@ -34,17 +34,12 @@ def _improve_path(
             break
         if sections is None:
             sections = _rank_sections(context, path)
+        while sections and _get_remainder(path, *sections[-1]) in tried_remainders:
+            sections.pop()
         if not sections:
             break
         first, last = sections.pop()
-        # The arcs that stay decide a section's replacement, so a second try gains nothing.
-        remainder = (
-            path.arcs[: path.stops[first].arc_index].tobytes(),
-            path.arcs[path.stops[last].arc_index :].tobytes(),
-        )
-        if remainder in tried_remainders:
-            continue
-        tried_remainders.add(remainder)
+        tried_remainders.add(_get_remainder(path, first, last))
         rerouted = reroute_section(context, candidates, path, first, last, is_forced=is_forced)
         if rerouted is None:
             continue
@@ -54,6 +49,14 @@ def _improve_path(
         if rank.penalty < penalty:
             path, penalty, sections = rerouted, rank.penalty, None
     return path, best_path
+
+
+def _get_remainder(path: Path, first: int, last: int) -> tuple[bytes, bytes]:
+    """Return the arcs outside a section. They decide its replacement, so one try is enough."""
+    return (
+        path.arcs[: path.stops[first].arc_index].tobytes(),
+        path.arcs[path.stops[last].arc_index :].tobytes(),
+    )
 
 
 def _rank_sections(context: Context, path: Path) -> list[tuple[int, int]]:

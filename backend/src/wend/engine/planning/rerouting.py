@@ -48,7 +48,13 @@ def reroute_section(
     other_area_m2 = sum(compute_swept_area_m2(part, router.centre) for part in other_parts)
     goal = _build_goal(context, length_m, other_area_m2, is_forced=is_forced)
     via = choose_via_node(
-        graph.nodes, forward.labels, backward.labels, backward.nodes, forward.settled_state, goal
+        graph.nodes,
+        graph.arcs,
+        forward.labels,
+        backward.labels,
+        backward.nodes,
+        forward.settled_state,
+        goal,
     )
     if via == NO_INDEX:
         return None
@@ -123,6 +129,7 @@ def _build_goal(
         error_cost=(
             weights.FORCED_LENGTH_ERROR_SURCHARGE if is_forced else weights.LENGTH_ERROR_SURCHARGE
         ),
+        turn_cost=model.turn_cost * model.comfort_weight,
         reversal_cost=model.reversal_cost,
         overlap_cost=model.retrace_surcharge,
         clearance_m=max(weights.MIN_CLEARANCE_M, weights.CLEARANCE_RATIO * requested_m),

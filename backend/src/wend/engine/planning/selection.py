@@ -8,7 +8,7 @@ import numpy as np
 from wend.engine import rules, weights
 from wend.engine.arrays import Floats, Integers, Records
 from wend.engine.network.snapping import Snap
-from wend.engine.planning.candidates import NEUTRAL, Candidates
+from wend.engine.planning.candidates import CANDIDATE_DTYPE, NEUTRAL, Candidates
 from wend.engine.planning.context import Context
 from wend.engine.planning.path import Poi
 from wend.engine.planning.set_sampling import build_tours, compute_probabilities, draw_sets
@@ -34,7 +34,7 @@ def select_targets(
     """
     if not len(candidates.points):
         return list(context.anchors[1:])
-    points = np.concatenate((candidates.points, candidates.anchors))
+    points = np.concatenate((candidates.points, candidates.anchors), dtype=CANDIDATE_DTYPE)
     anchor_tour = np.arange(len(candidates.points), len(points))
     probabilities = compute_probabilities(
         candidates, candidates.dead_end_m if context.is_loop else math.inf
@@ -62,7 +62,8 @@ def select_targets(
 def _draw_set_sizes(context: Context, rng: np.random.Generator) -> Integers:
     """A drawn end is a waypoint that is not a member of the sets."""
     waypoint_count = min(
-        weights.BASE_SET_SIZE + int(context.spare_m // weights.LENGTH_PER_STOP_M),
+        max(weights.BASE_SET_SIZE, len(set(context.request.categories)))
+        + int(context.spare_m // weights.LENGTH_PER_STOP_M),
         context.max_poi_count,
     )
     max_size = waypoint_count - (not context.has_fixed_end)

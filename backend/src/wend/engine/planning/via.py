@@ -13,6 +13,9 @@ CELL_TABLE_BITS = 12
 CELL_DTYPE = np.dtype([("mark", "i4"), ("x", "f4"), ("y", "f4")])
 # In cell sizes. Marked points are up to a cell apart, so the nearest lies further than the path.
 MATCH_DISTANCE = 1.12
+# In 256ths of a turn, like the arcs' bearings.
+HALF_TURN = 128
+RIGHT_ANGLE = 64
 # Nodes whose scores differ by less than this lie on the same path.
 SAME_PATH_TOLERANCE = 0.1
 
@@ -35,6 +38,7 @@ class ViaGoal(NamedTuple):
     prior_length_m: float
     miss_cost: float
     error_cost: float
+    turn_cost: float
     reversal_cost: float
     overlap_cost: float
     clearance_m: float
@@ -45,6 +49,7 @@ class ViaGoal(NamedTuple):
 @compile_kernel
 def choose_via_node(
     nodes: Records,
+    arcs: Records,
     forward_labels: Records,
     backward_labels: Records,
     backward_nodes: Integers,
@@ -53,7 +58,7 @@ def choose_via_node(
 ) -> int:
     """Return the best of the nodes that both trees have settled, or -1 if there is none."""
     queue = [
-        (_score_node(forward_labels[node], backward_labels[node], goal), int(node))
+        (_score_node(arcs, forward_labels[node], backward_labels[node], goal), int(node))
         for node in backward_nodes
         if forward_labels[node]["state"] == forward_settled_state
     ]
@@ -77,10 +82,13 @@ def choose_via_node(
 
 
 @compile_kernel
-def _score_node(forward: Records, backward: Records, goal: ViaGoal) -> float:
+def _score_node(arcs: Records, forward: Records, backward: Records, goal: ViaGoal) -> float:
     length_m = forward["length_m"] + backward["length_m"]
     # Cost per metre, so that a shorter path has no advantage.
     cost = forward["cost"] + backward["cost"] + goal.typical_cost * goal.prior_length_m
+    # Both arcs arrive at the node, so going straight on means opposite bearings.
+    bearings = np.int64(arcs[forward["arc"]]["end_bearing"]) - arcs[backward["arc"]]["end_bearing"]
+    cost += goal.turn_cost * (((bearings & 255) - HALF_TURN) / RIGHT_ANGLE) ** 2
     score = cost / (length_m + goal.prior_length_m) * goal.length_m
     score -= goal.area_reward * abs(goal.other_area_m2 + forward["area_m2"] - backward["area_m2"])
     if forward["arc"] == backward["arc"]:

@@ -8,6 +8,7 @@ import numpy as np
 from wend.engine import weights
 from wend.engine.arrays import Booleans, Floats, Integers, expand_ranges
 from wend.engine.models import Coordinate
+from wend.engine.network.facts import WayKind
 from wend.engine.network.snapping import Snap, snap_coordinate
 from wend.engine.search.router import Router
 from wend.engine.search.shortest_path import SearchScope, find_usable_arcs
@@ -18,14 +19,23 @@ EXIT_NODE_COUNTS = (64, 8_192)
 MAX_EXIT_LENGTH_M = 10_000.0
 # Ways behind closed gates count as an enclosure if they have fewer nodes than this.
 MAX_ENCLOSURE_NODE_COUNT = 400
+STREET_KINDS = {WayKind.LIVING_STREET, WayKind.RESIDENTIAL, WayKind.UNCLASSIFIED} | {
+    kind for kind in WayKind if kind >= WayKind.TERTIARY
+}
 
 
 def snap_usable_way(
-    router: Router, coordinate: Coordinate, walk_m: float, *, reachable_from: Snap | None = None
+    router: Router,
+    coordinate: Coordinate,
+    walk_m: float,
+    *,
+    nearest: Snap | None = None,
+    reachable_from: Snap | None = None,
 ) -> Snap | None:
     """Return the nearest point of a way that is open, and step-free if the model says so.
 
     A way in closed grounds yields to a public one nearby; pass the result to `allow_exit`.
+    `nearest`, the result of `snap_coordinate` if the caller has it, saves a second lookup.
     """
     graph = router.graph
     model = router.model._replace(allows_restricted=True)
@@ -47,8 +57,10 @@ def snap_usable_way(
         )
         return np.where(is_usable, penalties_m, math.inf)
 
-    snap = snap_coordinate(graph, coordinate, walk_m, compute_penalties_m)
-    if snap is None or not model.is_schedule_closed.any():
+    snap = nearest
+    if snap is None or compute_penalties_m(np.array(snap.arcs, np.int32)).any():
+        snap = snap_coordinate(graph, coordinate, walk_m, compute_penalties_m)
+    if snap is None or not _may_be_enclosed(router, snap):
         return snap
     enclosed_nodes = _list_enclosed_nodes(replace(router, model=model), snap)
     if not len(enclosed_nodes):
@@ -79,7 +91,8 @@ def allow_exit(router: Router, snap: Snap, *, crosses_closures: bool = False) ->
     # In a network without a cycle, any public way will do.
     exits = tree.nodes[is_exit if is_exit.any() else is_public]
     path = tree.trace_path(int(exits[0])) if len(exits) else edge
-    arcs = np.concatenate((edge, path, graph.reverse_arcs(path)))
+    # The first arc leaves the snap; its twin would lead deeper in.
+    arcs = np.concatenate((path, graph.reverse_arcs(path[1:])))
     exit_arcs = np.concatenate((model.exit_arcs, arcs[~find_usable_arcs(graph.arcs, arcs, model)]))
     return replace(router, model=model._replace(exit_arcs=exit_arcs))
 
@@ -87,6 +100,12 @@ def allow_exit(router: Router, snap: Snap, *, crosses_closures: bool = False) ->
 def _find_public_nodes(router: Router, tree: SearchTree) -> Booleans:
     """Flag the nodes of `tree` that it reaches by an arc that `router` may use."""
     return find_usable_arcs(router.graph.arcs, tree.labels["arc"][tree.nodes], router.model)
+
+
+def _may_be_enclosed(router: Router, snap: Snap) -> bool:
+    """Gates with opening hours enclose paths and service roads, not streets."""
+    is_street = router.graph.arcs["kind"].item(snap.arcs[0]) in STREET_KINDS
+    return not is_street and bool(router.model.is_schedule_closed.any())
 
 
 def _list_enclosed_nodes(router: Router, snap: Snap) -> Integers:

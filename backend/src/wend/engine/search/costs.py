@@ -65,7 +65,7 @@ def build_cost_model(
         waterside_discount=_get_scenery_discount(Category.WATER, categories),
         promenade_discount=weights.PROMENADE_DISCOUNT * values_scenery,
         signed_route_discount=weights.SIGNED_ROUTE_DISCOUNT * values_scenery,
-        max_discount=weights.MAX_DISCOUNT,
+        max_discount=1 + weights.BASE_SURCHARGE - weights.MIN_COST,
         familiar_surcharge=weights.FAMILIAR_SURCHARGE,
         retrace_surcharge=weights.RETRACE_SURCHARGE,
         turn_cost=weights.TURN_COST,
@@ -85,15 +85,19 @@ def scale_prices(model: CostModel, *, comfort: float, hazards: float) -> CostMod
 def estimate_typical_cost(model: CostModel) -> float:
     """Return the cost per metre of an ordinary mix of streets and scenery."""
     discount = weights.TYPICAL_SCENERY_SHARE * max(model.green_discount, model.waterside_discount)
-    return 1 + model.comfort_weight * (weights.TYPICAL_COST * (1 - discount) - 1)
+    return 1 + model.comfort_weight * (
+        weights.BASE_SURCHARGE + weights.TYPICAL_SURCHARGE - discount
+    )
 
 
 def _get_scenery_discount(category: Category, categories: Sequence[Category] | None) -> float:
     if categories is None:
         return 0.0
-    if not categories:
+    if category in categories:
+        return weights.CHOSEN_SCENERY_DISCOUNT
+    if not categories or {Category.PARK, Category.WATER}.intersection(categories):
         return weights.DEFAULT_SCENERY_DISCOUNT
-    return weights.CHOSEN_SCENERY_DISCOUNT * (category in categories)
+    return 0.0
 
 
 def _get_steep_surcharge(options: WalkOptions) -> float:
@@ -109,7 +113,7 @@ def _tabulate_way_surcharges() -> Floats:
         table[kind] = weights.KIND_SURCHARGES[kind]
     table[FIRST_ROAD_KIND:, Pavement.PRESENT] *= weights.PAVEMENT_FACTOR
     table[WayKind.TERTIARY :, [Pavement.SEPARATE, Pavement.ABSENT]] += weights.CARRIAGEWAY_SURCHARGE
-    return table
+    return table + weights.BASE_SURCHARGE
 
 
 @cache

@@ -72,18 +72,19 @@ class Router:
     def create_edge_terminal(
         self, snap: Snap, *, is_backward: bool = False, retraced_arc: int = NO_INDEX
     ) -> Terminal:
-        """Return the ways out of `snap`, of which `retraced_arc` repeats the rest of the route."""
+        """Return the ways out of `snap`, of which `retraced_arc` repeats the rest of the route.
+
+        In closed grounds, only the way to their exit counts.
+        """
         is_open = self.graph.arcs["is_twin_open" if is_backward else "is_open"]
+        exit_arcs = set(self.model.exit_arcs.tolist()).intersection(snap.arcs)
         retrace_surcharge = self.model.comfort_weight * self.model.retrace_surcharge
-        rows = [
-            (
-                arc,
-                length_m,
-                length_m * (self.typical_cost + retrace_surcharge * (arc == retraced_arc)),
-            )
-            for arc, length_m in zip(snap.arcs, snap.remaining_m, strict=True)
-            if is_open[arc] or length_m == 0
-        ]
+        rows = []
+        for arc, length_m in zip(snap.arcs, snap.remaining_m, strict=True):
+            is_way_out = arc in exit_arcs if exit_arcs else is_open[arc] or length_m == 0
+            if is_way_out:
+                cost_per_m = self.typical_cost + retrace_surcharge * (arc == retraced_arc)
+                rows.append((arc, length_m, length_m * cost_per_m))
         return Terminal(np.array(rows, ORIGIN_DTYPE), snap)
 
     @staticmethod
