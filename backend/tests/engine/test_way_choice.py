@@ -12,7 +12,13 @@ from tests.engine.support import (
     regenerate_routes,
     to_line,
 )
-from tests.engine.towns import BRANCH, create_forked_town, create_ring_town, is_branch_used
+from tests.engine.towns import (
+    BRANCH,
+    BRANCH_WAY_ID,
+    create_forked_town,
+    create_ring_town,
+    is_branch_used,
+)
 from tests.regions.osm import OsmMap, get_rectangle, to_coordinate
 from wend.engine.models import Category, Itinerary, Location
 from wend.engine.network.cells import compute_cells
@@ -119,15 +125,33 @@ def test_street_is_preferred_to_a_footway_that_crosses_a_busy_road_twice(tmp_pat
     assert max(to_line(route).bounds[3] for route in routes) < 401
 
 
-def test_waterside_promenade_is_preferred_to_a_path_through_the_same_park(tmp_path):
+def create_two_path_town():
+    """BRANCH and a path of the same length join the same two points."""
     town = create_ring_town(highway="footway")
     town.add_way([BRANCH[0], (-120, 300), (120, 300), BRANCH[-1]], highway="footway")
-    town.add_way(get_rectangle(-400, -100, 400, 510), leisure="park", name="Shore Park")
+    return town
+
+
+def generate_branch_walks(town, directory, categories):
+    catalog = import_map(town, directory)
+    itinerary = Itinerary(to_coordinate(*BRANCH[0]), end=Location(to_coordinate(*BRANCH[-1])))
+    requests = (create_request((0, 0), 0.5, categories=categories, seed=seed) for seed in "abcd")
+    return [catalog.generate_route(replace(request, itinerary=itinerary)) for request in requests]
+
+
+def test_waterside_promenade_is_preferred_to_another_path_in_the_same_wood(tmp_path):
+    town = create_two_path_town()
+    town.add_way(get_rectangle(-400, -100, 400, 510), landuse="forest")
     town.add_way(get_rectangle(-900, 515, 900, 1_500), natural="water", name="Long Lake")
 
-    routes = generate_ring_routes(town, tmp_path, categories=[Category.PARK, Category.WATER])
+    assert all(map(is_branch_used, generate_branch_walks(town, tmp_path, [Category.CAFE])))
 
-    assert all(map(is_branch_used, routes))
+
+def test_signed_walking_route_is_preferred_to_another_path(tmp_path):
+    town = create_two_path_town()
+    town.add_route([BRANCH_WAY_ID], route="hiking")
+
+    assert all(map(is_branch_used, generate_branch_walks(town, tmp_path, [Category.CAFE])))
 
 
 def test_routes_in_a_grid_turn_at_few_of_its_junctions(tmp_path):

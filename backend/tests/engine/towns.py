@@ -6,6 +6,7 @@ from tests.engine.support import to_line
 from tests.regions.osm import OsmMap, get_rectangle
 
 BRANCH = [(-200, 400), (-120, 500), (0, 500), (120, 500), (200, 400)]
+BRANCH_WAY_ID = 2
 BRANCH_GROUNDS = get_rectangle(-180, 440, 180, 640)
 
 

@@ -91,7 +91,9 @@ def _run_attempts(context: Context, rng: np.random.Generator) -> list[AcceptedPa
     for attempt in range(attempt_count):
         is_last_resort = attempt == attempt_count - 1 and not accepted
         if is_last_resort:
-            context = context.scale_prices(hazards=weights.LAST_RESORT_HAZARD_FACTOR)
+            context = context.scale_prices(
+                comfort=weights.COMFORT_RELAXATION_FACTOR, hazards=weights.LAST_RESORT_HAZARD_FACTOR
+            )
         if radius_m != candidates.radius_m or is_last_resort:
             # Measure every walk, in case a river or a motorway made the estimates wrong.
             candidates = find_candidates(context, radius_m, rng, is_exhaustive=True)

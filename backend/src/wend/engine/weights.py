@@ -13,7 +13,7 @@ from wend.engine.network.facts import Surface, WayKind
 # --- The cost of an arc (search/costs.py) ---
 
 # On every way, which leaves room for the discounts below to add up.
-BASE_SURCHARGE = 0.9
+BASE_SURCHARGE = 1.6
 KIND_SURCHARGES = {
     WayKind.FOOTWAY: 0.0,
     WayKind.PATH: 0.0,
@@ -45,15 +45,15 @@ PAVEMENT_FACTOR = 0.6
 # On a tertiary or larger road whose pavement is absent, or mapped as a way of its own.
 CARRIAGEWAY_SURCHARGE = 1.2
 # On or beside a busy road, pavements included.
-TRAFFIC_SURCHARGE = 6.5
+TRAFFIC_SURCHARGE = 8.0
 # Per side on which an arc meets a busy road; a crossing pays it twice.
-BUSY_CONTACT_COST = 130.0
+BUSY_CONTACT_COST = 170.0
 TUNNEL_SURCHARGE = 3.0
-STEEP_SURCHARGE = 0.5
+STEEP_SURCHARGE = 1.5
 # Replaces STEEP_SURCHARGE for a step-free or flatter walk.
-AVOIDED_STEEP_SURCHARGE = 4.0
+AVOIDED_STEEP_SURCHARGE = 5.0
 # After dark. It exceeds FAMILIAR_SURCHARGE, so that variety never buys an unlit way.
-UNLIT_SURCHARGE = 18.0
+UNLIT_SURCHARGE = 24.0
 # After dark, on a pavement or crossing in green space whose lighting is not mapped.
 POSSIBLY_UNLIT_SURCHARGE = 6.0
 # With `firm_ground`.
@@ -62,14 +62,14 @@ SURFACE_SURCHARGES = {
     Surface.PAVED: 0.0,
     Surface.COBBLES: 0.5,
     Surface.GRAVEL: 0.5,
-    Surface.SOFT: 16.0,
+    Surface.SOFT: 20.0,
 }
 # With flatter hills, per metre of height.
 ASCENT_COST = 35.0
 DESCENT_COST = 25.0
 # With hillier hills, on level ground. It falls to 0 at HILLY_GRADE, in metres per metre.
-LEVEL_SURCHARGE = 3.0
-HILLY_GRADE = 0.15
+LEVEL_SURCHARGE = 10.0
+HILLY_GRADE = 0.3
 # A ford or a fast road. These exceed what any preference or retracing can cost.
 FORD_COST = 20_000.0
 HAZARD_SURCHARGE = 200.0
@@ -77,21 +77,21 @@ HAZARD_SURCHARGE = 200.0
 HAZARD_TOLERANCE_COST = 1_000.0
 
 # Scenery saves this much per metre: when parks or water are chosen,
-CHOSEN_SCENERY_DISCOUNT = 1.35
+CHOSEN_SCENERY_DISCOUNT = 2.1
 # and when no category is, or only the other of those two.
-DEFAULT_SCENERY_DISCOUNT = 0.6
+DEFAULT_SCENERY_DISCOUNT = 1.0
 # These ways save more, down to MIN_COST per metre.
 PROMENADE_DISCOUNT = 0.5
 SIGNED_ROUTE_DISCOUNT = 0.2
 MIN_COST = 0.05
 
 # On the most familiar ground.
-FAMILIAR_SURCHARGE = 5.0
+FAMILIAR_SURCHARGE = 9.5
 # Within USED_MARGIN_M of the rest of the route, which reaches a wide street's other pavement.
-RETRACE_SURCHARGE = 11.0
+RETRACE_SURCHARGE = 17.0
 USED_MARGIN_M = 36.0
 # For a right angle; it grows with the square of the angle.
-TURN_COST = 58.0
+TURN_COST = 72.0
 REVERSAL_COST = 400.0
 # For an arc that bends by a right angle between its nodes.
 BEND_COST = 50.0
@@ -130,12 +130,15 @@ MAX_STOP_SHIFT_M = 60.0
 
 RADIUS_SHRINK_FACTOR = 0.75
 RADIUS_EXPANSION_FACTOR = 1.3
-# Scales the comfort weight after an attempt that was too long for its required stops.
+# Scales the comfort weight after an attempt that was too long for its required stops, and in
+# the last attempt if no other found a route.
 COMFORT_RELAXATION_FACTOR = 0.3
-# Scales the hazards' prices in the last attempt, if no other found a route.
+# Scales the hazards' prices in that last attempt.
 LAST_RESORT_HAZARD_FACTOR = 0.02
 # From this familiarity on, 0 to 1, the user has had a place lately.
 FAMILIAR_PLACE_THRESHOLD = 0.5
+# A new place keeps the first radius if it has this fraction of the best candidate's weight.
+WORTHWHILE_WEIGHT_FRACTION = 0.3
 
 # The width of the raster, for a loop and for any other walk.
 LOOP_RASTER_RATIO = 0.7
@@ -149,7 +152,7 @@ NEUTRAL_CANDIDATE_COUNT = 64
 # A network that fills this many nodes is dense enough to estimate the walks beyond them.
 MAX_SEARCHED_NODES = 1_500
 # The cost of such an estimated walk, relative to the typical cost.
-UNKNOWN_RELATIVE_COST = 1.4
+UNKNOWN_RELATIVE_COST = 1.3
 # The walk to a candidate may leave the radius by this distance.
 SEARCH_MARGIN_M = 200.0
 # The hazards on the walk to candidates this far away, relative to the furthest, are unavoidable.
@@ -168,14 +171,14 @@ SCENIC_PASSING_DISTANCE_M = 110.0
 
 # --- Selection (planning/selection.py) ---
 
-SET_COUNT = 120
+SET_COUNT = 100
 # A set holds up to this many candidates, or one per chosen category, and one more per
 # LENGTH_PER_STOP_M of spare length.
-BASE_SET_SIZE = 2
-LENGTH_PER_STOP_M = 2_000
+BASE_SET_SIZE = 3
+LENGTH_PER_STOP_M = 3_000
 # Sets aim at this fraction of the spare length, which leaves the length fit room to choose good
 # ground. That search grows with the square of the gap, so the fraction rises with the length.
-MIN_LENGTH_TARGET = 0.5
+MIN_LENGTH_TARGET = 0.45
 MAX_LENGTH_TARGET = 0.85
 LENGTH_TARGET_PER_M = 0.000015
 RETRY_LENGTH_TARGETS = (0.5, 1.05)
@@ -207,7 +210,7 @@ HALVING_SURCHARGE = 3.0
 CLIMB_REWARDS = {
     HillPreference.ANY: 0.0,
     HillPreference.FLATTER: -40.0,
-    HillPreference.HILLIER: 15.0,
+    HillPreference.HILLIER: 60.0,
 }
 
 
@@ -223,10 +226,10 @@ class SetWeights(NamedTuple):
     # Per requested length: of error, of dead end, and between two points of one park or shore.
     too_long_penalty: float = 3.0
     too_short_penalty: float = 1.5
-    dead_end_penalty: float = 8.0
-    same_place_reward: float = 4.5
+    dead_end_penalty: float = 14.0
+    same_place_reward: float = 7.0
     # Per unit of the members' mean: familiarity, relative cost, and surcharge at their nodes.
-    familiarity_penalty: float = 3.0
+    familiarity_penalty: float = 6.0
     relative_cost_penalty: float = 2.5
     max_relative_cost: float = 3.0
     surcharge_penalty: float = 0.5
@@ -253,17 +256,17 @@ MAX_SCENIC_DETOUR_M = 300.0
 # --- Length fit (planning/fitting.py, planning/rerouting.py) ---
 
 MAX_REROUTE_STEPS = 6
-MAX_FORCED_STEPS = 2
+MAX_FORCED_STEPS = 3
 MAX_SECTION_LEGS = 3
 # A section's priority for rerouting, in metres: its length up to this,
-MAX_SECTION_PRIORITY_RATIO = 0.6
+MAX_SECTION_PRIORITY_RATIO = 0.8
 # plus these per metre between its ends, per repeated metre and per unit of cost,
 SPAN_PRIORITY = 0.5
-REPEAT_PRIORITY = 4.0
-DISCOMFORT_PRIORITY = 0.7
+REPEAT_PRIORITY = 5.0
+DISCOMFORT_PRIORITY = 0.6
 # plus or minus these per spur, dropped POI and leg.
 SPUR_PRIORITY_RATIO = 0.5
-DROPPED_POI_PRIORITY_RATIO = 0.25
+DROPPED_POI_PRIORITY_RATIO = 0.3
 LEG_PRIORITY_RATIO = 0.08
 
 # The least ratio of walking to straight distance that a section's searches assume. It rises with
@@ -271,15 +274,15 @@ LEG_PRIORITY_RATIO = 0.08
 MAX_SECTION_DETOUR_FACTOR = 1.55
 SECTION_DETOUR_FACTOR_PER_M = 0.0001
 # A section may come out too long by the lesser of these.
-MAX_OVERSHOOT_M = 700.0
+MAX_OVERSHOOT_M = 1_200.0
 MAX_OVERSHOOT_RATIO = 0.095
 # Per metre of length error. The forced one outweighs retracing.
-LENGTH_ERROR_SURCHARGE = 2.2
-FORCED_LENGTH_ERROR_SURCHARGE = 20.0
+LENGTH_ERROR_SURCHARGE = 3.2
+FORCED_LENGTH_ERROR_SURCHARGE = 28.0
 # Per metre requested: for an error above LENGTH_TOLERANCE_RATIO, and for enclosing a circle's area.
 LENGTH_TOLERANCE_RATIO = 0.027
-LENGTH_MISS_SURCHARGE = 1.4
-ROUNDNESS_DISCOUNT = 0.35
+LENGTH_MISS_SURCHARGE = 1.6
+ROUNDNESS_DISCOUNT = 0.55
 # The two halves of a section overlap within the greater of these distances.
 MIN_CLEARANCE_M = 40.0
 CLEARANCE_RATIO = 0.006
@@ -300,34 +303,31 @@ MAX_SMALL_CYCLE_M = 350.0
 
 # The search stops at a path within these targets. Every loop runs alongside itself for some
 # ALONGSIDE_ALLOWANCE_M, near the start and at crossings.
-TARGET_RETRACED_RATIO = 0.04
+TARGET_RETRACED_RATIO = 0.06
 TARGET_ALONGSIDE_RATIO = 0.025
 ALONGSIDE_ALLOWANCE_M = 100.0
-# Discomfort less scenery, per metre requested.
-TARGET_DISCOMFORT = 3.0
 TARGET_FAMILIARITY = 0.3
 # Each step that misses the targets relaxes them by these.
 RETRACED_RELAXATION = 0.006
 ALONGSIDE_RELAXATION = 0.003
-DISCOMFORT_RELAXATION = 0.15
 FAMILIARITY_RELAXATION = 0.03
 
 # Points in a path's penalty; the lowest penalty wins. Per requested length:
 LENGTH_ERROR_PENALTY = 1.5
 RETRACED_PENALTY = 1.2
 REPEATED_PENALTY = 1.8
-DISCOMFORT_PENALTY = 0.25
-FAMILIARITY_PENALTY = 1.0
-SCENERY_REWARD = 0.5
+DISCOMFORT_PENALTY = 0.22
+FAMILIARITY_PENALTY = 3.0
+SCENERY_REWARD = 0.6
 # Per unit of hazard cost.
 HAZARD_PENALTY = 0.001
 # Once: beyond ACCURATE_ERROR_RATIO, beyond RETRY_RETRACED_RATIO, and per spur.
-INACCURATE_PENALTY = 0.2
-HIGH_RETRACE_PENALTY = 0.5
+INACCURATE_PENALTY = 0.35
+HIGH_RETRACE_PENALTY = 1.0
 SPUR_PENALTY = 0.11
 # Without a POI, when a chosen one lies within the first radius, within a later one, or in none.
-MISSED_POI_PENALTY = 1.2
-MISSED_DISTANT_POI_PENALTY = 0.3
+MISSED_POI_PENALTY = 2.2
+MISSED_DISTANT_POI_PENALTY = 0.6
 NO_POI_PENALTY = 0.05
 SINGLE_POI_PENALTY = 0.1
 # Per POI, and per category after the first.

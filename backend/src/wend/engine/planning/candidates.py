@@ -68,7 +68,8 @@ class Candidates:
         is_familiar = self.pois["familiarity"] >= weights.FAMILIAR_PLACE_THRESHOLD
         if not is_familiar.any():
             return len(groups) > 0
-        is_worthwhile = self.pois["weight"] >= weights.MIN_POI_WEIGHT
+        min_weight = weights.WORTHWHILE_WEIGHT_FRACTION * self.pois["weight"].max()
+        is_worthwhile = self.pois["weight"] >= min_weight
         return not set(groups[is_worthwhile].tolist()) <= set(groups[is_familiar].tolist())
 
 

@@ -50,8 +50,6 @@ class Objective:
             and (path.poi_count > 0 or not self.requires_poi)
             and self.is_safe(path)
             and self._has_clean_shape(path, step_count)
-            and (path.discomfort_cost - path.scenery_saving) / self.requested_m
-            <= weights.TARGET_DISCOMFORT + weights.DISCOMFORT_RELAXATION * step_count
             and path.familiarity
             <= weights.TARGET_FAMILIARITY + weights.FAMILIARITY_RELAXATION * step_count
         )

@@ -131,7 +131,7 @@ def _build_goal(
         ),
         turn_cost=model.turn_cost * model.comfort_weight,
         reversal_cost=model.reversal_cost,
-        overlap_cost=model.retrace_surcharge,
+        overlap_cost=model.retrace_surcharge * model.comfort_weight,
         clearance_m=max(weights.MIN_CLEARANCE_M, weights.CLEARANCE_RATIO * requested_m),
         other_area_m2=other_area_m2,
         area_reward=weights.ROUNDNESS_DISCOUNT * requested_m / circle_area_m2,

@@ -68,8 +68,11 @@ def _add_neutral_waypoints(
     kept = list(waypoints)
     if len(kept) == rules.MAX_WAYPOINTS:
         kept.remove(next(waypoint for waypoint in kept if waypoint.location is None))
-    is_free = measure_distances_m(line.positions, context.anchor_positions) <= radius_m
+    is_free = np.ones(len(line.positions), np.bool_)
     is_free[[0, -1, *(waypoint.point_index for waypoint in kept)]] = False
+    # The radius around required stops can be too small to hold any point.
+    if context.shortest_path is None:
+        is_free &= measure_distances_m(line.positions, context.anchor_positions) <= radius_m
     free_points = is_free.nonzero()[0]
     for draw in range(MAX_NEUTRAL_DRAWS):
         count = max(rules.MIN_WAYPOINTS - len(kept), 1) + draw // DRAWS_PER_NEUTRAL_POINT
