@@ -25,16 +25,16 @@ KIND_SURCHARGES = {
     WayKind.TRACK: 0.05,
     WayKind.BRIDLEWAY: 0.1,
     WayKind.SHARED_CYCLEWAY: 0.05,
-    WayKind.CYCLEWAY: 0.9,
+    WayKind.CYCLEWAY: 1.4,
     WayKind.PLATFORM: 1.5,
     WayKind.CORRIDOR: 6.0,
     WayKind.LIVING_STREET: 0.05,
     WayKind.RESIDENTIAL: 0.15,
     WayKind.UNCLASSIFIED: 0.3,
-    WayKind.ALLEY: 0.5,
-    WayKind.SERVICE: 1.0,
-    WayKind.DRIVEWAY: 3.0,
-    WayKind.PARKING_AISLE: 7.0,
+    WayKind.ALLEY: 0.9,
+    WayKind.SERVICE: 1.5,
+    WayKind.DRIVEWAY: 4.0,
+    WayKind.PARKING_AISLE: 8.0,
     WayKind.TERTIARY: 0.8,
     WayKind.SECONDARY: 0.9,
     WayKind.PRIMARY: 1.3,
@@ -45,7 +45,7 @@ PAVEMENT_FACTOR = 0.6
 # On a tertiary or larger road whose pavement is absent, or mapped as a way of its own.
 CARRIAGEWAY_SURCHARGE = 1.2
 # On or beside a busy road, pavements included.
-TRAFFIC_SURCHARGE = 8.0
+TRAFFIC_SURCHARGE = 8.8
 # Per side on which an arc meets a busy road; a crossing pays it twice.
 BUSY_CONTACT_COST = 170.0
 TUNNEL_SURCHARGE = 3.0
@@ -91,8 +91,8 @@ FAMILIAR_SURCHARGE = 9.5
 RETRACE_SURCHARGE = 17.0
 USED_MARGIN_M = 36.0
 # For a right angle; it grows with the square of the angle.
-TURN_COST = 72.0
-REVERSAL_COST = 400.0
+TURN_COST = 76.0
+REVERSAL_COST = 600.0
 # For an arc that bends by a right angle between its nodes.
 BEND_COST = 50.0
 
@@ -209,7 +209,7 @@ HALVING_SURCHARGE = 3.0
 # Points in a set's score per metre of height between its stops, per metre requested.
 CLIMB_REWARDS = {
     HillPreference.ANY: 0.0,
-    HillPreference.FLATTER: -40.0,
+    HillPreference.FLATTER: -150.0,
     HillPreference.HILLIER: 60.0,
 }
 
@@ -220,7 +220,7 @@ class SetWeights(NamedTuple):
     detour_factor: float = DETOUR_FACTOR
     min_spacing_ratio: float = MIN_STOP_SPACING_RATIO
     # Per pair of consecutive stops that are closer than `min_spacing_ratio`.
-    stop_spacing_penalty: float = 0.4
+    stop_spacing_penalty: float = 1.6
     # For enclosing the area of a circle.
     roundness_reward: float = 1.0
     # Per requested length: of error, of dead end, and between two points of one park or shore.
@@ -235,12 +235,12 @@ class SetWeights(NamedTuple):
     surcharge_penalty: float = 0.5
     max_surcharge: float = 10.0
     # Per POI or category that a set gains.
-    first_poi_reward: float = 10.0
+    first_poi_reward: float = 20.0
     second_poi_reward: float = 0.4
-    category_reward: float = 0.6
+    category_reward: float = 2.0
     # Per unit of the POIs' mean and total weight.
-    mean_weight_reward: float = 0.8
-    total_weight_reward: float = 0.04
+    mean_weight_reward: float = 2.5
+    total_weight_reward: float = 0.2
 
 
 SET_SCORING = SetWeights()
@@ -264,9 +264,10 @@ MAX_SECTION_PRIORITY_RATIO = 0.8
 SPAN_PRIORITY = 0.5
 REPEAT_PRIORITY = 5.0
 DISCOMFORT_PRIORITY = 0.6
-# plus or minus these per spur, dropped POI and leg.
-SPUR_PRIORITY_RATIO = 0.5
-DROPPED_POI_PRIORITY_RATIO = 0.3
+# plus or minus these per spur, dropped POI, unit of its weight, and leg.
+SPUR_PRIORITY_RATIO = 1.0
+DROPPED_POI_PRIORITY_RATIO = 0.2
+DROPPED_WEIGHT_PRIORITY_RATIO = 0.4
 LEG_PRIORITY_RATIO = 0.08
 
 # The least ratio of walking to straight distance that a section's searches assume. It rises with
@@ -281,7 +282,7 @@ LENGTH_ERROR_SURCHARGE = 3.2
 FORCED_LENGTH_ERROR_SURCHARGE = 28.0
 # Per metre requested: for an error above LENGTH_TOLERANCE_RATIO, and for enclosing a circle's area.
 LENGTH_TOLERANCE_RATIO = 0.027
-LENGTH_MISS_SURCHARGE = 1.6
+LENGTH_MISS_SURCHARGE = 2.0
 ROUNDNESS_DISCOUNT = 0.55
 # The two halves of a section overlap within the greater of these distances.
 MIN_CLEARANCE_M = 40.0
@@ -322,14 +323,15 @@ SCENERY_REWARD = 0.6
 # Per unit of hazard cost.
 HAZARD_PENALTY = 0.001
 # Once: beyond ACCURATE_ERROR_RATIO, beyond RETRY_RETRACED_RATIO, and per spur.
-INACCURATE_PENALTY = 0.35
+INACCURATE_PENALTY = 0.55
 HIGH_RETRACE_PENALTY = 1.0
-SPUR_PENALTY = 0.11
+SPUR_PENALTY = 0.5
 # Without a POI, when a chosen one lies within the first radius, within a later one, or in none.
 MISSED_POI_PENALTY = 2.2
-MISSED_DISTANT_POI_PENALTY = 0.6
+MISSED_DISTANT_POI_PENALTY = 1.1
 NO_POI_PENALTY = 0.05
-SINGLE_POI_PENALTY = 0.1
-# Per POI, and per category after the first.
-POI_REWARD = 0.02
-CATEGORY_REWARD = 0.12
+SINGLE_POI_PENALTY = 0.15
+# Per POI, per unit of the best one's weight, and per category after the first.
+POI_REWARD = 0.04
+BEST_POI_REWARD = 0.5
+CATEGORY_REWARD = 0.6

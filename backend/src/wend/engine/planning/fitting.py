@@ -85,7 +85,9 @@ def _rank_sections(context: Context, path: Path) -> list[tuple[int, int]]:
             if stops[last].anchor:
                 break
             loss_m += weights.LEG_PRIORITY_RATIO * requested_m
-            loss_m += weights.DROPPED_POI_PRIORITY_RATIO * requested_m * bool(stops[last].poi)
+            if poi := stops[last].poi:
+                loss_m += weights.DROPPED_POI_PRIORITY_RATIO * requested_m
+                loss_m += weights.DROPPED_WEIGHT_PRIORITY_RATIO * requested_m * poi.weight
     return [(first, last) for _, first, last in sorted(ranked)]
 
 

@@ -101,6 +101,7 @@ class Objective:
             self.missed_poi_penalty * (path.poi_count == 0)
             + weights.SINGLE_POI_PENALTY * (path.poi_count < rules.MIN_WAYPOINTS)
             - weights.POI_REWARD * path.poi_count
+            - weights.BEST_POI_REWARD * path.best_poi_weight
             - weights.CATEGORY_REWARD * max(path.category_count - 1, 0)
         )
         return length_penalty + shape_penalty + ground_penalty + poi_penalty
@@ -128,7 +129,7 @@ def build_objective(context: Context, first: Candidates, expanded: Candidates) -
         max_retraced_ratio = max(max_retraced_ratio, needed_ratio)
     return Objective(
         requested_m=context.requested_m,
-        requires_poi=has_categories and len(first.pois) > 0,
+        requires_poi=has_categories and len(expanded.pois) > 0,
         missed_poi_penalty=missed_poi_penalty,
         dead_end_ratio=dead_end_m / context.requested_m,
         max_retraced_ratio=max_retraced_ratio,

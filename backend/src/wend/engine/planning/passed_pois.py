@@ -25,7 +25,7 @@ def add_passed_pois(
     # The arc before an anchor is not walked as far as its head.
     cut_indices = {stop.arc_index for stop in stops if stop.anchor}
     passed = [
-        (weight, arc_index, Poi(access_point, group, category))
+        (weight, arc_index, Poi(access_point, group, category, weight))
         for weight, arc_index, access_point, group, category in _list_passed(
             context.graph.arcs, arcs, candidates.pois
         )
@@ -106,7 +106,10 @@ def _find_nearby_poi(context: Context, path: Path, access_indices: Integers) -> 
     best = np.lexsort((distances_m[rows, columns], -access_points["weight"][rows]))[0]
     access_point = access_points[rows[best]]
     poi = Poi(
-        int(access_indices[rows[best]]), int(access_point["group"]), int(access_point["category"])
+        int(access_indices[rows[best]]),
+        int(access_point["group"]),
+        int(access_point["category"]),
+        float(access_point["weight"]),
     )
     return Stop(int(arc_indices[columns[best]]), poi)
 

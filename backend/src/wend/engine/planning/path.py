@@ -21,6 +21,7 @@ class Poi(NamedTuple):
     access_point: int
     group: int
     category: int
+    weight: float
 
 
 class Stop(NamedTuple):
@@ -62,6 +63,7 @@ class Path:
     spur_indices: list[int]
     poi_count: int
     category_count: int
+    best_poi_weight: float
     length_m: float
     hazard_cost: float
     discomfort_cost: float
@@ -95,6 +97,7 @@ def measure_path(router: Router, arcs: Integers, stops: list[Stop]) -> Path:
         spur_indices=_find_spurs(router, arcs, stops, totals),
         poi_count=len(pois),
         category_count=len({poi.category for poi in pois}),
+        best_poi_weight=max((poi.weight for poi in pois), default=0.0),
         length_m=totals["length_m"].item(-1),
         hazard_cost=totals["hazard_cost"].item(-1),
         discomfort_cost=totals["discomfort_cost"].item(-1),

@@ -109,7 +109,9 @@ def _list_targets(context: Context, points: Records, tour: Integers) -> list[Tar
         point = points[index]
         node, group = int(point["node"]), int(point["group"])
         if node not in seen_nodes:
-            poi = Poi(int(point["access_point"]), group, int(point["category"]))
+            poi = Poi(
+                int(point["access_point"]), group, int(point["category"]), float(point["weight"])
+            )
             targets.append(Target(node, None if group in seen_groups else poi))
             seen_nodes.add(node)
             seen_groups.add(group)
