@@ -65,8 +65,8 @@ SURFACE_SURCHARGES = {
     Surface.SOFT: 20.0,
 }
 # With flatter hills, per metre of height.
-ASCENT_COST = 35.0
-DESCENT_COST = 25.0
+ASCENT_COST = 50.0
+DESCENT_COST = 15.0
 # With hillier hills, on level ground. It falls to 0 at HILLY_GRADE, in metres per metre.
 LEVEL_SURCHARGE = 10.0
 HILLY_GRADE = 0.3
@@ -100,7 +100,7 @@ BEND_COST = 50.0
 TYPICAL_SURCHARGE = 0.25
 TYPICAL_SCENERY_SHARE = 0.3
 # A*'s estimate, relative to the typical cost. Above the least cost, it trades exactness for speed.
-HEURISTIC_FACTOR = 0.8
+HEURISTIC_FACTOR = 0.9
 
 # --- History (search/history.py) ---
 
@@ -141,7 +141,7 @@ FAMILIAR_PLACE_THRESHOLD = 0.5
 WORTHWHILE_WEIGHT_FRACTION = 0.3
 
 # The width of the raster, for a loop and for any other walk.
-LOOP_RASTER_RATIO = 0.7
+LOOP_RASTER_RATIO = 0.6
 ONE_WAY_RASTER_RATIO = 1.5
 
 # --- Candidates (planning/candidates.py) ---
@@ -176,12 +176,11 @@ SET_COUNT = 100
 # LENGTH_PER_STOP_M of spare length.
 BASE_SET_SIZE = 3
 LENGTH_PER_STOP_M = 3_000
-# Sets aim at this fraction of the spare length, which leaves the length fit room to choose good
-# ground. That search grows with the square of the gap, so the fraction rises with the length.
-MIN_LENGTH_TARGET = 0.45
-MAX_LENGTH_TARGET = 0.85
-LENGTH_TARGET_PER_M = 0.000015
-RETRY_LENGTH_TARGETS = (0.5, 1.05)
+# Sets aim short by this fraction of the spare length, which leaves the length fit room to choose
+# good ground. That search grows with the square of the gap, hence the maximum.
+GAP_RATIO = 0.45
+RETRY_GAP_RATIOS = (-0.05, 0.5)
+MAX_GAP_M = 4_000.0
 # Stops closer than this force a kink between them.
 MIN_STOP_SPACING_RATIO = 0.04
 # The least distance of a drawn end, as a fraction of the spare length,
@@ -258,8 +257,8 @@ MAX_SCENIC_DETOUR_M = 300.0
 MAX_REROUTE_STEPS = 6
 MAX_FORCED_STEPS = 3
 MAX_SECTION_LEGS = 3
-# A section's priority for rerouting, in metres: its length up to this,
-MAX_SECTION_PRIORITY_RATIO = 0.8
+# A section's priority for rerouting, in metres: its length, falling again beyond this one,
+IDEAL_SECTION_M = 3_500.0
 # plus these per metre between its ends, per repeated metre and per unit of cost,
 SPAN_PRIORITY = 0.5
 REPEAT_PRIORITY = 5.0
@@ -282,7 +281,7 @@ LENGTH_ERROR_SURCHARGE = 3.2
 FORCED_LENGTH_ERROR_SURCHARGE = 28.0
 # Per metre requested: for an error above LENGTH_TOLERANCE_RATIO, and for enclosing a circle's area.
 LENGTH_TOLERANCE_RATIO = 0.027
-LENGTH_MISS_SURCHARGE = 2.0
+LENGTH_MISS_SURCHARGE = 1.6
 ROUNDNESS_DISCOUNT = 0.55
 # The two halves of a section overlap within the greater of these distances.
 MIN_CLEARANCE_M = 40.0
@@ -298,7 +297,7 @@ MAX_RETRACED_RATIO = 0.6
 # A walk with required stops may retrace this much more than their shortest connection.
 RETRACED_ALLOWANCE_RATIO = 0.05
 # Above this, the next attempt changes the radius.
-RETRY_RETRACED_RATIO = 0.097
+RETRY_RETRACED_RATIO = 0.098
 # A path that returns to a junction within this distance has only turned around.
 MAX_SMALL_CYCLE_M = 350.0
 
@@ -307,6 +306,7 @@ MAX_SMALL_CYCLE_M = 350.0
 TARGET_RETRACED_RATIO = 0.06
 TARGET_ALONGSIDE_RATIO = 0.025
 ALONGSIDE_ALLOWANCE_M = 100.0
+# Or the mean familiarity of the candidates, if that is higher.
 TARGET_FAMILIARITY = 0.3
 # Each step that misses the targets relaxes them by these.
 RETRACED_RELAXATION = 0.006
@@ -324,10 +324,10 @@ SCENERY_REWARD = 0.6
 HAZARD_PENALTY = 0.001
 # Once: beyond ACCURATE_ERROR_RATIO, beyond RETRY_RETRACED_RATIO, and per spur.
 INACCURATE_PENALTY = 0.55
-HIGH_RETRACE_PENALTY = 1.0
+HIGH_RETRACE_PENALTY = 1.6
 SPUR_PENALTY = 0.5
 # Without a POI, when a chosen one lies within the first radius, within a later one, or in none.
-MISSED_POI_PENALTY = 2.2
+MISSED_POI_PENALTY = 2.8
 MISSED_DISTANT_POI_PENALTY = 1.1
 NO_POI_PENALTY = 0.05
 SINGLE_POI_PENALTY = 0.15

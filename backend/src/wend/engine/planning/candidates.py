@@ -53,6 +53,7 @@ class Candidates:
         anchors: A record for each anchor of the context.
         dead_end_m: The length of the dead end that leads from the start to most points.
         hazard_cost: That of the hazards which every long walk from the start meets.
+        familiarity: 0 to 1, the mean over the points.
     """
 
     radius_m: float
@@ -61,6 +62,7 @@ class Candidates:
     anchors: Records
     dead_end_m: float
     hazard_cost: float
+    familiarity: float
 
     def has_new_place(self) -> bool:
         """Return whether a worthwhile POI has no access point that the user has had lately."""
@@ -114,6 +116,7 @@ def find_candidates(
         anchors=anchors,
         dead_end_m=_estimate_dead_end_m(points),
         hazard_cost=hazard_cost,
+        familiarity=float(points["familiarity"].sum()) / max(len(points), 1),
     )
 
 

@@ -62,8 +62,8 @@ def _get_remainder(path: Path, first: int, last: int) -> tuple[bytes, bytes]:
 def _rank_sections(context: Context, path: Path) -> list[tuple[int, int]]:
     """Return (first stop, last stop) pairs with no anchor between, the most promising last.
 
-    A long section with distant ends has the most alternatives, and one with many faults needs
-    them most. Each stop that a section drops counts against it, a POI most.
+    A long section with distant ends has the most alternatives, though a very long one is slow
+    to search. One with many faults needs them most. Each stop that it drops counts against it.
     """
     requested_m, stops = context.requested_m, path.stops
     offsets_m = [path.get_offset_m(stop) for stop in stops]
@@ -71,7 +71,6 @@ def _rank_sections(context: Context, path: Path) -> list[tuple[int, int]]:
     positions = path.samples.take(sample_indices, axis=0).tolist()
     faults = _accumulate_faults(path, sample_indices, requested_m)
     surplus_m = path.length_m - requested_m
-    max_priority_m = weights.MAX_SECTION_PRIORITY_RATIO * requested_m
 
     ranked = []
     for first in range(len(stops) - 1):
@@ -80,7 +79,9 @@ def _rank_sections(context: Context, path: Path) -> list[tuple[int, int]]:
             section_m = offsets_m[last] - offsets_m[first]
             span_m = math.dist(positions[first], positions[last])
             if section_m - surplus_m >= span_m:
-                freedom_m = min(section_m, max_priority_m) + weights.SPAN_PRIORITY * span_m
+                freedom_m = weights.SPAN_PRIORITY * span_m - abs(
+                    section_m - weights.IDEAL_SECTION_M
+                )
                 ranked.append((freedom_m + faults[last] - faults[first] - loss_m, first, last))
             if stops[last].anchor:
                 break

@@ -32,6 +32,7 @@ class Objective:
     missed_poi_penalty: float
     dead_end_ratio: float
     max_retraced_ratio: float
+    target_familiarity: float
     hazard_cost: float
 
     def is_accepted(self, path: Path) -> bool:
@@ -51,7 +52,7 @@ class Objective:
             and self.is_safe(path)
             and self._has_clean_shape(path, step_count)
             and path.familiarity
-            <= weights.TARGET_FAMILIARITY + weights.FAMILIARITY_RELAXATION * step_count
+            <= self.target_familiarity + weights.FAMILIARITY_RELAXATION * step_count
         )
 
     def is_safe(self, path: Path) -> bool:
@@ -133,6 +134,7 @@ def build_objective(context: Context, first: Candidates, expanded: Candidates) -
         missed_poi_penalty=missed_poi_penalty,
         dead_end_ratio=dead_end_m / context.requested_m,
         max_retraced_ratio=max_retraced_ratio,
+        target_familiarity=max(weights.TARGET_FAMILIARITY, first.familiarity),
         # A loop meets them on its way out and again on its way back.
         hazard_cost=first.hazard_cost * (2 if context.is_loop else 1),
     )

@@ -79,16 +79,12 @@ def _build_goal(
     *,
     is_retry: bool,
 ) -> TourGoal:
-    spare_fraction = min(
-        weights.MIN_LENGTH_TARGET + weights.LENGTH_TARGET_PER_M * context.requested_m,
-        weights.MAX_LENGTH_TARGET,
-    )
-    if is_retry:
-        spare_fraction = rng.uniform(*weights.RETRY_LENGTH_TARGETS)
+    gap_ratio = rng.uniform(*weights.RETRY_GAP_RATIOS) if is_retry else weights.GAP_RATIO
+    gap_m = min(gap_ratio * context.spare_m, weights.MAX_GAP_M)
     anchors_m = estimate_length_m(points, anchor_tour, weights.DETOUR_FACTOR)
     return TourGoal(
         requested_m=context.requested_m,
-        target_length_m=anchors_m + spare_fraction * context.spare_m,
+        target_length_m=anchors_m + context.spare_m - gap_m,
         is_loop=context.is_loop,
         climb_reward=weights.CLIMB_REWARDS[context.request.options.hills],
         first_anchor=int(anchor_tour[0]),
