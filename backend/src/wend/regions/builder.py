@@ -53,9 +53,9 @@ def build_region(
         writer = GraphWriter(scratch_directory)
         write_graph(tiles, dictionaries.names.values, writer, has_elevation=bool(rasters))
         writer.write_file(graph_path)
+        graph = load_graph(graph_path, tiles.projection, has_way_attributes=True)
+        centre = find_centre(graph, towns, tiles)
     rasters.save_excerpts(tiles.bounds, data_directory)
-
-    centre = find_centre(load_graph(graph_path, tiles.projection, has_way_attributes=True), towns)
     return Manifest(
         format_version=FORMAT_VERSION,
         data_directory_name=data_directory.name,

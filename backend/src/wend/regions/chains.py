@@ -138,4 +138,5 @@ def _find_repeated_ids(node_ids: Integers) -> Booleans:
     sorted_ids = np.sort(node_ids)
     repeated_ids = np.append(sorted_ids[1:][sorted_ids[1:] == sorted_ids[:-1]], np.iinfo("i8").max)
     del sorted_ids
-    return np.asarray(repeated_ids[repeated_ids.searchsorted(node_ids)] == node_ids)
+    chunks = np.array_split(node_ids, len(node_ids) // CHUNK_SIZE + 1)
+    return np.concatenate([repeated_ids[repeated_ids.searchsorted(ids)] == ids for ids in chunks])

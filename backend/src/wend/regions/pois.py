@@ -18,7 +18,7 @@ from wend.regions.surroundings import select_best_candidates
 
 # Untagged cafés and restaurants are a chain if this many share a name.
 MIN_CHAIN_SIZE = 3
-CHAIN_CATEGORIES = (CATEGORIES.index(Category.CAFE), CATEGORIES.index(Category.RESTAURANT))
+BUSINESS_CATEGORIES = (CATEGORIES.index(Category.CAFE), CATEGORIES.index(Category.RESTAURANT))
 # What distinguishes the spellings of one chain: "Bean's", "Beans Coffee".
 CHAIN_NAME_NOISE = re.compile(r"\b(the|coffee|caf+[eéè]|restaurant|company|co)\b|\W")
 MAX_POND_AREA_M2 = 10_000.0
@@ -55,7 +55,7 @@ def build_poi_records(
 def assign_brands(pois: Records, names: list[str]) -> None:
     """Give all cafés and restaurants of a chain the same `brand`, whether tagged or not."""
     is_named = (pois["name"] != NO_NAME) | (pois["brand"] != NO_NAME)
-    indices = np.flatnonzero(np.isin(pois["category"], CHAIN_CATEGORIES) & is_named)
+    indices = np.flatnonzero(np.isin(pois["category"], BUSINESS_CATEGORIES) & is_named)
     is_tagged = pois["brand"][indices] != NO_NAME
     labels = np.where(is_tagged, pois["brand"][indices], pois["name"][indices])
     keys = InternTable("")
