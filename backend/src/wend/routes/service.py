@@ -70,7 +70,9 @@ def _compute_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
             "departure_time": engine_request.departure_time,
             "seed": engine_request.seed,
             "created_at": get_current_time(),
-        }
+        },
+        # Trying each field's camelCase alias first would more than double the time.
+        by_alias=False,
     )
 
 
