@@ -8,7 +8,7 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['store'],
-  ['walk'],
+  ['walk', 'gpx'],
   ['sync', 'database', 'tracking'],
   ['api'],
 ];

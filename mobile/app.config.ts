@@ -5,6 +5,7 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { createPlugins } from './config/createPlugins';
 import { findFirebaseFiles } from './config/findFirebaseFiles';
+import { GPX_INFO_PLIST, GPX_INTENT_FILTERS } from './config/gpxFileType';
 import { readBuildSettings } from './config/readBuildSettings';
 import { withoutUnusedCapabilities } from './config/withoutUnusedCapabilities';
 import { version } from './package.json';
@@ -48,6 +49,7 @@ export default function createAppConfig({
         ],
       },
       infoPlist: {
+        ...GPX_INFO_PLIST,
         NSSupportsLiveActivities: true,
         // `audio` speaks directions while the phone is locked.
         UIBackgroundModes: ['audio', 'location'],
@@ -61,6 +63,7 @@ export default function createAppConfig({
         backgroundImage: './assets/adaptive-background.png',
         monochromeImage: './assets/adaptive-monochrome.png',
       },
+      intentFilters: GPX_INTENT_FILTERS,
       // expo-task-manager schedules persisted jobs to deliver location fixes.
       permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     },

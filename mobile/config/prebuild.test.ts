@@ -79,6 +79,20 @@ it('links no Firebase package without the service files', () => {
   expect([...androidPackages, ...iosPackages].join()).not.toContain('firebase');
 });
 
+describe('opening a GPX file', () => {
+  it('is offered on iOS', () => {
+    expect(
+      readPlist('ios/Wend/Info.plist').CFBundleDocumentTypes,
+    ).toMatchObject([{ LSItemContentTypes: ['com.topografix.gpx'] }]);
+  });
+
+  it('is offered on Android', () => {
+    expect(project.readFile(APP_MANIFEST)).toContain(
+      'android:mimeType="application/gpx+xml"',
+    );
+  });
+});
+
 describe('iOS', () => {
   it('has the usage strings of the linked APIs and no others', () => {
     const usageKeys = Object.keys(readPlist('ios/Wend/Info.plist')).filter(

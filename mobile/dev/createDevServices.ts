@@ -9,6 +9,7 @@ import {
   type LocationSimulator,
 } from './location/locationSimulator';
 import { FakePush } from './push/FakePush';
+import { browserFiles } from './standIns/browserFiles';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { FakeHaptics } from './standIns/FakeHaptics';
 import { FakeHomeWidget } from './standIns/FakeHomeWidget';
@@ -64,6 +65,7 @@ export function createDevServices(
       ...standIns,
       MapView,
       crashReporter: consoleCrashReporter,
+      files: browserFiles,
       locationProvider: standIns.locationSimulator,
       secureStorage: AsyncStorage,
       systemAppearance: { setThemeMode: () => undefined },

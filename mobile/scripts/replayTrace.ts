@@ -2,14 +2,14 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { LocationFix } from 'types/location';
+import { replayGpx } from './replay/replayGpx';
 import { parseTraceFile } from './replay/parseTraceFile';
 import { replayFixes, type ReplayResult } from './replay/replayFixes';
 
-const USAGE = 'usage: npm run replay -- TRACE.csv [--mode manual|auto]';
+const USAGE = 'usage: npm run replay -- FILE.csv|FILE.gpx [--mode manual|auto]';
 const MAX_FILE_SIZE_BYTES = 50_000_000;
 
-function readTrace(path: string): LocationFix[] {
+function readText(path: string): string {
   // npm runs scripts in the package's directory and keeps the caller's in INIT_CWD.
   const absolutePath = resolve(process.env.INIT_CWD ?? '.', path);
   const stats = statSync(absolutePath, { throwIfNoEntry: false });
@@ -21,10 +21,10 @@ function readTrace(path: string): LocationFix[] {
       `${absolutePath} has ${stats.size} bytes; the limit is ${MAX_FILE_SIZE_BYTES}`,
     );
   }
-  return parseTraceFile(readFileSync(absolutePath, 'utf8'));
+  return readFileSync(absolutePath, 'utf8');
 }
 
-function runReplay(): ReplayResult {
+async function runReplay(): Promise<ReplayResult> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { mode: { type: 'string', default: 'manual' } },
@@ -36,12 +36,17 @@ function runReplay(): ReplayResult {
   if (mode !== 'manual' && mode !== 'auto') {
     throw new Error(`--mode must be manual or auto, found "${values.mode}"`);
   }
-  return replayFixes(readTrace(positionals[0]), mode);
+  const [path] = positionals;
+  const text = readText(path);
+  return /\.gpx$/i.test(path) || /^\s*</.test(text)
+    ? replayGpx(text, mode)
+    : replayFixes(parseTraceFile(text), mode);
 }
 
-try {
-  console.log(JSON.stringify(runReplay()));
-} catch (error) {
-  console.error(`replay: ${error instanceof Error ? error.message : error}`);
-  process.exitCode = 1;
-}
+runReplay().then(
+  (result) => console.log(JSON.stringify(result)),
+  (error: Error) => {
+    console.error(`replay: ${error.message}`);
+    process.exitCode = 1;
+  },
+);

@@ -7,9 +7,9 @@ import { CrashGuard } from 'components/feedback/CrashGuard';
 import { CrashView } from 'components/feedback/CrashView';
 import { ToastHost } from 'components/feedback/ToastHost';
 import { useActivePalette } from 'hooks/common/useActivePalette';
+import { useIncomingLinks } from 'hooks/common/useIncomingLinks';
 import { useSplashScreen } from 'hooks/common/useSplashScreen';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
-import { useShortcutLink } from 'hooks/plan/useShortcutLink';
 import { AppNavigator } from 'navigators/AppNavigator';
 import { useServices } from 'services/servicesContext';
 import { selectSessionStatus } from 'store/session/sessionSlice';
@@ -22,7 +22,7 @@ export function AppRoot(): ReactElement | null {
   const palette = useActivePalette();
   const { isReady } = useSplashScreen();
   const hasLaunchFailed = useAppSelector(selectSessionStatus) === 'failed';
-  useShortcutLink();
+  useIncomingLinks();
 
   if (!isReady) return null;
 

@@ -10,6 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ReplaceWalkDialog } from 'components/walk/ReplaceWalkDialog';
 import { WalkNoteDialog } from 'components/walk/WalkNoteDialog';
 import { useAppSelector } from 'hooks/common/useStore';
+import { ImportScreen } from 'screens/library/ImportScreen';
 import { RecordingDetailScreen } from 'screens/library/RecordingDetailScreen';
 import { OnboardingScreen } from 'screens/onboarding/OnboardingScreen';
 import { RoutePreviewScreen } from 'screens/plan/RoutePreviewScreen';
@@ -75,6 +76,7 @@ export function AppNavigator(): ReactElement {
               name='RecordingDetail'
               component={RecordingDetailScreen}
             />
+            <Stack.Screen name='Import' component={ImportScreen} />
             <Stack.Screen name='Navigation' component={NavigationScreen} />
             <Stack.Screen name='WalkSummary' component={WalkSummaryScreen} />
             {/* The swipe back would take drags from a slider near the left edge. */}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useOpenedFile } from 'hooks/gpxImport/useOpenedFile';
 import { usePendingSummary } from 'hooks/walk/usePendingSummary';
 import { FavouritesScreen } from 'screens/library/FavouritesScreen';
 import { RecordingsScreen } from 'screens/library/RecordingsScreen';
@@ -12,6 +13,7 @@ const Tab = createTabNavigator();
 
 export function MainTabs(): ReactElement {
   usePendingSummary();
+  useOpenedFile();
   return (
     <Tab.Navigator>
       <Tab.Screen name='Home' component={HomeScreen} />

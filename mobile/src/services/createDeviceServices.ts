@@ -4,6 +4,7 @@ import { deviceAppearance } from './appearance/deviceAppearance';
 import { noVendorBilling } from './billing/noVendorBilling';
 import { createPlatformServices } from './createPlatformServices';
 import { createSharedServices } from './createSharedServices';
+import { deviceFiles } from './files/deviceFiles';
 import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceLocationProvider } from './location/deviceLocationProvider';
 import { noVendorPush } from './push/noVendorPush';
@@ -21,6 +22,7 @@ export function createDeviceServices(
     ...createPlatformServices(sharedServices, settings),
     MapView: createMapboxMap(settings.mapboxToken),
     billing: noVendorBilling,
+    files: deviceFiles,
     haptics: deviceHaptics,
     locationProvider: deviceLocationProvider,
     push: noVendorPush,

@@ -7,6 +7,7 @@ import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crashReporter/crashReporter';
+import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
 import type { HomeWidget } from './homeWidget/homeWidget';
 import type { LiveActivity } from './liveActivity/liveActivity';
@@ -39,6 +40,7 @@ export interface Services extends SharedServices {
   MapView: ComponentType<MapViewProps>;
   billing: Billing;
   crashReporter: CrashReporter;
+  files: Files;
   haptics: Haptics;
   homeWidget: HomeWidget;
   liveActivity: LiveActivity;

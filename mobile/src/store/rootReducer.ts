@@ -3,6 +3,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from 'api/baseApi';
 import { deviceSlice } from './device/deviceSlice';
 import { dialogsSlice } from './dialogs/dialogsSlice';
+import { gpxImportSlice } from './gpxImport/gpxImportSlice';
 import { libraryApi } from './library/libraryApi';
 import { librarySlice } from './library/librarySlice';
 import { sessionClosed } from './lifecycle';
@@ -17,6 +18,7 @@ const combinedReducer = combineSlices(
   baseApi,
   deviceSlice,
   dialogsSlice,
+  gpxImportSlice,
   libraryApi,
   librarySlice,
   locationSlice,

@@ -46,6 +46,7 @@ export function createTestServices() {
       onChange: () => () => undefined,
     },
     crashReporter: { reportUnhandledError: jest.fn() },
+    files: { pickFiles: jest.fn(), openFile: jest.fn() },
     generateId: () => randomUUID(),
     haptics: { playPattern: jest.fn() },
     homeWidget: { update: createAsyncMock(), clear: createAsyncMock() },

@@ -30,6 +30,8 @@ export type StackParams = {
   /** Shows the `route` made from `recording` before it becomes a favourite. */
   FavouriteLine: { route: Route; recording: RecordingWithPoints };
   RecordingDetail: { recordingId: string };
+  /** `fileUri` is a file from "Open with". */
+  Import: { fileUri: string } | undefined;
   Paywall: { lockedAction?: LockedAction } | undefined;
   Subscription: undefined;
   Wallpaper: undefined;

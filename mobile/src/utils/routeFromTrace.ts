@@ -33,6 +33,14 @@ interface TraceInput {
   computeSha256: (text: string) => Promise<string>;
 }
 
+type LinePoint = Pick<RecordingPoint, 'lat' | 'lon' | 'segmentIndex'>;
+
+type LineInput = Pick<
+  Route,
+  'id' | 'userId' | 'name' | 'seed' | 'createdAt' | 'geometry'
+> &
+  Pick<TraceInput, 'computeSha256'>;
+
 function computeLengthM(geometry: Geometry): number {
   return computeCumulativeDistancesM(geometry).at(-1) ?? 0;
 }
@@ -50,7 +58,7 @@ export interface TraceLine extends JoinedLine {
   droppedLengthM: number;
 }
 
-function joinSegments(points: RecordingPoint[]): JoinedLine[] {
+function joinSegments(points: LinePoint[]): JoinedLine[] {
   const lines: JoinedLine[] = [];
   for (const segment of splitIntoSegments(points)) {
     const geometry = simplifyLine(
@@ -72,7 +80,7 @@ function joinSegments(points: RecordingPoint[]): JoinedLine[] {
 }
 
 /** Joins the segments across short gaps, and takes the longest resulting line. */
-export function buildTraceLine(points: RecordingPoint[]): TraceLine {
+export function buildTraceLine(points: LinePoint[]): TraceLine {
   const [longestLine = { geometry: [], straightLengthM: 0 }, ...otherLines] =
     joinSegments(points).sort(
       (a, b) => computeLengthM(b.geometry) - computeLengthM(a.geometry),
@@ -114,12 +122,28 @@ function buildWaypoints(geometry: Geometry): Waypoint[] {
  * Returns null for a trace shorter than `MIN_ROUTE_LENGTH_M`. The route takes the
  * recording's id, so that saving it twice yields one favourite.
  */
-export async function createRouteFromTrace({
+export function createRouteFromTrace({
   recording,
   name,
   computeSha256,
 }: TraceInput): Promise<Route | null> {
-  const { geometry } = buildTraceLine(recording.points);
+  return createRouteFromLine({
+    id: recording.id,
+    userId: recording.userId,
+    name,
+    seed: recording.id,
+    createdAt: recording.startedAt,
+    geometry: buildTraceLine(recording.points).geometry,
+    computeSha256,
+  });
+}
+
+/** Returns a route without directions, or null for a line shorter than `MIN_ROUTE_LENGTH_M`. */
+export async function createRouteFromLine({
+  geometry,
+  computeSha256,
+  ...identity
+}: LineInput): Promise<Route | null> {
   const lengthM = computeLengthM(geometry);
   if (lengthM < MIN_ROUTE_LENGTH_M) return null;
 
@@ -128,9 +152,7 @@ export async function createRouteFromTrace({
   const actualKm = Math.round(lengthM) / 1000;
   const waypoints = buildWaypoints(geometry);
   return {
-    id: recording.id,
-    userId: recording.userId,
-    name,
+    ...identity,
     start,
     loop:
       computeDistanceM(start, end) <=
@@ -145,9 +167,7 @@ export async function createRouteFromTrace({
     hasPreferenceMatch: true,
     greenRatio: null,
     noveltyRatio: null,
-    seed: recording.id,
     signature: await computeSignature(waypoints, computeSha256),
-    createdAt: recording.startedAt,
   };
 }
 

@@ -8,8 +8,8 @@ import {
   buildRecordingGpx,
   buildRouteGpx,
   type GpxRecording,
-} from 'utils/gpx/buildGpx';
-import { buildGpxFileName } from 'utils/gpx/gpxFileName';
+} from 'gpx/buildGpx';
+import { buildGpxFileName } from 'gpx/gpxFileName';
 import { showToast } from 'utils/toast';
 
 const GPX_MIME_TYPE = 'application/gpx+xml';

@@ -10,6 +10,7 @@ import {
   routeWays,
 } from './preview';
 import { onboarding, signIn } from './signIn';
+import { gpxImport } from './gpxImport';
 import { map } from './map';
 import { favourites, library, recordings } from './library';
 import {
@@ -50,6 +51,7 @@ export const en = {
   favourites,
   library,
   recordings,
+  gpxImport,
   map,
   generation,
   home,

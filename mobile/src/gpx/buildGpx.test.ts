@@ -83,7 +83,10 @@ describe('buildRecordingGpx', () => {
     );
     expect(point).toMatchObject({
       attributes: { lat: '60.0000000', lon: '25.0000000' },
-      children: [{ name: 'time', text: '2026-06-01T07:00:00.000Z' }],
+      children: [
+        { name: 'time', text: '2026-06-01T07:00:00.000Z' },
+        { name: 'extensions' },
+      ],
     });
   });
 

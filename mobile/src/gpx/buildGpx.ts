@@ -1,8 +1,10 @@
-import type { Note, RecordingPoint, Route } from 'types/domain';
+import type { Route } from 'types/domain';
 import type { Coordinate } from 'types/geo';
+import type { RecordingWithPoints } from 'types/library';
 import { convertToCoordinate } from 'utils/geo';
 import { splitIntoSegments } from 'utils/traceSegments';
 import { normaliseParagraphs } from 'utils/userText';
+import { WEND_CREATOR, WEND_NAMESPACE } from './gpxDocument';
 
 const COORDINATE_DECIMALS = 7;
 const XML_ENTITIES: Record<string, string> = {
@@ -14,18 +16,17 @@ const XML_ENTITIES: Record<string, string> = {
 const OPENSTREETMAP_COPYRIGHT =
   '<copyright author="OpenStreetMap contributors"><license>https://www.openstreetmap.org/copyright</license></copyright>';
 
-export interface GpxRecording {
-  startedAt: string;
-  points: RecordingPoint[];
-  notes: Note[];
-}
+export type GpxRecording = Pick<
+  RecordingWithPoints,
+  'mode' | 'startedAt' | 'endedAt' | 'points' | 'notes'
+>;
 
-function buildTextElement(tag: string, text: string): string {
+function buildTextElement(tag: string, text: string, attributes = ''): string {
   const content = normaliseParagraphs(text).replace(
     /[&<>]/g,
     (character) => XML_ENTITIES[character],
   );
-  return `<${tag}>${content}</${tag}>`;
+  return `<${tag}${attributes}>${content}</${tag}>`;
 }
 
 function buildPointElement(
@@ -47,12 +48,13 @@ function buildDocument(content: {
   metadata: string[];
   waypoints: string[];
   description?: string;
+  extension?: string;
   segments: string[][];
 }): string {
   const nameElement = buildTextElement('name', content.name);
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Wend" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<gpx version="1.1" creator="${WEND_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1" xmlns:wend="${WEND_NAMESPACE}">`,
     `<metadata>${nameElement}${content.metadata.join('')}</metadata>`,
     ...content.waypoints,
     '<trk>',
@@ -61,6 +63,9 @@ function buildDocument(content: {
       ? [buildTextElement('desc', content.description)]
       : []),
     '<type>walking</type>',
+    ...(content.extension
+      ? [`<extensions>${content.extension}</extensions>`]
+      : []),
     ...content.segments.map(
       (points) => `<trkseg>\n${points.join('\n')}\n</trkseg>`,
     ),
@@ -93,17 +98,24 @@ export function buildRouteGpx(route: Route): string {
   });
 }
 
-/** A note with a position becomes a waypoint; the others form the track's description. */
+/**
+ * A note with a position becomes a waypoint; the others form the track's description.
+ * Wend's extension has what an import needs to restore the recording exactly.
+ */
 export function buildRecordingGpx(
   recording: GpxRecording,
   name: string,
 ): string {
   const waypoints: string[] = [];
   const descriptions: string[] = [];
+  const noteElements: string[] = [];
   for (const { text, lat, lon, createdAt, deletedAt } of recording.notes) {
     if (deletedAt !== null) continue;
     if (lat === null || lon === null) {
       descriptions.push(text);
+      noteElements.push(
+        buildTextElement('wend:note', text, ` time="${createdAt}"`),
+      );
     } else {
       waypoints.push(
         buildPointElement('wpt', { lat, lon }, [
@@ -119,9 +131,13 @@ export function buildRecordingGpx(
     metadata: [buildTextElement('time', recording.startedAt)],
     waypoints,
     description: descriptions.join('\n\n'),
+    extension: `<wend:walk mode="${recording.mode}" start="${recording.startedAt}" end="${recording.endedAt ?? ''}">${noteElements.join('')}</wend:walk>`,
     segments: splitIntoSegments(recording.points).map((points) =>
       points.map((point) =>
-        buildPointElement('trkpt', point, [buildTextElement('time', point.t)]),
+        buildPointElement('trkpt', point, [
+          buildTextElement('time', point.t),
+          `<extensions><wend:fix speed="${point.speed}" accuracy="${point.accuracyM ?? ''}"/></extensions>`,
+        ]),
       ),
     ),
   });
