@@ -73,6 +73,7 @@ def _compute_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
         },
         # Trying each field's camelCase alias first would more than double the time.
         by_alias=False,
+        by_name=True,
     )
 
 
