@@ -11,6 +11,7 @@ import {
 import { FakePush } from './push/FakePush';
 import { browserFiles } from './standIns/browserFiles';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
+import { FakeCompass } from './standIns/FakeCompass';
 import { FakeHaptics } from './standIns/FakeHaptics';
 import { FakeHomeWidget } from './standIns/FakeHomeWidget';
 import { FakeLiveActivity } from './standIns/FakeLiveActivity';
@@ -22,6 +23,7 @@ import { FakeSpeech } from './standIns/FakeSpeech';
 export interface StandIns {
   billing: FakeBilling;
   clock: DevClock;
+  compass: FakeCompass;
   haptics: FakeHaptics;
   homeWidget: FakeHomeWidget;
   liveActivity: FakeLiveActivity;
@@ -48,6 +50,7 @@ export function createDevServices(
   const standIns: StandIns = {
     billing: new FakeBilling(sharedServices),
     clock,
+    compass: new FakeCompass(),
     haptics: new FakeHaptics(),
     homeWidget: new FakeHomeWidget(),
     liveActivity: new FakeLiveActivity(),

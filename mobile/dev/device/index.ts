@@ -24,7 +24,7 @@ const { services, standIns } = createDevServices(
   mapboxToken ? deviceServices.MapView : SvgMap,
 );
 // Fixes carry the time of their own source, so the clock goes with the location.
-const { clock, locationProvider } = checkIsLocationSimulated()
+const { clock, compass, locationProvider } = checkIsLocationSimulated()
   ? services
   : deviceServices;
 
@@ -36,6 +36,7 @@ registerDevApp(
       MapView: services.MapView,
       billing: services.billing,
       clock,
+      compass,
       crashReporter: services.crashReporter,
       locationProvider,
       nativeSignIn: services.nativeSignIn,

@@ -12,6 +12,13 @@ import { PanelButton, PanelSection } from './PanelSection';
 
 const WALKING_SPEED_KMH = 5;
 const OFF_ROUTE_DISTANCE_M = 60;
+const COMPASS_HEADINGS = {
+  north: 0,
+  east: 90,
+  south: 180,
+  west: 270,
+  uncalibrated: null,
+};
 const SKIPPED_MINUTES = [1, 5, 25];
 
 export function LocationSection({
@@ -19,7 +26,7 @@ export function LocationSection({
 }: {
   controls: DevControls;
 }): ReactElement {
-  const { locationSimulator, store } = controls;
+  const { compass, locationSimulator, store } = controls;
   const { walker } = locationSimulator;
 
   function startWalking(): void {
@@ -47,6 +54,15 @@ export function LocationSection({
             key={minutes}
             label={`Skip ${minutes} min`}
             onPress={() => controls.advanceClock(minutes * 60_000)}
+          />
+        ))}
+      </PanelSection>
+      <PanelSection title='Compass'>
+        {Object.entries(COMPASS_HEADINGS).map(([name, degrees]) => (
+          <PanelButton
+            key={name}
+            label={name}
+            onPress={() => compass.setHeading(degrees)}
           />
         ))}
       </PanelSection>

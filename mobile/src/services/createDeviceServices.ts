@@ -2,6 +2,7 @@ import { createMapboxMap } from 'components/map/mapbox/createMapboxMap';
 import type { BuildSettings } from 'types/buildSettings';
 import { deviceAppearance } from './appearance/deviceAppearance';
 import { noVendorBilling } from './billing/noVendorBilling';
+import { deviceCompass } from './compass/deviceCompass';
 import { createPlatformServices } from './createPlatformServices';
 import { createSharedServices } from './createSharedServices';
 import { deviceFiles } from './files/deviceFiles';
@@ -23,6 +24,7 @@ export function createDeviceServices(
     MapView: createMapboxMap(settings.mapboxToken),
     billing: noVendorBilling,
     files: deviceFiles,
+    compass: deviceCompass,
     haptics: deviceHaptics,
     locationProvider: deviceLocationProvider,
     push: noVendorPush,

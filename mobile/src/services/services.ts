@@ -5,6 +5,7 @@ import type { MapViewProps } from 'types/map';
 import type { SystemAppearance } from './appearance/systemAppearance';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock/clock';
+import type { Compass } from './compass/compass';
 import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crashReporter/crashReporter';
 import type { Files } from './files/files';
@@ -39,6 +40,7 @@ export interface SharedServices {
 export interface Services extends SharedServices {
   MapView: ComponentType<MapViewProps>;
   billing: Billing;
+  compass: Compass;
   crashReporter: CrashReporter;
   files: Files;
   haptics: Haptics;

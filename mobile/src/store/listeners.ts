@@ -2,6 +2,7 @@ import { addAccountListeners } from './account/accountListeners';
 import { addLibraryListeners } from './library/libraryListeners';
 import { addLocationListeners } from './location/locationListeners';
 import { addMapMatchingListeners } from './mapMatching/mapMatchingListeners';
+import { addMapOrientationListeners } from './mapOrientation/mapOrientationListeners';
 import { addPlanListeners } from './plan/planListeners';
 import { addPushListeners } from './push/pushListeners';
 import { addSessionListeners } from './session/sessionListeners';
@@ -15,6 +16,7 @@ export function addListeners(startListening: StartListening): void {
   addLibraryListeners(startListening);
   addLocationListeners(startListening);
   addMapMatchingListeners(startListening);
+  addMapOrientationListeners(startListening);
   addPlanListeners(startListening);
   addPushListeners(startListening);
   addSessionListeners(startListening);

@@ -8,6 +8,7 @@ import { libraryApi } from './library/libraryApi';
 import { librarySlice } from './library/librarySlice';
 import { sessionClosed } from './lifecycle';
 import { locationSlice } from './location/locationSlice';
+import { mapOrientationSlice } from './mapOrientation/mapOrientationSlice';
 import { planSlice } from './plan/planSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { sessionSlice } from './session/sessionSlice';
@@ -22,6 +23,7 @@ const combinedReducer = combineSlices(
   libraryApi,
   librarySlice,
   locationSlice,
+  mapOrientationSlice,
   planSlice,
   preferencesSlice,
   sessionSlice,

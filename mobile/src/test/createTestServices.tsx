@@ -4,6 +4,7 @@ import { Button } from 'react-native';
 import type { Services } from 'services/services';
 import type { ListableStorage } from 'services/storage/keyValueStorage';
 import { createBillingMock } from './fakeBilling';
+import { createFakeCompass } from './fakeCompass';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createPushMock } from './fakePush';
 import { createFakeServer } from './fakeServer';
@@ -39,6 +40,7 @@ export function createTestServices() {
     MapView: jest.fn().mockReturnValue(null),
     billing: createBillingMock(),
     clock: createManualClock(),
+    compass: createFakeCompass(),
     computeSha256: async (text) =>
       createHash('sha256').update(text).digest('hex'),
     connectivity: {

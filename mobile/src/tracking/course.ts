@@ -4,6 +4,13 @@ import type {
   Route,
   Waypoint,
 } from 'types/domain';
+import { getReverseInstructions } from 'utils/route/reverseRoute';
+import {
+  locateHazards,
+  mergeHazards,
+  reverseHazards,
+  type Hazard,
+} from './hazards';
 import {
   createMeasuredLine,
   matchToLine,
@@ -13,22 +20,8 @@ import {
 /** Breaks the tie for a waypoint that the route passes twice, in favour of the first pass. */
 const WAYPOINT_OFFSET_WEIGHT = 0.001;
 
-const MIRRORED_TYPES: Record<InstructionType, InstructionType> = {
-  depart: 'arrive',
-  straight: 'straight',
-  slight_left: 'slight_right',
-  left: 'right',
-  sharp_left: 'sharp_right',
-  slight_right: 'slight_left',
-  right: 'left',
-  sharp_right: 'sharp_left',
-  turn_around: 'turn_around',
-  arrive: 'depart',
-};
-
-export interface Turn {
+export interface Turn extends Omit<Instruction, 'type' | 'pointIndex'> {
   type: Exclude<InstructionType, 'depart' | 'arrive'>;
-  streetName: string | null;
   offsetM: number;
 }
 
@@ -40,8 +33,9 @@ interface CourseWaypoint extends Waypoint {
 export interface Course {
   line: MeasuredLine;
   turns: Turn[];
-  /** Without the neutral ones, in walking order. */
+  /** The POIs and the required stops, in walking order. */
   waypoints: CourseWaypoint[];
+  hazards: Hazard[];
 }
 
 export interface Courses {
@@ -52,23 +46,14 @@ export interface Courses {
 
 export type GuidedRoute = Pick<
   Route,
-  'loop' | 'geometry' | 'instructions' | 'waypoints'
+  | 'loop'
+  | 'geometry'
+  | 'instructions'
+  | 'reverseInstructions'
+  | 'waypoints'
+  | 'warnings'
+  | 'sections'
 >;
-
-function reverseRoute(route: GuidedRoute): GuidedRoute {
-  const reverseInstruction = (instruction: Instruction): Instruction => ({
-    type: MIRRORED_TYPES[instruction.type],
-    pointIndex: route.geometry.length - 1 - instruction.pointIndex,
-    streetName: instruction.previousStreetName,
-    previousStreetName: instruction.streetName,
-  });
-  return {
-    loop: route.loop,
-    geometry: [...route.geometry].reverse(),
-    instructions: route.instructions.map(reverseInstruction).reverse(),
-    waypoints: [...route.waypoints].reverse(),
-  };
-}
 
 function locateWaypoints(
   line: MeasuredLine,
@@ -85,26 +70,45 @@ function locateWaypoints(
   });
 }
 
-function createCourse(route: GuidedRoute): Course {
-  const line = createMeasuredLine(route.geometry);
+function createCourse(
+  line: MeasuredLine,
+  { instructions, waypoints }: Pick<Route, 'instructions' | 'waypoints'>,
+  hazards: Hazard[],
+): Course {
+  const turns = instructions.flatMap(({ type, pointIndex, ...details }) =>
+    type === 'depart' || type === 'arrive'
+      ? []
+      : [{ ...details, type, offsetM: line.offsetsM[pointIndex] }],
+  );
+  const stepsTurns = turns.filter(({ wayKind }) => wayKind === 'steps');
   return {
     line,
-    turns: route.instructions.flatMap(({ type, streetName, pointIndex }) =>
-      type === 'depart' || type === 'arrive'
-        ? []
-        : [{ type, streetName, offsetM: line.offsetsM[pointIndex] }],
+    turns,
+    waypoints: locateWaypoints(line, waypoints).filter(
+      ({ category, isRequired, name }) =>
+        category !== 'neutral' || (isRequired && name),
     ),
-    waypoints: locateWaypoints(line, route.waypoints).filter(
-      (waypoint) => waypoint.category !== 'neutral',
+    hazards: mergeHazards(
+      hazards,
+      stepsTurns.map(({ offsetM }) => offsetM),
     ),
   };
 }
 
 export function createCourses(route: GuidedRoute): Courses {
+  const line = createMeasuredLine(route.geometry);
+  const hazards = locateHazards(route, line.offsetsM);
   return {
     isLoop: route.loop,
-    forward: createCourse(route),
-    reversed: createCourse(reverseRoute(route)),
+    forward: createCourse(line, route, hazards),
+    reversed: createCourse(
+      createMeasuredLine([...route.geometry].reverse()),
+      {
+        instructions: getReverseInstructions(route),
+        waypoints: [...route.waypoints].reverse(),
+      },
+      reverseHazards(hazards, line.lengthM),
+    ),
   };
 }
 

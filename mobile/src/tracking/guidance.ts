@@ -1,6 +1,11 @@
 import type { LocationFix } from 'types/location';
 import { selectCourse, type Course, type Courses, type Turn } from './course';
 import { MAX_BRIDGED_SPEED_MPS } from './exclusions';
+import {
+  HAZARD_NOTICE_DISTANCE_M,
+  listNearbyHazards,
+  type HazardType,
+} from './hazards';
 import type { MotionSample } from './motion';
 import { matchToLine, type MeasuredLine } from './measuredLine';
 import { OFF_ROUTE_DISTANCE_M, ON_ROUTE_DISTANCE_M } from './routeMatching';
@@ -13,6 +18,10 @@ import {
 
 const OFF_ROUTE_DELAY_MS = 15_000;
 const TURN_CUE_DISTANCE_M = 40;
+/** A turn this soon after another is announced with it. */
+const MAX_FOLLOWING_TURN_GAP_M = 50;
+/** A following turn that is nearer gets no cue of its own, which would come after the turn. */
+const MIN_SEPARATE_CUE_GAP_M = 20;
 const WAYPOINT_CUE_DISTANCE_M = 20;
 /** After a step back of this length, the cues ahead are given again. */
 const CUE_REPEAT_DISTANCE_M = 80;
@@ -25,7 +34,8 @@ const TURN_RESTORE_DISTANCE_M = 20;
 export const MIN_REPORTED_SKIP_M = 100;
 
 export type Cue =
-  | { type: 'turn'; turn: Turn; distanceM: number }
+  | { type: 'turn'; turn: Turn; followingTurn: Turn | null; distanceM: number }
+  | { type: 'hazard'; hazardType: HazardType }
   | { type: 'waypoint'; name: string }
   | { type: 'skipped' | 'repeated'; distanceM: number }
   | { type: 'offRoute' | 'backOnRoute' | 'wrongWay' | 'reversed' | 'arrival' };
@@ -42,6 +52,8 @@ export interface Guidance {
   /** Turns and waypoints up to these offsets need no further cue. */
   cuedTurnOffsetM: number;
   cuedWaypointOffsetM: number;
+  /** Hazards that begin up to this offset need no further cue. Absent before the first. */
+  cuedHazardOffsetM?: number;
 }
 
 export function createGuidance(): Guidance {
@@ -58,6 +70,14 @@ export function createGuidance(): Guidance {
 
 export function findNextTurn(course: Course, offsetM: number): Turn | null {
   return course.turns.find((turn) => turn.offsetM > offsetM) ?? null;
+}
+
+/** Returns the turn after `turn`, if it follows closely. */
+export function findFollowingTurn(course: Course, turn: Turn): Turn | null {
+  const next = findNextTurn(course, turn.offsetM);
+  return next && next.offsetM - turn.offsetM <= MAX_FOLLOWING_TURN_GAP_M
+    ? next
+    : null;
 }
 
 /** The segment at `offsetM` usually settles it, which spares a scan of the whole line. */
@@ -115,11 +135,38 @@ function collectCourseCues(guidance: Guidance, course: Course): Cue[] {
     turn.offsetM > guidance.cuedTurnOffsetM &&
     turn.offsetM - offsetM <= TURN_CUE_DISTANCE_M
   ) {
-    guidance.cuedTurnOffsetM = turn.offsetM;
+    const followingTurn = findFollowingTurn(course, turn);
+    guidance.cuedTurnOffsetM =
+      followingTurn &&
+      followingTurn.offsetM - turn.offsetM < MIN_SEPARATE_CUE_GAP_M
+        ? followingTurn.offsetM
+        : turn.offsetM;
     const distanceM = Math.max(turn.offsetM - offsetM, 0);
-    cues.push({ type: 'turn', turn, distanceM });
+    cues.push({ type: 'turn', turn, followingTurn, distanceM });
   }
   return cues;
+}
+
+function collectHazardCues(
+  guidance: Guidance,
+  course: Course,
+  fix: LocationFix,
+): Cue[] {
+  const { offsetM } = guidance.progress;
+  const leadM = (guidance.cuedHazardOffsetM ?? 0) - offsetM;
+  if (leadM > HAZARD_NOTICE_DISTANCE_M + CUE_REPEAT_DISTANCE_M) {
+    guidance.cuedHazardOffsetM = offsetM;
+  }
+  const { cuedHazardOffsetM = -Infinity } = guidance;
+  const hazards = listNearbyHazards(
+    course.hazards.filter((hazard) => hazard.offsetM > cuedHazardOffsetM),
+    offsetM,
+    fix,
+    fix.timestampMs,
+  );
+  guidance.cuedHazardOffsetM =
+    hazards.at(-1)?.offsetM ?? guidance.cuedHazardOffsetM;
+  return hazards.map(({ type }) => ({ type: 'hazard', hazardType: type }));
 }
 
 function updatePassedOffset(
@@ -161,6 +208,7 @@ function restartCues(guidance: Guidance): void {
   guidance.passedOffsetM = offsetM;
   guidance.cuedTurnOffsetM = offsetM;
   guidance.cuedWaypointOffsetM = 0;
+  guidance.cuedHazardOffsetM = offsetM;
 }
 
 /** Advances `guidance` in place and returns what the walker should be told. */
@@ -198,7 +246,10 @@ export function guideSample(
     cues.push(...collectSkipCues(guidance, gapMs));
     updatePassedOffset(guidance, sample);
     if (!progress.isWrongWay) {
-      cues.push(...collectCourseCues(guidance, course));
+      cues.push(
+        ...collectCourseCues(guidance, course),
+        ...collectHazardCues(guidance, course, sample.fix),
+      );
     }
   }
   return cues;

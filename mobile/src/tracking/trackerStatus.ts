@@ -1,9 +1,20 @@
-import type { RecordingMode } from 'types/domain';
+import type { RecordingMode, Waypoint } from 'types/domain';
 import type { Coordinate } from 'types/geo';
+import { computeBearing } from 'utils/angles';
 import { computeAverageSpeedMps } from './averageSpeed';
-import { selectCourse, type Courses, type Turn } from './course';
-import { findNextTurn, MIN_REPORTED_SKIP_M } from './guidance';
-import { computeCurrentSpeedMps, type TimedPosition } from './motion';
+import { selectCourse, type Course, type Courses, type Turn } from './course';
+import {
+  findFollowingTurn,
+  findNextTurn,
+  MIN_REPORTED_SKIP_M,
+  type Guidance,
+} from './guidance';
+import { listNearbyHazards, type HazardType } from './hazards';
+import {
+  computeCurrentSpeedMps,
+  MIN_REPORTED_SPEED_MPS,
+  type TimedPosition,
+} from './motion';
 import { getElapsedMs, type Recorder, type RecorderState } from './recorder';
 import {
   findSegmentIndex,
@@ -31,11 +42,17 @@ export interface Rejoin {
   skippedM: number;
 }
 
+export interface UpcomingWaypoint extends Pick<Waypoint, 'name' | 'category'> {
+  distanceM: number;
+}
+
 export interface RouteStatus {
   lengthM: number;
   /** Off route, both include the way back. */
   remainingM: number;
   remainingMs: number;
+  /** The expected time of arrival, by the device's clock. */
+  arrivalMs: number;
   /** The first point of the current segment, in the direction of travel. */
   pointIndex: number;
   isReversed: boolean;
@@ -48,6 +65,12 @@ export interface RouteStatus {
   /** Null on the last leg, where `nextTurnDistanceM` is the distance to the end. */
   nextTurn: Turn | null;
   nextTurnDistanceM: number;
+  /** The turn after `nextTurn`, if it follows closely. */
+  followingTurn: Turn | null;
+  /** The hazards that begin just ahead. */
+  hazardTypes: HazardType[];
+  /** Null off route and after the last waypoint. */
+  nextWaypoint: UpcomingWaypoint | null;
 }
 
 /** The figures that screens and the live activity show. */
@@ -64,6 +87,8 @@ export interface TrackerStatus {
   movingMs: number;
   distanceM: number;
   speedKmh: number;
+  /** The direction of travel, clockwise from north. Null at rest. */
+  courseDegrees: number | null;
   route: RouteStatus | null;
 }
 
@@ -105,6 +130,31 @@ function findRejoin(
   };
 }
 
+function findNextWaypoint(
+  { waypoints }: Course,
+  { progress, passedOffsetM, isOffRoute }: Guidance,
+): UpcomingWaypoint | null {
+  const waypoint = waypoints.find(({ offsetM }) => offsetM > passedOffsetM);
+  if (!waypoint || isOffRoute || progress.hasArrived) {
+    return null;
+  }
+  const { name, category, offsetM } = waypoint;
+  return { name, category, distanceM: Math.max(offsetM - progress.offsetM, 0) };
+}
+
+function listHazardTypes(
+  { hazards, line }: Course,
+  { progress, passedOffsetM }: Guidance,
+  nowMs: number,
+): HazardType[] {
+  return listNearbyHazards(
+    hazards.filter(({ offsetM }) => offsetM >= passedOffsetM),
+    progress.offsetM,
+    line.origin,
+    nowMs,
+  ).map(({ type }) => type);
+}
+
 /** Without `wayBack`, the way back is the straight line to the nearest point of the route. */
 export function getRouteStatus(
   tracker: Tracker,
@@ -124,11 +174,13 @@ export function getRouteStatus(
     recorder.trace,
     getWalkTimeMs(tracker, nowMs),
   );
+  const remainingMs = (remainingM / speedMps) * 1000;
   const nextTurn = findNextTurn(course, guidance.passedOffsetM);
   return {
     lengthM,
     remainingM,
-    remainingMs: (remainingM / speedMps) * 1000,
+    remainingMs,
+    arrivalMs: nowMs + remainingMs,
     pointIndex: findSegmentIndex(course.line, offsetM),
     isReversed,
     isWrongWay,
@@ -139,6 +191,9 @@ export function getRouteStatus(
     nextTurnDistanceM: nextTurn
       ? Math.max(nextTurn.offsetM - offsetM, 0)
       : remainingM,
+    followingTurn: nextTurn && findFollowingTurn(course, nextTurn),
+    hazardTypes: listHazardTypes(course, guidance, nowMs),
+    nextWaypoint: findNextWaypoint(course, guidance),
   };
 }
 
@@ -156,6 +211,8 @@ export function getTrackerStatus(
   const isCurrent =
     last !== null && walkTimeMs - last.timestampMs <= SIGNAL_TIMEOUT_MS;
   const isMeasuring = recorder.state === 'recording' && isCurrent;
+  const speedMps = isMeasuring ? computeCurrentSpeedMps(recorder.history) : 0;
+  const velocity = recorder.history.at(-1)?.heading;
   return {
     mode: recorder.mode,
     state: recorder.state,
@@ -166,7 +223,11 @@ export function getTrackerStatus(
     elapsedMs: getElapsedMs(recorder, walkTimeMs),
     movingMs: recorder.trace.movingMs,
     distanceM: recorder.trace.distanceM,
-    speedKmh: isMeasuring ? computeCurrentSpeedMps(recorder.history) * 3.6 : 0,
+    speedKmh: speedMps * 3.6,
+    courseDegrees:
+      velocity && speedMps >= MIN_REPORTED_SPEED_MPS
+        ? computeBearing(velocity)
+        : null,
     route: courses && getRouteStatus(tracker, courses, nowMs, wayBack),
   };
 }

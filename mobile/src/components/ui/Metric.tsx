@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 
 interface Props extends Quantity {
   label: string;
+  /** Shown in place of `label`. Screen readers read both. */
+  caption?: string;
   variant?: 'figureLarge' | 'figure' | 'figureSmall';
   isCentred?: boolean;
   testID?: string;
@@ -17,14 +19,16 @@ export function Metric({
   value,
   unit,
   label,
+  caption,
   variant = 'figure',
   isCentred = false,
   testID,
 }: Props): ReactElement {
+  const reading = `${label}: ${value} ${unit}`.trim();
   return (
     <View
       accessible
-      aria-label={`${label}: ${value} ${unit}`.trim()}
+      aria-label={caption ? `${reading}. ${caption}` : reading}
       testID={testID}
       style={isCentred && styles.centred}
     >
@@ -43,7 +47,7 @@ export function Metric({
         colour='secondaryText'
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
-        {label}
+        {caption ?? label}
       </AppText>
     </View>
   );

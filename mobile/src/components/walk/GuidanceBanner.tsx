@@ -18,7 +18,11 @@ import {
   usePalette,
   type ColourRole,
 } from 'theme';
+import type { GlyphName } from 'types/common';
 import type { BannerContent } from './bannerContent';
+import { TurnArrow } from './TurnArrow';
+
+const ICON_SIZE = 36;
 
 const TONES: Record<
   BannerContent['tone'],
@@ -29,14 +33,37 @@ const TONES: Record<
   idle: { fill: 'card', colour: 'text' },
 };
 
+interface StripLineProps {
+  icon?: GlyphName;
+  text: string;
+  colour: ColourRole;
+}
+
+function StripLine({ icon, text, colour }: StripLineProps): ReactElement {
+  return (
+    <View style={styles.stripLine}>
+      {icon && <Icon name={icon} size={16} colour={colour} />}
+      <AppText
+        variant='detailBold'
+        colour={colour}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.stripText}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 /** The next turn, or what keeps Wend from giving one, with the mute button. */
 export function GuidanceBanner({
   tone,
   icon,
-  rotationDegrees = 0,
   title,
   detail,
   footnote,
+  warnings = [],
 }: BannerContent): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -44,7 +71,7 @@ export function GuidanceBanner({
   const { speech } = useServices();
   const { voiceCuesEnabled } = useAppSelector(selectPreferences);
   const { fill, colour } = TONES[tone];
-  useAnnouncement(detail);
+  useAnnouncement([detail, footnote, ...warnings].filter(Boolean).join('. '));
 
   function toggleVoiceCues(): void {
     if (voiceCuesEnabled) void speech.stopSpeaking();
@@ -54,9 +81,11 @@ export function GuidanceBanner({
   return (
     <View style={[styles.banner, { backgroundColor: palette[fill] }]}>
       <View style={styles.row}>
-        <View style={{ transform: [{ rotate: `${rotationDegrees}deg` }] }}>
-          <Icon name={icon} size={36} colour={colour} />
-        </View>
+        {typeof icon === 'string' ? (
+          <Icon name={icon} size={ICON_SIZE} colour={colour} />
+        ) : (
+          <TurnArrow turn={icon} size={ICON_SIZE} colour={colour} />
+        )}
         <View accessible role='heading' style={styles.text}>
           <AppText variant='figureSmall' colour={colour} style={styles.title}>
             {title}
@@ -76,15 +105,12 @@ export function GuidanceBanner({
           onPress={toggleVoiceCues}
         />
       </View>
-      {footnote && (
+      {(footnote || warnings.length > 0) && (
         <View style={styles.footnote}>
-          <AppText
-            variant='detailBold'
-            colour={colour}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {footnote}
-          </AppText>
+          {footnote && <StripLine text={footnote} colour={colour} />}
+          {warnings.map((text) => (
+            <StripLine key={text} icon='warning' text={text} colour={colour} />
+          ))}
         </View>
       )}
     </View>
@@ -101,12 +127,15 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.x2,
   },
   footnote: {
+    gap: SPACE.x1,
     paddingVertical: SPACE.x2,
     paddingHorizontal: SPACE.side,
     borderBottomLeftRadius: CORNER.card,
     borderBottomRightRadius: CORNER.card,
     backgroundColor: 'rgba(0, 0, 0, 0.12)',
   },
+  stripLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2 },
+  stripText: { flex: 1 },
   text: { flex: 1, marginLeft: SPACE.x4 },
   title: { fontSize: 26, lineHeight: 34 },
 });

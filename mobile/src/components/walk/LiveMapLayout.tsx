@@ -13,19 +13,24 @@ import { WalkMap } from 'components/map/WalkMap';
 import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
 import { useIsLargeText } from 'hooks/common/useIsLargeText';
+import { useCompassHeading } from 'hooks/map/useCompassHeading';
 import { useFollowCamera } from 'hooks/walk/useFollowCamera';
 import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
 import { SIZE, SPACE } from 'theme';
 import type { Coordinate } from 'types/geo';
 import type { MapViewProps } from 'types/map';
+import { OrientationButton } from './OrientationButton';
 import { TrackingNotice } from './TrackingNotice';
 
 /** Fits the back and recentre buttons between the header and the sheet. */
 const MIN_MAP_HEIGHT = SPACE.x3 + SIZE.touchTarget + SPACE.x8;
+/** Also fits the orientation button above the bottom row of buttons. */
+const MIN_TWO_ROW_MAP_HEIGHT = MIN_MAP_HEIGHT + SIZE.touchTarget + SPACE.x2;
 
 interface Props extends PropsWithChildren {
   /** The camera follows this point. */
   centre: Coordinate | null;
+  /** Without its `heading`, the compass supplies one. */
   mapContent: Omit<MapViewProps, 'camera' | 'insets'>;
   header: ReactNode;
   footer: ReactNode;
@@ -51,8 +56,11 @@ export function LiveMapLayout({
   const headerTop = useSafeAreaInsets().top + SPACE.x2;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [screenHeight, setScreenHeight] = useState(Infinity);
+  const compassHeading = useCompassHeading();
+  const heading = mapContent.heading ?? compassHeading;
   const { camera, isFollowing, releaseCamera, recentreCamera } =
-    useFollowCamera(centre, mapContent.returnPath?.geometry);
+    useFollowCamera(centre, heading, mapContent.returnPath?.geometry);
   const headerBottom = headerTop + headerHeight;
   const { canTrack } = useTrackingPermission();
   // In large text a notice fills the sheet, and would hide the figures for a whole walk.
@@ -61,13 +69,21 @@ export function LiveMapLayout({
   // A fitted path must also clear the back button.
   const mapTop =
     headerBottom + (camera.mode === 'fit' ? SIZE.touchTarget / 2 : 0);
+  const canOrient =
+    camera.mode !== 'fit' &&
+    (isFollowing ||
+      screenHeight - headerBottom - sheetHeight >= MIN_TWO_ROW_MAP_HEIGHT);
   useToastArea({ top: belowHeaderTop });
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
+    >
       <WalkMap
         {...mapContent}
         camera={camera}
+        heading={heading}
         insets={{ top: mapTop, bottom: sheetHeight }}
         onUserPan={releaseCamera}
       />
@@ -78,6 +94,11 @@ export function LiveMapLayout({
         {header}
       </View>
       <View style={[styles.back, { top: belowHeaderTop }]}>{backButton}</View>
+      {canOrient && (
+        <View style={[styles.orientation, { top: belowHeaderTop }]}>
+          <OrientationButton onChange={recentreCamera} />
+        </View>
+      )}
       {!isFollowing && (
         <IconButton
           variant='floating'
@@ -111,5 +132,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   back: { position: 'absolute', left: SPACE.x4 },
+  orientation: { position: 'absolute', right: SPACE.x4 },
   recentre: { position: 'absolute', right: SPACE.x4 },
 });

@@ -7,6 +7,8 @@ import { useFormat } from 'hooks/common/useFormat';
 import type { RouteStatus } from 'tracking/trackerStatus';
 import { formatDuration, joinQuantity } from 'utils/format';
 import { getRouteFraction } from 'store/walk/statusText';
+import { formatTimeOfDay } from 'utils/walk/recordingText';
+import { NextPlace } from './NextPlace';
 import { ProgressBar } from './ProgressBar';
 
 interface Props {
@@ -14,6 +16,9 @@ interface Props {
   distanceM: number;
   totalKm: number;
   routeStatus: RouteStatus;
+  isLoop: boolean;
+  /** False until the walk starts. */
+  hasStarted: boolean;
 }
 
 export function NavigationMetrics({
@@ -21,10 +26,16 @@ export function NavigationMetrics({
   distanceM,
   totalKm,
   routeStatus,
+  isLoop,
+  hasStarted,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatSpeed } = useFormat();
   const total = joinQuantity(formatDistance(totalKm));
+  const { remainingMs, arrivalMs, hasArrived, nextWaypoint } = routeStatus;
+  const arrivalText = t(isLoop ? 'guidance.backAt' : 'guidance.arriveAt', {
+    time: formatTimeOfDay(arrivalMs),
+  });
   return (
     <>
       <MetricRow>
@@ -34,14 +45,16 @@ export function NavigationMetrics({
           label={t('guidance.ofTotal', { total })}
         />
         <Metric
-          {...formatDuration(Math.ceil(routeStatus.remainingMs / 60_000))}
+          {...formatDuration(Math.ceil(remainingMs / 60_000))}
           label={t('guidance.timeLeft')}
+          caption={hasStarted && !hasArrived ? arrivalText : undefined}
         />
       </MetricRow>
       <ProgressBar
         label={t('guidance.progress')}
         fraction={getRouteFraction(routeStatus)}
       />
+      {nextWaypoint && <NextPlace {...nextWaypoint} />}
     </>
   );
 }

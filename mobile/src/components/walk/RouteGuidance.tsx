@@ -54,6 +54,7 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
         // Off route, the way back may lead to a part that is already walked.
         plannedLine: isOffRoute ? line.geometry : remainingGeometry,
         position: position ?? undefined,
+        heading: status?.courseDegrees ?? undefined,
         traceChunks,
         returnPath,
         markers,
@@ -97,6 +98,8 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
         distanceM={status?.distanceM ?? 0}
         totalKm={route.actualKm}
         routeStatus={routeStatus}
+        isLoop={route.loop}
+        hasStarted={walk !== null}
       />
     </LiveMapLayout>
   );

@@ -1,35 +1,26 @@
 import { i18n } from 'i18n';
-import type { Turn } from 'tracking/course';
 import type { Rejoin, TrackerStatus } from 'tracking/trackerStatus';
 import type { GlyphName } from 'types/common';
 import type { Units } from 'types/domain';
 import type { MapReturnPath } from 'types/map';
 import { formatShortDistance, joinQuantity } from 'utils/format';
-import { describeTurn } from 'store/walk/directionText';
+import {
+  describeFollowingTurn,
+  describeHazard,
+  describeTurn,
+} from 'store/walk/directionText';
+import type { TurnShape } from './TurnArrow';
 
 export interface BannerContent {
   tone: 'guiding' | 'alert' | 'idle';
-  icon: GlyphName;
-  rotationDegrees?: number;
+  icon: GlyphName | TurnShape;
   title: string;
   detail: string;
   /** A second message, in a strip under the first. */
   footnote?: string;
+  /** The hazards ahead, in the same strip. */
+  warnings?: string[];
 }
-
-const TURN_ICONS: Record<
-  Turn['type'],
-  Pick<BannerContent, 'icon' | 'rotationDegrees'>
-> = {
-  straight: { icon: 'arrow-up' },
-  slight_left: { icon: 'arrow-up', rotationDegrees: -45 },
-  left: { icon: 'return-up-back' },
-  sharp_left: { icon: 'arrow-up', rotationDegrees: -135 },
-  slight_right: { icon: 'arrow-up', rotationDegrees: 45 },
-  right: { icon: 'return-up-forward' },
-  sharp_right: { icon: 'arrow-up', rotationDegrees: 135 },
-  turn_around: { icon: 'return-down-back', rotationDegrees: -90 },
-};
 
 interface BannerInput {
   /** Missing until the walk starts. */
@@ -99,6 +90,8 @@ export function getBannerContent({
     rejoin,
     nextTurn,
     nextTurnDistanceM,
+    followingTurn,
+    hazardTypes,
   } = status.route;
   if (hasArrived) {
     return {
@@ -128,17 +121,19 @@ export function getBannerContent({
   if (isWrongWay) {
     return {
       tone: 'alert',
-      ...TURN_ICONS.turn_around,
+      icon: { type: 'turn_around' },
       title: i18n.t('walk.states.wrongWay'),
       detail: i18n.t('guidance.banner.wrongWayDetail'),
     };
   }
   return {
     tone: 'guiding',
-    ...(nextTurn ? TURN_ICONS[nextTurn.type] : { icon: 'flag' }),
+    icon: nextTurn ?? 'flag',
     title: joinQuantity(formatShortDistance(nextTurnDistanceM, units)),
     detail: nextTurn
       ? describeTurn(nextTurn)
       : i18n.t('guidance.banner.lastLeg'),
+    footnote: followingTurn ? describeFollowingTurn(followingTurn) : undefined,
+    warnings: hazardTypes.map(describeHazard),
   };
 }

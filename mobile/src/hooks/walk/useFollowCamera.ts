@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useAppSelector } from 'hooks/common/useStore';
+import { selectMapOrientation } from 'store/mapOrientation/mapOrientationSlice';
 import type { Coordinate, Geometry } from 'types/geo';
 import type { MapCamera } from 'types/map';
 import { computeBounds, convertToLatLon } from 'utils/geo';
@@ -13,9 +15,13 @@ interface FollowCamera {
   recentreCamera: () => void;
 }
 
-/** Keeps `centre`, and all of `path`, in view until the user pans the map. A new path ends the pan. */
+/**
+ * Keeps `centre`, and all of `path`, in view until the user pans the map. A new path ends
+ * the pan. With direction up and no path, the map turns to the last known `heading`.
+ */
 export function useFollowCamera(
   centre: Coordinate | null,
+  heading: number | undefined,
   path?: Geometry,
 ): FollowCamera {
   const [isFollowing, setIsFollowing] = useState(true);
@@ -24,6 +30,10 @@ export function useFollowCamera(
     setHadPath(Boolean(path));
     if (path) setIsFollowing(true);
   }
+  const [lastHeading, setLastHeading] = useState(0);
+  if (heading !== undefined && heading !== lastHeading) setLastHeading(heading);
+  const isNorthUp = useAppSelector(selectMapOrientation) === 'northUp';
+  const bearing = isNorthUp ? 0 : lastHeading;
 
   function getCamera(): MapCamera {
     if (!isFollowing || !centre) return { mode: 'free' };
@@ -32,7 +42,7 @@ export function useFollowCamera(
           mode: 'fit',
           bounds: computeBounds([...path, convertToLatLon(centre)]),
         }
-      : { mode: 'centre', centre, zoom: FOLLOW_ZOOM };
+      : { mode: 'centre', centre, zoom: FOLLOW_ZOOM, bearing };
   }
 
   return {

@@ -31,6 +31,7 @@ export function RecordingScreen(): ReactElement {
       centre={position ?? plannedStart ?? firstRegion?.centre ?? null}
       mapContent={{
         position: position ?? undefined,
+        heading: status?.courseDegrees ?? undefined,
         traceChunks,
         markers: notes && buildNoteMarkers(notes),
       }}

@@ -1,15 +1,87 @@
 import { i18n } from 'i18n';
 import type { Turn } from 'tracking/course';
 import type { Cue } from 'tracking/guidance';
+import type { HazardType } from 'tracking/hazards';
 import type { Units } from 'types/domain';
 import { formatShortDistance } from 'utils/format';
 
 /** A nearer turn is spoken without its distance. */
 const MIN_SPOKEN_DISTANCE_M = 15;
+const EXIT_ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
 
-export function describeTurn({ type, streetName }: Turn): string {
-  const turn = i18n.t(`directions.turns.${type}`);
-  return streetName ? i18n.t('directions.onto', { turn, streetName }) : turn;
+function describeCrossing(
+  { type, streetName, previousStreetName, crossedStreetName }: Turn,
+  action: string,
+): string {
+  const road = crossedStreetName ?? i18n.t('directions.unnamedRoad');
+  const isAlongRoad = streetName !== null && streetName === crossedStreetName;
+  if (type !== 'straight') {
+    const key = isAlongRoad ? 'thenAlong' : 'afterTurn';
+    return i18n.t(`directions.crossing.${key}`, { action, road });
+  }
+  return streetName && streetName !== previousStreetName && !isAlongRoad
+    ? i18n.t('directions.crossing.onto', { road, streetName })
+    : i18n.t('directions.crossing.straight', { road });
+}
+
+function appendStreet(
+  action: string,
+  { streetName, previousStreetName }: Turn,
+): string {
+  if (!streetName) return action;
+  const key = streetName === previousStreetName ? 'stayOn' : 'onto';
+  return i18n.t(`directions.${key}`, { action, streetName });
+}
+
+function describeRoundabout(turn: Turn, action: string): string {
+  const ordinal = turn.exitNumber && EXIT_ORDINALS[turn.exitNumber - 1];
+  const exitAction = ordinal ? i18n.t(`directions.exits.${ordinal}`) : action;
+  return appendStreet(
+    i18n.t('directions.atRoundabout', { action: exitAction }),
+    turn,
+  );
+}
+
+/** Returns the turn and the way that follows it, in lower case. */
+function describeAction(turn: Turn): string {
+  const { type, wayKind, streetName } = turn;
+  const action = i18n.t(`directions.turns.${type}`);
+  if (wayKind === 'roundabout') return describeRoundabout(turn, action);
+  if (type === 'turn_around') return action;
+  if (wayKind === 'crossing') return describeCrossing(turn, action);
+  if (wayKind === 'steps') {
+    const key = type === 'straight' ? 'straight' : 'afterTurn';
+    return i18n.t(`directions.steps.${key}`, { action });
+  }
+  return wayKind && !streetName
+    ? i18n.t(`directions.ways.${wayKind}`, { action })
+    : appendStreet(action, turn);
+}
+
+function describeLocatedAction(turn: Turn): string {
+  const { landmark, wayKind, crossedStreetName } = turn;
+  const action = describeAction(turn);
+  if (!landmark || crossedStreetName || wayKind === 'roundabout') return action;
+  return landmark.name
+    ? i18n.t('directions.atLandmark', { action, name: landmark.name })
+    : i18n.t('directions.atUnnamedLandmark', {
+        action,
+        kind: i18n.t(`placeKinds.${landmark.kind}`).toLowerCase(),
+      });
+}
+
+export function describeTurn(turn: Turn): string {
+  const text = describeLocatedAction(turn);
+  return text[0].toUpperCase() + text.slice(1);
+}
+
+/** Omits the landmark, which the turn before it usually shares. */
+export function describeFollowingTurn(turn: Turn): string {
+  return i18n.t('directions.then', { action: describeAction(turn) });
+}
+
+export function describeHazard(type: HazardType): string {
+  return i18n.t(`directions.hazards.${type}`);
 }
 
 /** Writes the unit out, since speech engines read "m" and "mi" inconsistently. */
@@ -20,15 +92,27 @@ function formatSpokenDistance(distanceM: number, units: Units): string {
   return i18n.t(`directions.spokenDistance.${scale}.${units}`, { value });
 }
 
+function describeTurnCue(
+  { turn, followingTurn, distanceM }: Extract<Cue, { type: 'turn' }>,
+  units: Units,
+): string {
+  const text = followingTurn
+    ? `${describeTurn(turn)}. ${describeFollowingTurn(followingTurn)}`
+    : describeTurn(turn);
+  return distanceM < MIN_SPOKEN_DISTANCE_M
+    ? text
+    : i18n.t('directions.spokenTurn', {
+        turn: text,
+        distance: formatSpokenDistance(distanceM, units),
+      });
+}
+
 export function describeCue(cue: Cue, units: Units): string {
   switch (cue.type) {
     case 'turn':
-      return cue.distanceM < MIN_SPOKEN_DISTANCE_M
-        ? describeTurn(cue.turn)
-        : i18n.t('directions.spokenTurn', {
-            turn: describeTurn(cue.turn),
-            distance: formatSpokenDistance(cue.distanceM, units),
-          });
+      return describeTurnCue(cue, units);
+    case 'hazard':
+      return describeHazard(cue.hazardType);
     case 'waypoint':
       return i18n.t('directions.cues.waypoint', { name: cue.name });
     case 'skipped':

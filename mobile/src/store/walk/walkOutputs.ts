@@ -18,6 +18,7 @@ const ARMED_DELIVERY_INTERVAL_MS = 10_000;
 const CUE_PATTERNS: Record<Cue['type'], HapticPattern> = {
   turn: 'turn',
   reversed: 'turn',
+  hazard: 'warning',
   wrongWay: 'warning',
   skipped: 'warning',
   repeated: 'warning',

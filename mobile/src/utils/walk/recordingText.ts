@@ -20,7 +20,7 @@ export function formatWalkTitle(startedAt: string | number): string {
 }
 
 /** "09:12". */
-export function formatTimeOfDay(timestamp: string): string {
+export function formatTimeOfDay(timestamp: string | number): string {
   return dayjs(timestamp).format('HH:mm');
 }
 
