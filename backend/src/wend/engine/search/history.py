@@ -50,6 +50,9 @@ def compute_novelty_ratio(line: Floats, offsets_m: Floats, request: GenerationRe
         np.interp(sample_offsets_m, offsets_m, line[:, 0]),
         np.interp(sample_offsets_m, offsets_m, line[:, 1]),
     )
-    walked_cells = np.sort(request.walked_cells)
-    matches = walked_cells.take(walked_cells.searchsorted(cell_ids), mode="clip")
-    return float(np.mean(matches != cell_ids))
+    is_in_range = (request.walked_cells >= cell_ids.min()) & (
+        request.walked_cells <= cell_ids.max()
+    )
+    walked_cells = np.sort(request.walked_cells[is_in_range])
+    is_new = walked_cells.searchsorted(cell_ids) == walked_cells.searchsorted(cell_ids, "right")
+    return float(np.mean(is_new))
