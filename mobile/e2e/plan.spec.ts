@@ -1,8 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { computeDistanceM, convertToCoordinate } from '../src/utils/geo';
 import { expect, test } from './support/fixtures';
 import {
+  addPlace,
+  chooseWalkOptions,
   dragSliderTo,
+  longPressMap,
   setManualStart,
   tapToGenerate,
 } from './support/planSteps';
@@ -14,7 +18,7 @@ async function chooseParkWalk(page: Page): Promise<void> {
   await page.getByRole('checkbox', { name: 'Parks' }).click();
 }
 
-test('acceptance 1: 3 km with parks gives a route of 2.7 to 3.3 km past a park', async ({
+test('3 km with parks gives a route of 2.7 to 3.3 km past a park', async ({
   app,
   page,
 }) => {
@@ -32,10 +36,7 @@ test('acceptance 1: 3 km with parks gives a route of 2.7 to 3.3 km past a park',
   await app.expectLineOnMap('planned');
 });
 
-test('acceptance 2: five regenerations have different signatures', async ({
-  app,
-  page,
-}) => {
+test('five regenerations have different signatures', async ({ app, page }) => {
   await app.launchSignedIn();
   await chooseParkWalk(page);
   const signatures = new Set([(await tapToGenerate(page)).signature]);
@@ -47,7 +48,7 @@ test('acceptance 2: five regenerations have different signatures', async ({
   expect(signatures.size).toBe(6);
 });
 
-test('acceptance 10: the app turns dark with the device, without a restart', async ({
+test('the app turns dark with the device, without a restart', async ({
   app,
   page,
 }) => {
@@ -98,4 +99,66 @@ test('outside every region, a covered area can be the start', async ({
   await page.getByRole('button', { name: 'Helsinki' }).click();
 
   expect((await tapToGenerate(page)).start.lat).toBeCloseTo(60.17, 1);
+});
+
+test('40 minutes gives a walk of about 40 minutes', async ({ app, page }) => {
+  await app.launchSignedIn();
+  await page.getByRole('button', { name: 'Plan by time' }).click();
+  await expect(page.getByTestId('requested-distance')).toHaveText('40');
+
+  const route = await tapToGenerate(page);
+
+  expect(Math.abs(route.estMinutes - 40)).toBeLessThanOrEqual(4);
+});
+
+test('"No steps" outlasts a relaunch and gives a route without steps', async ({
+  app,
+  page,
+}) => {
+  await app.launchSignedIn();
+  await chooseWalkOptions(page, ['No steps']);
+  await app.launch();
+
+  const route = await tapToGenerate(page);
+
+  expect(route.options?.stepFree).toBe(true);
+  expect(route.sections?.map(({ wayKind }) => wayKind)).not.toContain('steps');
+});
+
+test('after dark, Home names lit streets and the route keeps to them', async ({
+  app,
+  page,
+}) => {
+  // The sun is over 6 degrees below Helsinki's horizon at this hour, also in June.
+  await app.launchSignedIn({ clockHour: 1 });
+  await expect(
+    page.getByRole('button', { name: 'Walk options: Lit streets' }),
+  ).toBeVisible();
+
+  const route = await tapToGenerate(page);
+
+  const unlitM = route
+    .sections!.filter(({ isLit }) => isLit === false)
+    .reduce((sum, { distanceM }) => sum + distanceM, 0);
+  expect(new Date(route.departureTime!).getHours()).toBe(1);
+  expect(unlitM / (route.actualKm * 1000)).toBeLessThan(0.1);
+});
+
+test('a walk passes a stop from search and finishes at an end from the map', async ({
+  app,
+  page,
+}) => {
+  await app.launchSignedIn();
+  await longPressMap(page, { x: 130, y: 280 });
+  await page.getByRole('button', { name: 'End here' }).click();
+  await addPlace(page, 'Senaatintori');
+
+  const { geometry, stops, end } = await tapToGenerate(page);
+
+  const points = geometry.map(convertToCoordinate);
+  const stopDistancesM = points.map((point) =>
+    computeDistanceM(point, stops![0]),
+  );
+  expect(Math.min(...stopDistancesM)).toBeLessThan(100);
+  expect(computeDistanceM(points.at(-1)!, end!)).toBeLessThan(100);
 });

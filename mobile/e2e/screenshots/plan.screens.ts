@@ -1,12 +1,18 @@
 import { expect, test } from '../support/fixtures';
 import { holdNextRequest, refuseNextRequest } from '../support/networkFaults';
-import { dragSliderTo, setManualStart } from '../support/planSteps';
+import {
+  addPlace,
+  chooseWalkOptions,
+  dragSliderTo,
+  longPressMap,
+  setManualStart,
+} from '../support/planSteps';
 
 const GENERATE_PATH = '/routes/generate';
 
 test('home', async ({ app, page, capture }) => {
   const generateButton = page.getByRole('button', { name: 'Generate' });
-  await app.launchSignedIn();
+  await app.launchSignedIn({ clockHour: 12 });
   await page.getByRole('checkbox', { name: 'Parks' }).click();
   await page.getByRole('checkbox', { name: 'Water' }).click();
   await capture('home');
@@ -67,6 +73,10 @@ test('start search', async ({ app, page, capture }) => {
   await expect(page.getByText('Kaisaniemen puisto').first()).toBeVisible();
   await capture('search-results');
 
+  await field.fill('New York');
+  await expect(page.getByText('There is no map of')).toBeVisible();
+  await capture('search-uncovered-city');
+
   await field.fill('Llanfairpwllgwyngyll');
   await expect(page.getByText('Nothing found')).toBeVisible();
   await capture('search-no-results');
@@ -75,4 +85,54 @@ test('start search', async ({ app, page, capture }) => {
   await field.fill('espl');
   await expect(page.getByText('No connection, try again')).toBeVisible();
   await capture('search-offline');
+});
+
+test('walk options', async ({ app, page, capture }) => {
+  await app.launchSignedIn({ clockHour: 12 });
+  await page.getByRole('button', { name: 'Walk options' }).click();
+  await capture('options');
+});
+
+test('home by time after dark', async ({ app, page, capture }) => {
+  await app.launchSignedIn({ clockHour: 1 });
+  await page.getByRole('button', { name: 'Plan by time' }).click();
+  await chooseWalkOptions(page, ['No steps']);
+  await capture('home-by-time');
+
+  await chooseWalkOptions(page, ['Firm ground', 'Flatter']);
+  await refuseNextRequest(page, GENERATE_PATH, 'no_step_free_route');
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await capture('home-no-step-free-route');
+
+  await page.getByRole('button', { name: 'Walk options' }).click();
+  await capture('options-after-dark');
+});
+
+test('stops and end', async ({ app, page, capture }) => {
+  const generateButton = page.getByRole('button', { name: 'Generate' });
+  await app.launchSignedIn({ clockHour: 12 });
+  await longPressMap(page, { x: 130, y: 200 });
+  await capture('stops-dropped-pin');
+
+  await page.getByRole('button', { name: 'End here' }).click();
+  await addPlace(page, 'Senaatintori');
+  await addPlace(page, 'Kaisaniemen puisto');
+  await capture('stops');
+
+  await page.getByRole('button', { name: 'Stop 1' }).click();
+  await capture('stops-menu');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: 'Add a place' }).click();
+  await capture('stops-search');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await dragSliderTo(page, 1);
+  await generateButton.click();
+  await expect(page.getByText('need a longer walk')).toBeVisible();
+  await capture('stops-too-short');
+
+  await refuseNextRequest(page, GENERATE_PATH, 'end_unreachable');
+  await generateButton.click();
+  await capture('stops-unreachable');
 });

@@ -8,6 +8,10 @@ import {
 import type { LineId } from 'components/map/style/lineLayers';
 import type { SimulatedPermission } from '../../dev/location/locationSimulator';
 import { UNHANDLED_ERROR_PREFIX } from '../../dev/standIns/consoleCrashReporter';
+import {
+  computeDelayUntilHourMs,
+  getFixedDepartureTime,
+} from './departureTime';
 import { STANDARD_PHONE, type Device } from './devices';
 
 interface SignInOptions {
@@ -15,6 +19,8 @@ interface SignInOptions {
   email?: string;
   permission?: SimulatedPermission;
   skipsOnboarding?: boolean;
+  /** Advances the app's clock to this local hour. Routes then depart by that clock. */
+  clockHour?: number;
 }
 
 /** One phone running the preview. Anything else is reachable through `wendDev` in `page.evaluate`. */
@@ -24,6 +30,7 @@ export class AppDriver {
   readonly apiUrl = process.env.WEND_API_URL!;
   private readonly previewUrl = process.env.WEND_PREVIEW_URL!;
   private cdpSession?: CDPSession;
+  private isDepartureFixed = true;
 
   constructor(
     readonly page: Page,
@@ -57,6 +64,7 @@ export class AppDriver {
     await this.page.waitForFunction(
       () => wendDev.store.getState().session.status !== 'launching',
     );
+    if (this.isDepartureFixed) await this.fixDepartureTime();
   }
 
   /** Launches the app and signs in without the Sign-in screen. By default it ends on Home. */
@@ -64,8 +72,12 @@ export class AppDriver {
     email = this.email,
     skipsOnboarding = true,
     permission = skipsOnboarding ? 'always' : 'undetermined',
+    clockHour,
   }: SignInOptions = {}): Promise<void> {
+    this.isDepartureFixed = clockHour === undefined;
     await this.launch();
+    if (clockHour !== undefined)
+      await this.advanceClock(computeDelayUntilHourMs(clockHour));
     await this.setPermission(permission);
     await this.page.evaluate(
       async (options) => {
@@ -124,6 +136,18 @@ export class AppDriver {
       'data-drawn-lines',
       new RegExp(`\\b${lineId}\\b`),
     );
+  }
+
+  /** The app's clock stays at real time, on which the sync and subscription tests rely. */
+  private async fixDepartureTime(): Promise<void> {
+    await this.page.evaluate((departureTime) => {
+      wendDev.services.httpClient.interceptors.request.use((config) => {
+        if (config.data?.departureTime) {
+          config.data = { ...config.data, departureTime };
+        }
+        return config;
+      });
+    }, getFixedDepartureTime());
   }
 
   /** Playwright's `setOffline` would also block the preview's own files. */

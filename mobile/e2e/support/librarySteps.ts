@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Category, RecordingPoint, Route } from '../../src/types/domain';
 import { computeCumulativeDistancesM } from '../../src/utils/geo';
 import type { AppDriver } from './AppDriver';
+import { getFixedDepartureTime } from './departureTime';
 
 const WALKING_SPEED_MPS = 1.35;
 
@@ -79,6 +80,7 @@ export async function createRemoteLibrary(app: AppDriver) {
       requestedKm,
       loop,
       categories,
+      departureTime: getFixedDepartureTime(),
     });
   }
 

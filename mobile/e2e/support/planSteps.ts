@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { ManualStart } from '../../src/store/plan/planSlice';
 import type { Route } from '../../src/types/domain';
+import type { ChosenPlace } from '../../src/types/plan';
 import { convertToTrackFraction } from '../../src/utils/distanceScale';
 
 export async function dragSliderTo(
@@ -42,7 +42,7 @@ export async function tapToGenerate(
 
 export async function setManualStart(
   page: Page,
-  start: ManualStart,
+  start: ChosenPlace,
 ): Promise<void> {
   await page.evaluate(
     (manualStart) =>
@@ -52,4 +52,37 @@ export async function setManualStart(
       }),
     start,
   );
+}
+
+/** Adds the first result named `name` as a stop, or as the end. */
+export async function addPlace(
+  page: Page,
+  name: string,
+  role: 'stop' | 'end' = 'stop',
+): Promise<void> {
+  await page.getByRole('button', { name: 'Add a place' }).click();
+  if (role === 'end')
+    await page.getByRole('radio', { name: 'End there' }).click();
+  await page.getByLabel('Place, street or address').fill(name);
+  await page.getByRole('button', { name }).first().click();
+}
+
+/** A right click on the preview's map stands for a long press. */
+export async function longPressMap(
+  page: Page,
+  position: { x: number; y: number },
+): Promise<void> {
+  await expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false');
+  await page.getByTestId('map').click({ button: 'right', position });
+}
+
+/** Turns on the walk options with the given labels. */
+export async function chooseWalkOptions(
+  page: Page,
+  names: string[],
+): Promise<void> {
+  await page.getByRole('button', { name: 'Walk options' }).click();
+  for (const name of names)
+    await page.getByRole('dialog').getByLabel(name, { exact: true }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
 }

@@ -9,7 +9,9 @@ import { librarySlice } from './library/librarySlice';
 import { sessionClosed } from './lifecycle';
 import { locationSlice } from './location/locationSlice';
 import { mapOrientationSlice } from './mapOrientation/mapOrientationSlice';
+import { itinerarySlice } from './plan/itinerarySlice';
 import { planSlice } from './plan/planSlice';
+import { recentPlacesSlice } from './plan/recentPlacesSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { subscriptionSlice } from './subscription/subscriptionSlice';
@@ -20,12 +22,14 @@ const combinedReducer = combineSlices(
   deviceSlice,
   dialogsSlice,
   gpxImportSlice,
+  itinerarySlice,
   libraryApi,
   librarySlice,
   locationSlice,
   mapOrientationSlice,
   planSlice,
   preferencesSlice,
+  recentPlacesSlice,
   sessionSlice,
   subscriptionSlice,
   walkSlice,

@@ -7,6 +7,7 @@ const SETTING_NAMES = [
   'pendingPurchase',
   'plan',
   'preferences',
+  'recentPlaces',
 ] as const;
 
 type SettingName = (typeof SETTING_NAMES)[number];

@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosInstance } from 'axios';
 
 import { createHttpClient } from 'services/http/createHttpClient';
-import type { ErrorCode } from 'types/domain';
+import type { ApiError, ErrorCode } from 'types/domain';
 
 export interface FakeRequest {
   /** For example "POST /routes/generate". */
@@ -29,8 +29,9 @@ export interface FakeServer {
 export function createErrorResponse(
   status: number,
   code: ErrorCode,
+  details?: ApiError['details'],
 ): FakeResponse {
-  return { status, data: { code, message: code } };
+  return { status, data: { code, message: code, details } };
 }
 
 /** The real axios client over scripted responses. An endpoint without a handler is unreachable. */

@@ -19,6 +19,7 @@ export type {
   RecordingMode,
   RecordingPoint,
   Region,
+  RequiredStop,
   Route,
   RouteWarning,
   Schedule,

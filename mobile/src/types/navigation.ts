@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Route } from './domain';
 import type { RecordingWithPoints } from './library';
+import type { PlaceRole } from './plan';
 
 /** The action that opened the Paywall, which resumes it after a purchase. */
 export type LockedAction =
@@ -21,7 +22,8 @@ export type StackParams = {
   SignIn: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  StartSearch: undefined;
+  /** Finds the start without `placeRole`. */
+  StartSearch: { placeRole: PlaceRole } | undefined;
   /** Shows the favourite's local copy, or the generated route without `favouriteId`. */
   RoutePreview: { favouriteId?: string } | undefined;
   Navigation: undefined;

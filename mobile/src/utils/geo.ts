@@ -28,6 +28,35 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   return Math.hypot(x, y);
 }
 
+/** Haversine, for points that may be far apart. */
+export function computeGreatCircleDistanceM(
+  from: Coordinate,
+  to: Coordinate,
+): number {
+  const radiansPerDegree = Math.PI / 180;
+  const haversine =
+    Math.sin(((to.lat - from.lat) * radiansPerDegree) / 2) ** 2 +
+    Math.cos(from.lat * radiansPerDegree) *
+      Math.cos(to.lat * radiansPerDegree) *
+      Math.sin(((to.lon - from.lon) * radiansPerDegree) / 2) ** 2;
+  const angle = 2 * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+  return (angle / radiansPerDegree) * METRES_PER_DEGREE;
+}
+
+export function isSameCoordinate(
+  first: Coordinate,
+  second: Coordinate,
+): boolean {
+  return first.lat === second.lat && first.lon === second.lon;
+}
+
+export function containsCoordinate(
+  { south, west, north, east }: Bounds,
+  { lat, lon }: Coordinate,
+): boolean {
+  return lat >= south && lat <= north && lon >= west && lon <= east;
+}
+
 /** Returns the distance along `geometry` to each of its points. */
 export function computeCumulativeDistancesM(geometry: Geometry): number[] {
   let totalM = 0;

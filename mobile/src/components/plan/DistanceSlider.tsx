@@ -6,13 +6,8 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
 import { Touchable } from 'components/ui/Touchable';
-import {
-  DISTANCE_STEP_KM,
-  MAX_DISTANCE_KM,
-  MIN_DISTANCE_KM,
-} from 'constants/limits';
-import { useFormat } from 'hooks/common/useFormat';
 import type { DistanceChoice } from 'hooks/plan/useDistanceChoice';
+import { useScaleFormat } from 'hooks/plan/useScaleFormat';
 import {
   MAX_COMPACT_FONT_SCALE,
   MaxFontScaleContext,
@@ -24,7 +19,6 @@ import {
   convertToDistanceKm,
   convertToTrackFraction,
 } from 'utils/distanceScale';
-import { joinQuantity } from 'utils/format';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -35,7 +29,9 @@ export function DistanceSlider({
 }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const format = useFormat();
+  const { measure, formatStep, formatLimit } = useScaleFormat();
+  const { steps, committedStep } = choice;
+  const maxLength = formatLimit(steps[steps.length - 1]);
   // The native slider keeps its thumb where it was released. A new key returns
   // it to the committed value, also when that value has not changed.
   const [releaseCount, setReleaseCount] = useState(0);
@@ -47,7 +43,8 @@ export function DistanceSlider({
 
   function adjustDistance({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    choice.commitDistance(choice.committedKm + direction * DISTANCE_STEP_KM);
+    const step = steps[steps.indexOf(committedStep) + direction];
+    if (step) choice.commitDistance(step.distanceKm);
   }
 
   return (
@@ -56,8 +53,8 @@ export function DistanceSlider({
         accessible
         // iOS derives no adjustable trait from role='slider'.
         accessibilityRole='adjustable'
-        aria-label={t('home.distance')}
-        aria-valuetext={joinQuantity(format.formatDistance(choice.displayedKm))}
+        aria-label={t(`home.measures.${measure}`)}
+        aria-valuetext={formatStep(choice.displayedStep)}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={adjustDistance}
         style={styles.track}
@@ -67,7 +64,7 @@ export function DistanceSlider({
             key={releaseCount}
             testID='distance-slider'
             tapToSeek
-            value={convertToTrackFraction(choice.committedKm)}
+            value={convertToTrackFraction(committedStep.distanceKm)}
             thumbSize={24}
             thumbTintColor={palette.action}
             minimumTrackTintColor={palette.action}
@@ -83,7 +80,7 @@ export function DistanceSlider({
       <View style={styles.limits}>
         <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
           <AppText variant='footnote' colour='secondaryText'>
-            {format.formatDistanceLimit(MIN_DISTANCE_KM)}
+            {formatLimit(steps[0])}
           </AppText>
           {choice.hasLockedDistances ? (
             <Touchable onPress={choice.openPaywall} style={styles.lockedLimit}>
@@ -93,14 +90,12 @@ export function DistanceSlider({
                 colour='secondaryText'
                 style={styles.lockedText}
               >
-                {t('home.lockedDistance', {
-                  distance: format.formatDistanceLimit(MAX_DISTANCE_KM),
-                })}
+                {t('home.lockedDistance', { length: maxLength })}
               </AppText>
             </Touchable>
           ) : (
             <AppText variant='footnote' colour='secondaryText'>
-              {format.formatDistanceLimit(MAX_DISTANCE_KM)}
+              {maxLength}
             </AppText>
           )}
         </MaxFontScaleContext>

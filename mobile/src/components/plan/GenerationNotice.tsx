@@ -1,19 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getFailureMessage } from 'api/failureMessage';
 import { Notice } from 'components/ui/Notice';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppSelector } from 'hooks/common/useStore';
+import { useScaleFormat } from 'hooks/plan/useScaleFormat';
 import { useDistanceUpgrade } from 'hooks/subscription/useDistanceUpgrade';
-import { getFailureMessage } from 'api/failureMessage';
+import {
+  selectMaxDistanceKm,
+  selectScaleSteps,
+} from 'store/plan/planSelectors';
 import { selectGenerationFailure } from 'store/plan/planSlice';
+import type { RequestChanges } from 'store/plan/planThunks';
+import { findSufficientStep } from 'utils/distanceScale';
 import { CoveredAreaButtons } from './CoveredAreaButtons';
+import { UnreachablePlaceNotice } from './UnreachablePlaceNotice';
 
 interface Props {
   /** The distance that the screen generates for. */
   requestedKm: number;
-  /** Repeats the generation, after a purchase has lifted the distance limit. */
-  onRetry: () => void;
+  /** Repeats the generation, with `changes` or after a purchase has lifted the distance limit. */
+  onRetry: (changes?: RequestChanges) => void;
 }
 
 /** Explains why the last generation failed, and what to do next. */
@@ -24,11 +32,71 @@ export function GenerationNotice({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const failure = useAppSelector(selectGenerationFailure);
-  const openPaywall = useDistanceUpgrade(requestedKm, onRetry);
+  const steps = useAppSelector(selectScaleSteps);
+  const maxKm = useAppSelector(selectMaxDistanceKm);
+  const { formatStep } = useScaleFormat();
+  const sufficientStep = failure?.minimumKm
+    ? findSufficientStep(steps, failure.minimumKm, maxKm)
+    : undefined;
+  const openPaywall = useDistanceUpgrade(
+    sufficientStep?.distanceKm ?? requestedKm,
+    onRetry,
+  );
+  const paywallAction = {
+    label: t('generation.seePlans'),
+    onPress: openPaywall,
+  };
 
-  switch (failure) {
-    case null:
-      return null;
+  function renderTooShortNotice(): ReactElement {
+    if (!sufficientStep) {
+      return (
+        <Notice
+          tone='caution'
+          title={t('generation.tooFar')}
+          detail={t('generation.tooFarDetail')}
+        />
+      );
+    }
+    const { distanceKm } = sufficientStep;
+    const length = formatStep(sufficientStep);
+    return distanceKm > maxKm ? (
+      <Notice
+        tone='info'
+        icon='lock-closed'
+        title={t('generation.tooShortLocked', { length })}
+        action={paywallAction}
+      />
+    ) : (
+      <Notice
+        tone='caution'
+        title={t('generation.tooShort')}
+        action={{
+          label: t('generation.lengthen', { length }),
+          onPress: () => onRetry({ requestedKm: distanceKm }),
+        }}
+      />
+    );
+  }
+
+  if (!failure) return null;
+  if (failure.unreachablePlace) {
+    return <UnreachablePlaceNotice place={failure.unreachablePlace} />;
+  }
+
+  switch (failure.code) {
+    case 'distance_too_short':
+      return renderTooShortNotice();
+    case 'no_step_free_route':
+      return (
+        <Notice
+          tone='caution'
+          title={t('generation.noStepFreeRoute')}
+          action={{
+            label: t('generation.allowSteps'),
+            onPress: () => onRetry({ allowsSteps: true }),
+          }}
+        />
+      );
     case 'offline':
       return (
         <Notice
@@ -77,13 +145,10 @@ export function GenerationNotice({
           tone='info'
           icon='lock-closed'
           title={t('generation.distanceLimit')}
-          action={{
-            label: t('generation.seePlans'),
-            onPress: openPaywall,
-          }}
+          action={paywallAction}
         />
       );
     default:
-      return <Notice tone='error' title={getFailureMessage(failure)} />;
+      return <Notice tone='error' title={getFailureMessage(failure.code)} />;
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from 'components/ui/AppText';
@@ -10,6 +10,7 @@ import {
   CORNER,
   FLOATING_SHADOW,
   MAX_COMPACT_FONT_SCALE,
+  MaxFontScaleContext,
   SPACE,
   usePalette,
   useStyles,
@@ -21,41 +22,53 @@ export const START_BAR_HEIGHT = 50;
 interface Props {
   name: string;
   isLocating: boolean;
-  onPress: () => void;
+  onChangeStart: () => void;
+  /** Undefined when the itinerary is full. */
+  onAddPlace?: () => void;
 }
 
-export function StartBar({ name, isLocating, onPress }: Props): ReactElement {
+export function StartBar({
+  name,
+  isLocating,
+  onChangeStart,
+  onAddPlace,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
 
   return (
-    <Touchable
-      aria-label={t('home.changeStart', { name })}
-      onPress={onPress}
-      style={[styles.bar, { top: insets.top + SPACE.x2 }]}
-    >
-      {isLocating ? (
-        <ActivityIndicator aria-hidden color={palette.action} />
-      ) : (
-        <Icon name='search' colour='secondaryText' />
-      )}
-      <AppText
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.name}
-      >
-        {name}
-      </AppText>
-      <AppText
-        variant='detailBold'
-        colour='action'
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      >
-        {t('home.change')}
-      </AppText>
-    </Touchable>
+    <View style={[styles.bar, { top: insets.top + SPACE.x2 }]}>
+      <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+        <Touchable
+          aria-label={t('home.changeStart', { name })}
+          onPress={onChangeStart}
+          style={styles.start}
+        >
+          {isLocating ? (
+            <ActivityIndicator aria-hidden color={palette.action} />
+          ) : (
+            <Icon name='search' colour='secondaryText' />
+          )}
+          <AppText numberOfLines={1} style={styles.name}>
+            {name}
+          </AppText>
+        </Touchable>
+        {onAddPlace && (
+          <Touchable
+            aria-label={t('home.addPlace')}
+            onPress={onAddPlace}
+            style={styles.addPlace}
+          >
+            <Icon name='add' size={16} colour='action' />
+            <AppText variant='detailBold' colour='action'>
+              {t('home.addPlace')}
+            </AppText>
+          </Touchable>
+        )}
+      </MaxFontScaleContext>
+    </View>
   );
 }
 
@@ -67,12 +80,18 @@ const buildStyles = (palette: Palette) =>
       left: SPACE.x4,
       right: SPACE.x4,
       flexDirection: 'row',
-      alignItems: 'center',
       gap: SPACE.x2,
       minHeight: START_BAR_HEIGHT,
       paddingHorizontal: SPACE.x4,
       borderRadius: CORNER.round,
       backgroundColor: palette.card,
     },
+    start: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.x2,
+    },
+    addPlace: { flexDirection: 'row', alignItems: 'center', gap: 2 },
     name: { flex: 1 },
   });

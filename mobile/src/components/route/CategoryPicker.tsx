@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
@@ -22,12 +27,15 @@ interface Props {
   categories: Category[];
   onChange: (categories: Category[]) => void;
   columnCount?: 2 | 3;
+  /** Scrolls sideways, across the padding of the screen, in place of a grid. */
+  isSingleRow?: boolean;
 }
 
 export function CategoryPicker({
   categories,
   onChange,
   columnCount = 3,
+  isSingleRow = false,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
@@ -50,8 +58,12 @@ export function CategoryPicker({
     );
   }
 
-  return (
-    <View role='group' aria-label={t('home.places')} style={styles.grid}>
+  const chips = (
+    <View
+      role='group'
+      aria-label={t('home.places')}
+      style={isSingleRow ? styles.row : styles.grid}
+    >
       {CATEGORIES.map((category) => {
         const isSelected = categories.includes(category);
         const label = t(`categories.plural.${category}`);
@@ -62,7 +74,11 @@ export function CategoryPicker({
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => toggleCategory(category)}
-            style={[styles.chip, { flexBasis }, isSelected && styles.selected]}
+            style={[
+              styles.chip,
+              isSingleRow ? styles.rowChip : { flexBasis },
+              isSelected && styles.selected,
+            ]}
           >
             <Icon name={CATEGORY_ICONS[category]} size={14} colour={category} />
             <AppText variant={labelVariant} maxFontSizeMultiplier={1.6}>
@@ -73,11 +89,25 @@ export function CategoryPicker({
       })}
     </View>
   );
+
+  if (!isSingleRow) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
+      {chips}
+    </ScrollView>
+  );
 }
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+    scroller: { marginHorizontal: -SPACE.side },
+    row: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACE.side },
+    rowChip: { paddingHorizontal: SPACE.x4 },
     chip: {
       flexGrow: 1,
       flexDirection: 'row',

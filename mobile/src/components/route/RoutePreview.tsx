@@ -18,7 +18,7 @@ import { useFitCamera } from 'hooks/map/useFitCamera';
 import { useStartNavigation } from 'hooks/walk/useStartNavigation';
 import { SPACE } from 'theme';
 import type { Route } from 'types/domain';
-import { roundToDistanceStep } from 'utils/distanceScale';
+import { clampDistanceKm } from 'utils/distanceScale';
 import { buildRouteMarkers } from 'utils/routeMarkers';
 import { RouteMetrics } from './RouteMetrics';
 import { WaypointGroups } from './WaypointGroups';
@@ -76,7 +76,7 @@ export function RoutePreview({
         footer={
           <>
             <GenerationNotice
-              requestedKm={roundToDistanceStep(route.requestedKm)}
+              requestedKm={clampDistanceKm(route.requestedKm)}
               onRetry={onRegenerate}
             />
             <View style={styles.actions}>

@@ -1,22 +1,25 @@
 import { useState } from 'react';
 
-import { MAX_DISTANCE_KM, MIN_DISTANCE_KM } from 'constants/limits';
+import { MAX_DISTANCE_KM } from 'constants/limits';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { useServices } from 'services/servicesContext';
 import {
   selectMaxDistanceKm,
-  selectRequestedKm,
+  selectRequestedStep,
+  selectScaleSteps,
 } from 'store/plan/planSelectors';
 import { planOptionsChanged } from 'store/plan/planSlice';
+import { findNearestStep, type ScaleStep } from 'utils/distanceScale';
 
 export interface DistanceChoice {
-  committedKm: number;
+  steps: ScaleStep[];
+  committedStep: ScaleStep;
   /** Follows the thumb during a drag, up to the tier's limit. */
-  displayedKm: number;
+  displayedStep: ScaleStep;
   hasLockedDistances: boolean;
   previewDistance: (distanceKm: number) => void;
-  /** Stops at the tier's limit and opens the Paywall for a distance beyond it. */
+  /** Stops at the tier's limit and opens the Paywall for a step beyond it. */
   commitDistance: (distanceKm: number) => void;
   openPaywall: () => void;
 }
@@ -25,32 +28,35 @@ export function useDistanceChoice(): DistanceChoice {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { haptics } = useServices();
-  const committedKm = useAppSelector(selectRequestedKm);
+  const steps = useAppSelector(selectScaleSteps);
+  const committedStep = useAppSelector(selectRequestedStep);
   const maxKm = useAppSelector(selectMaxDistanceKm);
-  const [draggedKm, setDraggedKm] = useState<number | null>(null);
-  const displayedKm = draggedKm ?? committedKm;
+  const [draggedStep, setDraggedStep] = useState<ScaleStep | null>(null);
+  const displayedStep = draggedStep ?? committedStep;
 
   function previewDistance(distanceKm: number): void {
-    const allowedKm = Math.min(distanceKm, maxKm);
-    if (allowedKm === displayedKm) return;
+    const allowedStep = findNearestStep(steps, distanceKm, maxKm);
+    if (allowedStep === displayedStep) return;
     haptics.playPattern('selection');
-    setDraggedKm(allowedKm);
+    setDraggedStep(allowedStep);
   }
 
   function commitDistance(distanceKm: number): void {
-    if (distanceKm < MIN_DISTANCE_KM || distanceKm > MAX_DISTANCE_KM) return;
-    setDraggedKm(null);
-    dispatch(planOptionsChanged({ requestedKm: Math.min(distanceKm, maxKm) }));
-    if (distanceKm > maxKm) {
+    const step = findNearestStep(steps, distanceKm);
+    const allowedStep = findNearestStep(steps, distanceKm, maxKm);
+    setDraggedStep(null);
+    dispatch(planOptionsChanged({ requestedKm: allowedStep.distanceKm }));
+    if (step !== allowedStep) {
       navigation.navigate('Paywall', {
-        lockedAction: { type: 'distance', requestedKm: distanceKm },
+        lockedAction: { type: 'distance', requestedKm: step.distanceKm },
       });
     }
   }
 
   return {
-    committedKm,
-    displayedKm,
+    steps,
+    committedStep,
+    displayedStep,
     hasLockedDistances: maxKm < MAX_DISTANCE_KM,
     previewDistance,
     commitDistance,

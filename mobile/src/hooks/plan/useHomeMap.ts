@@ -4,31 +4,64 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { useServices } from 'services/servicesContext';
 import { selectPosition } from 'store/location/locationSlice';
+import { selectItinerary } from 'store/plan/itinerarySlice';
 import { selectStart } from 'store/plan/planSelectors';
-import { planOptionsChanged, selectPlanOptions } from 'store/plan/planSlice';
+import { selectPlanOptions } from 'store/plan/planSlice';
+import { choosePlace } from 'store/plan/planThunks';
 import type { Coordinate } from 'types/geo';
-import type { MapCamera, MapViewProps } from 'types/map';
+import type { MapCamera, MapMarker, MapViewProps } from 'types/map';
+import type { ChosenPlace } from 'types/plan';
+import { computeBounds, convertToLatLon } from 'utils/geo';
 import { useCoveredAreas } from './useCoveredAreas';
 
 const START_ZOOM = 14.5;
 const AREA_ZOOM = 13.5;
 
-export function useHomeMap(): {
+interface HomeMap {
   mapProps: Omit<MapViewProps, 'insets'>;
+  /** The point of a long press, until the user gives it a role. */
+  droppedPin: ChosenPlace | null;
+  dismissPin: () => void;
   recentreMap: () => void;
-} {
+}
+
+function buildMarker(
+  { lat, lon, name }: ChosenPlace,
+  kind: MapMarker['kind'],
+  number?: number,
+): MapMarker {
+  return { id: `${kind}/${lat}/${lon}`, kind, label: name, lat, lon, number };
+}
+
+export function useHomeMap(): HomeMap {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const start = useAppSelector(selectStart);
   const position = useAppSelector(selectPosition);
   const { manualStart } = useAppSelector(selectPlanOptions);
+  const { stops, end } = useAppSelector(selectItinerary);
   const [firstRegion] = useCoveredAreas();
-  // A pan frees the camera until the manual start changes.
-  const [pan, setPan] = useState<{ manualStart: unknown } | null>(null);
+  const [droppedPin, setDroppedPin] = useState<ChosenPlace | null>(null);
+  // A pan frees the camera until the chosen places change.
+  const [pannedPlacesKey, setPannedPlacesKey] = useState<string | null>(null);
+
+  const markers = [
+    ...stops.map((stop, index) => buildMarker(stop, 'stop', index + 1)),
+    ...(end ? [buildMarker(end, 'finish')] : []),
+    ...(manualStart ? [buildMarker(manualStart, 'start')] : []),
+  ];
+  const placesKey = markers.map(({ id }) => id).join();
 
   function getCamera(): MapCamera {
-    if (pan?.manualStart === manualStart) return { mode: 'free' };
+    if (pannedPlacesKey === placesKey) return { mode: 'free' };
+    if (stops.length > 0 || end) {
+      const points = start ? [start, ...markers] : markers;
+      return {
+        mode: 'fit',
+        bounds: computeBounds(points.map(convertToLatLon)),
+      };
+    }
     if (start) return { mode: 'centre', centre: start, zoom: START_ZOOM };
     if (!firstRegion) return { mode: 'free' };
     return { mode: 'centre', centre: firstRegion.centre, zoom: AREA_ZOOM };
@@ -36,27 +69,23 @@ export function useHomeMap(): {
 
   function dropPin({ lat, lon }: Coordinate): void {
     haptics.playPattern('selection');
-    const name = t('home.droppedPin');
-    dispatch(planOptionsChanged({ manualStart: { lat, lon, name } }));
+    const pin = { lat, lon, name: t('home.droppedPin') };
+    if (start) setDroppedPin(pin);
+    else dispatch(choosePlace('start', pin));
   }
 
   return {
     mapProps: {
       camera: getCamera(),
       position: position ?? undefined,
-      markers: manualStart
-        ? [
-            {
-              ...manualStart,
-              id: 'start',
-              kind: 'start',
-              label: manualStart.name,
-            },
-          ]
-        : [],
-      onUserPan: () => setPan({ manualStart }),
+      markers: droppedPin
+        ? [...markers, { ...buildMarker(droppedPin, 'stop'), id: 'pin' }]
+        : markers,
+      onUserPan: () => setPannedPlacesKey(placesKey),
       onLongPress: dropPin,
     },
-    recentreMap: () => setPan(null),
+    droppedPin,
+    dismissPin: () => setDroppedPin(null),
+    recentreMap: () => setPannedPlacesKey(null),
   };
 }

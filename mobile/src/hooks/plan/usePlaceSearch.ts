@@ -12,8 +12,9 @@ import { normaliseLine } from 'utils/userText';
 const DEBOUNCE_DELAY_MS = 200;
 
 export type SearchOutcome =
-  | { status: 'empty' | 'loading' }
-  | { status: 'found'; places: Place[] }
+  | { status: 'empty' }
+  | { status: 'loading' }
+  | { status: 'found'; places: Place[]; uncoveredCity: string | null }
   | { status: 'noResults'; query: string }
   | { status: 'failed'; message: string };
 
@@ -44,8 +45,12 @@ export function usePlaceSearch(): PlaceSearch {
       return { status: 'failed', message };
     }
     // The previous results stay while the next ones load.
-    if (query !== '' && !error && data?.items.length) {
-      return { status: 'found', places: data.items };
+    if (query !== '' && !error && (data?.items.length || data?.uncoveredCity)) {
+      return {
+        status: 'found',
+        places: data.items,
+        uncoveredCity: data.uncoveredCity,
+      };
     }
     return isPending ? { status: 'loading' } : { status: 'noResults', query };
   }

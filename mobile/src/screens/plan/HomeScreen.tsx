@@ -5,19 +5,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastArea } from 'components/feedback/toastArea';
 import { WalkMap } from 'components/map/WalkMap';
+import { DroppedPinMenu } from 'components/plan/DroppedPinMenu';
 import { GenerationNotice } from 'components/plan/GenerationNotice';
 import { LocationRefusalDialog } from 'components/plan/LocationRefusalDialog';
+import { PlanControls } from 'components/plan/PlanControls';
 import { START_BAR_HEIGHT, StartBar } from 'components/plan/StartBar';
-import { WalkOptions } from 'components/plan/WalkOptions';
+import { WalkOptionsRow } from 'components/plan/WalkOptionsRow';
 import { ActionButton } from 'components/ui/ActionButton';
 import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
+import { Notice } from 'components/ui/Notice';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppSelector } from 'hooks/common/useStore';
 import { useCurrentLocation } from 'hooks/plan/useCurrentLocation';
 import { useGeneration } from 'hooks/plan/useGeneration';
 import { useHomeMap } from 'hooks/plan/useHomeMap';
+import { useIsShortScreen } from 'hooks/plan/useIsShortScreen';
 import { useStartPoint } from 'hooks/plan/useStartPoint';
+import { selectCanAddStop, selectItinerary } from 'store/plan/itinerarySlice';
 import { selectPlanOptions } from 'store/plan/planSlice';
 import { SPACE } from 'theme';
 
@@ -28,14 +33,24 @@ export function HomeScreen(): ReactElement {
   const [sheetHeight, setSheetHeight] = useState(0);
   const start = useStartPoint();
   const currentLocation = useCurrentLocation();
-  const { mapProps, recentreMap } = useHomeMap();
-  const { isGenerating, generateAndPreview } = useGeneration();
+  const { mapProps, droppedPin, dismissPin, recentreMap } = useHomeMap();
+  const generation = useGeneration();
+  const { isGenerating, generateAndPreview } = generation;
+  const isShortScreen = useIsShortScreen();
+  const canAddStop = useAppSelector(selectCanAddStop);
+  const { end } = useAppSelector(selectItinerary);
   const { requestedKm } = useAppSelector(selectPlanOptions);
   const startBarBottom = insets.top + SPACE.x2 + START_BAR_HEIGHT;
   useToastArea({ top: startBarBottom + SPACE.x3, left: SPACE.x4 });
 
   function openStartSearch(): void {
     navigation.navigate('StartSearch');
+  }
+
+  function openPlaceSearch(): void {
+    navigation.navigate('StartSearch', {
+      placeRole: canAddStop ? 'stop' : 'end',
+    });
   }
 
   function showCurrentLocation(): void {
@@ -52,7 +67,8 @@ export function HomeScreen(): ReactElement {
       <StartBar
         name={start.name}
         isLocating={start.status === 'locating'}
-        onPress={openStartSearch}
+        onChangeStart={openStartSearch}
+        onAddPlace={canAddStop || !end ? openPlaceSearch : undefined}
       />
       <IconButton
         variant='floating'
@@ -63,10 +79,23 @@ export function HomeScreen(): ReactElement {
       />
       <MapSheet
         isAboveTabBar
-        maxRestingFraction={0.7}
+        maxRestingFraction={isShortScreen ? 0.62 : 0.68}
         onHeightChange={setSheetHeight}
         footer={
           <>
+            <WalkOptionsRow />
+            {generation.isPreviewPending && (
+              <Notice
+                tone='info'
+                icon='checkmark-circle'
+                title={t('home.routeReady')}
+                action={{
+                  label: t('home.showRoute'),
+                  onPress: generation.openPreview,
+                }}
+                onDismiss={generation.dismissPreview}
+              />
+            )}
             <GenerationNotice
               requestedKm={requestedKm}
               onRetry={generateAndPreview}
@@ -82,14 +111,15 @@ export function HomeScreen(): ReactElement {
                 label={t(isGenerating ? 'home.generating' : 'home.generate')}
                 isBusy={isGenerating}
                 isDisabled={start.status === 'locating'}
-                onPress={generateAndPreview}
+                onPress={() => generateAndPreview()}
               />
             )}
           </>
         }
       >
-        <WalkOptions />
+        <PlanControls />
       </MapSheet>
+      {droppedPin && <DroppedPinMenu pin={droppedPin} onClose={dismissPin} />}
       <LocationRefusalDialog choice={currentLocation} />
     </View>
   );

@@ -1,105 +1,86 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
-import { SpotIllustration } from 'components/artwork/SpotIllustration';
-import { SearchResults } from 'components/plan/SearchResults';
-import { StartShortcuts } from 'components/plan/StartShortcuts';
+import { SearchOutcomeView } from 'components/plan/SearchOutcomeView';
+import { AppText } from 'components/ui/AppText';
 import { IconButton } from 'components/ui/IconButton';
 import { PageLayout } from 'components/ui/PageLayout';
-import { StatusView } from 'components/ui/StatusView';
+import { SegmentSwitch } from 'components/ui/SegmentSwitch';
 import { TextField } from 'components/ui/TextField';
-import { MAX_SEARCH_QUERY_LENGTH } from 'constants/limits';
+import { MAX_SEARCH_QUERY_LENGTH, MAX_STOP_COUNT } from 'constants/limits';
 import { useGoBack } from 'hooks/common/useGoBack';
-import { useAppDispatch } from 'hooks/common/useStore';
+import { useAppSelector } from 'hooks/common/useStore';
 import { usePlaceSearch } from 'hooks/plan/usePlaceSearch';
-import { planOptionsChanged, type ManualStart } from 'store/plan/planSlice';
+import { selectCanAddStop } from 'store/plan/itinerarySlice';
 import { SPACE } from 'theme';
+import type { StackParams } from 'types/navigation';
+import type { PlaceRole } from 'types/plan';
 
-export function StartSearchScreen(): ReactElement {
+/** Finds the start, a stop or the end. */
+export function StartSearchScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<StackParams, 'StartSearch'>): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const goBack = useGoBack();
-  const insets = useSafeAreaInsets();
-  const { text, outcome, setText, retrySearch } = usePlaceSearch();
+  const search = usePlaceSearch();
+  const canAddStop = useAppSelector(selectCanAddStop);
+  const placeRole = route.params?.placeRole ?? 'start';
+  const isStart = placeRole === 'start';
 
-  function chooseStart(manualStart: ManualStart | null): void {
-    dispatch(planOptionsChanged({ manualStart }));
-    goBack();
-  }
-
-  function renderOutcome(): ReactElement {
-    switch (outcome.status) {
-      case 'loading':
-        return <StatusView isLoading title={t('startSearch.searching')} />;
-      case 'noResults':
-        return (
-          <StatusView
-            illustration={<SpotIllustration subject='search' />}
-            title={t('startSearch.noResults', { query: outcome.query })}
-            detail={t('startSearch.noResultsDetail')}
-          />
-        );
-      case 'failed':
-        return (
-          <StatusView
-            illustration={<SpotIllustration subject='error' />}
-            title={outcome.message}
-            detail={t('startSearch.offlineDetail')}
-            action={{ label: t('common.tryAgain'), onPress: retrySearch }}
-          />
-        );
-      default:
-        return (
-          <ScrollView
-            keyboardShouldPersistTaps='handled'
-            contentContainerStyle={{
-              padding: SPACE.x4,
-              paddingBottom: insets.bottom + SPACE.x4,
-            }}
-          >
-            {outcome.status === 'found' ? (
-              <SearchResults places={outcome.places} onChoose={chooseStart} />
-            ) : (
-              <StartShortcuts onChoose={chooseStart} />
-            )}
-          </ScrollView>
-        );
+  function renderRoleChoice(): ReactElement {
+    if (placeRole === 'end' && !canAddStop) {
+      return (
+        <AppText variant='detail' colour='secondaryText'>
+          {t('startSearch.stopLimit', { maxCount: MAX_STOP_COUNT })}
+        </AppText>
+      );
     }
+    return (
+      <SegmentSwitch<PlaceRole>
+        label={t('startSearch.role')}
+        segments={[
+          { value: 'stop', label: t('startSearch.stopRole'), icon: 'location' },
+          { value: 'end', label: t('startSearch.endRole'), icon: 'flag' },
+        ]}
+        value={placeRole}
+        onChange={(value) => navigation.setParams({ placeRole: value })}
+      />
+    );
   }
 
   return (
     <KeyboardAvoidingView behavior='padding' style={styles.screen}>
-      <PageLayout title={t('startSearch.title')} onBack={goBack}>
-        <View style={styles.field}>
+      <PageLayout
+        title={t(isStart ? 'startSearch.title' : 'home.addPlace')}
+        onBack={goBack}
+      >
+        <View style={styles.form}>
+          {!isStart && renderRoleChoice()}
           <TextField
             autoFocus
             label={t('startSearch.fieldLabel')}
             icon='search'
-            value={text}
+            value={search.text}
             maxLength={MAX_SEARCH_QUERY_LENGTH}
             autoCorrect={false}
             enterKeyHint='search'
-            onChangeText={setText}
+            onChangeText={search.setText}
             accessory={
-              text !== '' && (
+              search.text !== '' && (
                 <IconButton
                   icon='close-circle'
                   colour='secondaryText'
                   label={t('startSearch.clear')}
-                  onPress={() => setText('')}
+                  onPress={() => search.setText('')}
                 />
               )
             }
           />
         </View>
-        {renderOutcome()}
+        <SearchOutcomeView search={search} placeRole={placeRole} />
       </PageLayout>
     </KeyboardAvoidingView>
   );
@@ -107,5 +88,5 @@ export function StartSearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  field: { paddingHorizontal: SPACE.x4 },
+  form: { gap: SPACE.x3, paddingHorizontal: SPACE.x4 },
 });

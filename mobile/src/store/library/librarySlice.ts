@@ -3,6 +3,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_WALKING_SPEED_KMH } from 'constants/walking';
 import type { LibrarySummary } from 'types/library';
 
+/** An imported file can hold any speed. */
+const MIN_OWN_SPEED_KMH = 1;
+const MAX_OWN_SPEED_KMH = 18;
+
 interface LibraryState {
   /** Null until it has been read after a session opens. */
   summary: LibrarySummary | null;
@@ -27,7 +31,13 @@ export const librarySlice = createSlice({
         : 0,
     /** The user's own pace, or the default before a first walk. */
     selectWalkingSpeedKmh: ({ summary }) =>
-      summary?.medianSpeedKmh ?? DEFAULT_WALKING_SPEED_KMH,
+      Math.min(
+        Math.max(
+          summary?.medianSpeedKmh ?? DEFAULT_WALKING_SPEED_KMH,
+          MIN_OWN_SPEED_KMH,
+        ),
+        MAX_OWN_SPEED_KMH,
+      ),
     /** Null without a walk, and undefined until the summary has been read. */
     selectLastWalkDistanceM({ summary }) {
       const distanceKm = summary?.lastWalkDistanceKm;

@@ -5,12 +5,18 @@ import { preferencesEdited } from 'store/preferences/preferencesSlice';
 import { selectUserId } from 'store/session/sessionSlice';
 import { refreshUser } from 'store/session/sessionThunks';
 import type { StartListening } from 'store/types';
+import { selectItinerary } from './itinerarySlice';
 import {
   failureDismissed,
   generationFailed,
   planOptionsChanged,
   selectPlanOptions,
 } from './planSlice';
+import {
+  recentPlaceAdded,
+  recentPlacesCleared,
+  selectRecentPlaces,
+} from './recentPlacesSlice';
 
 export function addPlanListeners(startListening: StartListening): void {
   startListening({
@@ -24,7 +30,19 @@ export function addPlanListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(connectivityChanged, preferencesEdited),
+    matcher: isAnyOf(recentPlaceAdded, recentPlacesCleared),
+    effect: async (_action, { getState, extra }) => {
+      const userId = selectUserId(getState());
+      if (!userId) return;
+      const places = selectRecentPlaces(getState());
+      await extra.userSettings.writeSetting(userId, 'recentPlaces', places);
+    },
+  });
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      isAnyOf(connectivityChanged, preferencesEdited)(action) ||
+      selectItinerary(state) !== selectItinerary(previousState),
     effect: (_action, { dispatch }) => {
       dispatch(failureDismissed());
     },
@@ -34,7 +52,8 @@ export function addPlanListeners(startListening: StartListening): void {
   startListening({
     actionCreator: generationFailed,
     effect: async ({ payload }, { dispatch }) => {
-      if (payload === 'distance_limit_exceeded') await dispatch(refreshUser());
+      if (payload.code === 'distance_limit_exceeded')
+        await dispatch(refreshUser());
     },
   });
 }

@@ -1,25 +1,32 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { FailureCode } from 'api/apiFailure';
-import type { Route } from 'types/domain';
-import type { Coordinate } from 'types/geo';
+import type { RequiredStop, Route } from 'types/domain';
+import type { ChosenPlace, Measure } from 'types/plan';
 
-export interface ManualStart extends Coordinate {
-  name: string;
-}
-
-/** What the user chose on Home. The categories are a synced preference. */
+/** What the user chose on Home, as stored on the phone. Categories and walk options are synced preferences. */
 export interface PlanOptions {
   requestedKm: number;
   loop: boolean;
   /** Null means the device's position. */
-  manualStart: ManualStart | null;
+  manualStart: ChosenPlace | null;
 }
 
-export type GenerationFailure = FailureCode | 'offline';
+export interface UnreachablePlace extends RequiredStop {
+  /** Undefined for the end. */
+  stopIndex?: number;
+}
+
+export interface GenerationFailure {
+  code: FailureCode | 'offline';
+  /** For `distance_too_short`, the length of the shortest walk through the itinerary. */
+  minimumKm?: number;
+  unreachablePlace?: UnreachablePlace;
+}
 
 interface PlanState {
   options: PlanOptions;
+  measure: Measure;
   route: Route | null;
   isGenerating: boolean;
   failure: GenerationFailure | null;
@@ -29,6 +36,7 @@ interface PlanState {
 
 const initialState: PlanState = {
   options: { requestedKm: 3, loop: true, manualStart: null },
+  measure: 'distance',
   route: null,
   isGenerating: false,
   failure: null,
@@ -42,6 +50,9 @@ export const planSlice = createSlice({
     planOptionsChanged(state, action: PayloadAction<Partial<PlanOptions>>) {
       Object.assign(state.options, action.payload);
       state.failure = null;
+    },
+    measureToggled(state) {
+      state.measure = state.measure === 'distance' ? 'time' : 'distance';
     },
     generationStarted(state) {
       state.isGenerating = true;
@@ -70,6 +81,7 @@ export const planSlice = createSlice({
   },
   selectors: {
     selectPlanOptions: (state) => state.options,
+    selectMeasure: (state) => state.measure,
     selectGeneratedRoute: (state) => state.route,
     selectIsGenerating: (state) => state.isGenerating,
     selectGenerationFailure: (state) => state.failure,
@@ -82,6 +94,7 @@ export const {
   generationFailed,
   generationStarted,
   generationSucceeded,
+  measureToggled,
   planOptionsChanged,
   shortcutHandled,
   shortcutOpened,
@@ -93,5 +106,6 @@ export const {
   selectGenerationFailure,
   selectIsGenerating,
   selectIsShortcutPending,
+  selectMeasure,
   selectPlanOptions,
 } = planSlice.selectors;

@@ -1,6 +1,6 @@
 import { about, heldData, privacy, terms } from './about';
 import { categories, common, errors, tabs, units } from './common';
-import { generation, home, startSearch } from './plan';
+import { generation, home, itinerary, startSearch, walkOptions } from './plan';
 import {
   elevation,
   placeKinds,
@@ -55,6 +55,8 @@ export const en = {
   map,
   generation,
   home,
+  itinerary,
+  walkOptions,
   onboarding,
   elevation,
   placeKinds,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE, useStyles, type Palette } from 'theme';
 
 /** A card of place rows with dividers between them. */
-export function StartOptionList({ children }: PropsWithChildren): ReactElement {
+export function PlaceRowGroup({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.card}>
