@@ -11,6 +11,7 @@ import { ReplaceWalkDialog } from 'components/walk/ReplaceWalkDialog';
 import { WalkNoteDialog } from 'components/walk/WalkNoteDialog';
 import { useAppSelector } from 'hooks/common/useStore';
 import { ImportScreen } from 'screens/library/ImportScreen';
+import { EverywhereScreen } from 'screens/library/EverywhereScreen';
 import { RecordingDetailScreen } from 'screens/library/RecordingDetailScreen';
 import { OnboardingScreen } from 'screens/onboarding/OnboardingScreen';
 import { RoutePreviewScreen } from 'screens/plan/RoutePreviewScreen';
@@ -77,6 +78,7 @@ export function AppNavigator(): ReactElement {
               component={RecordingDetailScreen}
             />
             <Stack.Screen name='Import' component={ImportScreen} />
+            <Stack.Screen name='Everywhere' component={EverywhereScreen} />
             <Stack.Screen name='Navigation' component={NavigationScreen} />
             <Stack.Screen name='WalkSummary' component={WalkSummaryScreen} />
             {/* The swipe back would take drags from a slider near the left edge. */}

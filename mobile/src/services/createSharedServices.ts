@@ -5,6 +5,7 @@ import { v4 as createUuid } from 'uuid';
 import { systemClock } from './clock/clock';
 import { deviceConnectivity } from './connectivity/deviceConnectivity';
 import { createHttpClient } from './http/createHttpClient';
+import { deviceLocale } from './locale/deviceLocale';
 import { createSocketServerEvents } from './serverEvents/socketServerEvents';
 import type { SharedServices } from './services';
 import { expoSqliteDriver } from './sqlite/expoSqliteDriver';
@@ -23,6 +24,7 @@ export function createSharedServices(apiUrl: string): SharedServices {
         random: Crypto.getRandomValues(new Uint8Array(UUID_BYTE_COUNT)),
       }),
     httpClient: createHttpClient(apiUrl),
+    locale: deviceLocale,
     serverEvents: createSocketServerEvents(apiUrl),
     settingsStorage: AsyncStorage,
     sqliteDriver: expoSqliteDriver,

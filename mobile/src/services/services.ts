@@ -12,6 +12,7 @@ import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
 import type { HomeWidget } from './homeWidget/homeWidget';
 import type { LiveActivity } from './liveActivity/liveActivity';
+import type { Locale } from './locale/locale';
 import type { LocationProvider } from './location/locationProvider';
 import type { NativeSignIn } from './nativeSignIn/nativeSignIn';
 import type { Push } from './push/push';
@@ -31,6 +32,7 @@ export interface SharedServices {
   connectivity: Connectivity;
   generateId: () => string;
   httpClient: AxiosInstance;
+  locale: Locale;
   serverEvents: ServerEvents;
   settingsStorage: ListableStorage;
   sqliteDriver: SqliteDriver;

@@ -1,4 +1,5 @@
 import { addAccountListeners } from './account/accountListeners';
+import { addHistoryListeners } from './history/historyListeners';
 import { addLibraryListeners } from './library/libraryListeners';
 import { addLocationListeners } from './location/locationListeners';
 import { addMapMatchingListeners } from './mapMatching/mapMatchingListeners';
@@ -13,6 +14,7 @@ import { addWidgetListeners } from './widget/widgetListeners';
 
 export function addListeners(startListening: StartListening): void {
   addAccountListeners(startListening);
+  addHistoryListeners(startListening);
   addLibraryListeners(startListening);
   addLocationListeners(startListening);
   addMapMatchingListeners(startListening);

@@ -58,6 +58,7 @@ export function createTestServices() {
       update: createAsyncMock(),
       end: createAsyncMock(),
     },
+    locale: { getFirstWeekday: jest.fn().mockReturnValue(1) },
     locationProvider: createFakeLocationProvider(),
     nativeSignIn: {
       Button: ({ onPress }) => (

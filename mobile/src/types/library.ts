@@ -1,5 +1,6 @@
 import type { Outline } from 'utils/routeOutline';
 import type { Category, Favourite, Recording, RecordingPoint } from './domain';
+import type { Backdrop, RouteFacts } from './history';
 
 export type SyncState = 'local' | 'synced' | 'pending_delete';
 
@@ -22,6 +23,8 @@ export interface RecordingWithPoints extends Omit<
 > {
   name?: string | null;
   points: RecordingPoint[];
+  /** Stored on this phone only. */
+  routeFacts?: RouteFacts;
 }
 
 /** A position in a list that is ordered by time, newest first. */
@@ -36,19 +39,25 @@ export interface FavouriteListItem extends PageKey {
   categories: Category[];
   lastWalkedAtMs: number | null;
   outline: Outline;
+  /** Null until it has been fetched. */
+  backdrop: Backdrop | null;
   backupStatus: BackupStatus;
   /** True for the oldest favourites that the server has, which stay editable on the free tier. */
   isWithinFreeLimit: boolean;
 }
 
 export interface RecordingListItem extends PageKey {
-  /** Null until the user names the walk. */
+  /** Null for a walk with neither a route nor a name from the user. */
   name: string | null;
   distanceKm: number;
   movingSeconds: number;
   noteCount: number;
   /** Null until the trace has been downloaded. */
   outline: Outline | null;
+  /** Null until it has been fetched. */
+  backdrop: Backdrop | null;
+  /** In a search, the note that contains a search term. */
+  matchingNote: string | null;
   backupStatus: BackupStatus;
 }
 

@@ -31,6 +31,7 @@ export type StackParams = {
   WalkTrim: { walkId: string };
   /** Shows the `route` made from `recording` before it becomes a favourite. */
   FavouriteLine: { route: Route; recording: RecordingWithPoints };
+  Everywhere: undefined;
   RecordingDetail: { recordingId: string };
   /** `fileUri` is a file from "Open with". */
   Import: { fileUri: string } | undefined;

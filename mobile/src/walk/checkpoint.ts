@@ -16,6 +16,8 @@ export interface Checkpoint {
   ending: WalkEnding | null;
   /** The part of an ended walk that Save keeps; null keeps all of it. */
   trimRange: DistanceRange | null;
+  /** The user's name for an ended walk, which replaces its route's. */
+  name?: string;
 }
 
 export function serialiseCheckpoint({
@@ -23,6 +25,7 @@ export function serialiseCheckpoint({
   returnPath,
   ending,
   trimRange,
+  name,
 }: Checkpoint): string {
   return JSON.stringify({
     version: CHECKPOINT_VERSION,
@@ -30,6 +33,7 @@ export function serialiseCheckpoint({
     returnPath,
     ending,
     trimRange,
+    name,
   });
 }
 

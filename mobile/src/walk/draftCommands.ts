@@ -1,6 +1,7 @@
 import { getWalkTimeMs } from 'tracking/tracker';
 import type { DistanceRange } from 'tracking/trimRecording';
 import type { Coordinate } from 'types/geo';
+import { findRouteFacts } from 'utils/history/routeFacts';
 import { endLiveWalk } from './liveWalk';
 import {
   endWalk,
@@ -78,6 +79,18 @@ export async function trimWalk(
   await writeWalk(state, walk);
 }
 
+export async function renameWalk(
+  state: SessionState,
+  walkId: string,
+  name: string,
+): Promise<void> {
+  const walk = state.endedWalks.find(({ id }) => id === walkId);
+  if (!walk) throw new Error(`No unsaved walk has id ${walkId}`);
+  walk.name = name;
+  setEndedWalks(state, state.endedWalks);
+  await writeWalk(state, walk);
+}
+
 export async function discardWalk(
   state: SessionState,
   walkId: string,
@@ -98,6 +111,9 @@ export async function saveWalk(
     ({ recording }) => recording.id === walkId,
   );
   if (!walk) return;
-  await state.options.saveRecording(walk.recording);
+  const { recording, route } = walk;
+  await state.options.saveRecording(
+    route ? { ...recording, routeFacts: findRouteFacts(route, recording) } : recording,
+  );
   await discardWalk(state, walkId);
 }

@@ -1,3 +1,4 @@
+import { MAX_FAVOURITE_NAME_LENGTH } from 'constants/limits';
 import type { Exclusion } from 'tracking/exclusions';
 import { toRecordingPoint } from 'tracking/recordingPoints';
 import { getTrackerStatus, type TrackerStatus } from 'tracking/trackerStatus';
@@ -5,6 +6,7 @@ import { trimRecording, type DistanceRange } from 'tracking/trimRecording';
 import type { Note, Route } from 'types/domain';
 import type { RecordingWithPoints } from 'types/library';
 import type { MapReturnPath, TraceChunk } from 'types/map';
+import { normaliseLine, truncateCharacters } from 'utils/userText';
 import type { WalkEnding } from './checkpoint';
 import type { WriteFailure } from './draftStore';
 import type { LiveWalk } from './liveWalk';
@@ -26,6 +28,7 @@ export interface UnsavedWalk {
   /** What Save stores: the `trimRange` of `untrimmedRecording`. */
   recording: RecordingWithPoints;
   untrimmedRecording: RecordingWithPoints;
+  route: Route | null;
   trimRange: DistanceRange | null;
   /** The rides and gaps that the recording leaves out. */
   exclusions: Exclusion[];
@@ -66,8 +69,10 @@ export function buildActiveWalk(walk: LiveWalk, nowMs: number): ActiveWalk {
 
 function buildRecording(walk: LiveWalk): RecordingWithPoints {
   const { recorder, clock } = walk.tracker;
+  const name = normaliseLine(walk.name ?? walk.route?.name ?? '');
   return {
     id: walk.id,
+    name: truncateCharacters(name, MAX_FAVOURITE_NAME_LENGTH) || null,
     routeId: walk.route?.id ?? null,
     mode: recorder.mode,
     startedAt: new Date(recorder.startedAtMs).toISOString(),
@@ -89,6 +94,7 @@ export function buildUnsavedWalk(walk: LiveWalk): UnsavedWalk {
   return {
     recording: trimRange ? trimRecording(recording, trimRange) : recording,
     untrimmedRecording: recording,
+    route: walk.route,
     trimRange,
     exclusions: tracker.recorder.exclusions,
     ending: ending ?? 'recovered',

@@ -17,6 +17,7 @@ import {
   addNote,
   discardWalk,
   endWalksAtSignOut,
+  renameWalk,
   restoreWalks,
   saveWalk,
   trimWalk,
@@ -55,6 +56,8 @@ export interface WalkSession {
   addNote(text: string, target: NoteTarget): Promise<void>;
   /** Sets the part of an unsaved walk that Save keeps; null keeps all of it. */
   trimWalk(walkId: string, range: DistanceRange | null): Promise<void>;
+  /** Rejects if the walk has been saved or discarded. */
+  renameWalk(walkId: string, name: string): Promise<void>;
   saveWalk(walkId: string): Promise<void>;
   discardWalk(walkId: string): Promise<void>;
   /** Drops queued commands and stops all output. Kept drafts are listed as unsaved by the user's next session. */
@@ -133,6 +136,7 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
       enqueueCommand(() => addNote(state, text, target)),
     trimWalk: (walkId, range) =>
       enqueueCommand(() => trimWalk(state, walkId, range)),
+    renameWalk: (walkId, name) => enqueueCommand(() => renameWalk(state, walkId, name)),
     saveWalk: (walkId) => enqueueCommand(() => saveWalk(state, walkId)),
     discardWalk: (walkId) => enqueueCommand(() => discardWalk(state, walkId)),
     async close({ keepsDrafts }) {

@@ -57,7 +57,7 @@ export function FavouriteCard({
   return (
     <LibraryCard
       thumbnail={
-        <OutlineThumbnail outline={favourite.outline} colour='plannedLine' />
+        <OutlineThumbnail type='favourite' item={favourite} />
       }
       title={favourite.name}
       detail={`${distance} · ${formatLastWalked(favourite.lastWalkedAtMs, todayMs)}`}

@@ -95,6 +95,7 @@ export function LibraryCard({
                   <AppText
                     variant='footnoteBold'
                     colour={colour}
+                    numberOfLines={2}
                     style={styles.tagLabel}
                   >
                     {label}

@@ -1,18 +1,21 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpotIllustration } from 'components/artwork/SpotIllustration';
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
+import { IconButton } from 'components/ui/IconButton';
 import { PageLayout } from 'components/ui/PageLayout';
 import { StatusView } from 'components/ui/StatusView';
 import { useAppSelector } from 'hooks/common/useStore';
 import type { PagedList } from 'hooks/library/useLibraryLists';
+import type { ListSearch } from 'hooks/library/useListSearch';
 import { selectIsOnline } from 'store/device/deviceSlice';
 import { selectLibrarySummary } from 'store/library/librarySlice';
 import { SPACE } from 'theme';
 import { LoadFailureView } from './LoadFailureView';
+import { SearchBar } from './SearchBar';
 
 /** In screen heights. The default of 21 mounts over a hundred swipeable rows. */
 export const LIST_WINDOW_SIZE = 5;
@@ -20,6 +23,9 @@ export const LIST_WINDOW_SIZE = 5;
 interface Props extends PropsWithChildren {
   collection: 'favourites' | 'recordings';
   list: PagedList<unknown>;
+  search: ListSearch;
+  /** Icon buttons after the search button. */
+  headerActions?: ReactNode;
   emptyDetail?: string;
   onEmptyAction(): void;
 }
@@ -54,6 +60,8 @@ function BackupSummary({
 export function LibraryPage({
   collection,
   list,
+  search,
+  headerActions,
   emptyDetail,
   onEmptyAction,
   children,
@@ -61,6 +69,8 @@ export function LibraryPage({
   const { t } = useTranslation();
   const isLoaded = list.status === 'loaded';
   const isEmpty = list.items.length === 0;
+  const isSearchOpen = search.inputText !== null;
+  const isLibraryEmpty = isLoaded && isEmpty && !list.searchText;
   const isOnline = useAppSelector(selectIsOnline);
   const hasPulled = useAppSelector(
     (state) => selectLibrarySummary(state)?.[collection].hasPulled,
@@ -69,14 +79,30 @@ export function LibraryPage({
     <PageLayout
       title={t(`${collection}.title`)}
       subtitle={<BackupSummary collection={collection} />}
+      actions={
+        <>
+          {!isEmpty && !isSearchOpen && (
+            <IconButton icon='search' label={t(`${collection}.search`)} onPress={() => search.setInputText('')} />
+          )}
+          {headerActions}
+        </>
+      }
     >
+      {isSearchOpen && <SearchBar label={t(`${collection}.search`)} search={search} />}
       {list.status === 'loading' && (
         <StatusView isLoading title={t('common.loading')} />
       )}
       {list.status === 'failed' && (
         <LoadFailureView onRetry={list.reloadList} />
       )}
-      {isLoaded && isEmpty && !hasPulled && (
+      {isLoaded && isEmpty && !isLibraryEmpty && (
+        <StatusView
+          illustration={<SpotIllustration subject='search' />}
+          title={t('library.noResults', { text: list.searchText })}
+          detail={t(`${collection}.noResultsDetail`)}
+        />
+      )}
+      {isLibraryEmpty && !hasPulled && (
         <StatusView
           isLoading={isOnline}
           illustration={<SpotIllustration subject={collection} />}
@@ -84,7 +110,7 @@ export function LibraryPage({
           detail={t('library.firstSyncDetail')}
         />
       )}
-      {isLoaded && isEmpty && hasPulled && (
+      {isLibraryEmpty && hasPulled && (
         <StatusView
           illustration={<SpotIllustration subject={collection} />}
           title={t(`${collection}.empty`)}

@@ -3,39 +3,46 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Icon } from 'components/ui/Icon';
-import { CORNER, usePalette, type ColourRole } from 'theme';
-import { OUTLINE_SIZE, type Outline } from 'utils/routeOutline';
+import { useBackdrop } from 'hooks/history/useBackdrop';
+import { loadThumbnailBackdrop } from 'store/history/backdropThunks';
+import { CORNER, usePalette } from 'theme';
+import type { RecordingListItem } from 'types/library';
+import { THUMBNAIL_VIEW } from 'utils/routeOutline';
+import { BackdropPaths, buildViewBox } from './BackdropPaths';
 
 const THUMBNAIL_SIZE = 76;
-const MARGIN_UNITS = 17;
-const VIEW_SIZE = OUTLINE_SIZE + 2 * MARGIN_UNITS;
-const VIEW_BOX = `${-MARGIN_UNITS} ${-MARGIN_UNITS} ${VIEW_SIZE} ${VIEW_SIZE}`;
 
 interface Props {
-  /** Null while the line is still to be downloaded. */
-  outline: Outline | null;
-  colour: ColourRole;
+  type: 'recording' | 'favourite';
+  item: Pick<RecordingListItem, 'id' | 'outline' | 'backdrop'>;
 }
 
-export function OutlineThumbnail({ outline, colour }: Props): ReactElement {
+export function OutlineThumbnail({ type, item }: Props): ReactElement {
   const palette = usePalette();
+  const { id, outline } = item;
   const start = outline?.at(0)?.at(0);
+  const path = outline?.map((line) => `M${line.join(' ')}`).join('') ?? '';
+  const fetchedBackdrop = useBackdrop(
+    start && !item.backdrop ? path : null,
+    () => loadThumbnailBackdrop({ type, id }),
+  );
+  const backdrop = item.backdrop ?? fetchedBackdrop ?? [];
+  const fill = backdrop.length > 0 ? palette.mapLand : palette.control;
+
   return (
-    <View
-      aria-hidden
-      style={[styles.tile, { backgroundColor: palette.control }]}
-    >
-      {outline && start ? (
+    <View aria-hidden style={[styles.tile, { backgroundColor: fill }]}>
+      {start ? (
         <Svg
           testID='outline'
           width={THUMBNAIL_SIZE}
           height={THUMBNAIL_SIZE}
-          viewBox={VIEW_BOX}
+          viewBox={buildViewBox(THUMBNAIL_VIEW)}
         >
+          <BackdropPaths backdrop={backdrop} />
           <Path
-            d={outline.map((line) => `M${line.join(' ')}`).join('')}
+            d={path}
             fill='none'
-            stroke={palette[colour]}
+            stroke={type === 'recording' ? palette.trace : palette.plannedLine}
             strokeWidth={4.5}
             strokeLinecap='round'
             strokeLinejoin='round'
@@ -45,7 +52,7 @@ export function OutlineThumbnail({ outline, colour }: Props): ReactElement {
             cy={start[1]}
             r={7}
             fill={palette.text}
-            stroke={palette.control}
+            stroke={fill}
             strokeWidth={2.5}
           />
         </Svg>
@@ -65,6 +72,7 @@ const styles = StyleSheet.create({
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
     borderRadius: CORNER.tile,
+    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -8,7 +8,7 @@ import { useGoBack } from 'hooks/common/useGoBack';
 import { useTraceFavourite } from 'hooks/library/useTraceFavourite';
 import { SPACE } from 'theme';
 import type { RecordingWithPoints } from 'types/library';
-import { formatWalkTitle } from 'utils/walk/recordingText';
+import { getWalkTitle } from 'utils/walk/recordingText';
 import { DeleteRecordingDialog } from './DeleteRecordingDialog';
 import { FavouriteToggle } from './FavouriteToggle';
 
@@ -27,7 +27,7 @@ export function RecordingActions({
   const goBack = useGoBack();
   const { saveAsFavourite } = useTraceFavourite(
     recording,
-    formatWalkTitle(recording.startedAt),
+    getWalkTitle(recording),
   );
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 

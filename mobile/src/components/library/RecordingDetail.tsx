@@ -6,10 +6,12 @@ import { Notice } from 'components/ui/Notice';
 import { RecordingMapLayout } from 'components/walk/RecordingMapLayout';
 import { WalkReport } from 'components/walk/WalkReport';
 import type { LocalRecording } from 'database/library/recordingRepository';
+import { useNewStreets } from 'hooks/history/useNewStreets';
 import { useGpxExport } from 'hooks/library/useGpxExport';
 import { useServices } from 'services/servicesContext';
+import { historyApi } from 'store/history/historyApi';
 import type { RecordingPoint } from 'types/domain';
-import { formatWalkTitle } from 'utils/walk/recordingText';
+import { getWalkTitle } from 'utils/walk/recordingText';
 import { BackupNotice, findBackupProblem } from './BackupNotice';
 import type { NoteDraft } from './NoteDialog';
 import { RecordingActions } from './RecordingActions';
@@ -18,6 +20,7 @@ interface Props {
   local: LocalRecording;
   /** Null until the trace has downloaded. */
   points: RecordingPoint[] | null;
+  onRename(): void;
   onEditNote(note: NoteDraft): void;
 }
 
@@ -26,6 +29,7 @@ const NO_POINTS: RecordingPoint[] = [];
 export function RecordingDetail({
   local,
   points,
+  onRename,
   onEditNote,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -36,10 +40,13 @@ export function RecordingDetail({
   const backupProblem = findBackupProblem([local]);
   const notes = local.recording.notes.filter((note) => note.deletedAt === null);
   const recording = { ...local.recording, notes, points: points ?? NO_POINTS };
+  const newStreets = useNewStreets(recording);
+  const { data: routeFacts = null } = historyApi.useGetRouteFactsQuery(recording.id);
 
   return (
     <RecordingMapLayout
       recording={recording}
+      mapContent={{ newStretches: newStreets?.lines }}
       corner={
         hasTrace && (
           <IconButton
@@ -47,7 +54,7 @@ export function RecordingDetail({
             icon='share-outline'
             label={t('routePreview.export')}
             onPress={() =>
-              exportRecording(recording, formatWalkTitle(recording.startedAt))
+              exportRecording(recording, getWalkTitle(recording))
             }
           />
         )
@@ -68,6 +75,9 @@ export function RecordingDetail({
     >
       <WalkReport
         recording={recording}
+        newStreets={newStreets}
+        routeFacts={routeFacts}
+        onRename={hasTrace ? onRename : undefined}
         onNotePress={hasTrace ? onEditNote : undefined}
       >
         {backupProblem && <BackupNotice status={backupProblem} />}

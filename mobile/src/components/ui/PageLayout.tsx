@@ -12,6 +12,8 @@ import { IconButton } from './IconButton';
 interface Props extends PropsWithChildren {
   title: string;
   subtitle?: ReactNode;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
   /** Adds a back button and makes the title compact. */
   onBack?: () => void;
 }
@@ -20,6 +22,7 @@ interface Props extends PropsWithChildren {
 export function PageLayout({
   title,
   subtitle,
+  actions,
   onBack,
   children,
 }: Props): ReactElement {
@@ -50,6 +53,7 @@ export function PageLayout({
           </AppText>
           {subtitle}
         </View>
+        {actions && <View style={styles.actions}>{actions}</View>}
       </View>
       {children}
     </View>
@@ -67,5 +71,6 @@ const buildStyles = (palette: Palette) =>
       paddingBottom: SPACE.x3,
     },
     compactHeader: { paddingLeft: SPACE.x1, paddingTop: SPACE.x2 },
+    actions: { flexDirection: 'row', alignSelf: 'flex-start', marginRight: -SPACE.x2 },
     titles: { flex: 1, gap: 2 },
   });

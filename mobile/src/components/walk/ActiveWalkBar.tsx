@@ -18,7 +18,7 @@ import {
 } from 'theme';
 import type { GlyphName } from 'types/common';
 import { joinQuantity } from 'utils/format';
-import { formatWalkTitle } from 'utils/walk/recordingText';
+import { getWalkTitle } from 'utils/walk/recordingText';
 import { describeWalkMetrics, describeWalkState } from 'store/walk/statusText';
 
 interface BarProps {
@@ -62,7 +62,7 @@ export function ActiveWalkBar({
     <Bar
       icon='footsteps'
       title={t('walk.bar.unsaved')}
-      detail={`${formatWalkTitle(recording.startedAt)} · ${distance}`}
+      detail={`${getWalkTitle(recording)} · ${distance}`}
       actionLabel={t('walk.bar.review')}
       onPress={() =>
         navigation.navigate('WalkSummary', { walkId: recording.id })

@@ -5,31 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from 'components/ui/AppText';
 import { useFormat } from 'hooks/common/useFormat';
 import { CORNER, SPACE, useStyles, type Palette } from 'theme';
-import { computeSplits, type MeasuredTrace } from 'tracking/traceSplits';
-import { joinQuantity, KM_PER_UNIT } from 'utils/format';
-import { computePaceSecondsPerKm } from 'tracking/traceStep';
+import { computePaceSecondsPerKm, type TraceTotals } from 'tracking/traceStep';
+import { joinQuantity } from 'utils/format';
 
-/** A bar's length is its speed relative to the fastest split. A single split has nothing to compare. */
-export function PaceSplits({
-  trace,
-}: {
-  trace: MeasuredTrace;
-}): ReactElement | null {
+interface Props {
+  splits: TraceTotals[];
+  splitLengthM: number;
+}
+
+/** A bar's length is its speed relative to the fastest split. */
+export function PaceSplits({ splits, splitLengthM }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
-  const { units, formatDistance, formatPace } = useFormat();
-  const splitLengthM = KM_PER_UNIT[units] * 1000;
-  const splits = computeSplits(trace, splitLengthM);
-  if (splits.length < 2) return null;
-
+  const { formatDistance, formatPace } = useFormat();
   const paces = splits.map(computePaceSecondsPerKm);
   const fastestPace = Math.min(...paces);
 
   return (
     <View style={styles.splits}>
-      <AppText role='heading' variant='detail' colour='secondaryText'>
-        {t(`walkSummary.splits.${units}`)}
-      </AppText>
       {splits.map((split, index) => {
         const endKm = (index * splitLengthM + split.distanceM) / 1000;
         const end = formatDistance(
@@ -71,7 +64,7 @@ export function PaceSplits({
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
-    splits: { gap: SPACE.x1, marginTop: SPACE.x2 },
+    splits: { gap: SPACE.x1 },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.x2 },
     end: { minWidth: 26 },
     track: { flex: 1 },

@@ -9,7 +9,7 @@ import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useTraceFavourite } from 'hooks/library/useTraceFavourite';
 import { useSummaryActions } from 'hooks/walk/useSummaryActions';
 import { SPACE } from 'theme';
-import { formatWalkTitle } from 'utils/walk/recordingText';
+import { getWalkTitle } from 'utils/walk/recordingText';
 import type { UnsavedWalk } from 'walk/snapshot';
 import { FINISH_COLUMN_WIDTH } from './WalkControls';
 import { MIN_TRIMMED_LENGTH_M } from './WalkTrimmer';
@@ -26,7 +26,7 @@ export function SummaryActions({
   );
   const { isSaved, saveAsFavourite } = useTraceFavourite(
     recording,
-    formatWalkTitle(recording.startedAt),
+    getWalkTitle(recording),
   );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const isBusy = runningAction !== null;

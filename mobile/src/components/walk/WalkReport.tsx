@@ -1,36 +1,50 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
+import { IconButton } from 'components/ui/IconButton';
 import { Metric } from 'components/ui/Metric';
 import { MetricRow } from 'components/ui/MetricRow';
 import { useFormat } from 'hooks/common/useFormat';
+import { useWeeklyGoal } from 'hooks/history/useWeeklyGoal';
+import { useServices } from 'services/servicesContext';
 import { SPACE } from 'theme';
 import { toTracePoint } from 'tracking/recordingPoints';
 import { computeDistancesAtTimesM } from 'tracking/traceSplits';
 import type { Note } from 'types/domain';
+import type { NewStreets, RouteFacts } from 'types/history';
 import type { RecordingWithPoints } from 'types/library';
 import { formatDuration, formatDurationText, joinQuantity } from 'utils/format';
-import { formatWalkPeriod, formatWalkTitle } from 'utils/walk/recordingText';
-import { NoteRow } from './NoteRow';
-import { PaceSplits } from './PaceSplits';
+import { formatWalkPeriod, getWalkTitle } from 'utils/walk/recordingText';
+import { GoalHighlight } from './GoalHighlight';
+import { HighlightRow } from './HighlightRow';
+import { WalkDetails } from './WalkDetails';
 
 const MIN_MENTIONED_STOP_MINUTES = 2;
 
 interface Props extends PropsWithChildren {
   recording: RecordingWithPoints;
+  newStreets: NewStreets | null;
+  routeFacts: RouteFacts | null;
+  onRename?: () => void;
   onNotePress?: (note: Note) => void;
 }
 
-/** A finished walk's title, figures, splits and notes. `children` appear below the figures. */
+/** A finished walk's title, figures and highlights. `children` appear below the figures. */
 export function WalkReport({
   recording,
+  newStreets,
+  routeFacts,
+  onRename,
   onNotePress,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatSpeed } = useFormat();
+  const { clock } = useServices();
+  const [nowMs] = useState(() => clock.getNowMs());
+  const goal = useWeeklyGoal();
   const { startedAt, endedAt, distanceKm, movingSeconds, notes } = recording;
   const trace = useMemo(
     () => ({
@@ -53,20 +67,25 @@ export function WalkReport({
   function describeNoteDistance(
     { lat }: Note,
     distanceM: number,
-  ): string | null {
-    if (lat === null || trace.points.length < 2) return null;
-    return joinQuantity(formatDistance(distanceM / 1000));
+  ): string {
+    if (lat === null || trace.points.length < 2) return t('highlights.noteWithoutPosition');
+    return t('highlights.noteAt', { distance: joinQuantity(formatDistance(distanceM / 1000)) });
   }
 
   return (
     <>
       <View style={styles.heading}>
-        <AppText role='heading' variant='sheetTitle'>
-          {formatWalkTitle(startedAt)}
-        </AppText>
-        <AppText variant='detail' colour='secondaryText'>
-          {formatWalkPeriod(recording)}
-        </AppText>
+        <View style={styles.titles}>
+          <AppText role='heading' variant='sheetTitle'>
+            {getWalkTitle(recording)}
+          </AppText>
+          <AppText variant='detail' colour='secondaryText'>
+            {formatWalkPeriod(recording, nowMs)}
+          </AppText>
+        </View>
+        {onRename && (
+          <IconButton icon='pencil' colour='secondaryText' label={t('recordings.rename')} onPress={onRename} style={styles.rename} />
+        )}
       </View>
       <MetricRow>
         <Metric
@@ -95,24 +114,40 @@ export function WalkReport({
           )}
         </AppText>
       )}
-      <PaceSplits trace={trace} />
-      {notes.length > 0 && (
-        <View style={styles.notes}>
-          {notes.map((note, index) => (
-            <NoteRow
-              key={note.id}
-              text={note.text}
-              distanceText={describeNoteDistance(note, noteDistancesM[index])}
-              onPress={onNotePress && (() => onNotePress(note))}
-            />
-          ))}
-        </View>
+      {newStreets && (
+        <HighlightRow
+          icon='sparkles'
+          colour='viewpoint'
+          title={t('highlights.newStreets', {
+            // The length of the line differs a little from the recorded distance.
+            distance: joinQuantity(formatDistance(Math.min(newStreets.lengthM / 1000, distanceKm))),
+          })}
+          detail={t('highlights.newStreetsDetail')}
+        />
       )}
+      {goal && distanceKm > 0 && <GoalHighlight recording={recording} goal={goal} nowMs={nowMs} />}
+      {notes.map((note, index) => (
+        <HighlightRow
+          key={note.id}
+          icon='create'
+          colour='historic'
+          title={note.text}
+          detail={describeNoteDistance(note, noteDistancesM[index])}
+          action={
+            onNotePress && {
+              label: t('walkSummary.editNote', { text: note.text }),
+              onPress: () => onNotePress(note),
+            }
+          }
+        />
+      ))}
+      <WalkDetails trace={trace} routeFacts={routeFacts} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { marginBottom: SPACE.x1 },
-  notes: { gap: SPACE.x2, marginTop: SPACE.x2 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start' },
+  titles: { flex: 1 },
+  rename: { marginTop: -SPACE.x2, marginRight: -SPACE.x3 },
 });

@@ -8,9 +8,11 @@ import type {
   WalkTotals,
 } from 'types/library';
 import type { SqlExecutor } from '../database';
+import { buildBackdropColumn } from '../history/backdropRepository';
 import type { FavouriteRow } from './favouriteRows';
 import { readPullPosition } from './pullPositions';
 import type { RecordingRow } from './recordingRepository';
+import { searchFavouriteIds, searchRecordings } from './searchQueries';
 import { getBackupStatus, IS_LIVE, type Collection } from './syncRows';
 
 export const PAGE_SIZE = 30;
@@ -21,20 +23,29 @@ export const FIRST_PAGE_KEY: PageKey = {
   id: '',
 };
 
+/** Takes the JSON array of the ids that a search found, or null for all rows. */
+const IS_SELECTED = '(?1 IS NULL OR id IN (SELECT value FROM json_each(?1)))';
+
+interface BackdropColumn {
+  backdrop_json: string | null;
+}
+
 export async function listFavouritePage(
   executor: SqlExecutor,
   after: PageKey,
+  searchText = '',
 ): Promise<FavouriteListItem[]> {
+  const idsJson = searchText ? JSON.stringify(await searchFavouriteIds(executor, searchText)) : null;
   const rows = await executor.selectRows<
-    FavouriteRow & { is_within_free_limit: 0 | 1 }
+    FavouriteRow & BackdropColumn & { is_within_free_limit: 0 | 1 }
   >(
-    `SELECT *, id IN (
+    `SELECT *, ${buildBackdropColumn('favourite')}, id IN (
        SELECT id FROM favourites WHERE ${IS_LIVE}
-       ORDER BY is_on_server DESC, saved_at_ms, id LIMIT ?
+       ORDER BY is_on_server DESC, saved_at_ms, id LIMIT ?2
      ) AS is_within_free_limit
-     FROM favourites WHERE ${IS_LIVE} AND (saved_at_ms, id) < (?, ?)
-     ORDER BY saved_at_ms DESC, id DESC LIMIT ?`,
-    [FREE_MAX_FAVOURITE_COUNT, after.timeMs, after.id, PAGE_SIZE],
+     FROM favourites WHERE ${IS_LIVE} AND ${IS_SELECTED} AND (saved_at_ms, id) < (?3, ?4)
+     ORDER BY saved_at_ms DESC, id DESC LIMIT ?5`,
+    [idsJson, FREE_MAX_FAVOURITE_COUNT, after.timeMs, after.id, PAGE_SIZE],
   );
   return rows.map((row) => ({
     id: row.id,
@@ -44,6 +55,7 @@ export async function listFavouritePage(
     categories: JSON.parse(row.categories_json),
     lastWalkedAtMs: row.last_walked_at_ms,
     outline: JSON.parse(row.outline_json),
+    backdrop: row.backdrop_json && JSON.parse(row.backdrop_json),
     backupStatus: getBackupStatus(row),
     isWithinFreeLimit: row.is_within_free_limit === 1,
   }));
@@ -52,14 +64,17 @@ export async function listFavouritePage(
 export async function listRecordingPage(
   executor: SqlExecutor,
   after: PageKey,
+  searchText = '',
 ): Promise<RecordingListItem[]> {
-  const rows = await executor.selectRows<RecordingRow & { note_count: number }>(
-    `SELECT *, (
+  const matches = searchText ? await searchRecordings(executor, searchText) : null;
+  const idsJson = matches && JSON.stringify([...matches.keys()]);
+  const rows = await executor.selectRows<RecordingRow & BackdropColumn & { note_count: number }>(
+    `SELECT *, ${buildBackdropColumn('recording')}, (
        SELECT COUNT(*) FROM notes WHERE recording_id = recordings.id AND deleted_at_ms IS NULL
      ) AS note_count
-     FROM recordings WHERE ${IS_LIVE} AND (started_at_ms, id) < (?, ?)
-     ORDER BY started_at_ms DESC, id DESC LIMIT ?`,
-    [after.timeMs, after.id, PAGE_SIZE],
+     FROM recordings WHERE ${IS_LIVE} AND ${IS_SELECTED} AND (started_at_ms, id) < (?2, ?3)
+     ORDER BY started_at_ms DESC, id DESC LIMIT ?4`,
+    [idsJson, after.timeMs, after.id, PAGE_SIZE],
   );
   return rows.map((row) => ({
     id: row.id,
@@ -69,20 +84,20 @@ export async function listRecordingPage(
     movingSeconds: row.moving_seconds,
     noteCount: row.note_count,
     outline: row.outline_json === null ? null : JSON.parse(row.outline_json),
+    backdrop: row.backdrop_json && JSON.parse(row.backdrop_json),
+    matchingNote: matches?.get(row.id) ?? null,
     backupStatus: getBackupStatus(row),
   }));
 }
 
-/** Returns the walks that started from `startMs` and before `endMs`. */
-export function listWalkTotals(
-  executor: SqlExecutor,
-  { startMs, endMs }: { startMs: number; endMs: number },
-): Promise<WalkTotals[]> {
-  return executor.selectRows(
-    `SELECT started_at_ms AS startedAtMs, distance_km AS distanceKm, moving_seconds AS movingSeconds
-     FROM recordings WHERE ${IS_LIVE} AND started_at_ms >= ? AND started_at_ms < ?`,
-    [startMs, endMs],
+/** One JSON value crosses from SQLite much faster than a thousand rows. */
+export async function listWalkTotals(executor: SqlExecutor): Promise<WalkTotals[]> {
+  const [row] = await executor.selectRows<{ walks_json: string }>(
+    `SELECT json_group_array(json_object(
+       'startedAtMs', started_at_ms, 'distanceKm', distance_km, 'movingSeconds', moving_seconds
+     )) AS walks_json FROM recordings WHERE ${IS_LIVE}`,
   );
+  return JSON.parse(row.walks_json);
 }
 
 async function readCollectionSummary(

@@ -5,6 +5,7 @@ import type {
   StoredRecording,
 } from 'types/library';
 import type { Database, SqlExecutor } from '../database';
+import { writeRouteFacts } from '../history/routeFactsRepository';
 import { readServerClock } from './editTimes';
 import { listNotes, mergeServerNotes, writeNote } from './noteRepository';
 import { markRecordingEdited } from './recordingEdits';
@@ -107,6 +108,9 @@ export function insertRecording(
       is_on_server: 0,
     });
     await writeTrace(executor, recording.id, recording.points);
+    if (recording.routeFacts) {
+      await writeRouteFacts(executor, recording.id, recording.routeFacts);
+    }
     for (const note of recording.notes) {
       const updatedAt = toIsoTime(toTimeMs(note.updatedAt) + offsetMs);
       await writeNote(executor, { ...note, updatedAt });

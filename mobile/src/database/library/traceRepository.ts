@@ -1,7 +1,6 @@
 import type { RecordingPoint } from 'types/domain';
-import { convertToLatLon } from 'utils/geo';
+import { convertToLines, type SegmentPoint } from 'utils/history/traceLines';
 import { buildOutline } from 'utils/routeOutline';
-import { splitIntoSegments } from 'utils/traceSegments';
 import type { Database, SqlExecutor } from '../database';
 import { findSyncColumns, IS_LIVE } from './syncRows';
 import { toIsoTime, toTimeMs } from './timestamps';
@@ -36,13 +35,21 @@ export async function writeTrace(
     recording_id: recordingId,
     points_json: JSON.stringify(tuples),
   });
-  const lines = splitIntoSegments(points).map((segment) =>
-    segment.map(convertToLatLon),
-  );
   await executor.runStatement(
     'UPDATE recordings SET outline_json = ? WHERE id = ?',
-    [JSON.stringify(buildOutline(lines)), recordingId],
+    [JSON.stringify(buildOutline(convertToLines(points))), recordingId],
   );
+}
+
+async function findTuples(
+  executor: SqlExecutor,
+  recordingId: string,
+): Promise<PointTuple[] | null> {
+  const [row] = await executor.selectRows<{ points_json: string }>(
+    'SELECT points_json FROM recording_traces WHERE recording_id = ?',
+    [recordingId],
+  );
+  return row ? JSON.parse(row.points_json) : null;
 }
 
 /** Returns null if the trace has not been downloaded. */
@@ -50,12 +57,8 @@ export async function findTrace(
   executor: SqlExecutor,
   recordingId: string,
 ): Promise<RecordingPoint[] | null> {
-  const [row] = await executor.selectRows<{ points_json: string }>(
-    'SELECT points_json FROM recording_traces WHERE recording_id = ?',
-    [recordingId],
-  );
-  if (!row) return null;
-  const tuples: PointTuple[] = JSON.parse(row.points_json);
+  const tuples = await findTuples(executor, recordingId);
+  if (!tuples) return null;
   return tuples.map(([lat, lon, timeMs, speed, accuracyM, segmentIndex]) => ({
     lat,
     lon,
@@ -64,6 +67,16 @@ export async function findTrace(
     accuracyM,
     segmentIndex,
   }));
+}
+
+/** Like `findTrace`, without the cost of formatting each point's time. */
+export async function findTracePositions(
+  executor: SqlExecutor,
+  recordingId: string,
+): Promise<SegmentPoint[] | null> {
+  const tuples = await findTuples(executor, recordingId);
+  if (!tuples) return null;
+  return tuples.map(([lat, lon, , , , segmentIndex]) => ({ lat, lon, segmentIndex }));
 }
 
 export async function isTraceStored(

@@ -1,4 +1,5 @@
 import { ADD_FIELD_TIMES } from './addFieldTimes';
+import { CREATE_HISTORY } from './createHistory';
 import { CREATE_LIBRARY } from './createLibrary';
 import { CREATE_WALK_DRAFTS } from './createWalkDrafts';
 
@@ -7,4 +8,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_LIBRARY,
   CREATE_WALK_DRAFTS,
   ADD_FIELD_TIMES,
+  CREATE_HISTORY,
 ];

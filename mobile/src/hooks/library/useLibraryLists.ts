@@ -6,12 +6,15 @@ import type { FavouriteListItem, RecordingListItem } from 'types/library';
 export interface PagedList<Item> {
   status: 'loading' | 'failed' | 'loaded';
   items: Item[];
+  /** The text that `items` match. Both lag while a new search runs. */
+  searchText: string;
   loadNextPage(): void;
   reloadList(): void;
 }
 
 interface InfiniteQuery<Item> {
   data?: { pages: Item[][] };
+  currentData?: unknown;
   isError: boolean;
   isFetching: boolean;
   hasNextPage: boolean;
@@ -19,9 +22,14 @@ interface InfiniteQuery<Item> {
   refetch(): unknown;
 }
 
-function usePagedList<Item>(query: InfiniteQuery<Item>): PagedList<Item> {
+function usePagedList<Item>(query: InfiniteQuery<Item>, searchText: string): PagedList<Item> {
   const { data, isError, isFetching, hasNextPage, fetchNextPage } = query;
   const [requestedPageCount, setRequestedPageCount] = useState(1);
+  const [loadedText, setLoadedText] = useState(searchText);
+  if (query.currentData && loadedText !== searchText) {
+    setLoadedText(searchText);
+    setRequestedPageCount(1);
+  }
   const pageCount = data?.pages.length ?? 0;
 
   // RTK Query drops a request for the next page during a refetch, and sync causes many.
@@ -35,15 +43,16 @@ function usePagedList<Item>(query: InfiniteQuery<Item>): PagedList<Item> {
   return {
     status: isError ? 'failed' : loadStatus,
     items: data?.pages.flat() ?? [],
+    searchText: loadedText,
     loadNextPage: () => setRequestedPageCount(pageCount + 1),
     reloadList: () => void query.refetch(),
   };
 }
 
-export function useFavouriteList(): PagedList<FavouriteListItem> {
-  return usePagedList(libraryApi.useListFavouritesInfiniteQuery());
+export function useFavouriteList(searchText: string): PagedList<FavouriteListItem> {
+  return usePagedList(libraryApi.useListFavouritesInfiniteQuery(searchText), searchText);
 }
 
-export function useRecordingList(): PagedList<RecordingListItem> {
-  return usePagedList(libraryApi.useListRecordingsInfiniteQuery());
+export function useRecordingList(searchText: string): PagedList<RecordingListItem> {
+  return usePagedList(libraryApi.useListRecordingsInfiniteQuery(searchText), searchText);
 }

@@ -15,6 +15,7 @@ import { ReadOnlyNotice } from 'components/library/ReadOnlyNotice';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppSelector } from 'hooks/common/useStore';
 import { useFavouriteList } from 'hooks/library/useLibraryLists';
+import { useListSearch } from 'hooks/library/useListSearch';
 import { useOpenRow } from 'hooks/library/useOpenRow';
 import { useTodayMs } from 'hooks/library/useTodayMs';
 import { selectIsSubscriber } from 'store/session/sessionSlice';
@@ -23,7 +24,8 @@ import type { FavouriteListItem } from 'types/library';
 
 export function FavouritesScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const list = useFavouriteList();
+  const search = useListSearch();
+  const list = useFavouriteList(search.searchText);
   const isSubscriber = useAppSelector(selectIsSubscriber);
   const todayMs = useTodayMs();
   const getOpenRowProps = useOpenRow();
@@ -52,9 +54,12 @@ export function FavouritesScreen(): ReactElement {
       <LibraryPage
         collection='favourites'
         list={list}
+        search={search}
         onEmptyAction={() => navigation.navigate('Tabs', { screen: 'Home' })}
       >
         <FlatList
+          keyboardDismissMode='on-drag'
+          keyboardShouldPersistTaps='handled'
           data={list.items}
           contentContainerStyle={styles.list}
           ListHeaderComponent={renderNotice()}

@@ -6,11 +6,13 @@ import { SpotIllustration } from 'components/artwork/SpotIllustration';
 import { LoadFailureView } from 'components/library/LoadFailureView';
 import { NoteDialog, type NoteDraft } from 'components/library/NoteDialog';
 import { RecordingDetail } from 'components/library/RecordingDetail';
+import { RenameRecordingDialog, type RenameTarget } from 'components/library/RenameWalkDialog';
 import { PageLayout } from 'components/ui/PageLayout';
 import { StatusView } from 'components/ui/StatusView';
 import { useGoBack } from 'hooks/common/useGoBack';
 import { useRecordingDetail } from 'hooks/library/useRecordingDetail';
 import type { StackParams } from 'types/navigation';
+import { getWalkTitle } from 'utils/walk/recordingText';
 
 export function RecordingDetailScreen({
   route: { params },
@@ -19,6 +21,7 @@ export function RecordingDetailScreen({
   const goBack = useGoBack();
   const detail = useRecordingDetail(params.recordingId);
   const [noteDraft, setNoteDraft] = useState<NoteDraft>();
+  const [renameTarget, setRenameTarget] = useState<RenameTarget>();
 
   function renderContent(): ReactElement {
     if (detail.status === 'loaded') {
@@ -26,6 +29,7 @@ export function RecordingDetailScreen({
         <RecordingDetail
           local={detail.local}
           points={detail.points}
+          onRename={() => setRenameTarget({ id: params.recordingId, title: getWalkTitle(detail.local.recording) })}
           onEditNote={setNoteDraft}
         />
       );
@@ -60,6 +64,7 @@ export function RecordingDetailScreen({
           onClose={() => setNoteDraft(undefined)}
         />
       )}
+      {renameTarget && <RenameRecordingDialog target={renameTarget} onClose={() => setRenameTarget(undefined)} />}
     </>
   );
 }

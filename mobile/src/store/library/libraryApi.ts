@@ -53,15 +53,15 @@ const infiniteQueryOptions = {
 export const libraryApi = createApi({
   reducerPath: 'libraryApi',
   baseQuery: readDatabase,
-  tagTypes: ['favourites', 'recordings'],
+  tagTypes: ['favourites', 'recordings', 'streets'],
   keepUnusedDataFor: 0,
   endpoints: (build) => ({
-    listFavourites: build.infiniteQuery<FavouriteListItem[], void, PageKey>({
+    listFavourites: build.infiniteQuery<FavouriteListItem[], string, PageKey>({
       infiniteQueryOptions,
       query:
-        ({ pageParam }) =>
+        ({ pageParam, queryArg: searchText }) =>
         (database) =>
-          listFavouritePage(database, pageParam),
+          listFavouritePage(database, pageParam, searchText),
       providesTags: ['favourites'],
     }),
     getFavourite: build.query<StoredFavourite | null, string>({
@@ -73,19 +73,19 @@ export const libraryApi = createApi({
         listFavouriteIdsByRoute(database, routeId),
       providesTags: ['favourites'],
     }),
-    listRecordings: build.infiniteQuery<RecordingListItem[], void, PageKey>({
+    listRecordings: build.infiniteQuery<RecordingListItem[], string, PageKey>({
       infiniteQueryOptions,
       query:
-        ({ pageParam }) =>
+        ({ pageParam, queryArg: searchText }) =>
         (database) =>
-          listRecordingPage(database, pageParam),
+          listRecordingPage(database, pageParam, searchText),
       providesTags: ['recordings'],
     }),
     listWalkTotals: build.query<
       WalkTotals[],
-      { startMs: number; endMs: number }
+      void
     >({
-      query: (period) => (database) => listWalkTotals(database, period),
+      query: () => listWalkTotals,
       providesTags: ['recordings'],
     }),
     getRecording: build.query<LocalRecording | null, string>({

@@ -108,6 +108,10 @@ export function trimWalk(
   return sendCommand((session) => session.trimWalk(walkId, range));
 }
 
+export function renameWalk(walkId: string, name: string): AppThunk {
+  return sendCommand((session) => session.renameWalk(walkId, name));
+}
+
 export function discardWalk(walkId: string): AppThunk {
   return sendCommand((session) => session.discardWalk(walkId));
 }

@@ -12,11 +12,16 @@ function getDayPart(
 }
 
 /** "Sunday morning walk". */
-export function formatWalkTitle(startedAt: string | number): string {
+function formatWalkTitle(startedAt: string | number): string {
   const start = dayjs(startedAt);
   return i18n.t(`walkSummary.titles.${getDayPart(start.hour())}`, {
     weekday: start.format('dddd'),
   });
+}
+
+/** The walk's name, or its default title. */
+export function getWalkTitle(recording: { name?: string | null; startedAt: string | number }): string {
+  return recording.name ?? formatWalkTitle(recording.startedAt);
 }
 
 /** "09:12". */
@@ -24,13 +29,14 @@ export function formatTimeOfDay(timestamp: string | number): string {
   return dayjs(timestamp).format('HH:mm');
 }
 
-/** "10 January · 09:12 to 10:14". */
+/** "Sunday 10 January · 09:12 to 10:14", with the year if it is not that of `nowMs`. */
 export function formatWalkPeriod({
   startedAt,
   endedAt,
-}: Pick<Recording, 'startedAt' | 'endedAt'>): string {
+}: Pick<Recording, 'startedAt' | 'endedAt'>, nowMs: number): string {
+  const start = dayjs(startedAt);
   return i18n.t('walkSummary.period', {
-    date: dayjs(startedAt).format('D MMMM'),
+    date: start.format(start.isSame(nowMs, 'year') ? 'dddd D MMMM' : 'ddd D MMM YYYY'),
     start: formatTimeOfDay(startedAt),
     end: formatTimeOfDay(endedAt ?? startedAt),
   });

@@ -11,6 +11,7 @@ import {
 } from './preview';
 import { onboarding, signIn } from './signIn';
 import { gpxImport } from './gpxImport';
+import { everywhere, highlights, progress } from './history';
 import { map } from './map';
 import { favourites, library, recordings } from './library';
 import {
@@ -52,6 +53,9 @@ export const en = {
   library,
   recordings,
   gpxImport,
+  everywhere,
+  highlights,
+  progress,
   map,
   generation,
   home,
