@@ -88,6 +88,7 @@ export async function createRemoteLibrary(app: AppDriver) {
     points: RecordingPoint[],
     distanceKm: number,
     noteTexts: string[],
+    name?: string,
   ): Promise<void> {
     const id = randomUUID();
     const notes = noteTexts.map((text, index) => {
@@ -107,6 +108,8 @@ export async function createRemoteLibrary(app: AppDriver) {
       };
     });
     await callApi('PUT', `/recordings/${id}`, {
+      name,
+      nameUpdatedAt: name && new Date().toISOString(),
       routeId: null,
       mode: 'manual',
       startedAt: points[0].t,
@@ -160,6 +163,7 @@ export async function createRemoteLibrary(app: AppDriver) {
       route: Route,
       startMs: number,
       noteTexts: string[] = [],
+      name?: string,
     ) {
       const distancesM = computeCumulativeDistancesM(route.geometry);
       const points = route.geometry.map(([lat, lon], index) => ({
@@ -172,7 +176,7 @@ export async function createRemoteLibrary(app: AppDriver) {
         accuracyM: 5,
         segmentIndex: 0,
       }));
-      await saveTrace(points, route.actualKm, noteTexts);
+      await saveTrace(points, route.actualKm, noteTexts, name);
     },
   };
 }

@@ -1,8 +1,9 @@
 import {
   formatLastWalked,
-  getWeekPeriod,
+  formatPeriod,
+  getPeriod,
   groupByMonth,
-  sumDistanceByDay,
+  shiftPeriod,
 } from './calendar';
 
 /** `localTime` has no offset, so that the tests hold in every time zone. */
@@ -13,25 +14,42 @@ function parseLocalMs(localTime: string): number {
 it.each(['2026-03-23T00:00', '2026-03-29T23:59'])(
   'puts %s in the week from Monday 23 March',
   (time) => {
-    expect(getWeekPeriod(parseLocalMs(time))).toEqual({
+    expect(getPeriod('week', parseLocalMs(time), 1)).toEqual({
+      unit: 'week',
       startMs: parseLocalMs('2026-03-23T00:00'),
       endMs: parseLocalMs('2026-03-30T00:00'),
     });
   },
 );
 
-it('sums the walks of each day', () => {
-  const walks = [
-    '2026-03-23T08:00',
-    '2026-03-23T23:30',
-    '2026-03-29T10:00',
-  ].map((time) => ({
-    startedAtMs: parseLocalMs(time),
-    distanceKm: 2,
-    movingSeconds: 1500,
-  }));
-  const days = sumDistanceByDay(walks, getWeekPeriod(walks[0].startedAtMs));
-  expect(days.map((day) => day.distanceKm)).toEqual([4, 0, 0, 0, 0, 0, 2]);
+it.each([
+  [0, '2026-03-22T00:00'],
+  [6, '2026-03-21T00:00'],
+])('starts the week on weekday %d', (firstWeekday, expectedStart) => {
+  expect(
+    getPeriod('week', parseLocalMs('2026-03-25T12:00'), firstWeekday).startMs,
+  ).toBe(parseLocalMs(expectedStart));
+});
+
+it('keeps a year of weeks on local midnights across daylight saving changes', () => {
+  const week = getPeriod('week', parseLocalMs('2026-09-06T12:00'), 0);
+  const offsets = Array.from({ length: 53 }, (_, index) => -index);
+  expect(offsets.map((offset) => shiftPeriod(week, offset).startMs)).toEqual(
+    offsets.map((offset) => new Date(2026, 8, 6 + 7 * offset).getTime()),
+  );
+});
+
+it.each([
+  ['week', 0, 'This week'],
+  ['week', -2, 'Week of 16 Mar'],
+  ['month', -1, 'Last month'],
+  ['month', -4, 'Nov 2025'],
+  ['year', -2, '2024'],
+] as const)('names the %s at offset %d "%s"', (unit, offset, expected) => {
+  const nowMs = parseLocalMs('2026-03-31T12:00');
+  expect(
+    formatPeriod(shiftPeriod(getPeriod(unit, nowMs, 1), offset), nowMs),
+  ).toBe(expected);
 });
 
 it('keeps the same month of different years apart', () => {

@@ -38,22 +38,29 @@ export function getPeriod(
 ): Period {
   const day = dayjs(timeMs);
   const dayIndex = (day.day() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  const start = unit === 'week' ? day.subtract(dayIndex, 'day') : day.startOf(unit);
+  const start =
+    unit === 'week' ? day.subtract(dayIndex, 'day') : day.startOf(unit);
   return shiftPeriod({ unit, startMs: start.valueOf() }, 0);
 }
 
 /** "23 Nov", "23 Nov 2025", "Nov 2026" or "2026". */
-export function formatPeriodStart({ unit, startMs }: Period, nowMs: number): string {
+export function formatPeriodStart(
+  { unit, startMs }: Period,
+  nowMs: number,
+): string {
   const start = dayjs(startMs);
   const dayFormat = start.isSame(nowMs, 'year') ? 'D MMM' : 'D MMM YYYY';
-  return start.format({ week: dayFormat, month: 'MMM YYYY', year: 'YYYY' }[unit]);
+  return start.format(
+    { week: dayFormat, month: 'MMM YYYY', year: 'YYYY' }[unit],
+  );
 }
 
 /** "This week", "Last month", "Week of 23 Nov", "Nov 2026" or "2025". */
 export function formatPeriod(period: Period, nowMs: number): string {
   const { unit } = period;
   if (nowMs < period.endMs) return i18n.t(`progress.current.${unit}`);
-  if (nowMs < shiftPeriod(period, 1).endMs) return i18n.t(`progress.previous.${unit}`);
+  if (nowMs < shiftPeriod(period, 1).endMs)
+    return i18n.t(`progress.previous.${unit}`);
   const date = formatPeriodStart(period, nowMs);
   return unit === 'week' ? i18n.t('progress.weekOf', { date }) : date;
 }

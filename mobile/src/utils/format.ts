@@ -60,6 +60,14 @@ export function formatShortDistance(distanceM: number, units: Units): Quantity {
   };
 }
 
+/** Whole metres or feet. */
+export function formatHeight(heightM: number, units: Units): Quantity {
+  return {
+    value: String(Math.round(convertToShortUnit(heightM, units))),
+    unit: i18n.t(`units.shortDistance.${units}`),
+  };
+}
+
 export function formatSpeed(speedKmh: number, units: Units): Quantity {
   return {
     value: (speedKmh / KM_PER_UNIT[units]).toFixed(1),

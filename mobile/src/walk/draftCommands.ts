@@ -113,7 +113,9 @@ export async function saveWalk(
   if (!walk) return;
   const { recording, route } = walk;
   await state.options.saveRecording(
-    route ? { ...recording, routeFacts: findRouteFacts(route, recording) } : recording,
+    route
+      ? { ...recording, routeFacts: findRouteFacts(route, recording) }
+      : recording,
   );
   await discardWalk(state, walkId);
 }

@@ -174,3 +174,27 @@ it('publishes no snapshot after it is closed', async () => {
 
   expect(session.options.onSnapshot).not.toHaveBeenCalled();
 });
+
+describe('the name', () => {
+  async function finishRoute() {
+    const session = await openTestSession();
+    await session.startWalk(ROUTE);
+    await session.walk('0,0 100,0');
+    const walkId = (await session.finishWalk())!;
+    return { ...session, walkId };
+  }
+
+  it('is that of the route', async () => {
+    const session = await finishRoute();
+    expect(session.getUnsavedWalks()[0].recording.name).toBe(ROUTE.name);
+  });
+
+  it('keeps a rename over a restart', async () => {
+    const session = await finishRoute();
+    await session.renameWalk(session.walkId, 'Herons');
+
+    const restartedSession = await openTestSession(session.services);
+
+    expect(restartedSession.getUnsavedWalks()[0].recording.name).toBe('Herons');
+  });
+});

@@ -136,7 +136,8 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
       enqueueCommand(() => addNote(state, text, target)),
     trimWalk: (walkId, range) =>
       enqueueCommand(() => trimWalk(state, walkId, range)),
-    renameWalk: (walkId, name) => enqueueCommand(() => renameWalk(state, walkId, name)),
+    renameWalk: (walkId, name) =>
+      enqueueCommand(() => renameWalk(state, walkId, name)),
     saveWalk: (walkId) => enqueueCommand(() => saveWalk(state, walkId)),
     discardWalk: (walkId) => enqueueCommand(() => discardWalk(state, walkId)),
     async close({ keepsDrafts }) {

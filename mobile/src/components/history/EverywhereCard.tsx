@@ -20,7 +20,11 @@ import {
   selectMainAreaWalks,
 } from 'utils/history/mainArea';
 import { unpackLine } from 'utils/packedLine';
-import { buildFramePath, computeFrame, type ViewSize } from 'utils/routeOutline';
+import {
+  buildFramePath,
+  computeFrame,
+  type ViewSize,
+} from 'utils/routeOutline';
 
 const PICTURE_HEIGHT = 148;
 /** Wider than the widest phone's card, which crops it. */

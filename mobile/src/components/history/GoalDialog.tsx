@@ -22,7 +22,9 @@ export function GoalDialog({ onClose }: { onClose(): void }): ReactElement {
   const { preferences, changePreferences } = usePreferenceEditor();
   const { units, weeklyGoalKm } = preferences;
   const [text, setText] = useState(
-    weeklyGoalKm ? formatGoalValue(weeklyGoalKm, units) : SUGGESTED_GOALS[units],
+    weeklyGoalKm
+      ? formatGoalValue(weeklyGoalKm, units)
+      : SUGGESTED_GOALS[units],
   );
   const [isInvalid, setIsInvalid] = useState(false);
   const maxGoal = Math.floor(MAX_WEEKLY_GOAL_KM / KM_PER_UNIT[units]);

@@ -92,13 +92,19 @@ export function PeriodChart({
           onPress={() => selection.shiftPage(-1)}
           style={styles.axisEnd}
         >
-          {hasEarlierWalks && <Icon name='chevron-back' size={16} colour='action' />}
+          {hasEarlierWalks && (
+            <Icon name='chevron-back' size={16} colour='action' />
+          )}
           <AppText variant='footnote' colour='secondaryText'>
             {formatPeriodStart(periods[0], todayMs)}
           </AppText>
         </Touchable>
         <View style={styles.axisEnd}>
-          <AppText variant='footnoteBold' aria-live='polite' style={styles.selectedLabel}>
+          <AppText
+            variant='footnoteBold'
+            aria-live='polite'
+            style={styles.selectedLabel}
+          >
             {formatPeriod(periods[selectedIndex], todayMs)}
           </AppText>
           {!isLatestPage && (
@@ -123,7 +129,11 @@ const buildStyles = (palette: Palette) =>
       flexDirection: 'row',
       marginHorizontal: -SPACE.x1,
     },
-    column: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: SPACE.x1 },
+    column: {
+      flex: 1,
+      justifyContent: 'flex-end',
+      paddingHorizontal: SPACE.x1,
+    },
     bar: {
       minHeight: MIN_BAR_HEIGHT,
       borderRadius: SPACE.x2,
@@ -136,8 +146,17 @@ const buildStyles = (palette: Palette) =>
       marginHorizontal: SPACE.x1,
       pointerEvents: 'none',
     },
-    axis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.x2 },
-    axisEnd: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
+    axis: {
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: SPACE.x2,
+    },
+    axisEnd: {
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 2,
+    },
     selectedLabel: { flexShrink: 1 },
     laterButton: {
       alignItems: 'center',

@@ -63,7 +63,10 @@ export function ProgressCard({ todayMs }: { todayMs: number }): ReactElement {
   const { formatDistance } = useFormat();
   const { width } = useWindowDimensions();
   const barCount = Math.floor((width - HORIZONTAL_INSET) / SIZE.touchTarget);
-  const selection = usePeriodSelection(todayMs, Math.min(barCount, MAX_BAR_COUNT));
+  const selection = usePeriodSelection(
+    todayMs,
+    Math.min(barCount, MAX_BAR_COUNT),
+  );
   const { data: walks = [] } = libraryApi.useListWalkTotalsQuery();
   const weeklyGoal = useWeeklyGoal();
   const [isEditingGoal, setIsEditingGoal] = useState(false);
@@ -72,27 +75,43 @@ export function ProgressCard({ todayMs }: { todayMs: number }): ReactElement {
   const { walkCount, distanceKm, movingSeconds } = sumWalks(walks, period);
   const goal = period.unit === 'week' ? weeklyGoal : null;
   const streakWeekCount = goal
-    ? countStreakWeeks(walks, period, { thresholdKm: goal.thresholdKm, nowMs: todayMs })
+    ? countStreakWeeks(walks, period, {
+        thresholdKm: goal.thresholdKm,
+        nowMs: todayMs,
+      })
     : 0;
 
   return (
     <View testID='progress' style={styles.card}>
       <SegmentSwitch
         label={t('progress.unitLabel')}
-        segments={UNITS.map((unit) => ({ value: unit, label: t(`progress.units.${unit}`) }))}
+        segments={UNITS.map((unit) => ({
+          value: unit,
+          label: t(`progress.units.${unit}`),
+        }))}
         value={period.unit}
         onChange={selection.selectUnit}
       />
       <MetricRow>
         {goal ? (
-          <GoalMetric distanceKm={distanceKm} goal={goal} onPress={() => setIsEditingGoal(true)} />
+          <GoalMetric
+            distanceKm={distanceKm}
+            goal={goal}
+            onPress={() => setIsEditingGoal(true)}
+          />
         ) : (
           <Metric
             label={t('progress.distance')}
-            {...formatDistance(distanceKm, distanceKm >= MIN_WHOLE_NUMBER_KM ? 0 : undefined)}
+            {...formatDistance(
+              distanceKm,
+              distanceKm >= MIN_WHOLE_NUMBER_KM ? 0 : undefined,
+            )}
           />
         )}
-        <Metric label={t('progress.movingTime')} {...formatDuration(movingSeconds / 60)} />
+        <Metric
+          label={t('progress.movingTime')}
+          {...formatDuration(movingSeconds / 60)}
+        />
         <Metric
           label={
             streakWeekCount > 0
@@ -103,7 +122,12 @@ export function ProgressCard({ todayMs }: { todayMs: number }): ReactElement {
           unit=''
         />
       </MetricRow>
-      <PeriodChart walks={walks} selection={selection} goalKm={goal?.goalKm} todayMs={todayMs} />
+      <PeriodChart
+        walks={walks}
+        selection={selection}
+        goalKm={goal?.goalKm}
+        todayMs={todayMs}
+      />
       {!weeklyGoal && (
         <ActionButton
           variant='link'

@@ -8,7 +8,7 @@ import type { FavouriteListItem } from 'types/library';
 import { formatLastWalked } from 'utils/calendar';
 import { joinQuantity } from 'utils/format';
 import { LibraryCard, type CardTag } from './LibraryCard';
-import { OutlineThumbnail } from './OutlineThumbnail';
+import { ItemThumbnail } from './ItemThumbnail';
 import type { RowAction } from './SwipeRow';
 
 interface Props extends OpenRowProps {
@@ -56,9 +56,7 @@ export function FavouriteCard({
 
   return (
     <LibraryCard
-      thumbnail={
-        <OutlineThumbnail type='favourite' item={favourite} />
-      }
+      thumbnail={<ItemThumbnail type='favourite' item={favourite} />}
       title={favourite.name}
       detail={`${distance} · ${formatLastWalked(favourite.lastWalkedAtMs, todayMs)}`}
       tags={isReadOnly ? [...categoryTags, readOnlyTag] : categoryTags}

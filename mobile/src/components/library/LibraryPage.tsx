@@ -82,13 +82,19 @@ export function LibraryPage({
       actions={
         <>
           {!isEmpty && !isSearchOpen && (
-            <IconButton icon='search' label={t(`${collection}.search`)} onPress={() => search.setInputText('')} />
+            <IconButton
+              icon='search'
+              label={t(`${collection}.search`)}
+              onPress={() => search.setInputText('')}
+            />
           )}
           {headerActions}
         </>
       }
     >
-      {isSearchOpen && <SearchBar label={t(`${collection}.search`)} search={search} />}
+      {isSearchOpen && (
+        <SearchBar label={t(`${collection}.search`)} search={search} />
+      )}
       {list.status === 'loading' && (
         <StatusView isLoading title={t('common.loading')} />
       )}

@@ -3,35 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Icon } from 'components/ui/Icon';
-import { useBackdrop } from 'hooks/history/useBackdrop';
-import { loadThumbnailBackdrop } from 'store/history/backdropThunks';
-import { CORNER, usePalette } from 'theme';
-import type { RecordingListItem } from 'types/library';
-import { THUMBNAIL_VIEW } from 'utils/routeOutline';
+import { CORNER, usePalette, type ColourRole } from 'theme';
+import type { Backdrop } from 'types/history';
+import { THUMBNAIL_VIEW, type Outline } from 'utils/routeOutline';
 import { BackdropPaths, buildViewBox } from './BackdropPaths';
 
 const THUMBNAIL_SIZE = 76;
 
 interface Props {
-  type: 'recording' | 'favourite';
-  item: Pick<RecordingListItem, 'id' | 'outline' | 'backdrop'>;
+  /** Null while the line is still to be downloaded. */
+  outline: Outline | null;
+  colour: ColourRole;
+  backdrop?: Backdrop;
 }
 
-export function OutlineThumbnail({ type, item }: Props): ReactElement {
+export function OutlineThumbnail({
+  outline,
+  colour,
+  backdrop = [],
+}: Props): ReactElement {
   const palette = usePalette();
-  const { id, outline } = item;
   const start = outline?.at(0)?.at(0);
-  const path = outline?.map((line) => `M${line.join(' ')}`).join('') ?? '';
-  const fetchedBackdrop = useBackdrop(
-    start && !item.backdrop ? path : null,
-    () => loadThumbnailBackdrop({ type, id }),
-  );
-  const backdrop = item.backdrop ?? fetchedBackdrop ?? [];
   const fill = backdrop.length > 0 ? palette.mapLand : palette.control;
 
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: fill }]}>
-      {start ? (
+      {outline && start ? (
         <Svg
           testID='outline'
           width={THUMBNAIL_SIZE}
@@ -40,9 +37,9 @@ export function OutlineThumbnail({ type, item }: Props): ReactElement {
         >
           <BackdropPaths backdrop={backdrop} />
           <Path
-            d={path}
+            d={outline.map((line) => `M${line.join(' ')}`).join('')}
             fill='none'
-            stroke={type === 'recording' ? palette.trace : palette.plannedLine}
+            stroke={palette[colour]}
             strokeWidth={4.5}
             strokeLinecap='round'
             strokeLinejoin='round'

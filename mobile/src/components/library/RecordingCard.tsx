@@ -8,7 +8,7 @@ import { formatWalkDay } from 'utils/calendar';
 import { formatDurationText, joinQuantity } from 'utils/format';
 import { getWalkTitle } from 'utils/walk/recordingText';
 import { LibraryCard, type CardTag } from './LibraryCard';
-import { OutlineThumbnail } from './OutlineThumbnail';
+import { ItemThumbnail } from './ItemThumbnail';
 import type { RowAction } from './SwipeRow';
 
 interface Props extends OpenRowProps {
@@ -31,7 +31,8 @@ export function RecordingCard({
   const { name, timeMs, distanceKm, movingSeconds, noteCount } = recording;
   const title = getWalkTitle({ name, startedAt: timeMs });
   const noteTag: CardTag = {
-    label: recording.matchingNote ?? t('recordings.noteCount', { count: noteCount }),
+    label:
+      recording.matchingNote ?? t('recordings.noteCount', { count: noteCount }),
     icon: 'chatbubble',
     colour: 'trace',
   };
@@ -49,9 +50,7 @@ export function RecordingCard({
 
   return (
     <LibraryCard
-      thumbnail={
-        <OutlineThumbnail type='recording' item={recording} />
-      }
+      thumbnail={<ItemThumbnail type='recording' item={recording} />}
       title={title}
       detail={[
         formatWalkDay(timeMs, todayMs),
@@ -61,7 +60,9 @@ export function RecordingCard({
       tags={noteCount > 0 ? [noteTag] : []}
       backupStatus={recording.backupStatus}
       // An edit needs the trace.
-      actions={recording.outline ? [renameAction, deleteAction] : [deleteAction]}
+      actions={
+        recording.outline ? [renameAction, deleteAction] : [deleteAction]
+      }
       {...cardProps}
     />
   );

@@ -41,7 +41,9 @@ export function RecordingDetail({
   const notes = local.recording.notes.filter((note) => note.deletedAt === null);
   const recording = { ...local.recording, notes, points: points ?? NO_POINTS };
   const newStreets = useNewStreets(recording);
-  const { data: routeFacts = null } = historyApi.useGetRouteFactsQuery(recording.id);
+  const { data: routeFacts = null } = historyApi.useGetRouteFactsQuery(
+    recording.id,
+  );
 
   return (
     <RecordingMapLayout
@@ -53,9 +55,7 @@ export function RecordingDetail({
             variant='floating'
             icon='share-outline'
             label={t('routePreview.export')}
-            onPress={() =>
-              exportRecording(recording, getWalkTitle(recording))
-            }
+            onPress={() => exportRecording(recording, getWalkTitle(recording))}
           />
         )
       }

@@ -24,7 +24,12 @@ interface Props extends PropsWithChildren {
 }
 
 /** A full-screen map with a back button, and `children` in a sheet. */
-export function MapSheetLayout({ mapProps, footer, corner, children }: Props): ReactElement {
+export function MapSheetLayout({
+  mapProps,
+  footer,
+  corner,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const controlsTop = useSafeAreaInsets().top + SPACE.x2;

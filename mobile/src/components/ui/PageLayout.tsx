@@ -71,6 +71,10 @@ const buildStyles = (palette: Palette) =>
       paddingBottom: SPACE.x3,
     },
     compactHeader: { paddingLeft: SPACE.x1, paddingTop: SPACE.x2 },
-    actions: { flexDirection: 'row', alignSelf: 'flex-start', marginRight: -SPACE.x2 },
+    actions: {
+      flexDirection: 'row',
+      alignSelf: 'flex-start',
+      marginRight: -SPACE.x2,
+    },
     titles: { flex: 1, gap: 2 },
   });

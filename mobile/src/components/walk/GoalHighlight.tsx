@@ -57,10 +57,15 @@ export function GoalHighlight({
     <HighlightRow
       icon='trophy'
       colour='action'
-      title={t(isCurrentWeek ? 'highlights.goalProgress' : 'highlights.pastGoalProgress', {
-        distance: formatDistance(totalKm, 1).value,
-        goal: goal.text,
-      })}
+      title={t(
+        isCurrentWeek
+          ? 'highlights.goalProgress'
+          : 'highlights.pastGoalProgress',
+        {
+          distance: formatDistance(totalKm, 1).value,
+          goal: goal.text,
+        },
+      )}
       detail={describeStatus()}
     />
   );

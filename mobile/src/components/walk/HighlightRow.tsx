@@ -19,7 +19,13 @@ interface Props {
 }
 
 /** One thing that was special about a walk. */
-export function HighlightRow({ icon, colour, title, detail, action }: Props): ReactElement {
+export function HighlightRow({
+  icon,
+  colour,
+  title,
+  detail,
+  action,
+}: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const content = (
     <>
@@ -36,7 +42,11 @@ export function HighlightRow({ icon, colour, title, detail, action }: Props): Re
   );
 
   return action ? (
-    <Touchable aria-label={action.label} onPress={action.onPress} style={styles.row}>
+    <Touchable
+      aria-label={action.label}
+      onPress={action.onPress}
+      style={styles.row}
+    >
       {content}
       <Icon name='chevron-forward' size={16} colour='secondaryText' />
     </Touchable>

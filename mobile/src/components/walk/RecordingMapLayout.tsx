@@ -16,7 +16,10 @@ import { buildNoteMarkers } from 'utils/walk/noteMarkers';
 interface Props extends PropsWithChildren {
   recording: Pick<RecordingWithPoints, 'id' | 'points' | 'notes'>;
   /** Adds to or replaces what the map draws. The camera still fits `recording`. */
-  mapContent?: Pick<MapViewProps, 'markers' | 'newStretches' | 'plannedLine' | 'traceChunks'>;
+  mapContent?: Pick<
+    MapViewProps,
+    'markers' | 'newStretches' | 'plannedLine' | 'traceChunks'
+  >;
   footer: ReactNode;
   /** Floats over the map's top right corner. */
   corner?: ReactNode;

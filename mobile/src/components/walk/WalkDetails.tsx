@@ -32,7 +32,10 @@ export function WalkDetails({ trace, routeFacts }: Props): ReactElement | null {
   const hasSplits = splits.length > 1;
   const summary = [
     places.length > 0 && t('highlights.placeCount', { count: places.length }),
-    ascentM > 0 && t('highlights.climb', { height: joinQuantity(formatHeight(ascentM, units)) }),
+    ascentM > 0 &&
+      t('highlights.climb', {
+        height: joinQuantity(formatHeight(ascentM, units)),
+      }),
     hasSplits && t(`walkSummary.splits.${units}`),
   ]
     .filter(Boolean)
@@ -55,7 +58,11 @@ export function WalkDetails({ trace, routeFacts }: Props): ReactElement | null {
         style={styles.toggle}
       >
         {summaryText}
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} colour='secondaryText' />
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          colour='secondaryText'
+        />
       </Touchable>
       {isExpanded &&
         places.map(({ name, category }, index) => (
@@ -66,7 +73,9 @@ export function WalkDetails({ trace, routeFacts }: Props): ReactElement | null {
             title={name}
           />
         ))}
-      {isExpanded && hasSplits && <PaceSplits splits={splits} splitLengthM={splitLengthM} />}
+      {isExpanded && hasSplits && (
+        <PaceSplits splits={splits} splitLengthM={splitLengthM} />
+      )}
     </>
   );
 }

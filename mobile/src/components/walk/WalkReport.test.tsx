@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createSignedInStore } from 'test/createTestStore';
 import { renderWithApp } from 'test/renderWithApp';
 import { toGridCoordinate, WALK_START_MS } from 'test/simulatedWalks';
 import type { Units } from 'types/domain';
+import type { RouteFacts } from 'types/history';
 import type { RecordingWithPoints } from 'types/library';
 import { WalkReport } from './WalkReport';
 
@@ -41,28 +42,56 @@ const RECORDING: RecordingWithPoints = {
   ],
 };
 
-async function renderReport(units: Units, overrides = {}) {
+async function renderReport(
+  units: Units,
+  overrides = {},
+  routeFacts: RouteFacts | null = null,
+) {
   await renderWithApp(
     await createSignedInStore({ preferences: { units } }),
-    <WalkReport recording={{ ...RECORDING, ...overrides }} />,
+    <WalkReport
+      recording={{ ...RECORDING, ...overrides }}
+      newStreets={null}
+      routeFacts={routeFacts}
+    />,
   );
 }
 
 it.each([
   ['km', 'Distance: 4.0 km'],
   ['km', 'Average speed: 5.0 km/h'],
-  ['km', '3 km: 12:00 /km'],
   ['mi', 'Distance: 2.5 mi'],
   ['mi', 'Average speed: 3.1 mph'],
-  ['mi', '2 mi: 19:19 /mi'],
 ] as const)('in %s reads "%s"', async (units, expectedLabel) => {
   await renderReport(units);
   expect(screen.getByLabelText(expectedLabel)).toBeTruthy();
 });
 
+it.each([
+  ['km', '3 km: 12:00 /km'],
+  ['mi', '2 mi: 19:19 /mi'],
+] as const)('in %s unfolds the split "%s"', async (units, expectedLabel) => {
+  await renderReport(units);
+  await userEvent.press(
+    screen.getByRole('button', { name: /^Pace by/, expanded: false }),
+  );
+  expect(screen.getByLabelText(expectedLabel)).toBeTruthy();
+});
+
+it('counts the places and the climb in one line', async () => {
+  await renderReport(
+    'km',
+    {},
+    { places: [{ name: 'Pond', category: 'water' }], ascentM: 38 },
+  );
+  expect(
+    screen.getByText('1 place passed · 38 m climb · Pace by kilometre'),
+  ).toBeTruthy();
+});
+
 it('shows how far into the walk a note was written', async () => {
   await renderReport('km');
-  expect(screen.getByText('2.5 km')).toBeTruthy();
+  expect(screen.getByText('Note at 2.5 km')).toBeTruthy();
 });
 
 it('says how much time the duration leaves out', async () => {

@@ -1,4 +1,9 @@
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -64,12 +69,12 @@ export function WalkReport({
   const hasTwoDecimals = distanceKm >= 0.1 && distanceKm < 1;
   const speedKmh = movingSeconds > 0 ? (distanceKm * 3600) / movingSeconds : 0;
 
-  function describeNoteDistance(
-    { lat }: Note,
-    distanceM: number,
-  ): string {
-    if (lat === null || trace.points.length < 2) return t('highlights.noteWithoutPosition');
-    return t('highlights.noteAt', { distance: joinQuantity(formatDistance(distanceM / 1000)) });
+  function describeNoteDistance({ lat }: Note, distanceM: number): string {
+    if (lat === null || trace.points.length < 2)
+      return t('highlights.noteWithoutPosition');
+    return t('highlights.noteAt', {
+      distance: joinQuantity(formatDistance(distanceM / 1000)),
+    });
   }
 
   return (
@@ -84,7 +89,13 @@ export function WalkReport({
           </AppText>
         </View>
         {onRename && (
-          <IconButton icon='pencil' colour='secondaryText' label={t('recordings.rename')} onPress={onRename} style={styles.rename} />
+          <IconButton
+            icon='pencil'
+            colour='secondaryText'
+            label={t('recordings.rename')}
+            onPress={onRename}
+            style={styles.rename}
+          />
         )}
       </View>
       <MetricRow>
@@ -120,12 +131,16 @@ export function WalkReport({
           colour='viewpoint'
           title={t('highlights.newStreets', {
             // The length of the line differs a little from the recorded distance.
-            distance: joinQuantity(formatDistance(Math.min(newStreets.lengthM / 1000, distanceKm))),
+            distance: joinQuantity(
+              formatDistance(Math.min(newStreets.lengthM / 1000, distanceKm)),
+            ),
           })}
           detail={t('highlights.newStreetsDetail')}
         />
       )}
-      {goal && distanceKm > 0 && <GoalHighlight recording={recording} goal={goal} nowMs={nowMs} />}
+      {goal && distanceKm > 0 && (
+        <GoalHighlight recording={recording} goal={goal} nowMs={nowMs} />
+      )}
       {notes.map((note, index) => (
         <HighlightRow
           key={note.id}

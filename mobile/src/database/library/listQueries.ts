@@ -35,7 +35,9 @@ export async function listFavouritePage(
   after: PageKey,
   searchText = '',
 ): Promise<FavouriteListItem[]> {
-  const idsJson = searchText ? JSON.stringify(await searchFavouriteIds(executor, searchText)) : null;
+  const idsJson = searchText
+    ? JSON.stringify(await searchFavouriteIds(executor, searchText))
+    : null;
   const rows = await executor.selectRows<
     FavouriteRow & BackdropColumn & { is_within_free_limit: 0 | 1 }
   >(
@@ -66,9 +68,13 @@ export async function listRecordingPage(
   after: PageKey,
   searchText = '',
 ): Promise<RecordingListItem[]> {
-  const matches = searchText ? await searchRecordings(executor, searchText) : null;
+  const matches = searchText
+    ? await searchRecordings(executor, searchText)
+    : null;
   const idsJson = matches && JSON.stringify([...matches.keys()]);
-  const rows = await executor.selectRows<RecordingRow & BackdropColumn & { note_count: number }>(
+  const rows = await executor.selectRows<
+    RecordingRow & BackdropColumn & { note_count: number }
+  >(
     `SELECT *, ${buildBackdropColumn('recording')}, (
        SELECT COUNT(*) FROM notes WHERE recording_id = recordings.id AND deleted_at_ms IS NULL
      ) AS note_count
@@ -91,7 +97,9 @@ export async function listRecordingPage(
 }
 
 /** One JSON value crosses from SQLite much faster than a thousand rows. */
-export async function listWalkTotals(executor: SqlExecutor): Promise<WalkTotals[]> {
+export async function listWalkTotals(
+  executor: SqlExecutor,
+): Promise<WalkTotals[]> {
   const [row] = await executor.selectRows<{ walks_json: string }>(
     `SELECT json_group_array(json_object(
        'startedAtMs', started_at_ms, 'distanceKm', distance_km, 'movingSeconds', moving_seconds

@@ -39,7 +39,10 @@ export async function searchRecordings(
   const notesById = new Map<string, string | null>();
   for (const row of rows) {
     const notes: string[] = JSON.parse(row.notes_json);
-    const title = getWalkTitle({ name: row.name, startedAt: row.started_at_ms });
+    const title = getWalkTitle({
+      name: row.name,
+      startedAt: row.started_at_ms,
+    });
     if (!containsAllTerms([title, ...notes].join('\n'), terms)) continue;
     const matchingNote = notes.find((note) =>
       terms.some((term) => containsAllTerms(note, [term])),

@@ -76,7 +76,11 @@ export async function findTracePositions(
 ): Promise<SegmentPoint[] | null> {
   const tuples = await findTuples(executor, recordingId);
   if (!tuples) return null;
-  return tuples.map(([lat, lon, , , , segmentIndex]) => ({ lat, lon, segmentIndex }));
+  return tuples.map(([lat, lon, , , , segmentIndex]) => ({
+    lat,
+    lon,
+    segmentIndex,
+  }));
 }
 
 export async function isTraceStored(

@@ -27,7 +27,8 @@ export function useBackdrop(
       // The picture stays plain, as when its owner is deleted during the request.
       .catch(() => null)
       .then((loaded) => {
-        if (loaded && isCurrent) setResult({ key: pendingKey, backdrop: loaded });
+        if (loaded && isCurrent)
+          setResult({ key: pendingKey, backdrop: loaded });
       });
     return () => {
       isCurrent = false;

@@ -22,7 +22,10 @@ interface InfiniteQuery<Item> {
   refetch(): unknown;
 }
 
-function usePagedList<Item>(query: InfiniteQuery<Item>, searchText: string): PagedList<Item> {
+function usePagedList<Item>(
+  query: InfiniteQuery<Item>,
+  searchText: string,
+): PagedList<Item> {
   const { data, isError, isFetching, hasNextPage, fetchNextPage } = query;
   const [requestedPageCount, setRequestedPageCount] = useState(1);
   const [loadedText, setLoadedText] = useState(searchText);
@@ -49,10 +52,20 @@ function usePagedList<Item>(query: InfiniteQuery<Item>, searchText: string): Pag
   };
 }
 
-export function useFavouriteList(searchText: string): PagedList<FavouriteListItem> {
-  return usePagedList(libraryApi.useListFavouritesInfiniteQuery(searchText), searchText);
+export function useFavouriteList(
+  searchText: string,
+): PagedList<FavouriteListItem> {
+  return usePagedList(
+    libraryApi.useListFavouritesInfiniteQuery(searchText),
+    searchText,
+  );
 }
 
-export function useRecordingList(searchText: string): PagedList<RecordingListItem> {
-  return usePagedList(libraryApi.useListRecordingsInfiniteQuery(searchText), searchText);
+export function useRecordingList(
+  searchText: string,
+): PagedList<RecordingListItem> {
+  return usePagedList(
+    libraryApi.useListRecordingsInfiniteQuery(searchText),
+    searchText,
+  );
 }

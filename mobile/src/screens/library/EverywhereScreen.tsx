@@ -16,7 +16,8 @@ import type { Coordinate } from 'types/geo';
 export function EverywhereScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { mapProps, nextArea, fitNextArea, hasFailed, reloadWalks } = useAllWalksMap();
+  const { mapProps, nextArea, fitNextArea, hasFailed, reloadWalks } =
+    useAllWalksMap();
   const { text, missingTraceCount } = useStreetSummary();
   const [start, setStart] = useState<Coordinate>();
 
@@ -34,7 +35,12 @@ export function EverywhereScreen(): ReactElement {
       mapProps={{
         ...mapProps,
         markers: start && [
-          { ...start, id: 'start', kind: 'start', label: t('everywhere.start') },
+          {
+            ...start,
+            id: 'start',
+            kind: 'start',
+            label: t('everywhere.start'),
+          },
         ],
         onLongPress: setStart,
       }}
@@ -43,7 +49,11 @@ export function EverywhereScreen(): ReactElement {
           <IconButton
             variant='floating'
             icon={nextArea === 'all' ? 'earth-outline' : 'scan-outline'}
-            label={t(nextArea === 'all' ? 'everywhere.showAll' : 'everywhere.showMainArea')}
+            label={t(
+              nextArea === 'all'
+                ? 'everywhere.showAll'
+                : 'everywhere.showMainArea',
+            )}
             onPress={fitNextArea}
           />
         )
@@ -51,7 +61,9 @@ export function EverywhereScreen(): ReactElement {
       footer={
         <ActionButton
           icon='sparkles'
-          label={t(start ? 'everywhere.generateFromPin' : 'everywhere.generate')}
+          label={t(
+            start ? 'everywhere.generateFromPin' : 'everywhere.generate',
+          )}
           isThrottled
           onPress={generateWalk}
         />

@@ -6,7 +6,10 @@ import { SpotIllustration } from 'components/artwork/SpotIllustration';
 import { LoadFailureView } from 'components/library/LoadFailureView';
 import { NoteDialog, type NoteDraft } from 'components/library/NoteDialog';
 import { RecordingDetail } from 'components/library/RecordingDetail';
-import { RenameRecordingDialog, type RenameTarget } from 'components/library/RenameWalkDialog';
+import {
+  RenameRecordingDialog,
+  type RenameTarget,
+} from 'components/library/RenameWalkDialog';
 import { PageLayout } from 'components/ui/PageLayout';
 import { StatusView } from 'components/ui/StatusView';
 import { useGoBack } from 'hooks/common/useGoBack';
@@ -29,7 +32,12 @@ export function RecordingDetailScreen({
         <RecordingDetail
           local={detail.local}
           points={detail.points}
-          onRename={() => setRenameTarget({ id: params.recordingId, title: getWalkTitle(detail.local.recording) })}
+          onRename={() =>
+            setRenameTarget({
+              id: params.recordingId,
+              title: getWalkTitle(detail.local.recording),
+            })
+          }
           onEditNote={setNoteDraft}
         />
       );
@@ -64,7 +72,12 @@ export function RecordingDetailScreen({
           onClose={() => setNoteDraft(undefined)}
         />
       )}
-      {renameTarget && <RenameRecordingDialog target={renameTarget} onClose={() => setRenameTarget(undefined)} />}
+      {renameTarget && (
+        <RenameRecordingDialog
+          target={renameTarget}
+          onClose={() => setRenameTarget(undefined)}
+        />
+      )}
     </>
   );
 }

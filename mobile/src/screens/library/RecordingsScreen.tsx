@@ -11,8 +11,12 @@ import {
 import { DeleteRecordingDialog } from 'components/library/DeleteRecordingDialog';
 import { LibraryPage, LIST_WINDOW_SIZE } from 'components/library/LibraryPage';
 import { RecordingCard } from 'components/library/RecordingCard';
-import { RenameRecordingDialog, type RenameTarget } from 'components/library/RenameWalkDialog';
+import {
+  RenameRecordingDialog,
+  type RenameTarget,
+} from 'components/library/RenameWalkDialog';
 import { AppText } from 'components/ui/AppText';
+import { IconButton } from 'components/ui/IconButton';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useRecordingList } from 'hooks/library/useLibraryLists';
 import { useListSearch } from 'hooks/library/useListSearch';
@@ -41,6 +45,13 @@ export function RecordingsScreen(): ReactElement {
         collection='recordings'
         list={list}
         search={search}
+        headerActions={
+          <IconButton
+            icon='download-outline'
+            label={t('gpxImport.open')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        }
         emptyDetail={t('recordings.emptyDetail')}
         onEmptyAction={() =>
           navigation.navigate('Tabs', { screen: 'Recording' })
@@ -56,11 +67,13 @@ export function RecordingsScreen(): ReactElement {
           windowSize={LIST_WINDOW_SIZE}
           onEndReached={list.loadNextPage}
           ListHeaderComponent={
-            search.inputText === null ? <View style={styles.header}>
-              {backupProblem && <BackupNotice status={backupProblem} />}
-              <ProgressCard todayMs={todayMs} />
-<EverywhereCard />
-            </View> : null
+            search.inputText === null ? (
+              <View style={styles.header}>
+                {backupProblem && <BackupNotice status={backupProblem} />}
+                <ProgressCard todayMs={todayMs} />
+                <EverywhereCard />
+              </View>
+            ) : null
           }
           renderSectionHeader={({ section }) => (
             <AppText
@@ -86,7 +99,12 @@ export function RecordingsScreen(): ReactElement {
           )}
         />
       </LibraryPage>
-      {renameTarget && <RenameRecordingDialog target={renameTarget} onClose={() => setRenameTarget(undefined)} />}
+      {renameTarget && (
+        <RenameRecordingDialog
+          target={renameTarget}
+          onClose={() => setRenameTarget(undefined)}
+        />
+      )}
       {deleteTargetId && (
         <DeleteRecordingDialog
           recordingId={deleteTargetId}

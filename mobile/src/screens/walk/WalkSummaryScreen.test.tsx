@@ -46,6 +46,16 @@ function countFavourites({ store }: WalkApp) {
   return selectFavouriteCount(store.getState());
 }
 
+it('saves a walk under the name that it was given', async () => {
+  await openSummary('0,0 200,0');
+  await tapButton('Rename walk');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Herons');
+  await tapButton('Save');
+  await tapButton('Save recording');
+  await userEvent.press(await screen.findByRole('tab', { name: 'Recordings' }));
+  expect(await screen.findByRole('button', { name: /^Herons/ })).toBeTruthy();
+});
+
 it('gives a short walk in metres', async () => {
   await openSummary('0,0 33,0');
   expect(screen.getByLabelText(/^Distance: 3\d m$/)).toBeTruthy();

@@ -81,10 +81,7 @@ export const libraryApi = createApi({
           listRecordingPage(database, pageParam, searchText),
       providesTags: ['recordings'],
     }),
-    listWalkTotals: build.query<
-      WalkTotals[],
-      void
-    >({
+    listWalkTotals: build.query<WalkTotals[], void>({
       query: () => listWalkTotals,
       providesTags: ['recordings'],
     }),

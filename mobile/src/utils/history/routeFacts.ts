@@ -41,7 +41,9 @@ export function findRouteFacts(
 
   return {
     places: route.waypoints.flatMap(({ name, category, lat, lon }) =>
-      category !== 'neutral' && isPassed({ lat, lon }) ? [{ name, category }] : [],
+      category !== 'neutral' && isPassed({ lat, lon })
+        ? [{ name, category }]
+        : [],
     ),
     ascentM: isWholeRoute ? (route.ascentM ?? null) : null,
   };

@@ -20,7 +20,10 @@ function formatWalkTitle(startedAt: string | number): string {
 }
 
 /** The walk's name, or its default title. */
-export function getWalkTitle(recording: { name?: string | null; startedAt: string | number }): string {
+export function getWalkTitle(recording: {
+  name?: string | null;
+  startedAt: string | number;
+}): string {
   return recording.name ?? formatWalkTitle(recording.startedAt);
 }
 
@@ -30,13 +33,15 @@ export function formatTimeOfDay(timestamp: string | number): string {
 }
 
 /** "Sunday 10 January · 09:12 to 10:14", with the year if it is not that of `nowMs`. */
-export function formatWalkPeriod({
-  startedAt,
-  endedAt,
-}: Pick<Recording, 'startedAt' | 'endedAt'>, nowMs: number): string {
+export function formatWalkPeriod(
+  { startedAt, endedAt }: Pick<Recording, 'startedAt' | 'endedAt'>,
+  nowMs: number,
+): string {
   const start = dayjs(startedAt);
   return i18n.t('walkSummary.period', {
-    date: start.format(start.isSame(nowMs, 'year') ? 'dddd D MMMM' : 'ddd D MMM YYYY'),
+    date: start.format(
+      start.isSame(nowMs, 'year') ? 'dddd D MMMM' : 'ddd D MMM YYYY',
+    ),
     start: formatTimeOfDay(startedAt),
     end: formatTimeOfDay(endedAt ?? startedAt),
   });

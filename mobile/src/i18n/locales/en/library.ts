@@ -72,7 +72,8 @@ export const recordings = {
   today: 'Today',
   yesterday: 'Yesterday',
   rename: 'Rename walk',
-  renameDeleted: 'This walk was deleted on another phone, so it can’t be renamed.',
+  renameDeleted:
+    'This walk was deleted on another phone, so it can’t be renamed.',
   noteCount_one: '{{count}} note',
   noteCount_other: '{{count}} notes',
   deleteWalk: 'Delete walk',
