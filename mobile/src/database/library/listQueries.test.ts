@@ -17,7 +17,7 @@ it('lists both collections without reading a route or a trace', async () => {
   await device.saveFavourite('a');
   await device.saveRecording();
   await device.database.executeScript(
-    'DROP TABLE favourite_routes; DROP TABLE recording_traces;',
+    'PRAGMA foreign_keys = OFF; DROP TABLE favourite_routes; DROP TABLE recording_traces;',
   );
   const items = [
     ...(await device.listFavourites()),

@@ -10,6 +10,7 @@ import { Notice } from 'components/ui/Notice';
 import { useAppDispatch } from 'hooks/common/useStore';
 import { useAllWalksMap } from 'hooks/history/useAllWalksMap';
 import { useStreetSummary } from 'hooks/history/useStreetSummary';
+import { itineraryCleared } from 'store/plan/itinerarySlice';
 import { planOptionsChanged, shortcutOpened } from 'store/plan/planSlice';
 import type { Coordinate } from 'types/geo';
 
@@ -25,6 +26,7 @@ export function EverywhereScreen(): ReactElement {
   function generateWalk(): void {
     if (start) {
       const manualStart = { ...start, name: t('everywhere.startName') };
+      dispatch(itineraryCleared());
       dispatch(planOptionsChanged({ manualStart }));
     }
     dispatch(shortcutOpened());

@@ -99,6 +99,7 @@ it('draws every trace on the map of all walks', async () => {
 
 it('marks the new streets of a walk', async () => {
   const { services } = await renderHistory();
+  await searchFor('monday morning');
   await tapButton(/^Monday morning walk/);
   await screen.findByText('1.0 km of new streets');
   expect(services.MapView.mock.lastCall[0].newStretches).toHaveLength(1);
