@@ -25,7 +25,7 @@ export function EverywhereScreen(): ReactElement {
   /** Home generates, since it shows the options that apply and every failure. */
   function generateWalk(): void {
     if (start) {
-      const manualStart = { ...start, name: t('everywhere.startName') };
+      const manualStart = { ...start, name: t('home.droppedPin') };
       dispatch(itineraryCleared());
       dispatch(planOptionsChanged({ manualStart }));
     }

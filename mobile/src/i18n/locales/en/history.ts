@@ -41,7 +41,6 @@ export const everywhere = {
   hint: 'Wend prefers streets you haven’t walked. Press and hold the map to choose where to start.',
   chosenHint: 'Your walk will start at the pin.',
   start: 'Start',
-  startName: 'Point on the map',
   generate: 'Generate a new walk',
   generateFromPin: 'Generate a walk from here',
   showAll: 'Show all your walks',
