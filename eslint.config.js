@@ -8,7 +8,7 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['store'],
-  ['walk', 'gpx'],
+  ['walk', 'gpx', 'offline'],
   ['sync', 'database', 'tracking'],
   ['api'],
 ];

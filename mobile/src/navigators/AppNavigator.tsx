@@ -24,6 +24,7 @@ import { SignInScreen } from 'screens/signIn/SignInScreen';
 import { PaywallScreen } from 'screens/subscription/PaywallScreen';
 import { SubscriptionScreen } from 'screens/subscription/SubscriptionScreen';
 import { FavouriteLineScreen } from 'screens/walk/FavouriteLineScreen';
+import { HeadBackScreen } from 'screens/walk/HeadBackScreen';
 import { NavigationScreen } from 'screens/walk/NavigationScreen';
 import { WalkSummaryScreen } from 'screens/walk/WalkSummaryScreen';
 import { WalkTrimScreen } from 'screens/walk/WalkTrimScreen';
@@ -80,6 +81,7 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name='Import' component={ImportScreen} />
             <Stack.Screen name='Everywhere' component={EverywhereScreen} />
             <Stack.Screen name='Navigation' component={NavigationScreen} />
+            <Stack.Screen name='HeadBack' component={HeadBackScreen} />
             <Stack.Screen name='WalkSummary' component={WalkSummaryScreen} />
             {/* The swipe back would take drags from a slider near the left edge. */}
             <Stack.Screen

@@ -6,6 +6,7 @@ import type { Services } from 'services/services';
 import { createTaskQueue, type EnqueueTask } from 'utils/taskQueue';
 import { createApiClient, type ApiClient } from 'api/apiClient';
 import type { SyncSession } from './library/syncThunks';
+import type { OfflineSession } from './offline/offlineMapThunks';
 import {
   createPurchaseClaims,
   type PurchaseClaims,
@@ -18,6 +19,7 @@ export interface StoreDependencies {
   apiClient: ApiClient;
   /** Orders the requests that return the user, so that an older response never wins. */
   enqueueUserRequest: EnqueueTask;
+  offlineSession: OfflineSession;
   purchaseClaims: PurchaseClaims;
   services: Services;
   syncSession: SyncSession;
@@ -30,6 +32,7 @@ export function createStoreDependencies(services: Services): StoreDependencies {
   return {
     apiClient: createApiClient(services),
     enqueueUserRequest: createTaskQueue(),
+    offlineSession: { maps: null },
     purchaseClaims: createPurchaseClaims(services.settingsStorage),
     walkRuntime: createWalkRuntime(services),
     services,

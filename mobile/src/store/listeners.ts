@@ -4,6 +4,7 @@ import { addLibraryListeners } from './library/libraryListeners';
 import { addLocationListeners } from './location/locationListeners';
 import { addMapMatchingListeners } from './mapMatching/mapMatchingListeners';
 import { addMapOrientationListeners } from './mapOrientation/mapOrientationListeners';
+import { addOfflineMapListeners } from './offline/offlineMapListeners';
 import { addPlanListeners } from './plan/planListeners';
 import { addPushListeners } from './push/pushListeners';
 import { addSessionListeners } from './session/sessionListeners';
@@ -19,6 +20,7 @@ export function addListeners(startListening: StartListening): void {
   addLocationListeners(startListening);
   addMapMatchingListeners(startListening);
   addMapOrientationListeners(startListening);
+  addOfflineMapListeners(startListening);
   addPlanListeners(startListening);
   addPushListeners(startListening);
   addSessionListeners(startListening);

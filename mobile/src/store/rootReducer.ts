@@ -9,6 +9,7 @@ import { librarySlice } from './library/librarySlice';
 import { sessionClosed } from './lifecycle';
 import { locationSlice } from './location/locationSlice';
 import { mapOrientationSlice } from './mapOrientation/mapOrientationSlice';
+import { offlineMapsSlice } from './offline/offlineMapsSlice';
 import { itinerarySlice } from './plan/itinerarySlice';
 import { planSlice } from './plan/planSlice';
 import { recentPlacesSlice } from './plan/recentPlacesSlice';
@@ -27,6 +28,7 @@ const combinedReducer = combineSlices(
   librarySlice,
   locationSlice,
   mapOrientationSlice,
+  offlineMapsSlice,
   planSlice,
   preferencesSlice,
   recentPlacesSlice,

@@ -27,6 +27,7 @@ export type StackParams = {
   /** Shows the favourite's local copy, or the generated route without `favouriteId`. */
   RoutePreview: { favouriteId?: string } | undefined;
   Navigation: undefined;
+  HeadBack: undefined;
   WalkSummary: { walkId: string };
   WalkTrim: { walkId: string };
   /** Shows the `route` made from `recording` before it becomes a favourite. */

@@ -1,3 +1,4 @@
+import type { Cue } from 'tracking/guidance';
 import {
   createNextTracker,
   createTracker,
@@ -5,11 +6,15 @@ import {
   resumeTracker,
   trackFixes,
 } from 'tracking/tracker';
-import type { Route } from 'types/domain';
-import type { Geometry } from 'types/geo';
+import type { Route, WalkingPath } from 'types/domain';
 import type { LocationFix } from 'types/location';
-import { appendPoints, getActiveLine } from './liveWalk';
-import type { ReturnPathRequest } from './returnPath';
+import { getRouteEnd, isAtDestination } from './headBack';
+import { appendPoints, getActiveLine, type LiveWalk } from './liveWalk';
+import {
+  collectReturnCues,
+  createReturnPath,
+  type ReturnPathRequest,
+} from './returnPath';
 import {
   endWalk,
   getWalkInProgress,
@@ -19,6 +24,26 @@ import {
   type SessionState,
 } from './sessionState';
 import { buildActiveWalk } from './snapshot';
+
+/** Returns the cues of a direct line and of a return path, which the tracker does not follow. */
+function collectDetourCues({ tracker, headBack, returnPath }: LiveWalk): Cue[] {
+  const position = tracker.recorder.history.at(-1)?.smoothed;
+  const { progress } = tracker.guidance;
+  if (
+    !position ||
+    progress.hasArrived ||
+    tracker.recorder.state !== 'recording'
+  )
+    return [];
+  if (headBack?.isDirect) {
+    progress.hasArrived = isAtDestination(
+      position,
+      getRouteEnd(headBack.route),
+    );
+    return progress.hasArrived ? [{ type: 'arrival' }] : [];
+  }
+  return returnPath ? collectReturnCues(returnPath, position) : [];
+}
 
 export async function applyFixes(
   state: SessionState,
@@ -32,11 +57,11 @@ export async function applyFixes(
   const nowMs = options.clock.getNowMs();
   const { points, cues } = trackFixes(tracker, walk.courses, fixes, nowMs);
   appendPoints(walk, points);
-  cues.forEach((cue) => options.onCue(cue));
   if (!tracker.guidance.isOffRoute) {
     walk.returnPath = null;
     walk.returnPathRequest = null;
   }
+  [...cues, ...collectDetourCues(walk)].forEach((cue) => options.onCue(cue));
 
   const { state: recorderState, filter } = tracker.recorder;
   if (recorderState === 'finished') {
@@ -112,7 +137,12 @@ export function beginReturnPathRequest(
   const nowMs = state.options.clock.getNowMs();
   const { position } = buildActiveWalk(walk, nowMs).status;
   walk.returnPathRequest = line &&
-    position && { position, geometry: line.geometry };
+    position && {
+      position,
+      line,
+      plannedRoute: walk.route,
+      isHeadingBack: walk.headBack !== null,
+    };
   return walk.returnPathRequest;
 }
 
@@ -120,11 +150,11 @@ export function beginReturnPathRequest(
 export async function completeReturnPathRequest(
   state: SessionState,
   request: ReturnPathRequest,
-  geometry: Geometry | null,
+  path: WalkingPath | null,
 ): Promise<void> {
   const walk = state.activeWalk;
   if (walk?.returnPathRequest !== request) return;
   walk.returnPathRequest = null;
-  walk.returnPath = { geometry };
+  walk.returnPath = createReturnPath(path);
   await writeWalk(state, walk);
 }

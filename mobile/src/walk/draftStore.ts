@@ -8,6 +8,7 @@ import {
 } from 'database/walk/draftRepository';
 import type { CrashReporter } from 'services/crashReporter/crashReporter';
 import { parseCheckpoint, serialiseCheckpoint } from './checkpoint';
+import type { HeadBack } from './headBack';
 import { createLiveWalk, type LiveWalk } from './liveWalk';
 
 /** SQLite's messages for the failures that depend on the device, and can end by themselves. */
@@ -40,7 +41,7 @@ export function createDraftStore({
   const unexpectedFailureCounts = new WeakMap<LiveWalk, number>();
 
   async function readWalks(): Promise<LiveWalk[]> {
-    const drafts = await readDrafts(await openDatabase());
+    const drafts = await readDrafts<HeadBack>(await openDatabase());
     return drafts.map(({ checkpointJson, ...draft }) => {
       const walk = createLiveWalk({
         ...draft,

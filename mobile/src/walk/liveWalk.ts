@@ -9,23 +9,36 @@ import {
 } from 'tracking/traceChunks';
 import type { TracePoint } from 'tracking/traceStep';
 import type { Checkpoint, WalkEnding } from './checkpoint';
+import type { FollowedRoute, HeadBack } from './headBack';
 import type { ReturnPathRequest } from './returnPath';
 
-export type WalkData = Omit<WalkDraft, 'checkpointJson'> & Checkpoint;
+export type WalkData = Omit<WalkDraft<HeadBack>, 'checkpointJson'> & Checkpoint;
 
 /** A walk in memory, with what is derived from it. Only its session changes it. */
 export interface LiveWalk extends WalkData {
-  /** The active line, from `route`. */
+  /** The active line. Null without one, and for a direct line, which gives no guidance. */
   courses: Courses | null;
   traceChunks: SegmentChunk[];
   /** Null unless a request is in flight. */
   returnPathRequest: ReturnPathRequest | null;
 }
 
+export function getFollowedRoute({
+  headBack,
+  route,
+}: WalkData): FollowedRoute | null {
+  return headBack?.route ?? route;
+}
+
+export function createFollowedCourses(walk: WalkData): Courses | null {
+  const route = getFollowedRoute(walk);
+  return route && !walk.headBack?.isDirect ? createCourses(route) : null;
+}
+
 export function createLiveWalk(data: WalkData): LiveWalk {
   return {
     ...data,
-    courses: data.route && createCourses(data.route),
+    courses: createFollowedCourses(data),
     traceChunks: createTraceChunks(data.points),
     returnPathRequest: null,
   };

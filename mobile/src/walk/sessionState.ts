@@ -2,8 +2,7 @@ import type { Database } from 'database/database';
 import type { Services } from 'services/services';
 import type { Cue } from 'tracking/guidance';
 import type { Tracker } from 'tracking/tracker';
-import type { Route } from 'types/domain';
-import type { Geometry } from 'types/geo';
+import type { Route, WalkingPath } from 'types/domain';
 import type { RecordingWithPoints } from 'types/library';
 import type { WalkEnding } from './checkpoint';
 import {
@@ -25,7 +24,7 @@ export interface WalkSessionOptions extends Pick<
 > {
   openDatabase(): Promise<Database>;
   /** Resolves to null when no path is available. */
-  fetchReturnPath(request: ReturnPathRequest): Promise<Geometry | null>;
+  fetchReturnPath(request: ReturnPathRequest): Promise<WalkingPath | null>;
   /** Must be idempotent by id. */
   saveRecording(recording: RecordingWithPoints): Promise<void>;
   onSnapshot(snapshot: WalkSnapshot): void;
@@ -93,6 +92,7 @@ export function openWalk(
   state.activeWalk = createLiveWalk({
     id: state.options.generateId(),
     route,
+    headBack: null,
     tracker,
     points: [],
     notes: [],

@@ -4,9 +4,11 @@ import { expectWithin, parsePath } from 'test/trackerDriver';
 import { openTestSession } from 'test/walkSessionDriver';
 
 const ROUTE = buildRoute(createGuidedRoute(parsePath('0,0 1000,0')));
-const PATH_BACK = createGuidedRoute(
-  parsePath('100,100 150,100 150,0'),
-).geometry;
+const PATH_BACK = {
+  geometry: createGuidedRoute(parsePath('100,100 150,100 150,0')).geometry,
+  instructions: [{ type: 'right', pointIndex: 1, streetName: 'Mill Lane' }],
+  distanceKm: 0.15,
+};
 
 describe('the return path', () => {
   async function leaveRoute() {
@@ -24,7 +26,7 @@ describe('the return path', () => {
     const restartedSession = await openTestSession(session.services);
 
     expect(restartedSession.getWalk()!.returnPath).toEqual({
-      geometry: PATH_BACK,
+      geometry: PATH_BACK.geometry,
       isDirect: false,
     });
   });
@@ -33,6 +35,16 @@ describe('the return path', () => {
     const session = await leaveRoute();
     await session.findReturnPath();
     expectWithin(session.getWalk()!.status.route!.remainingM, 150 + 850, 10);
+  });
+
+  it('announces each of its turns once', async () => {
+    const session = await leaveRoute();
+    await session.findReturnPath();
+    session.options.onCue.mockClear();
+    await session.walk('100,100 150,100 150,60');
+    expect(session.options.onCue.mock.calls).toMatchObject([
+      [{ type: 'turn', turn: { streetName: 'Mill Lane' } }],
+    ]);
   });
 
   it('is a direct line when no path is available', async () => {

@@ -1,4 +1,5 @@
 import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
+import type { RouteStatus } from 'tracking/trackerStatus';
 import type { DistanceRange } from 'tracking/trimRecording';
 import type { Route } from 'types/domain';
 import type { LocationFix } from 'types/location';
@@ -23,6 +24,12 @@ import {
   trimWalk,
   type NoteTarget,
 } from './draftCommands';
+import type { HeadBackPath } from './headBack';
+import {
+  cancelHeadBack,
+  measurePlannedRoute,
+  startHeadBack,
+} from './headBackCommands';
 import {
   createSessionState,
   type AutoModeSettings,
@@ -52,6 +59,12 @@ export interface WalkSession {
   finishWalk(): Promise<string | null>;
   /** Does nothing on the route. Fixes do not wait for the request. */
   findReturnPath(): Promise<void>;
+  /** Replaces the active line with the path, and ends a pause. The recording continues. */
+  startHeadBack(headBackPath: HeadBackPath): Promise<void>;
+  /** Restores the planned route, or a plain recording, and ends a pause. */
+  cancelHeadBack(): Promise<void>;
+  /** Null unless the walker is heading back from a planned route. */
+  measurePlannedRoute(): RouteStatus | null;
   /** The target walk may have ended. Rejects if it has been saved or discarded. */
   addNote(text: string, target: NoteTarget): Promise<void>;
   /** Sets the part of an unsaved walk that Save keeps; null keeps all of it. */
@@ -115,10 +128,8 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
       beginReturnPathRequest(state),
     );
     if (!request) return;
-    const geometry = await options.fetchReturnPath(request);
-    await enqueueCommand(() =>
-      completeReturnPathRequest(state, request, geometry),
-    );
+    const path = await options.fetchReturnPath(request);
+    await enqueueCommand(() => completeReturnPathRequest(state, request, path));
   }
 
   return {
@@ -132,6 +143,10 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
     pauseWalk: () => enqueueCommand(() => pauseWalk(state)),
     resumeWalk: () => enqueueCommand(() => resumeWalk(state)),
     finishWalk: () => enqueueCommandWithResult(() => finishWalk(state)),
+    startHeadBack: (headBackPath) =>
+      enqueueCommand(() => startHeadBack(state, headBackPath)),
+    cancelHeadBack: () => enqueueCommand(() => cancelHeadBack(state)),
+    measurePlannedRoute: () => measurePlannedRoute(state),
     addNote: (text, target) =>
       enqueueCommand(() => addNote(state, text, target)),
     trimWalk: (walkId, range) =>

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from 'constants/categories';
 import { useFormat } from 'hooks/common/useFormat';
+import { useAppSelector } from 'hooks/common/useStore';
 import type { OpenRowProps } from 'hooks/library/useOpenRow';
+import { selectIsFavouriteOffline } from 'store/offline/offlineMapsSlice';
 import type { FavouriteListItem } from 'types/library';
 import { formatLastWalked } from 'utils/calendar';
 import { joinQuantity } from 'utils/format';
@@ -30,6 +32,9 @@ export function FavouriteCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
+  const isOffline = useAppSelector((state) =>
+    selectIsFavouriteOffline(state, favourite.id),
+  );
   const distance = joinQuantity(formatDistance(favourite.distanceKm));
 
   const categoryTags = favourite.categories.map((category): CardTag => ({
@@ -37,6 +42,11 @@ export function FavouriteCard({
     icon: CATEGORY_ICONS[category],
     colour: category,
   }));
+  const offlineTag: CardTag = {
+    label: t('offlineMap.ready'),
+    icon: 'arrow-down-circle',
+    colour: 'secondaryText',
+  };
   const readOnlyTag: CardTag = {
     label: t('favourites.readOnly'),
     icon: 'lock-closed',
@@ -59,7 +69,11 @@ export function FavouriteCard({
       thumbnail={<ItemThumbnail type='favourite' item={favourite} />}
       title={favourite.name}
       detail={`${distance} · ${formatLastWalked(favourite.lastWalkedAtMs, todayMs)}`}
-      tags={isReadOnly ? [...categoryTags, readOnlyTag] : categoryTags}
+      tags={[
+        ...categoryTags,
+        ...(isOffline ? [offlineTag] : []),
+        ...(isReadOnly ? [readOnlyTag] : []),
+      ]}
       backupStatus={favourite.backupStatus}
       actions={isReadOnly ? [deleteAction] : [renameAction, deleteAction]}
       {...cardProps}

@@ -45,7 +45,7 @@ export function ActiveWalkBar({
     return isRecordingTab ? null : (
       <Bar
         icon={walk.route ? 'navigate' : 'radio-button-on'}
-        title={describeWalkState(walk.status)}
+        title={describeWalkState(walk.status, walk.headBack !== null)}
         detail={describeWalkMetrics(walk.status, units)}
         actionLabel={t('walk.bar.open')}
         onPress={() =>

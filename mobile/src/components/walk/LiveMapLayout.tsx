@@ -9,7 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastArea } from 'components/feedback/toastArea';
-import { WalkMap } from 'components/map/WalkMap';
+import { CREDIT_HEIGHT } from 'components/map/mapAppearance';
+import { RouteMap } from 'components/offline/RouteMap';
 import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
 import { useIsLargeText } from 'hooks/common/useIsLargeText';
@@ -19,6 +20,7 @@ import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
 import { SIZE, SPACE } from 'theme';
 import type { Coordinate } from 'types/geo';
 import type { MapViewProps } from 'types/map';
+import type { MappedRoute } from 'utils/offlineMapKey';
 import { OrientationButton } from './OrientationButton';
 import { TrackingNotice } from './TrackingNotice';
 
@@ -36,6 +38,10 @@ interface Props extends PropsWithChildren {
   footer: ReactNode;
   /** Floats under the header's left edge. */
   backButton?: ReactNode;
+  /** Floats above the sheet's right edge. */
+  mapButton?: ReactNode;
+  /** The route whose offline map replaces missing tiles. */
+  offlineRoute?: MappedRoute | null;
   isAboveTabBar?: boolean;
   /** Limits the sheet to half of the screen, with notices below the metrics. */
   isSheetCompact?: boolean;
@@ -48,6 +54,8 @@ export function LiveMapLayout({
   header,
   footer,
   backButton,
+  mapButton,
+  offlineRoute,
   isAboveTabBar,
   isSheetCompact = false,
   children,
@@ -80,8 +88,10 @@ export function LiveMapLayout({
       style={styles.screen}
       onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
     >
-      <WalkMap
+      <RouteMap
         {...mapContent}
+        offlineRoute={offlineRoute}
+        labelTop={belowHeaderTop}
         camera={camera}
         heading={heading}
         insets={{ top: mapTop, bottom: sheetHeight }}
@@ -99,15 +109,19 @@ export function LiveMapLayout({
           <OrientationButton onChange={recentreCamera} />
         </View>
       )}
-      {!isFollowing && (
-        <IconButton
-          variant='floating'
-          icon='navigate'
-          label={t('walk.recentre')}
-          onPress={recentreCamera}
-          style={[styles.recentre, { bottom: sheetHeight + SPACE.x8 }]}
-        />
-      )}
+      <View
+        style={[styles.mapButtons, { bottom: sheetHeight + CREDIT_HEIGHT }]}
+      >
+        {!isFollowing && (
+          <IconButton
+            variant='floating'
+            icon='navigate'
+            label={t('walk.recentre')}
+            onPress={recentreCamera}
+          />
+        )}
+        {mapButton}
+      </View>
       <MapSheet
         isAboveTabBar={isAboveTabBar}
         maxRestingFraction={isSheetCompact ? 0.5 : 0.68}
@@ -133,5 +147,11 @@ const styles = StyleSheet.create({
   },
   back: { position: 'absolute', left: SPACE.x4 },
   orientation: { position: 'absolute', right: SPACE.x4 },
-  recentre: { position: 'absolute', right: SPACE.x4 },
+  mapButtons: {
+    position: 'absolute',
+    right: SPACE.x4,
+    flexDirection: 'row',
+    gap: SPACE.x2,
+    pointerEvents: 'box-none',
+  },
 });

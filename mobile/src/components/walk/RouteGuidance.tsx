@@ -1,6 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeadBackButton } from 'components/headBack/HeadBackButton';
 import { ActionButton } from 'components/ui/ActionButton';
 import { IconButton } from 'components/ui/IconButton';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
@@ -9,10 +10,10 @@ import { useGoBack } from 'hooks/common/useGoBack';
 import { useAppDispatch } from 'hooks/common/useStore';
 import { useCourse } from 'hooks/walk/useCourse';
 import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
+import { useWalkMarkers } from 'hooks/walk/useWalkMarkers';
 import { findReturnPath } from 'store/walk/walkCommands';
 import type { Route } from 'types/domain';
-import { buildRouteMarkers } from 'utils/routeMarkers';
-import { buildNoteMarkers } from 'utils/walk/noteMarkers';
+import type { FollowedRoute } from 'walk/headBack';
 import type { ActiveWalk } from 'walk/snapshot';
 import { getBannerContent } from './bannerContent';
 import { GuidanceBanner } from './GuidanceBanner';
@@ -21,38 +22,44 @@ import { NavigationMetrics } from './NavigationMetrics';
 import { WalkControls } from './WalkControls';
 
 interface Props {
-  route: Route;
+  route: FollowedRoute;
+  plannedRoute: Route | null;
   /** Null while the route waits for the location permission. */
   walk: ActiveWalk | null;
 }
 
-export function RouteGuidance({ route, walk }: Props): ReactElement {
+export function RouteGuidance({
+  route,
+  plannedRoute,
+  walk,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const goBack = useGoBack();
   const { units } = useFormat();
   const { canTrack } = useTrackingPermission();
-  const { status, traceChunks, notes } = walk ?? {};
+  const { status, traceChunks, headBack, returnTurn } = walk ?? {};
   const position = status?.position ?? null;
   const { line, routeStatus, remainingGeometry } = useCourse(
     route,
     status?.route,
   );
   const isOffRoute = routeStatus.isOffRoute && status?.state === 'recording';
-  const returnPath = (isOffRoute && walk?.returnPath) || undefined;
-  const markers = useMemo(
-    () => [...buildRouteMarkers(route), ...buildNoteMarkers(notes ?? [])],
-    [route, notes],
-  );
+  const isDirectLine = headBack === 'directLine';
+  const returnPath =
+    ((isOffRoute || isDirectLine) && walk?.returnPath) || undefined;
+  // Off route, the way back may lead to a part that is already walked.
+  const plannedLine = isOffRoute ? line.geometry : remainingGeometry;
+  const markers = useWalkMarkers(route, walk);
 
   return (
     <LiveMapLayout
       isSheetCompact={isOffRoute}
       centre={position ?? line.origin}
+      offlineRoute={plannedRoute}
       mapContent={{
-        // Off route, the way back may lead to a part that is already walked.
-        plannedLine: isOffRoute ? line.geometry : remainingGeometry,
+        plannedLine: isDirectLine ? undefined : plannedLine,
         position: position ?? undefined,
         heading: status?.courseDegrees ?? undefined,
         traceChunks,
@@ -61,7 +68,14 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
       }}
       header={
         <GuidanceBanner
-          {...getBannerContent({ status, canTrack, returnPath, units })}
+          {...getBannerContent({
+            status,
+            canTrack,
+            returnPath,
+            returnTurn,
+            isDirectLine,
+            units,
+          })}
         />
       }
       backButton={
@@ -71,6 +85,16 @@ export function RouteGuidance({ route, walk }: Props): ReactElement {
           label={t('common.back')}
           onPress={goBack}
         />
+      }
+      mapButton={
+        canTrack &&
+        position &&
+        !routeStatus.hasArrived && (
+          <HeadBackButton
+            isHeadingBack={Boolean(headBack)}
+            isSuggested={routeStatus.isWrongWay}
+          />
+        )
       }
       footer={
         <>

@@ -9,6 +9,7 @@ import {
   describeHazard,
   describeTurn,
 } from 'store/walk/directionText';
+import type { UpcomingTurn } from 'walk/returnPath';
 import type { TurnShape } from './TurnArrow';
 
 export interface BannerContent {
@@ -27,6 +28,9 @@ interface BannerInput {
   status: TrackerStatus | undefined;
   canTrack: boolean;
   returnPath: MapReturnPath | undefined;
+  returnTurn?: UpcomingTurn | null;
+  /** The walker is heading back along a straight line. */
+  isDirectLine?: boolean;
   units: Units;
 }
 
@@ -52,10 +56,22 @@ function describeRejoin(
   );
 }
 
+function describeReturnTurn(
+  { turn, distanceM }: UpcomingTurn,
+  units: Units,
+): string {
+  return i18n.t('guidance.banner.returnTurn', {
+    turn: describeTurn(turn),
+    distance: joinQuantity(formatShortDistance(distanceM, units)),
+  });
+}
+
 export function getBannerContent({
   status,
   canTrack,
   returnPath,
+  returnTurn,
+  isDirectLine,
   units,
 }: BannerInput): BannerContent {
   if (!canTrack) {
@@ -109,13 +125,27 @@ export function getBannerContent({
       detail: i18n.t('guidance.banner.ridingDetail'),
     };
   }
+  if (isDirectLine) {
+    return {
+      tone: 'guiding',
+      icon: 'compass',
+      title: joinQuantity(formatShortDistance(status.route.remainingM, units)),
+      detail: i18n.t('headBack.directBanner'),
+    };
+  }
   if (isOffRoute) {
     return {
       tone: 'alert',
       icon: 'warning',
       title: i18n.t('walk.states.offRoute'),
       detail: describeReturnPath(returnPath),
-      footnote: describeRejoin(rejoin, units),
+      footnote:
+        [
+          returnTurn && describeReturnTurn(returnTurn, units),
+          describeRejoin(rejoin, units),
+        ]
+          .filter(Boolean)
+          .join('\n') || undefined,
     };
   }
   if (isWrongWay) {

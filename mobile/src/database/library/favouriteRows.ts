@@ -1,4 +1,5 @@
 import type { Route } from 'types/domain';
+import { computeOfflineMapKey } from 'utils/offlineMapKey';
 import { buildOutline } from 'utils/routeOutline';
 import type { SqlExecutor } from '../database';
 import type { SyncColumns } from './syncRows';
@@ -61,5 +62,6 @@ export async function writeFavourite(
   await upsertRow(executor, 'favourite_routes', {
     favourite_id: row.id,
     route_json: JSON.stringify(route),
+    map_key: computeOfflineMapKey(route),
   });
 }

@@ -1,6 +1,7 @@
 import { ADD_FIELD_TIMES } from './addFieldTimes';
 import { CREATE_HISTORY } from './createHistory';
 import { CREATE_LIBRARY } from './createLibrary';
+import { CREATE_OFFLINE_MAPS } from './createOfflineMaps';
 import { CREATE_WALK_DRAFTS } from './createWalkDrafts';
 
 /** SQL scripts in order; `PRAGMA user_version` counts those applied. Append only. */
@@ -9,4 +10,5 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_WALK_DRAFTS,
   ADD_FIELD_TIMES,
   CREATE_HISTORY,
+  CREATE_OFFLINE_MAPS,
 ];

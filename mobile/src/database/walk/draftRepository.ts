@@ -1,11 +1,14 @@
 import type { Database, SqlExecutor } from 'database/database';
 import type { TracePoint } from 'tracking/traceStep';
 import type { Note, Route } from 'types/domain';
+import { computeOfflineMapKey } from 'utils/offlineMapKey';
 
 /** A walk that has not been saved or discarded. Points and notes are append-only. */
-export interface WalkDraft {
+export interface WalkDraft<HeadBack = unknown> {
   id: string;
   route: Route | null;
+  /** Written only when its identity changes, as is `route`. */
+  headBack: HeadBack | null;
   checkpointJson: string;
   points: TracePoint[];
   notes: Note[];
@@ -14,18 +17,30 @@ export interface WalkDraft {
 /** How much of a draft the database holds. */
 export interface StoredExtent {
   route: Route | null;
+  headBack: unknown;
   pointCount: number;
   noteCount: number;
 }
 
-const EMPTY_EXTENT: StoredExtent = { route: null, pointCount: 0, noteCount: 0 };
+const EMPTY_EXTENT: StoredExtent = {
+  route: null,
+  headBack: null,
+  pointCount: 0,
+  noteCount: 0,
+};
 
 export function getStoredExtent({
   route,
+  headBack,
   points,
   notes,
 }: Omit<WalkDraft, 'checkpointJson'>): StoredExtent {
-  return { route, pointCount: points.length, noteCount: notes.length };
+  return {
+    route,
+    headBack,
+    pointCount: points.length,
+    noteCount: notes.length,
+  };
 }
 
 async function appendRows(
@@ -51,6 +66,21 @@ async function appendRows(
   }
 }
 
+function writeHeadBack(
+  executor: SqlExecutor,
+  { id, headBack }: WalkDraft,
+): Promise<void> {
+  return headBack
+    ? executor.runStatement(
+        'INSERT OR REPLACE INTO walk_draft_head_backs (walk_id, head_back_json) VALUES (?, ?)',
+        [id, JSON.stringify(headBack)],
+      )
+    : executor.runStatement(
+        'DELETE FROM walk_draft_head_backs WHERE walk_id = ?',
+        [id],
+      );
+}
+
 /** Replaces the checkpoint and writes what `storedExtent` lacks, atomically. */
 export function writeDraft(
   database: Database,
@@ -65,9 +95,16 @@ export function writeDraft(
     );
     if (draft.route && draft.route !== storedExtent.route) {
       await executor.runStatement(
-        'INSERT OR REPLACE INTO walk_draft_routes (walk_id, route_json) VALUES (?, ?)',
-        [draft.id, JSON.stringify(draft.route)],
+        'INSERT OR REPLACE INTO walk_draft_routes (walk_id, route_json, map_key) VALUES (?, ?, ?)',
+        [
+          draft.id,
+          JSON.stringify(draft.route),
+          computeOfflineMapKey(draft.route),
+        ],
       );
+    }
+    if (draft.headBack !== storedExtent.headBack) {
+      await writeHeadBack(executor, draft);
     }
     await appendRows(executor, draft, storedExtent);
   });
@@ -77,12 +114,13 @@ interface DraftRow {
   id: string;
   tracker_json: string;
   route_json: string | null;
+  head_back_json: string | null;
 }
 
-async function readDraft(
+async function readDraft<HeadBack>(
   database: Database,
   row: DraftRow,
-): Promise<WalkDraft> {
+): Promise<WalkDraft<HeadBack>> {
   const points = await database.selectRows<TracePoint>(
     `SELECT lat, lon, timestamp_ms AS timestampMs, speed_mps AS speedMps,
             accuracy_m AS accuracyM, segment_index AS segmentIndex
@@ -96,6 +134,8 @@ async function readDraft(
   return {
     id: row.id,
     route: row.route_json === null ? null : JSON.parse(row.route_json),
+    headBack:
+      row.head_back_json === null ? null : JSON.parse(row.head_back_json),
     checkpointJson: row.tracker_json,
     points,
     notes: noteRows.map((noteRow) => JSON.parse(noteRow.note_json)),
@@ -103,13 +143,16 @@ async function readDraft(
 }
 
 /** Returns the drafts oldest first. */
-export async function readDrafts(database: Database): Promise<WalkDraft[]> {
+export async function readDrafts<HeadBack>(
+  database: Database,
+): Promise<WalkDraft<HeadBack>[]> {
   const rows = await database.selectRows<DraftRow>(
-    `SELECT id, tracker_json, route_json
-     FROM walk_drafts LEFT JOIN walk_draft_routes ON walk_id = id
+    `SELECT id, tracker_json, route_json, head_back_json FROM walk_drafts
+     LEFT JOIN walk_draft_routes AS routes ON routes.walk_id = id
+     LEFT JOIN walk_draft_head_backs AS head_backs ON head_backs.walk_id = id
      ORDER BY walk_drafts.rowid`,
   );
-  return Promise.all(rows.map((row) => readDraft(database, row)));
+  return Promise.all(rows.map((row) => readDraft<HeadBack>(database, row)));
 }
 
 export function deleteDraft(database: Database, id: string): Promise<void> {

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 
-import { createCourses, selectCourse } from 'tracking/course';
+import { createCourses, selectCourse, type GuidedRoute } from 'tracking/course';
 import type { MeasuredLine } from 'tracking/measuredLine';
 import { createTracker } from 'tracking/tracker';
 import { getRouteStatus, type RouteStatus } from 'tracking/trackerStatus';
-import type { Route } from 'types/domain';
 import type { Geometry } from 'types/geo';
 
 interface CourseState {
@@ -17,7 +16,7 @@ interface CourseState {
 
 /** `liveStatus` is missing until the walk starts; the route's initial figures stand in for it. */
 export function useCourse(
-  route: Route,
+  route: GuidedRoute,
   liveStatus: RouteStatus | null | undefined,
 ): CourseState {
   const courses = useMemo(() => createCourses(route), [route]);

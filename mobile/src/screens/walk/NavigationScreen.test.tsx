@@ -18,7 +18,7 @@ const WARNING = 'Recording stops in the background';
 
 async function openNavigation(path: string, services = createTestServices()) {
   services.server.setHandler('POST /routes/return-path', () => ({
-    data: { geometry: PATH_BACK },
+    data: { geometry: PATH_BACK, instructions: [], distanceKm: 0.42 },
   }));
   const app = await signInWalkApp({}, services);
   await app.dispatch(startWalk(ROUTE));
@@ -30,7 +30,11 @@ async function openNavigation(path: string, services = createTestServices()) {
 
 describe('the banner', () => {
   it.each([
-    ['turning back', '0,0 400,0 300,0', 'Turn around to continue'],
+    [
+      'turning back',
+      '0,0 400,0 300,0',
+      'Turn around to continue, or tap Head back',
+    ],
     [
       'a shortcut',
       '0,0 100,0 100,100 500,100',

@@ -17,5 +17,13 @@ export function NavigationScreen(): ReactElement | null {
   // Back withdraws a route that has not started. A walk in progress continues.
   useEffect(() => () => void dispatch(pendingRouteChanged(null)), [dispatch]);
 
-  return route && <RouteGuidance route={route} walk={walk} />;
+  return (
+    route && (
+      <RouteGuidance
+        route={route}
+        plannedRoute={walk?.plannedRoute ?? pendingRoute}
+        walk={walk}
+      />
+    )
+  );
 }

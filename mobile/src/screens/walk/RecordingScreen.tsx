@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { HeadBackButton } from 'components/headBack/HeadBackButton';
 import { SegmentSwitch } from 'components/ui/SegmentSwitch';
 import { LiveMapLayout } from 'components/walk/LiveMapLayout';
 import { RecorderActions } from 'components/walk/RecorderActions';
@@ -11,6 +12,7 @@ import { useCoveredAreas } from 'hooks/plan/useCoveredAreas';
 import { useIdlePosition } from 'hooks/walk/useIdlePosition';
 import { useRecorderMode } from 'hooks/walk/useRecorderMode';
 import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
+import { selectIsOnline } from 'store/device/deviceSlice';
 import { selectStart } from 'store/plan/planSelectors';
 import { selectActiveWalk } from 'store/walk/walkSlice';
 import { buildNoteMarkers } from 'utils/walk/noteMarkers';
@@ -22,13 +24,19 @@ export function RecordingScreen(): ReactElement {
   const idlePosition = useIdlePosition();
   const plannedStart = useAppSelector(selectStart);
   const firstRegion = useCoveredAreas().at(0);
-  const { status, traceChunks, notes } = useAppSelector(selectActiveWalk) ?? {};
+  const { status, traceChunks, notes, route, plannedRoute, destination } =
+    useAppSelector(selectActiveWalk) ?? {};
+  // A plain recording has no offline map.
+  const canHeadBack =
+    useAppSelector(selectIsOnline) && canTrack && destination && !route;
   const position = status?.position ?? idlePosition;
 
   return (
     <LiveMapLayout
       isAboveTabBar
       centre={position ?? plannedStart ?? firstRegion?.centre ?? null}
+      offlineRoute={plannedRoute}
+      mapButton={canHeadBack && <HeadBackButton />}
       mapContent={{
         position: position ?? undefined,
         heading: status?.courseDegrees ?? undefined,

@@ -3,6 +3,7 @@ import type { LiveActivityContent } from 'services/liveActivity/liveActivity';
 import type { RouteStatus, TrackerStatus } from 'tracking/trackerStatus';
 import type { Units } from 'types/domain';
 import { formatDistance, formatStopwatch, joinQuantity } from 'utils/format';
+import type { ActiveWalk } from 'walk/snapshot';
 
 /** The live activity's Swift views split the subtitle into columns at this text. */
 const METRIC_SEPARATOR = ' · ';
@@ -11,18 +12,16 @@ export function getRouteFraction({ lengthM, remainingM }: RouteStatus): number {
   return Math.max(1 - remainingM / lengthM, 0);
 }
 
-export function describeWalkState({
-  state,
-  isRiding,
-  route,
-}: TrackerStatus): string {
+export function describeWalkState(
+  { state, isRiding, route }: TrackerStatus,
+  isHeadingBack = false,
+): string {
   if (state === 'recording' && isRiding) return i18n.t('walk.states.riding');
   if (state !== 'recording' || !route) return i18n.t(`walk.states.${state}`);
   if (route.hasArrived) return i18n.t('walk.states.arrived');
   if (route.isOffRoute) return i18n.t('walk.states.offRoute');
-  return i18n.t(
-    route.isWrongWay ? 'walk.states.wrongWay' : 'walk.states.navigating',
-  );
+  if (route.isWrongWay) return i18n.t('walk.states.wrongWay');
+  return i18n.t(isHeadingBack ? 'headBack.state' : 'walk.states.navigating');
 }
 
 /** "34:08 · 2.75 km · 1.2 km left". */
@@ -44,11 +43,11 @@ export function describeWalkMetrics(
 }
 
 export function buildLiveActivityContent(
-  status: TrackerStatus,
+  { status, headBack }: ActiveWalk,
   units: Units,
 ): LiveActivityContent {
   return {
-    title: describeWalkState(status),
+    title: describeWalkState(status, headBack !== null),
     subtitle: describeWalkMetrics(status, units),
     progress: status.route && getRouteFraction(status.route),
   };

@@ -3,10 +3,12 @@ import { AppState } from 'react-native';
 import { selectLocationPermission } from 'store/location/locationSlice';
 import { requestForegroundPermission } from 'store/location/locationThunks';
 import type { AppThunk } from 'store/types';
+import type { RouteStatus } from 'tracking/trackerStatus';
 import type { DistanceRange } from 'tracking/trimRecording';
 import type { Route } from 'types/domain';
 import { isTrackingAllowed } from 'utils/walk/trackingPermission';
 import type { NoteTarget } from 'walk/draftCommands';
+import type { HeadBackPath } from 'walk/headBack';
 import type { UnsavedWalk } from 'walk/snapshot';
 import type { WalkSession } from 'walk/walkSession';
 import {
@@ -56,7 +58,7 @@ export function requestNavigation(route: Route): AppThunk<boolean> {
       void dispatch(requestMissingPermission());
       return true;
     }
-    const isSameRoute = walk.route?.id === route.id;
+    const isSameRoute = walk.plannedRoute?.id === route.id;
     if (!isSameRoute) dispatch(conflictingRouteChanged(route));
     return isSameRoute;
   };
@@ -72,6 +74,19 @@ export function resumeWalk(): AppThunk {
 
 export function findReturnPath(): AppThunk {
   return sendCommand((session) => session.findReturnPath());
+}
+
+export function startHeadBack(headBackPath: HeadBackPath): AppThunk {
+  return sendCommand((session) => session.startHeadBack(headBackPath));
+}
+
+export function cancelHeadBack(): AppThunk {
+  return sendCommand((session) => session.cancelHeadBack());
+}
+
+export function measurePlannedRoute(): AppThunk<RouteStatus | null> {
+  return (_dispatch, _getState, { walkRuntime }) =>
+    walkRuntime.session?.measurePlannedRoute() ?? null;
 }
 
 /** Opens the note dialog. The note stays at the current position, however far the walker moves while typing. */

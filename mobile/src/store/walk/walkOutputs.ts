@@ -38,10 +38,10 @@ export function playCue(cue: Cue): AppThunk<void> {
   };
 }
 
-export function updateLiveActivity({ status }: ActiveWalk): AppThunk<void> {
+export function updateLiveActivity(walk: ActiveWalk): AppThunk<void> {
   return (_dispatch, getState, { walkRuntime }) =>
     walkRuntime.liveActivityDriver.updateActivity(
-      buildLiveActivityContent(status, selectUnits(getState())),
+      buildLiveActivityContent(walk, selectUnits(getState())),
     );
 }
 
@@ -71,7 +71,7 @@ export function syncDeviceServices(): AppThunk {
         );
       dispatch(updatesStartSettled({ hasFailed }));
       walkRuntime.liveActivityDriver.startActivity(
-        buildLiveActivityContent(walk.status, selectUnits(getState())),
+        buildLiveActivityContent(walk, selectUnits(getState())),
       );
     });
 }

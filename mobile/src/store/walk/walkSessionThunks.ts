@@ -1,18 +1,14 @@
 import { AppState } from 'react-native';
 
-import { UNTRACKED_MUTATION } from 'api/baseApi';
-import { wendApi } from 'api/generatedApi';
-import { selectIsOnline } from 'store/device/deviceSlice';
 import { markRouteWalked, saveRecording } from 'store/library/libraryThunks';
 import { selectLocationPermission } from 'store/location/locationSlice';
 import { selectPreferences } from 'store/preferences/preferencesSlice';
 import type { AppThunk } from 'store/types';
-import type { Geometry } from 'types/geo';
 import type { RecordingWithPoints } from 'types/library';
 import { isTrackingAllowed } from 'utils/walk/trackingPermission';
-import type { ReturnPathRequest } from 'walk/returnPath';
 import type { WalkSnapshot } from 'walk/snapshot';
 import { createWalkSession } from 'walk/walkSession';
+import { fetchReturnPath } from './pathThunks';
 import { playCue, syncDeviceServices, updateLiveActivity } from './walkOutputs';
 import { snapshotPublished } from './walkSlice';
 
@@ -43,18 +39,6 @@ function mirrorSnapshot(snapshot: WalkSnapshot): AppThunk<void> {
     if (hasWalkChanged || previous.hasUpdatesFailed) {
       void dispatch(syncDeviceServices());
     }
-  };
-}
-
-function fetchReturnPath(
-  request: ReturnPathRequest,
-): AppThunk<Promise<Geometry | null>> {
-  return async (dispatch, getState) => {
-    if (!selectIsOnline(getState())) return null;
-    const { data } = await dispatch(
-      wendApi.endpoints.findReturnPath.initiate(request, UNTRACKED_MUTATION),
-    );
-    return data?.geometry ?? null;
   };
 }
 

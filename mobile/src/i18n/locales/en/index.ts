@@ -12,7 +12,9 @@ import {
 import { onboarding, signIn } from './signIn';
 import { gpxImport } from './gpxImport';
 import { everywhere, highlights, progress } from './history';
+import { headBack } from './headBack';
 import { map } from './map';
+import { offlineMap } from './offline';
 import { favourites, library, recordings } from './library';
 import {
   homeWidget,
@@ -57,6 +59,7 @@ export const en = {
   highlights,
   progress,
   map,
+  offlineMap,
   generation,
   home,
   itinerary,
@@ -74,6 +77,7 @@ export const en = {
   units,
   directions,
   guidance,
+  headBack,
   recorder,
   walk,
   walkNotices,

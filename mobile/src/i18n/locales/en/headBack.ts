@@ -1,0 +1,31 @@
+export const headBack = {
+  title: 'Head back',
+  change: 'Change route',
+  state: 'Heading back',
+  go: 'Go',
+  ways: 'Ways to finish',
+  shortest: {
+    start: 'Shortest way to the start',
+    end: 'Shortest way to the end',
+  },
+  direct: {
+    start: 'Straight line to the start',
+    end: 'Straight line to the end',
+  },
+  marker: { start: 'Start', end: 'End' },
+  planned: { start: 'Finish the loop', end: 'Finish as planned' },
+  keepRecording: 'Keep walking',
+  keepRecordingDetail: 'Record without directions',
+  length: '{{distance}} · {{duration}}',
+  directLength: '{{distance}} · not a path',
+  searching: 'Finding the way…',
+  waitingForPosition: 'Waiting for a GPS signal',
+  alreadyThere: 'You’re already there',
+  directBanner: 'Straight line, not a path',
+  failures: {
+    noConnection: 'No connection and no saved map',
+    outsideSavedMap: 'You’re outside the saved map',
+    noStepFreePath: 'No way without steps was found',
+    noPath: 'No path was found from here',
+  },
+} as const;

@@ -1,0 +1,5 @@
+export const offlineMap = {
+  offline: 'Offline · saved map',
+  savedMap: 'Saved map',
+  ready: 'Ready offline',
+} as const;

@@ -1,0 +1,54 @@
+import { createCourses } from 'tracking/course';
+import { resetGuidance } from 'tracking/tracker';
+import { getRouteStatus, type RouteStatus } from 'tracking/trackerStatus';
+import { resumeWalk } from './activeWalkCommands';
+import {
+  buildFollowedRoute,
+  type HeadBack,
+  type HeadBackPath,
+} from './headBack';
+import { createFollowedCourses, type LiveWalk } from './liveWalk';
+import { getWalkInProgress, type SessionState } from './sessionState';
+
+function setHeadBack(walk: LiveWalk, headBack: HeadBack | null): void {
+  walk.headBack = headBack;
+  walk.courses = createFollowedCourses(walk);
+  walk.returnPath = null;
+  walk.returnPathRequest = null;
+}
+
+export async function startHeadBack(
+  state: SessionState,
+  { path, isDirect }: HeadBackPath,
+): Promise<void> {
+  const walk = getWalkInProgress(state);
+  if (!walk) return;
+  const { tracker, headBack } = walk;
+  setHeadBack(walk, {
+    route: buildFollowedRoute(path, tracker.recorder.trace.distanceM / 1000),
+    isDirect,
+    plannedGuidance: headBack?.plannedGuidance ?? tracker.guidance,
+  });
+  resetGuidance(tracker);
+  await resumeWalk(state);
+}
+
+export async function cancelHeadBack(state: SessionState): Promise<void> {
+  const walk = getWalkInProgress(state);
+  if (!walk?.headBack) return;
+  walk.tracker.guidance = walk.headBack.plannedGuidance;
+  setHeadBack(walk, null);
+  await resumeWalk(state);
+}
+
+/** Measures what is left of the planned route while the walker is heading back. */
+export function measurePlannedRoute(state: SessionState): RouteStatus | null {
+  const walk = getWalkInProgress(state);
+  if (!walk?.headBack || !walk.route) return null;
+  const guidance = { ...walk.headBack.plannedGuidance, isOffRoute: true };
+  return getRouteStatus(
+    { ...walk.tracker, guidance },
+    createCourses(walk.route),
+    state.options.clock.getNowMs(),
+  );
+}
