@@ -108,3 +108,20 @@ test('starting a route during a recording asks first, and saves that walk', asyn
     ),
   ).toBe(1);
 });
+
+test('a favourite made from a walk gets directions', async ({ app, page }) => {
+  await startNavigation(page);
+  await followRoute(app, 900);
+  await getButton(page, 'Finish').click();
+  const matchedUpload = page.waitForResponse(
+    (response) =>
+      response.url().includes('/favourites/') &&
+      response.request().postDataJSON()?.route.instructions.length > 0,
+  );
+
+  await getButton(page, 'Save as favourite route').click();
+
+  const { route } = await (await matchedUpload).json();
+  expect(Math.abs(route.actualKm - 1.25)).toBeLessThan(0.2);
+  expect(route.instructions.length).toBeGreaterThan(2);
+});

@@ -163,7 +163,10 @@ export function getBannerContent({
     detail: nextTurn
       ? describeTurn(nextTurn)
       : i18n.t('guidance.banner.lastLeg'),
-    footnote: followingTurn ? describeFollowingTurn(followingTurn) : undefined,
+    footnote:
+      nextTurn && followingTurn
+        ? describeFollowingTurn(followingTurn, nextTurn)
+        : undefined,
     warnings: hazardTypes.map(describeHazard),
   };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
+import { useCompassHeading } from 'hooks/map/useCompassHeading';
 import { useServices } from 'services/servicesContext';
 import { selectPosition } from 'store/location/locationSlice';
 import { selectItinerary } from 'store/plan/itinerarySlice';
@@ -39,6 +40,7 @@ export function useHomeMap(): HomeMap {
   const { haptics } = useServices();
   const start = useAppSelector(selectStart);
   const position = useAppSelector(selectPosition);
+  const heading = useCompassHeading();
   const { manualStart } = useAppSelector(selectPlanOptions);
   const { stops, end } = useAppSelector(selectItinerary);
   const [firstRegion] = useCoveredAreas();
@@ -78,6 +80,7 @@ export function useHomeMap(): HomeMap {
     mapProps: {
       camera: getCamera(),
       position: position ?? undefined,
+      heading,
       markers: droppedPin
         ? [...markers, { ...buildMarker(droppedPin, 'stop'), id: 'pin' }]
         : markers,

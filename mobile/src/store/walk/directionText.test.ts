@@ -1,5 +1,9 @@
 import type { Turn } from 'tracking/course';
-import { describeCue, describeTurn } from './directionText';
+import {
+  describeCue,
+  describeFollowingTurn,
+  describeTurn,
+} from './directionText';
 
 function buildTurn(overrides: Partial<Turn>): Turn {
   return {
@@ -56,6 +60,22 @@ describe('describeTurn', () => {
   ])('returns "%s"', (expectedText, turn) => {
     expect(describeTurn(buildTurn(turn))).toBe(expectedText);
   });
+});
+
+describe('describeFollowingTurn', () => {
+  it.each([
+    ['path', 'path', 'Then turn left'],
+    ['path', 'track', 'Then turn left onto the track'],
+    ['steps', 'steps', 'Then turn left and take the steps'],
+  ] as const)(
+    'after %s, describes %s as "%s"',
+    (previousKind, wayKind, expectedText) => {
+      const previousTurn = buildTurn({ wayKind: previousKind });
+      expect(describeFollowingTurn(buildTurn({ wayKind }), previousTurn)).toBe(
+        expectedText,
+      );
+    },
+  );
 });
 
 describe('describeCue', () => {

@@ -7,6 +7,12 @@ import { formatShortDistance } from 'utils/format';
 
 /** A nearer turn is spoken without its distance. */
 const MIN_SPOKEN_DISTANCE_M = 15;
+/** Each is an action of its own, even right after another of its kind. */
+const MANOEUVRE_WAY_KINDS: Turn['wayKind'][] = [
+  'crossing',
+  'roundabout',
+  'steps',
+];
 const EXIT_ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
 
 function describeCrossing(
@@ -75,9 +81,16 @@ export function describeTurn(turn: Turn): string {
   return text[0].toUpperCase() + text.slice(1);
 }
 
-/** Omits the landmark, which the turn before it usually shares. */
-export function describeFollowingTurn(turn: Turn): string {
-  return i18n.t('directions.then', { action: describeAction(turn) });
+/** Omits the landmark, and a kind of way that `previousTurn` has just named. */
+export function describeFollowingTurn(turn: Turn, previousTurn: Turn): string {
+  const isWayRepeated =
+    !previousTurn.streetName &&
+    turn.wayKind === previousTurn.wayKind &&
+    !MANOEUVRE_WAY_KINDS.includes(turn.wayKind);
+  const action = describeAction(
+    isWayRepeated ? { ...turn, wayKind: null } : turn,
+  );
+  return i18n.t('directions.then', { action });
 }
 
 export function describeHazard(type: HazardType): string {
@@ -97,7 +110,7 @@ function describeTurnCue(
   units: Units,
 ): string {
   const text = followingTurn
-    ? `${describeTurn(turn)}. ${describeFollowingTurn(followingTurn)}`
+    ? `${describeTurn(turn)}. ${describeFollowingTurn(followingTurn, turn)}`
     : describeTurn(turn);
   return distanceM < MIN_SPOKEN_DISTANCE_M
     ? text
