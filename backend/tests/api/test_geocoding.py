@@ -35,3 +35,9 @@ def test_centre_of_a_listed_region_is_a_usable_start(walker):
 
     assert region["name"] == "Helsinki"
     assert response.status_code == 200
+
+
+def test_region_tells_whether_it_has_elevation_and_way_attributes(walker):
+    (region,) = walker.get("/regions").json["items"]
+
+    assert (region["hasElevation"], region["hasWayAttributes"]) == (False, True)

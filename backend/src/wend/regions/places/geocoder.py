@@ -4,6 +4,7 @@ import math
 import re
 from collections.abc import Sequence
 from contextlib import ExitStack
+from functools import cache
 from typing import NamedTuple
 
 from wend.engine.models import Coordinate
@@ -82,10 +83,11 @@ def _select_regions(
         for term in word_terms
         if len(term) >= terms.FILTER_PREFIX_LENGTH
     }
+    query_key = terms.join_words(words)
     ranked: list[tuple[bool, int, int, SearchableRegion]] = []
     for region in by_distance[NEAREST_REGION_COUNT:]:
-        region_key = terms.join_words(terms.split_terms(region.summary.name))
-        is_named = region_key in terms.join_words(words) or any(
+        region_key = _compute_region_key(region.summary.name)
+        is_named = region_key in query_key or any(
             region_key.startswith(term) for term in filter_bits
         )
         absent_count = region.place_index.count_absent_bits(list(filter_bits.values()))
@@ -93,6 +95,11 @@ def _select_regions(
             ranked.append((not is_named, absent_count, len(ranked), region))
     others = [region for *_, region in sorted(ranked)]
     return [*by_distance[:NEAREST_REGION_COUNT], *others][:MAX_SEARCHED_REGION_COUNT]
+
+
+@cache
+def _compute_region_key(region_name: str) -> str:
+    return terms.join_words(terms.split_terms(region_name))
 
 
 def _compute_region_distance_m(region: SearchableRegion, near: Coordinate | None) -> float:
