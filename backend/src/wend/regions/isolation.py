@@ -14,7 +14,7 @@ from wend.regions.storage import Manifest
 Build = Callable[[ProgressReporter], Manifest]
 
 MEMORY_ADVICE = (
-    "An import needs about 400 MB, and 3 MB more for each MB of .osm.pbf. "
+    "An import needs about 400 MB, and 2 to 6 MB more for each MB of .osm.pbf. "
     "Free some memory, or import smaller extracts."
 )
 # How native libraries word a failed allocation of memory or of a thread's stack.
