@@ -5,6 +5,8 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   '@reduxjs',
   '@rnmapbox',
+  'd3-path',
+  'd3-shape',
   'immer',
   'p-timeout',
   'react-redux',
@@ -26,6 +28,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   testTimeout: 30_000,
+  // The preset transforms no .mjs file, which is the entry point of each d3 package.
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ...otherPatterns,

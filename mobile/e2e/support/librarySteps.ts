@@ -1,7 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { Category, RecordingPoint, Route } from '../../src/types/domain';
+import type {
+  Category,
+  Favourite,
+  RecordingPoint,
+  Route,
+} from '../../src/types/domain';
 import { computeCumulativeDistancesM } from '../../src/utils/geo';
 import type { AppDriver } from './AppDriver';
 import { getFixedDepartureTime } from './departureTime';
@@ -125,6 +130,10 @@ export async function createRemoteLibrary(app: AppDriver) {
   return {
     generateRoute,
     saveTrace,
+
+    async listFavourites(): Promise<Favourite[]> {
+      return (await callApi('GET', '/favourites')).items;
+    },
 
     setPeriodEnd(timeMs: number) {
       const currentPeriodEnd = new Date(timeMs).toISOString();

@@ -2,6 +2,7 @@ import { i18n } from 'i18n';
 import type { Route } from 'types/domain';
 import type { MapMarker } from 'types/map';
 import { convertToCoordinate } from './geo';
+import { listPlaces } from './route/places';
 
 /**
  * The places, the finish of a one-way route that does not end at a place, and the start.
@@ -24,10 +25,14 @@ export function buildRouteMarkers({
     label: i18n.t('routePreview.finishMarker'),
     ...convertToCoordinate(geometry[geometry.length - 1]),
   };
-  const places = waypoints.flatMap(({ category, name, lat, lon }, index) =>
-    category === 'neutral'
-      ? []
-      : [{ id: `waypoint-${index}`, kind: category, label: name, lat, lon }],
+  const places = listPlaces({ waypoints }).map(
+    ({ id, group, name, lat, lon }) => ({
+      id,
+      kind: group,
+      label: name,
+      lat,
+      lon,
+    }),
   );
   const endsAtPlace = places.some(
     ({ lat, lon }) => lat === finish.lat && lon === finish.lon,

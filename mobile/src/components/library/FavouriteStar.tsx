@@ -10,5 +10,11 @@ interface Props {
 
 export function FavouriteStar({ route }: Props): ReactElement {
   const saveRoute = useSaveFavourite();
-  return <FavouriteToggle routeId={route.id} onSave={() => saveRoute(route)} />;
+  return (
+    <FavouriteToggle
+      routeId={route.id}
+      geometry={route.geometry}
+      onSave={() => saveRoute(route)}
+    />
+  );
 }

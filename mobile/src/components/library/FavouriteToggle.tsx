@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from 'components/ui/IconButton';
 import { FREE_MAX_FAVOURITE_COUNT } from 'constants/limits';
 import { useRouteFavourite } from 'hooks/library/useRouteFavourite';
+import type { Geometry } from 'types/geo';
 import { showToast } from 'utils/toast';
 import { DeleteDialog } from './DeleteDialog';
 
 interface Props {
   routeId: string;
+  /** The line that `onSave` saves, if it can differ from the stored one. */
+  geometry?: Geometry;
   isDisabled?: boolean;
   onSave(): unknown;
 }
@@ -16,12 +19,13 @@ interface Props {
 /** Saves or removes a favourite. Asks first when a second tap could not save it again. */
 export function FavouriteToggle({
   routeId,
+  geometry,
   isDisabled,
   onSave,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { isSaved, isRemovalFinal, removeFavourite, undoRemoval } =
-    useRouteFavourite(routeId);
+    useRouteFavourite(routeId, geometry);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function toggleFavourite(): void {

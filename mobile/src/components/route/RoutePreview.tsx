@@ -1,118 +1,140 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FavouriteStar } from 'components/library/FavouriteStar';
 import { FLOATING_BUTTON_INSET } from 'components/map/mapAppearance';
-import { WalkMap } from 'components/map/WalkMap';
-import { GenerationNotice } from 'components/plan/GenerationNotice';
-import { ActionButton } from 'components/ui/ActionButton';
 import { AppText } from 'components/ui/AppText';
-import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
-import { Notice } from 'components/ui/Notice';
-import { useGoBack } from 'hooks/common/useGoBack';
-import { useGpxExport } from 'hooks/library/useGpxExport';
-import { useFitCamera } from 'hooks/map/useFitCamera';
-import { useStartNavigation } from 'hooks/walk/useStartNavigation';
+import { useFormat } from 'hooks/common/useFormat';
+import type { PreviewedRoute } from 'hooks/plan/usePreviewedRoute';
+import { useDeparture } from 'hooks/route/useDeparture';
+import { useRoutePlaces } from 'hooks/route/useRoutePlaces';
+import { useRouteSelection } from 'hooks/route/useRouteSelection';
 import { SPACE } from 'theme';
-import type { Route } from 'types/domain';
-import { clampDistanceKm } from 'utils/distanceScale';
-import { buildRouteMarkers } from 'utils/routeMarkers';
+import { getProfile } from 'utils/route/elevation';
+import { groupWarnings } from 'utils/route/warningGroups';
+import { CategoryNotice } from './CategoryNotice';
+import { ElevationSlider } from './ElevationSlider';
+import { HighlightList } from './HighlightList';
+import { PlaceCallout } from './PlaceCallout';
+import { PreviewActions } from './PreviewActions';
+import { PreviewControls } from './PreviewControls';
+import { PreviewMap } from './PreviewMap';
 import { RouteMetrics } from './RouteMetrics';
+import { RoutePager } from './RoutePager';
+import { RouteTags } from './RouteTags';
+import { WarningList } from './WarningList';
+import { WayBreakdown } from './WayBreakdown';
 import { WaypointGroups } from './WaypointGroups';
 
-interface Props {
-  route: Route;
-  isFromFavourite: boolean;
-  isRegenerating: boolean;
-  onRegenerate: () => void;
-}
+const MAX_RESTING_SHEET_FRACTION = 0.52;
+/** The expanded sheet leaves this part of the screen to the map, which shows what the list selects. */
+const MIN_MAP_FRACTION = 0.31;
 
 export function RoutePreview({
   route,
+  pages,
   isFromFavourite,
+  isReversed,
   isRegenerating,
-  onRegenerate,
-}: Props): ReactElement {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const goBack = useGoBack();
-  const startNavigation = useStartNavigation();
-  const { exportRoute } = useGpxExport();
-  const cameraProps = useFitCamera(route.id, route.geometry);
+  toggleDirection,
+  regenerate,
+}: PreviewedRoute): ReactElement {
+  const { units } = useFormat();
+  const { height } = useWindowDimensions();
+  const controlsTop = useSafeAreaInsets().top + SPACE.x2;
   const [sheetHeight, setSheetHeight] = useState(0);
-  const controlsTop = insets.top + SPACE.x2;
+  const [rowPressCount, setRowPressCount] = useState(0);
+  const routeKey = `${route.id}:${isReversed}`;
+  const selection = useRouteSelection(routeKey);
+  const departure = useDeparture(route);
+  const places = useRoutePlaces(route);
+  const warnings = groupWarnings(route, departure, units);
+  const profile = getProfile(route);
+  const selectedPlace = places.find(({ id }) => id === selection.placeId);
+  const shownWarning = warnings.find(({ id }) => id === selection.warningId);
+
+  function toggleRow(type: 'place' | 'warning', id: string): void {
+    selection.toggleItem(type, id);
+    setRowPressCount((count) => count + 1);
+  }
 
   return (
     <View style={styles.screen}>
-      <WalkMap
-        {...cameraProps}
+      <PreviewMap
+        route={route}
+        pages={pages}
+        places={places}
+        selection={selection}
+        warningStretches={shownWarning?.stretches}
+        cameraKey={`${routeKey}:${rowPressCount}`}
         insets={{
           top: controlsTop + FLOATING_BUTTON_INSET,
           bottom: sheetHeight,
         }}
-        plannedLine={route.geometry}
-        markers={buildRouteMarkers(route)}
       />
-      <View style={[styles.controls, { top: controlsTop }]}>
-        <IconButton
-          variant='floating'
-          icon='chevron-back'
-          label={t('common.back')}
-          onPress={goBack}
-        />
-        <IconButton
-          variant='floating'
-          icon='share-outline'
-          label={t('routePreview.export')}
-          onPress={() => exportRoute(route)}
-        />
-      </View>
+      <PreviewControls
+        route={route}
+        top={controlsTop}
+        callout={
+          selectedPlace && (
+            <PlaceCallout
+              place={selectedPlace}
+              nowMs={departure.departureMs}
+              onClose={() => selection.toggleItem('place', selectedPlace.id)}
+            />
+          )
+        }
+        onReverse={toggleDirection}
+      />
       <MapSheet
-        maxRestingFraction={0.52}
+        maxRestingFraction={MAX_RESTING_SHEET_FRACTION}
+        topClearance={height * MIN_MAP_FRACTION}
+        reportsExpandedHeight
         onHeightChange={setSheetHeight}
         footer={
-          <>
-            <GenerationNotice
-              requestedKm={clampDistanceKm(route.requestedKm)}
-              onRetry={onRegenerate}
-            />
-            <View style={styles.actions}>
-              <FavouriteStar route={route} />
-              <ActionButton
-                variant='secondary'
-                icon='shuffle'
-                label={t('routePreview.regenerate')}
-                isBusy={isRegenerating}
-                onPress={onRegenerate}
-                style={styles.action}
-              />
-              <ActionButton
-                icon='navigate'
-                label={t('routePreview.start')}
-                isDisabled={isRegenerating}
-                isThrottled
-                onPress={() => startNavigation(route)}
-                style={styles.startAction}
-              />
-            </View>
-          </>
+          <PreviewActions
+            route={route}
+            isRegenerating={isRegenerating}
+            onRegenerate={regenerate}
+          />
         }
       >
-        <AppText role='heading' variant='sheetTitle' numberOfLines={2}>
-          {route.name}
-        </AppText>
+        <View style={styles.header}>
+          <AppText
+            role='heading'
+            variant='sheetTitle'
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {route.name}
+          </AppText>
+          {pages.routes.length > 1 && <RoutePager {...pages} />}
+        </View>
         <RouteMetrics route={route} isFromFavourite={isFromFavourite} />
-        {!route.hasPreferenceMatch && (
-          <Notice
-            tone='info'
-            title={t('routePreview.noMatch')}
-            detail={t('routePreview.noMatchDetail')}
+        <RouteTags route={route} isReversed={isReversed} />
+        {profile && (
+          <ElevationSlider
+            route={route}
+            profile={profile}
+            offsetM={selection.profileOffsetM}
+            onChange={selection.selectProfileOffset}
           />
         )}
-        <WaypointGroups route={route} />
+        <WarningList
+          warnings={warnings}
+          shownId={selection.warningId}
+          onToggle={(id) => toggleRow('warning', id)}
+        />
+        <CategoryNotice route={route} />
+        <WaypointGroups
+          places={places}
+          departure={departure}
+          selectedId={selection.placeId}
+          onToggle={(id) => toggleRow('place', id)}
+        />
+        <HighlightList route={route} />
+        <WayBreakdown route={route} />
       </MapSheet>
     </View>
   );
@@ -120,15 +142,6 @@ export function RoutePreview({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  controls: {
-    position: 'absolute',
-    left: SPACE.x4,
-    right: SPACE.x4,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
-  action: { flexGrow: 1 },
-  startAction: { flexGrow: 4 },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  title: { flex: 1 },
 });

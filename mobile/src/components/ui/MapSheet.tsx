@@ -25,6 +25,8 @@ interface Props extends PropsWithChildren {
   footer: ReactNode;
   /** Reports the height that the resting sheet and its footer cover, for the map's insets. */
   onHeightChange: (height: number) => void;
+  /** Makes `onHeightChange` follow the sheet when it is expanded. */
+  reportsExpandedHeight?: boolean;
   /** Taller content scrolls, and the sheet can be dragged up to show it. */
   maxRestingFraction?: number;
   /** The height below the top safe area that the sheet never covers. */
@@ -40,6 +42,7 @@ const DEFAULT_TOP_CLEARANCE = 72;
 export function MapSheet({
   footer,
   onHeightChange,
+  reportsExpandedHeight = false,
   maxRestingFraction = 0.6,
   topClearance = DEFAULT_TOP_CLEARANCE,
   isAboveTabBar = false,
@@ -50,6 +53,7 @@ export function MapSheet({
   const [containerHeight, setContainerHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [snapIndex, setSnapIndex] = useState(0);
 
   const limitHeight = (maxCoveredHeight: number): number =>
     Math.round(
@@ -75,9 +79,12 @@ export function MapSheet({
     ? SPACE.x6
     : Math.max(insets.bottom, SPACE.x4);
 
+  const reportedHeight =
+    reportsExpandedHeight && snapIndex > 0 ? expandedHeight : restingHeight;
+
   useEffect(() => {
-    onHeightChange(restingHeight + footerHeight);
-  }, [onHeightChange, restingHeight, footerHeight]);
+    onHeightChange(reportedHeight + footerHeight);
+  }, [onHeightChange, reportedHeight, footerHeight]);
 
   return (
     <View
@@ -100,6 +107,7 @@ export function MapSheet({
           snapPoints={
             isExpandable ? [restingHeight, expandedHeight] : [restingHeight]
           }
+          onChange={setSnapIndex}
           backgroundComponent={SheetBackground}
           handleComponent={isExpandable ? ExpandingHandle : SheetHandle}
         >

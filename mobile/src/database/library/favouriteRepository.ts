@@ -1,5 +1,6 @@
 import type { Route } from 'types/domain';
 import type { StoredFavourite } from 'types/library';
+import { createUniqueName } from 'utils/route/uniqueName';
 import { getTraceWalkedAtMs } from 'utils/routeFromTrace';
 import { computeEditTime } from 'utils/serverClock';
 import type { Database, SqlExecutor } from '../database';
@@ -52,6 +53,13 @@ export async function listFavouriteIdsByRoute(
   return rows.map((row) => row.id);
 }
 
+async function listFavouriteNames(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.selectRows<{ name: string }>(
+    `SELECT name FROM favourites WHERE ${IS_LIVE}`,
+  );
+  return rows.map((row) => row.name);
+}
+
 async function isLimitReached(
   executor: SqlExecutor,
   maxCount: number | null,
@@ -62,7 +70,10 @@ async function isLimitReached(
   return maxCount !== null && count >= maxCount;
 }
 
-/** Saving a route that is a favourite already changes nothing. `maxCount` is null for no limit. */
+/**
+ * Saving a route that is a favourite already changes nothing. A `name` that another
+ * favourite has gains a number. `maxCount` is null for no limit.
+ */
 export function insertFavourite(
   database: Database,
   input: { id: string; route: Route; name: string; nowMs: number },
@@ -79,10 +90,11 @@ export function insertFavourite(
       executor,
       {
         id,
-        name,
+        name: createUniqueName(name, await listFavouriteNames(executor)),
         saved_at_ms: savedAtMs,
         last_walked_at_ms: getTraceWalkedAtMs(route),
-        route_updated_at_ms: null,
+        // With a time, the route replaces the server's copy, which may have the other direction.
+        route_updated_at_ms: savedAtMs,
         updated_at_ms: savedAtMs,
         base_updated_at_ms: 0,
         sync_state: 'local',

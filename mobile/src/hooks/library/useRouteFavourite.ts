@@ -9,6 +9,7 @@ import { libraryApi } from 'store/library/libraryApi';
 import { selectFavouriteCount } from 'store/library/librarySlice';
 import { deleteFavourite, restoreFavourite } from 'store/library/libraryThunks';
 import { selectIsSubscriber } from 'store/session/sessionSlice';
+import type { Geometry } from 'types/geo';
 import { showToast } from 'utils/toast';
 
 interface RouteFavourite {
@@ -21,7 +22,11 @@ interface RouteFavourite {
   undoRemoval: (() => void) | undefined;
 }
 
-export function useRouteFavourite(routeId: string): RouteFavourite {
+/** With `geometry`, `undoRemoval` is set only if the removed favourite has that line and direction. */
+export function useRouteFavourite(
+  routeId: string,
+  geometry?: Geometry,
+): RouteFavourite {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -76,13 +81,17 @@ export function useRouteFavourite(routeId: string): RouteFavourite {
     );
   }
 
+  const removedRoute = removedFavourites.at(0)?.route;
+  const canRestore =
+    removedRoute?.id === routeId &&
+    (!geometry || String(geometry) === String(removedRoute.geometry));
+
   return {
     isSaved,
     isRemovalFinal,
     removeFavourite,
-    undoRemoval:
-      removedFavourites[0]?.route.id === routeId
-        ? () => void restoreFavourites(removedFavourites)
-        : undefined,
+    undoRemoval: canRestore
+      ? () => void restoreFavourites(removedFavourites)
+      : undefined,
   };
 }

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { useFavourite } from 'hooks/library/useFavourite';
+import { useRouteHistory, type RoutePages } from 'hooks/route/useRouteHistory';
 import {
   failureDismissed,
   selectGeneratedRoute,
@@ -10,22 +10,40 @@ import {
 } from 'store/plan/planSlice';
 import { regenerateRoute } from 'store/plan/planThunks';
 import type { Route } from 'types/domain';
+import { reverseRoute } from 'utils/route/reverseRoute';
 
 export interface PreviewedRoute {
-  route: Route | null;
-  isLoading: boolean;
+  /** In the shown direction. */
+  route: Route;
+  pages: RoutePages;
+  isFromFavourite: boolean;
+  isReversed: boolean;
   isRegenerating: boolean;
-  regenerate: () => Promise<void>;
+  toggleDirection(): void;
+  regenerate(): void;
 }
 
-/** The favourite with `favouriteId`, or else the generated route. It stays until a new one arrives. */
-export function usePreviewedRoute(favouriteId?: string): PreviewedRoute {
+/**
+ * The favourite with `favouriteId`, or else the generated route, followed by each route that
+ * Regenerate adds. `preview` is null if there is no such route.
+ */
+export function usePreviewedRoute(favouriteId?: string): {
+  preview: PreviewedRoute | null;
+  isLoading: boolean;
+} {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const generatedRoute = useAppSelector(selectGeneratedRoute);
   const isRegenerating = useAppSelector(selectIsGenerating);
   const { favourite, isLoading } = useFavourite(favouriteId);
-  const route = favouriteId ? (favourite?.route ?? null) : generatedRoute;
+  const [reversedIds, setReversedIds] = useState<string[]>([]);
+  // Beside a favourite, the store's route is Home's until a regeneration replaces it.
+  const [homeRoute, setHomeRoute] = useState<Route | null>();
+  const isOwnRoute =
+    !favouriteId || (homeRoute !== undefined && generatedRoute !== homeRoute);
+  const pages = useRouteHistory(
+    favourite?.route,
+    isOwnRoute ? generatedRoute : null,
+  );
 
   // A failure belongs to the screen on which it happened.
   useEffect(() => {
@@ -34,10 +52,27 @@ export function usePreviewedRoute(favouriteId?: string): PreviewedRoute {
     return dismissFailure;
   }, [dispatch]);
 
-  async function regenerate(): Promise<void> {
-    if (!route || !(await dispatch(regenerateRoute(route)))) return;
-    if (favouriteId) navigation.setParams({ favouriteId: undefined });
-  }
-
-  return { route, isLoading, isRegenerating, regenerate };
+  const route = pages.routes.at(pages.index);
+  if (!route) return { preview: null, isLoading };
+  const isReversed = reversedIds.includes(route.id);
+  return {
+    isLoading,
+    preview: {
+      route: isReversed ? reverseRoute(route) : route,
+      pages,
+      isFromFavourite: route === favourite?.route,
+      isReversed,
+      isRegenerating,
+      toggleDirection: () =>
+        setReversedIds(
+          isReversed
+            ? reversedIds.filter((id) => id !== route.id)
+            : [...reversedIds, route.id],
+        ),
+      regenerate() {
+        if (homeRoute === undefined) setHomeRoute(generatedRoute);
+        void dispatch(regenerateRoute(route));
+      },
+    },
+  };
 }

@@ -15,20 +15,9 @@ export function RoutePreviewScreen({
 }: NativeStackScreenProps<StackParams, 'RoutePreview'>): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { route, isLoading, isRegenerating, regenerate } = usePreviewedRoute(
-    params?.favouriteId,
-  );
+  const { preview, isLoading } = usePreviewedRoute(params?.favouriteId);
 
-  if (route) {
-    return (
-      <RoutePreview
-        route={route}
-        isFromFavourite={params?.favouriteId !== undefined}
-        isRegenerating={isRegenerating}
-        onRegenerate={regenerate}
-      />
-    );
-  }
+  if (preview) return <RoutePreview {...preview} />;
   if (isLoading) return <StatusView isLoading title={t('common.loading')} />;
   return (
     <PageLayout title={t('routePreview.missingTitle')} onBack={goBack}>

@@ -14,14 +14,12 @@ export const routePreview = {
   nextRoute: 'Next route',
   reverse: 'Reverse direction',
   reversed: 'Reversed',
-  green: 'Green',
-  greenShare: '{{percentage}}% green',
-  quietShare: '{{percentage}}% quiet',
+  green: '{{percentage}}% green',
+  quiet: '{{percentage}}% quiet',
   noSteps: 'No steps',
   noMatch: 'No matches for your preferences nearby',
   noMatchDetail: 'This walk follows the best streets around instead.',
   missingCategories: 'Couldn’t include: {{categories}}',
-  missingCategoriesDetail: 'Regenerate, or try a longer walk.',
   dataCaveat: 'Based on OpenStreetMap, which can be incomplete.',
   regenerate: 'Regenerate',
   start: 'Start',
@@ -30,8 +28,6 @@ export const routePreview = {
   export: 'Export as GPX',
   startMarker: 'Start',
   finishMarker: 'Finish',
-  ready: 'Your walk is ready',
-  view: 'View',
   missingTitle: 'Route',
   missing: 'This route is no longer here',
   missingDetail: 'It may have been deleted on another phone.',
@@ -39,6 +35,7 @@ export const routePreview = {
 
 export const elevation = {
   label: 'Elevation profile',
+  cursor: 'Position on the profile',
   highest: 'Up to {{height}}',
   point: '{{height}} at {{distance}}',
   summary: '{{terrain}} · steepest {{percentage}}%',
@@ -62,13 +59,17 @@ export const routePlaces = {
   closedToday: 'Closed today',
   hours: 'Hours: {{hours}}',
   highlights: 'Along the way',
-  highlightAt: 'at {{distances}}',
+  highlight: '{{name}} at {{distances}}',
+  atStart: 'the start',
 } as const;
 
 export const routeWays = {
   title: 'Underfoot',
-  share: '{{name}} {{percentage}}%',
-  traffic: { none: 'Paths', quiet: 'Quiet streets', busy: 'Busy roads' },
+  traffic: {
+    none: 'Paths {{percentage}}%',
+    quiet: 'Quiet streets {{percentage}}%',
+    busy: 'Busy roads {{percentage}}%',
+  },
   surfaces: {
     paved: '{{distance}} paved',
     gravel: '{{distance}} gravel',
@@ -80,6 +81,7 @@ export const routeWarnings = {
   show: 'Show',
   hide: 'Hide',
   showLabel: '{{warning}}. Show on the map',
+  hideLabel: '{{warning}}. Hide on the map',
   steps_one: 'Steps or a stile in one place',
   steps_other: 'Steps or stiles in {{count}} places',
   ford_one: 'Crosses a ford',
