@@ -3,47 +3,64 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
+import { Icon } from 'components/ui/Icon';
 import { useFormat } from 'hooks/common/useFormat';
 import { SPACE } from 'theme';
-import type { Route } from 'types/domain';
+import type { GlyphName } from 'types/common';
+import type { Highlight, Route } from 'types/domain';
 import { joinQuantity } from 'utils/format';
-import { groupHighlights } from 'utils/route/places';
 
-/** Toilets, drinking water, playgrounds and notable places beside the line. */
+const ROWS: { type: Highlight['type']; icon: GlyphName }[] = [
+  { type: 'toilets', icon: 'male-female' },
+  { type: 'drinking_water', icon: 'water' },
+  { type: 'playground', icon: 'happy' },
+  { type: 'notable_place', icon: 'camera' },
+];
+
+/** The amenities beside the line, by distance from the start, and the notable places, by name. */
 export function HighlightList({
-  route,
+  route: { highlights = [] },
 }: {
   route: Route;
 }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const groups = groupHighlights(route.highlights ?? []);
-  if (groups.length === 0) return null;
+  if (highlights.length === 0) return null;
 
-  function formatOffsets(offsetsM: number[]): string {
-    const texts = offsetsM.map((offsetM) =>
-      offsetM === 0
-        ? t('routePlaces.atStart')
-        : joinQuantity(format.formatDistance(offsetM / 1000)),
-    );
-    return [...new Set(texts)].join(', ');
+  function formatHighlight({ type, name, kind, offsetM }: Highlight): string {
+    if (type === 'notable_place') return name ?? t(`placeKinds.${kind}`);
+    return offsetM === 0
+      ? t('routeHighlights.start')
+      : joinQuantity(format.formatDistance(offsetM / 1000));
   }
 
   return (
     <View style={styles.list}>
       <AppText role='heading' variant='rowTitle'>
-        {t('routePlaces.highlights')}
+        {t('routeHighlights.title')}
       </AppText>
-      {groups.map(({ name, offsetsM }) => (
-        <AppText key={name} variant='detail' colour='secondaryText'>
-          {t('routePlaces.highlight', {
-            name,
-            distances: formatOffsets(offsetsM),
-          })}
-        </AppText>
-      ))}
+      {ROWS.map(({ type, icon }) => {
+        const texts = highlights
+          .filter((highlight) => highlight.type === type)
+          .map(formatHighlight);
+        if (texts.length === 0) return null;
+        return (
+          <View key={type} style={styles.row}>
+            <Icon name={icon} size={16} colour='secondaryText' />
+            <AppText variant='detail' style={styles.text}>
+              {t(`routeHighlights.${type}`, {
+                list: [...new Set(texts)].join(', '),
+              })}
+            </AppText>
+          </View>
+        );
+      })}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACE.x1 } });
+const styles = StyleSheet.create({
+  list: { gap: SPACE.x2 },
+  row: { flexDirection: 'row', gap: SPACE.x2 },
+  text: { flex: 1 },
+});

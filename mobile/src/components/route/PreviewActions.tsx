@@ -6,14 +6,15 @@ import { FavouriteStar } from 'components/library/FavouriteStar';
 import { GenerationNotice } from 'components/plan/GenerationNotice';
 import { ActionButton } from 'components/ui/ActionButton';
 import { useStartNavigation } from 'hooks/walk/useStartNavigation';
+import type { RequestChanges } from 'store/plan/planThunks';
 import { SPACE } from 'theme';
 import type { Route } from 'types/domain';
-import { roundToDistanceStep } from 'utils/distanceScale';
+import { clampDistanceKm } from 'utils/distanceScale';
 
 interface Props {
   route: Route;
   isRegenerating: boolean;
-  onRegenerate: () => void;
+  onRegenerate: (changes?: RequestChanges) => void;
 }
 
 export function PreviewActions({
@@ -27,7 +28,7 @@ export function PreviewActions({
   return (
     <>
       <GenerationNotice
-        requestedKm={roundToDistanceStep(route.requestedKm)}
+        requestedKm={clampDistanceKm(route.requestedKm)}
         onRetry={onRegenerate}
       />
       <View style={styles.actions}>
@@ -37,7 +38,7 @@ export function PreviewActions({
           icon='shuffle'
           label={t('routePreview.regenerate')}
           isBusy={isRegenerating}
-          onPress={onRegenerate}
+          onPress={() => onRegenerate()}
           style={styles.action}
         />
         <ActionButton

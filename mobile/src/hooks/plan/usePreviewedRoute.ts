@@ -8,7 +8,7 @@ import {
   selectGeneratedRoute,
   selectIsGenerating,
 } from 'store/plan/planSlice';
-import { regenerateRoute } from 'store/plan/planThunks';
+import { regenerateRoute, type RequestChanges } from 'store/plan/planThunks';
 import type { Route } from 'types/domain';
 import { reverseRoute } from 'utils/route/reverseRoute';
 
@@ -20,7 +20,7 @@ export interface PreviewedRoute {
   isReversed: boolean;
   isRegenerating: boolean;
   toggleDirection(): void;
-  regenerate(): void;
+  regenerate(changes?: RequestChanges): void;
 }
 
 /**
@@ -69,9 +69,9 @@ export function usePreviewedRoute(favouriteId?: string): {
             ? reversedIds.filter((id) => id !== route.id)
             : [...reversedIds, route.id],
         ),
-      regenerate() {
+      regenerate(changes) {
         if (homeRoute === undefined) setHomeRoute(generatedRoute);
-        void dispatch(regenerateRoute(route));
+        void dispatch(regenerateRoute(route, changes));
       },
     },
   };

@@ -5,7 +5,12 @@ import {
   within,
 } from '@testing-library/react-native';
 
+import {
+  findFavourite,
+  listFavouriteIdsByRoute,
+} from 'database/library/favouriteRepository';
 import { saveFavourite } from 'store/library/libraryThunks';
+import { openUserDatabase } from 'store/session/sessionThunks';
 import { createSignedInStore } from 'test/createTestStore';
 import { buildDescribedRoute } from 'test/describedRoute';
 import { buildRoute } from 'test/factories';
@@ -46,6 +51,7 @@ async function renderFavourite(route: Route) {
   await userEvent.press(await screen.findByRole('tab', { name: 'Favourites' }));
   await userEvent.press(await screen.findByText('Lunch break'));
   await findTitle('Lunch break');
+  return app;
 }
 
 describe('earlier routes', () => {
@@ -81,6 +87,42 @@ describe('earlier routes', () => {
     await screen.findByText(/Couldn't fit that distance/);
     expect(await findTitle('Esplanadi loop')).toBeOnTheScreen();
   });
+});
+
+it('regenerates with steps allowed when no step-free route exists', async () => {
+  const { services } = await renderPreview(buildRoute());
+  services.server.setHandler(ENDPOINT, () =>
+    createErrorResponse(422, 'no_step_free_route'),
+  );
+  await tapButton('Regenerate');
+  services.server.setHandler(ENDPOINT, () => ({ data: SECOND_ROUTE }));
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: /^Allow steps/ }),
+  );
+
+  expect(await findTitle('Harbour loop')).toBeOnTheScreen();
+});
+
+it('saves the shown direction when a removed favourite is saved again', async () => {
+  const route = buildDescribedRoute();
+  const app = await renderFavourite(route);
+  await tapButton('Reverse direction');
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Remove from favourites' }),
+  );
+
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Save to favourites' }),
+    { nativeEvent: { pageX: 100, pageY: 100 } },
+  );
+
+  await screen.findByRole('button', { name: 'Remove from favourites' });
+  const database = await app.store.dispatch(openUserDatabase());
+  const [id] = await listFavouriteIdsByRoute(database, route.id);
+  expect((await findFavourite(database, id))?.route.geometry).toEqual(
+    route.geometry.toReversed(),
+  );
 });
 
 it('numbers the places again when a loop is reversed', async () => {
@@ -126,6 +168,12 @@ it('names a chosen category that is missing', async () => {
   await renderPreview(buildRoute({ missingCategories: ['water', 'cafe'] }));
 
   expect(screen.getByText('Couldn’t include: Water, Cafés')).toBeOnTheScreen();
+});
+
+it('says where the toilets are', async () => {
+  await renderPreview(buildDescribedRoute());
+
+  expect(screen.getByText('Toilets at 0.5 km')).toBeOnTheScreen();
 });
 
 it('shows no figure that is zero', async () => {

@@ -1,5 +1,5 @@
 import { i18n } from 'i18n';
-import type { Category, Highlight, Route, Waypoint } from 'types/domain';
+import type { Category, Route, Waypoint } from 'types/domain';
 import { getOpeningStatus, listDayHours } from './openingHours';
 
 /** A waypoint that the walker sees: a place of a category, or one that they asked for. */
@@ -10,11 +10,6 @@ export interface RoutePlace extends Waypoint {
   group: Category | 'stop';
   /** True for the end that the walker asked for. */
   isEnd: boolean;
-}
-
-export interface HighlightGroup {
-  name: string;
-  offsetsM: number[];
 }
 
 export function listPlaces({
@@ -62,18 +57,4 @@ export function formatDayHours(
   return hours.length > 0
     ? i18n.t('routePlaces.hoursToday', { hours: hours.join(', ') })
     : i18n.t('routePlaces.closedToday');
-}
-
-/** Gives each notable place its own group, and each kind of amenity one. */
-export function groupHighlights(highlights: Highlight[]): HighlightGroup[] {
-  const groupsByName = new Map<string, HighlightGroup>();
-  for (const { type, name: ownName, kind, offsetM } of highlights) {
-    const name =
-      type === 'notable_place' && ownName
-        ? ownName
-        : i18n.t(`placeKinds.${kind}`);
-    const offsetsM = [...(groupsByName.get(name)?.offsetsM ?? []), offsetM];
-    groupsByName.set(name, { name, offsetsM });
-  }
-  return [...groupsByName.values()];
 }

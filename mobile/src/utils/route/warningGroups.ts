@@ -37,10 +37,16 @@ function getGroupId({ type, name, closingTime }: JudgedWarning): string {
   return isAboutPlace ? [type, name, closingTime].join(':') : type;
 }
 
-/** A warning at a single point becomes a line without length, which is drawn as a dot. */
-function getStretch(geometry: Geometry, warning: JudgedWarning): Geometry {
-  const stretch = geometry.slice(warning.startIndex, warning.endIndex + 1);
-  return stretch.length > 1 ? stretch : [stretch[0], stretch[0]];
+/** A warning at a single point takes the segments on both sides, so that it has a line. */
+function getStretch(
+  geometry: Geometry,
+  { startIndex, endIndex }: JudgedWarning,
+): Geometry {
+  const margin = startIndex === endIndex ? 1 : 0;
+  return geometry.slice(
+    Math.max(startIndex - margin, 0),
+    endIndex + margin + 1,
+  );
 }
 
 function getUnlitKey(

@@ -4,6 +4,7 @@ import { generation, home, itinerary, startSearch, walkOptions } from './plan';
 import {
   elevation,
   placeKinds,
+  routeHighlights,
   routePlaces,
   routePreview,
   routeWarnings,
@@ -67,6 +68,7 @@ export const en = {
   onboarding,
   elevation,
   placeKinds,
+  routeHighlights,
   routePlaces,
   routePreview,
   routeWarnings,

@@ -58,9 +58,15 @@ export const routePlaces = {
   hoursToday: 'Today {{hours}}',
   closedToday: 'Closed today',
   hours: 'Hours: {{hours}}',
-  highlights: 'Along the way',
-  highlight: '{{name}} at {{distances}}',
-  atStart: 'the start',
+} as const;
+
+export const routeHighlights = {
+  title: 'Along the way',
+  toilets: 'Toilets at {{list}}',
+  drinking_water: 'Drinking water at {{list}}',
+  playground: 'Playground at {{list}}',
+  notable_place: 'Passes {{list}}',
+  start: 'the start',
 } as const;
 
 export const routeWays = {
