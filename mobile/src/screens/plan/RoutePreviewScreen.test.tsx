@@ -114,7 +114,6 @@ it('saves the shown direction when a removed favourite is saved again', async ()
 
   fireEvent.press(
     await screen.findByRole('button', { name: 'Save to favourites' }),
-    { nativeEvent: { pageX: 100, pageY: 100 } },
   );
 
   await screen.findByRole('button', { name: 'Remove from favourites' });

@@ -1,5 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
+import {
+  findFavourite,
+  listFavouriteIdsByRoute,
+} from 'database/library/favouriteRepository';
 import { appForegrounded, connectivityChanged } from 'store/lifecycle';
 import { updatePreferences } from 'store/preferences/preferencesThunks';
 import {
@@ -7,7 +11,11 @@ import {
   selectSessionStatus,
   userUpdated,
 } from 'store/session/sessionSlice';
-import { completeSignIn, signOut } from 'store/session/sessionThunks';
+import {
+  completeSignIn,
+  openUserDatabase,
+  signOut,
+} from 'store/session/sessionThunks';
 import {
   createSignedInStore,
   launchStore,
@@ -83,6 +91,16 @@ describe('saveFavourite', () => {
       app.services.server.getRequests('PUT /favourites/id')[0].body.name,
     ).toBe('🦆'.repeat(60));
   });
+});
+
+it('gives a second favourite of the same default name a number', async () => {
+  const app = await createSignedInStore();
+  await saveRoute(app, 'route-1', 'Park loop');
+  await saveRoute(app, 'route-2', 'Park loop');
+
+  const database = await app.store.dispatch(openUserDatabase());
+  const [id] = await listFavouriteIdsByRoute(database, 'route-2');
+  expect((await findFavourite(database, id))?.name).toBe('Park loop (2)');
 });
 
 describe('saveRecording', () => {
