@@ -146,13 +146,14 @@ test('a walk trimmed at both ends is saved as the part between them', async ({
   ).toBeVisible();
 });
 
-test('a walk becomes a favourite route from its summary', async ({
+test('offline, a walk becomes a favourite route from its summary', async ({
   app,
   page,
 }) => {
   await startRecording(page);
   await walkStraight(app, 300);
   await getButton(page, 'Stop').click();
+  await app.goOffline();
 
   await getButton(page, 'Save as favourite route').click();
   await getButton(page, 'Save recording').click();

@@ -40,15 +40,12 @@ test('directions', async ({ app, page, capture }) => {
   await walkUntilText(app, /^Then /);
   await capture('directions-following-turn');
 
-  await getButton(page, 'Turn the map to my direction').click();
   await walkUntilText(app, /^Take care/);
-  await capture('directions-hazard-direction-up');
-
-  await getButton(page, 'Turn the map to north').click();
   await standStill(app, 10);
   await setCompass(app, 135);
+  await getButton(page, 'Turn the map to my direction').click();
   await expect(page.getByTestId('heading-cone').last()).toBeVisible();
-  await capture('directions-compass');
+  await capture('directions-hazard-direction-up');
 });
 
 test('compass without a route', async ({ app, page, capture }) => {

@@ -77,10 +77,11 @@ export function LiveMapLayout({
   // A fitted path must also clear the back button.
   const mapTop =
     headerBottom + (camera.mode === 'fit' ? SIZE.touchTarget / 2 : 0);
+  const hasBottomButtons = !isFollowing || Boolean(mapButton);
+  const mapHeight = screenHeight - headerBottom - sheetHeight;
   const canOrient =
     camera.mode !== 'fit' &&
-    (isFollowing ||
-      screenHeight - headerBottom - sheetHeight >= MIN_TWO_ROW_MAP_HEIGHT);
+    (!hasBottomButtons || mapHeight >= MIN_TWO_ROW_MAP_HEIGHT);
   useToastArea({ top: belowHeaderTop });
 
   return (
