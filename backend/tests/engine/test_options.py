@@ -25,6 +25,7 @@ from tests.engine.towns import (
 from tests.regions.osm import OsmMap, to_coordinate
 from tests.regions.rasters import write_geotiff
 from wend.engine.errors import NoStepFreeRouteError, RegionTooSmallError
+from wend.engine.generator import generate_route
 from wend.engine.models import (
     Category,
     HillPreference,
@@ -33,6 +34,7 @@ from wend.engine.models import (
     Location,
     WalkOptions,
 )
+from wend.engine.network.snapping import snap_coordinate
 from wend.regions.catalog import RegionCatalog
 from wend.regions.importer import import_region
 
@@ -110,6 +112,16 @@ def test_steps_are_not_blamed_for_a_region_that_is_too_small(tmp_path):
         import_map(create_terrace_town(), tmp_path).generate_route(
             create_request(requested_km=30, options=STEP_FREE)
         )
+
+
+def test_region_without_way_attributes_has_no_step_free_route(grid_town):
+    (region,) = grid_town.load_regions()
+    graph = replace(region.graph, has_way_attributes=False)
+    request = create_request(options=STEP_FREE)
+    start = snap_coordinate(graph, request.itinerary.start, 0)
+
+    with region.tree_pool.acquire_trees() as trees, pytest.raises(NoStepFreeRouteError):
+        generate_route(graph, trees, start, request)
 
 
 @pytest.mark.parametrize("firm_ground", [False, True])

@@ -50,6 +50,8 @@ def generate_route(
     Raises:
         RoutingError: The subclass names why there is no route.
     """
+    if request.options.step_free and not graph.has_way_attributes:
+        raise NoStepFreeRouteError("The region does not record steps; import it again.")
     try:
         plan = _plan_route(graph, trees, start, request)
     except DistanceTooShortError:

@@ -13,7 +13,7 @@ from wend.engine.network.facts import Surface, WayKind
 # --- The cost of an arc (search/costs.py) ---
 
 # On every way, which leaves room for the discounts below to add up.
-BASE_SURCHARGE = 1.6
+BASE_SURCHARGE = 1.9
 KIND_SURCHARGES = {
     WayKind.FOOTWAY: 0.0,
     WayKind.PATH: 0.0,
@@ -77,21 +77,21 @@ HAZARD_SURCHARGE = 200.0
 HAZARD_TOLERANCE_COST = 1_000.0
 
 # Scenery saves this much per metre: when parks or water are chosen,
-CHOSEN_SCENERY_DISCOUNT = 2.1
+CHOSEN_SCENERY_DISCOUNT = 2.4
 # and when no category is, or only the other of those two.
-DEFAULT_SCENERY_DISCOUNT = 1.0
+DEFAULT_SCENERY_DISCOUNT = 1.2
 # These ways save more, down to MIN_COST per metre.
 PROMENADE_DISCOUNT = 0.5
 SIGNED_ROUTE_DISCOUNT = 0.2
 MIN_COST = 0.05
 
 # On the most familiar ground.
-FAMILIAR_SURCHARGE = 9.5
+FAMILIAR_SURCHARGE = 10.5
 # Within USED_MARGIN_M of the rest of the route, which reaches a wide street's other pavement.
 RETRACE_SURCHARGE = 17.0
 USED_MARGIN_M = 36.0
 # For a right angle; it grows with the square of the angle.
-TURN_COST = 76.0
+TURN_COST = 80.0
 REVERSAL_COST = 600.0
 # For an arc that bends by a right angle between its nodes.
 BEND_COST = 50.0
@@ -100,7 +100,7 @@ BEND_COST = 50.0
 TYPICAL_SURCHARGE = 0.25
 TYPICAL_SCENERY_SHARE = 0.3
 # A*'s estimate, relative to the typical cost. Above the least cost, it trades exactness for speed.
-HEURISTIC_FACTOR = 0.9
+HEURISTIC_FACTOR = 0.8
 
 # --- History (search/history.py) ---
 
@@ -150,7 +150,7 @@ ONE_WAY_RASTER_RATIO = 1.5
 DETOUR_FACTOR = 1.35
 NEUTRAL_CANDIDATE_COUNT = 64
 # A network that fills this many nodes is dense enough to estimate the walks beyond them.
-MAX_SEARCHED_NODES = 1_500
+MAX_SEARCHED_NODES = 2_200
 # The cost of such an estimated walk, relative to the typical cost.
 UNKNOWN_RELATIVE_COST = 1.3
 # The walk to a candidate may leave the radius by this distance.
@@ -175,7 +175,7 @@ SET_COUNT = 100
 # A set holds up to this many candidates, or one per chosen category, and one more per
 # LENGTH_PER_STOP_M of spare length.
 BASE_SET_SIZE = 3
-LENGTH_PER_STOP_M = 3_000
+LENGTH_PER_STOP_M = 7_000
 # Sets aim short by this fraction of the spare length, which leaves the length fit room to choose
 # good ground. That search grows with the square of the gap, hence the maximum.
 GAP_RATIO = 0.45
@@ -208,8 +208,8 @@ HALVING_SURCHARGE = 3.0
 # Points in a set's score per metre of height between its stops, per metre requested.
 CLIMB_REWARDS = {
     HillPreference.ANY: 0.0,
-    HillPreference.FLATTER: -150.0,
-    HillPreference.HILLIER: 60.0,
+    HillPreference.FLATTER: -250.0,
+    HillPreference.HILLIER: 120.0,
 }
 
 
@@ -219,26 +219,26 @@ class SetWeights(NamedTuple):
     detour_factor: float = DETOUR_FACTOR
     min_spacing_ratio: float = MIN_STOP_SPACING_RATIO
     # Per pair of consecutive stops that are closer than `min_spacing_ratio`.
-    stop_spacing_penalty: float = 1.6
+    stop_spacing_penalty: float = 3.0
     # For enclosing the area of a circle.
     roundness_reward: float = 1.0
     # Per requested length: of error, of dead end, and between two points of one park or shore.
-    too_long_penalty: float = 3.0
-    too_short_penalty: float = 1.5
-    dead_end_penalty: float = 14.0
-    same_place_reward: float = 7.0
+    too_long_penalty: float = 5.0
+    too_short_penalty: float = 2.5
+    dead_end_penalty: float = 20.0
+    same_place_reward: float = 10.0
     # Per unit of the members' mean: familiarity, relative cost, and surcharge at their nodes.
-    familiarity_penalty: float = 6.0
-    relative_cost_penalty: float = 2.5
-    max_relative_cost: float = 3.0
-    surcharge_penalty: float = 0.5
+    familiarity_penalty: float = 10.0
+    relative_cost_penalty: float = 7.0
+    max_relative_cost: float = 4.5
+    surcharge_penalty: float = 1.2
     max_surcharge: float = 10.0
     # Per POI or category that a set gains.
-    first_poi_reward: float = 20.0
+    first_poi_reward: float = 50.0
     second_poi_reward: float = 0.4
-    category_reward: float = 2.0
+    category_reward: float = 4.0
     # Per unit of the POIs' mean and total weight.
-    mean_weight_reward: float = 2.5
+    mean_weight_reward: float = 4.0
     total_weight_reward: float = 0.2
 
 
@@ -262,7 +262,7 @@ IDEAL_SECTION_M = 3_500.0
 # plus these per metre between its ends, per repeated metre and per unit of cost,
 SPAN_PRIORITY = 0.5
 REPEAT_PRIORITY = 5.0
-DISCOMFORT_PRIORITY = 0.6
+DISCOMFORT_PRIORITY = 0.7
 # plus or minus these per spur, dropped POI, unit of its weight, and leg.
 SPUR_PRIORITY_RATIO = 1.0
 DROPPED_POI_PRIORITY_RATIO = 0.2
@@ -277,12 +277,12 @@ SECTION_DETOUR_FACTOR_PER_M = 0.0001
 MAX_OVERSHOOT_M = 1_200.0
 MAX_OVERSHOOT_RATIO = 0.095
 # Per metre of length error. The forced one outweighs retracing.
-LENGTH_ERROR_SURCHARGE = 3.2
+LENGTH_ERROR_SURCHARGE = 2.4
 FORCED_LENGTH_ERROR_SURCHARGE = 28.0
 # Per metre requested: for an error above LENGTH_TOLERANCE_RATIO, and for enclosing a circle's area.
 LENGTH_TOLERANCE_RATIO = 0.027
 LENGTH_MISS_SURCHARGE = 1.6
-ROUNDNESS_DISCOUNT = 0.55
+ROUNDNESS_DISCOUNT = 0.45
 # The two halves of a section overlap within the greater of these distances.
 MIN_CLEARANCE_M = 40.0
 CLEARANCE_RATIO = 0.006
@@ -316,22 +316,22 @@ FAMILIARITY_RELAXATION = 0.03
 # Points in a path's penalty; the lowest penalty wins. Per requested length:
 LENGTH_ERROR_PENALTY = 1.5
 RETRACED_PENALTY = 1.2
-REPEATED_PENALTY = 1.8
-DISCOMFORT_PENALTY = 0.22
-FAMILIARITY_PENALTY = 3.0
-SCENERY_REWARD = 0.6
+REPEATED_PENALTY = 2.5
+DISCOMFORT_PENALTY = 0.33
+FAMILIARITY_PENALTY = 4.5
+SCENERY_REWARD = 1.0
 # Per unit of hazard cost.
 HAZARD_PENALTY = 0.001
 # Once: beyond ACCURATE_ERROR_RATIO, beyond RETRY_RETRACED_RATIO, and per spur.
-INACCURATE_PENALTY = 0.55
-HIGH_RETRACE_PENALTY = 1.6
-SPUR_PENALTY = 0.5
+INACCURATE_PENALTY = 0.8
+HIGH_RETRACE_PENALTY = 2.0
+SPUR_PENALTY = 0.7
 # Without a POI, when a chosen one lies within the first radius, within a later one, or in none.
-MISSED_POI_PENALTY = 2.8
-MISSED_DISTANT_POI_PENALTY = 1.1
+MISSED_POI_PENALTY = 3.6
+MISSED_DISTANT_POI_PENALTY = 1.4
 NO_POI_PENALTY = 0.05
 SINGLE_POI_PENALTY = 0.15
 # Per POI, per unit of the best one's weight, and per category after the first.
 POI_REWARD = 0.04
-BEST_POI_REWARD = 0.5
-CATEGORY_REWARD = 0.6
+BEST_POI_REWARD = 0.7
+CATEGORY_REWARD = 0.9

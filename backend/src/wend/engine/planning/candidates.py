@@ -130,7 +130,8 @@ def list_chosen_access_points(context: Context, radius_m: float) -> Integers:
     schedules = graph.pois["schedule"][access_points["poi"]]
     is_closed = context.router.model.is_schedule_closed[schedules]
     is_excluded: Booleans = is_closed & _NEEDS_TO_BE_OPEN[access_points["category"]]
-    return indices.compress(~is_excluded)
+    open_indices: Integers = indices[~is_excluded]
+    return open_indices
 
 
 def _search_from_start(context: Context, extent_m: float, max_node_count: int) -> SearchTree:

@@ -13,7 +13,13 @@ from wend.engine.network.graph import Graph
 from wend.engine.network.raster import USED_LAYER, Raster, create_raster, paint_raster
 from wend.engine.network.snapping import Snap
 from wend.engine.search.costs import estimate_typical_cost
-from wend.engine.search.shortest_path import NO_INDEX, ORIGIN_DTYPE, CostModel, SearchScope
+from wend.engine.search.shortest_path import (
+    NO_INDEX,
+    ORIGIN_DTYPE,
+    CostModel,
+    SearchScope,
+    price_origins,
+)
 from wend.engine.search.tree import SearchTree, TreePair
 
 # The marks that a raster's byte can hold. A request runs fewer searches than this.
@@ -78,14 +84,14 @@ class Router:
         """
         is_open = self.graph.arcs["is_twin_open" if is_backward else "is_open"]
         exit_arcs = set(self.model.exit_arcs.tolist()).intersection(snap.arcs)
-        retrace_surcharge = self.model.comfort_weight * self.model.retrace_surcharge
-        rows = []
-        for arc, length_m in zip(snap.arcs, snap.remaining_m, strict=True):
-            is_way_out = arc in exit_arcs if exit_arcs else is_open[arc] or length_m == 0
-            if is_way_out:
-                cost_per_m = self.typical_cost + retrace_surcharge * (arc == retraced_arc)
-                rows.append((arc, length_m, length_m * cost_per_m))
-        return Terminal(np.array(rows, ORIGIN_DTYPE), snap)
+        rows = [
+            (arc, length_m, 0.0)
+            for arc, length_m in zip(snap.arcs, snap.remaining_m, strict=True)
+            if (arc in exit_arcs if exit_arcs else is_open[arc] or length_m == 0)
+        ]
+        origins = np.array(rows, ORIGIN_DTYPE)
+        price_origins(self.graph.arcs, origins, is_backward, retraced_arc, self.model)
+        return Terminal(origins, snap)
 
     @staticmethod
     def create_node_terminal(arc: int) -> Terminal:

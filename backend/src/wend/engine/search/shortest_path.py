@@ -4,7 +4,7 @@ They share a module because a kernel may call only the kernels of its own; see `
 """
 
 import math
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
@@ -187,7 +187,7 @@ def _price_turn(from_bearing: int, to_bearing: int, model: CostModel) -> float:
 
 
 @inline_kernel
-def _measure_turn(from_bearing: int, to_bearing: int) -> int:
+def _measure_turn(from_bearing: Any, to_bearing: Any) -> int:
     return int(abs(((np.int64(to_bearing) - np.int64(from_bearing) + 128) & 255) - 128))
 
 
@@ -211,6 +211,20 @@ def price_path(arcs: Records, path: Integers, trims_m: Floats, model: CostModel)
             bearing = arcs[path[index - 1]]["end_bearing"]
             after["discomfort_cost"] += _price_turn(bearing, arc["start_bearing"], model)
     return totals
+
+
+@compile_kernel
+def price_origins(
+    arcs: Records, origins: Records, is_backward: bool, retraced_arc: int, model: CostModel
+) -> None:
+    """Set the cost of each ORIGIN_DTYPE record to that of the walked part of its arc."""
+    for origin in origins:
+        arc = arcs[origin["arc"]]
+        hazard_cost, discomfort_cost, saving = _price_arc(arc, is_backward, model)
+        retrace_cost = model.retrace_surcharge * arc["length_m"] * (origin["arc"] == retraced_arc)
+        comfort_cost = model.comfort_weight * (discomfort_cost - saving + retrace_cost)
+        share = origin["length_m"] / max(arc["length_m"], 1e-6)
+        origin["cost"] = origin["length_m"] + share * (hazard_cost + comfort_cost)
 
 
 @compile_kernel
