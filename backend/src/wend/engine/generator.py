@@ -113,6 +113,7 @@ def _run_attempts(context: Context, rng: np.random.Generator) -> list[AcceptedPa
                 break
             if path.retraced_ratio <= weights.RETRY_RETRACED_RATIO and objective.is_safe(path):
                 continue  # The radius fits; another draw may only polish the route.
+            context = context.scale_prices(retracing=weights.RETRY_RETRACE_FACTOR)
         is_too_long = draft is None or draft.length_m > context.requested_m
         radius_m = _adjust_radius_m(context, radius_m, is_too_long=is_too_long)
         if is_too_long and context.shortest_path:

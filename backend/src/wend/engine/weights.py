@@ -13,7 +13,7 @@ from wend.engine.network.facts import Surface, WayKind
 # --- The cost of an arc (search/costs.py) ---
 
 # On every way, which leaves room for the discounts below to add up.
-BASE_SURCHARGE = 1.9
+BASE_SURCHARGE = 2.05
 KIND_SURCHARGES = {
     WayKind.FOOTWAY: 0.0,
     WayKind.PATH: 0.0,
@@ -77,9 +77,9 @@ HAZARD_SURCHARGE = 200.0
 HAZARD_TOLERANCE_COST = 1_000.0
 
 # Scenery saves this much per metre: when parks or water are chosen,
-CHOSEN_SCENERY_DISCOUNT = 2.4
+CHOSEN_SCENERY_DISCOUNT = 2.55
 # and when no category is, or only the other of those two.
-DEFAULT_SCENERY_DISCOUNT = 1.2
+DEFAULT_SCENERY_DISCOUNT = 1.3
 # These ways save more, down to MIN_COST per metre.
 PROMENADE_DISCOUNT = 0.5
 SIGNED_ROUTE_DISCOUNT = 0.2
@@ -135,6 +135,8 @@ RADIUS_EXPANSION_FACTOR = 1.3
 COMFORT_RELAXATION_FACTOR = 0.3
 # Scales the hazards' prices in that last attempt.
 LAST_RESORT_HAZARD_FACTOR = 0.02
+# Scales RETRACE_SURCHARGE after an attempt whose path retraced too much.
+RETRY_RETRACE_FACTOR = 1.6
 # From this familiarity on, 0 to 1, the user has had a place lately.
 FAMILIAR_PLACE_THRESHOLD = 0.5
 # A new place keeps the first radius if it has this fraction of the best candidate's weight.
@@ -179,7 +181,7 @@ LENGTH_PER_STOP_M = 7_000
 # Sets aim short by this fraction of the spare length, which leaves the length fit room to choose
 # good ground. That search grows with the square of the gap, hence the maximum.
 GAP_RATIO = 0.45
-RETRY_GAP_RATIOS = (-0.05, 0.5)
+RETRY_GAP_RATIOS = (-0.1, 0.35)
 MAX_GAP_M = 4_000.0
 # Stops closer than this force a kink between them.
 MIN_STOP_SPACING_RATIO = 0.04
@@ -219,9 +221,9 @@ class SetWeights(NamedTuple):
     detour_factor: float = DETOUR_FACTOR
     min_spacing_ratio: float = MIN_STOP_SPACING_RATIO
     # Per pair of consecutive stops that are closer than `min_spacing_ratio`.
-    stop_spacing_penalty: float = 3.0
+    stop_spacing_penalty: float = 8.0
     # For enclosing the area of a circle.
-    roundness_reward: float = 1.0
+    roundness_reward: float = 2.0
     # Per requested length: of error, of dead end, and between two points of one park or shore.
     too_long_penalty: float = 5.0
     too_short_penalty: float = 2.5
@@ -236,7 +238,7 @@ class SetWeights(NamedTuple):
     # Per POI or category that a set gains.
     first_poi_reward: float = 50.0
     second_poi_reward: float = 0.4
-    category_reward: float = 4.0
+    category_reward: float = 8.0
     # Per unit of the POIs' mean and total weight.
     mean_weight_reward: float = 4.0
     total_weight_reward: float = 0.2
@@ -263,10 +265,11 @@ IDEAL_SECTION_M = 3_500.0
 SPAN_PRIORITY = 0.5
 REPEAT_PRIORITY = 5.0
 DISCOMFORT_PRIORITY = 0.7
-# plus or minus these per spur, dropped POI, unit of its weight, and leg.
+# plus or minus these per spur, dropped POI, unit of its weight, only POI of its category, and leg.
 SPUR_PRIORITY_RATIO = 1.0
 DROPPED_POI_PRIORITY_RATIO = 0.2
 DROPPED_WEIGHT_PRIORITY_RATIO = 0.4
+DROPPED_CATEGORY_PRIORITY_RATIO = 1.5
 LEG_PRIORITY_RATIO = 0.08
 
 # The least ratio of walking to straight distance that a section's searches assume. It rises with
@@ -276,9 +279,9 @@ SECTION_DETOUR_FACTOR_PER_M = 0.0001
 # A section may come out too long by the lesser of these.
 MAX_OVERSHOOT_M = 1_200.0
 MAX_OVERSHOOT_RATIO = 0.095
-# Per metre of length error. The forced one outweighs retracing.
+# Per metre of length error. A forced step pays this factor of the retrace surcharge instead.
 LENGTH_ERROR_SURCHARGE = 2.4
-FORCED_LENGTH_ERROR_SURCHARGE = 28.0
+FORCED_LENGTH_ERROR_FACTOR = 1.65
 # Per metre requested: for an error above LENGTH_TOLERANCE_RATIO, and for enclosing a circle's area.
 LENGTH_TOLERANCE_RATIO = 0.027
 LENGTH_MISS_SURCHARGE = 1.6
@@ -323,7 +326,7 @@ SCENERY_REWARD = 1.0
 # Per unit of hazard cost.
 HAZARD_PENALTY = 0.001
 # Once: beyond ACCURATE_ERROR_RATIO, beyond RETRY_RETRACED_RATIO, and per spur.
-INACCURATE_PENALTY = 0.8
+INACCURATE_PENALTY = 0.9
 HIGH_RETRACE_PENALTY = 2.0
 SPUR_PENALTY = 0.7
 # Without a POI, when a chosen one lies within the first radius, within a later one, or in none.
@@ -334,4 +337,4 @@ SINGLE_POI_PENALTY = 0.15
 # Per POI, per unit of the best one's weight, and per category after the first.
 POI_REWARD = 0.04
 BEST_POI_REWARD = 0.7
-CATEGORY_REWARD = 0.9
+CATEGORY_REWARD = 1.3

@@ -81,8 +81,12 @@ class Context:
             return self.requested_m * rules.MAX_LOOP_RADIUS_RATIO
         return self.spare_m * rules.MAX_ONE_WAY_RADIUS_RATIO
 
-    def scale_prices(self, *, comfort: float = 1.0, hazards: float = 1.0) -> "Context":
-        model = scale_prices(self.router.model, comfort=comfort, hazards=hazards)
+    def scale_prices(
+        self, *, comfort: float = 1.0, hazards: float = 1.0, retracing: float = 1.0
+    ) -> "Context":
+        model = scale_prices(
+            self.router.model, comfort=comfort, hazards=hazards, retracing=retracing
+        )
         return replace(self, router=replace(self.router, model=model))
 
 

@@ -9,7 +9,7 @@ from wend.engine.network.polyline import SAMPLE_SPACING_M
 from wend.engine.planning.candidates import Candidates
 from wend.engine.planning.context import Context
 from wend.engine.planning.objective import Objective
-from wend.engine.planning.path import Path
+from wend.engine.planning.path import Path, Stop
 from wend.engine.planning.rerouting import reroute_section
 
 
@@ -70,6 +70,7 @@ def _rank_sections(context: Context, path: Path) -> list[tuple[int, int]]:
     sample_indices = [path.get_sample_index(stop) for stop in stops]
     positions = path.samples.take(sample_indices, axis=0).tolist()
     faults = _accumulate_faults(path, sample_indices, requested_m)
+    loss_ratios = _list_loss_ratios(context, stops)
     surplus_m = path.length_m - requested_m
 
     ranked = []
@@ -85,11 +86,24 @@ def _rank_sections(context: Context, path: Path) -> list[tuple[int, int]]:
                 ranked.append((freedom_m + faults[last] - faults[first] - loss_m, first, last))
             if stops[last].anchor:
                 break
-            loss_m += weights.LEG_PRIORITY_RATIO * requested_m
-            if poi := stops[last].poi:
-                loss_m += weights.DROPPED_POI_PRIORITY_RATIO * requested_m
-                loss_m += weights.DROPPED_WEIGHT_PRIORITY_RATIO * requested_m * poi.weight
+            loss_m += loss_ratios[last] * requested_m
     return [(first, last) for _, first, last in sorted(ranked)]
+
+
+def _list_loss_ratios(context: Context, stops: list[Stop]) -> list[float]:
+    """Return, per stop, the priority that a section loses by dropping it."""
+    categories = [stop.poi.category for stop in stops if stop.poi]
+    needs_each_category = len(set(context.request.categories)) > 1
+    ratios = []
+    for stop in stops:
+        ratio = weights.LEG_PRIORITY_RATIO
+        if stop.poi:
+            ratio += weights.DROPPED_POI_PRIORITY_RATIO
+            ratio += weights.DROPPED_WEIGHT_PRIORITY_RATIO * stop.poi.weight
+            if needs_each_category and categories.count(stop.poi.category) == 1:
+                ratio += weights.DROPPED_CATEGORY_PRIORITY_RATIO
+        ratios.append(ratio)
+    return ratios
 
 
 def _accumulate_faults(path: Path, sample_indices: list[int], requested_m: float) -> list[float]:

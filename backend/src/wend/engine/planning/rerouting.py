@@ -127,7 +127,9 @@ def _build_goal(
         prior_length_m=weights.PRIOR_LENGTH_M,
         miss_cost=weights.LENGTH_MISS_SURCHARGE * requested_m,
         error_cost=(
-            weights.FORCED_LENGTH_ERROR_SURCHARGE if is_forced else weights.LENGTH_ERROR_SURCHARGE
+            weights.FORCED_LENGTH_ERROR_FACTOR * model.retrace_surcharge
+            if is_forced
+            else weights.LENGTH_ERROR_SURCHARGE
         ),
         turn_cost=model.turn_cost * model.comfort_weight,
         reversal_cost=model.reversal_cost,

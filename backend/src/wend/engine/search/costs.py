@@ -74,9 +74,12 @@ def build_cost_model(
     )
 
 
-def scale_prices(model: CostModel, *, comfort: float, hazards: float) -> CostModel:
+def scale_prices(
+    model: CostModel, *, comfort: float, hazards: float, retracing: float = 1.0
+) -> CostModel:
     return model._replace(
         comfort_weight=model.comfort_weight * comfort,
+        retrace_surcharge=model.retrace_surcharge * retracing,
         ford_cost=model.ford_cost * hazards,
         hazard_surcharge=model.hazard_surcharge * hazards,
     )
