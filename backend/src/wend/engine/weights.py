@@ -1,7 +1,7 @@
 """Every tuned number of the engine. The limits that the specification sets are in `rules.py`.
 
-Costs are in metres of a plain footway. A `_SURCHARGE` or `_DISCOUNT` applies per metre walked,
-and a `_COST` once. A `_RATIO` is a fraction of the requested length. Numba's cache does not
+A metre walked costs 1, plus each `_SURCHARGE` and less each `_DISCOUNT` that applies to it. A
+`_COST` is paid once. A `_RATIO` is a fraction of the requested length. Numba's cache does not
 notice a changed constant of another module, so kernels receive theirs as a named tuple.
 """
 
@@ -65,11 +65,11 @@ SURFACE_SURCHARGES = {
     Surface.SOFT: 20.0,
 }
 # With flatter hills, per metre of height.
-ASCENT_COST = 50.0
-DESCENT_COST = 15.0
+ASCENT_COST = 100.0
+DESCENT_COST = 50.0
 # With hillier hills, on level ground. It falls to 0 at HILLY_GRADE, in metres per metre.
-LEVEL_SURCHARGE = 10.0
-HILLY_GRADE = 0.3
+LEVEL_SURCHARGE = 22.0
+HILLY_GRADE = 0.35
 # A ford or a fast road. These exceed what any preference or retracing can cost.
 FORD_COST = 20_000.0
 HAZARD_SURCHARGE = 200.0
