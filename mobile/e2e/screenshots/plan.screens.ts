@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/librarySteps';
 import { holdNextRequest, refuseNextRequest } from '../support/networkFaults';
 import {
   addPlace,
@@ -135,4 +136,12 @@ test('stops and end', async ({ app, page, capture }) => {
   await refuseNextRequest(page, GENERATE_PATH, 'end_unreachable');
   await generateButton.click();
   await capture('stops-unreachable');
+});
+
+test('home in miles', async ({ app, page, capture }) => {
+  await app.launchSignedIn({ clockHour: 12 });
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Miles' }).click();
+  await openTab(page, 'Home');
+  await capture('home-miles');
 });

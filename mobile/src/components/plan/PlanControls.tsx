@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CategoryPicker } from 'components/route/CategoryPicker';
 import { SegmentSwitch } from 'components/ui/SegmentSwitch';
 import { usePreferredCategories } from 'hooks/common/usePreferredCategories';
 import { useAppDispatch, useAppSelector } from 'hooks/common/useStore';
 import { useDistanceChoice } from 'hooks/plan/useDistanceChoice';
-import { useIsShortScreen } from 'hooks/plan/useIsShortScreen';
 import { loopChosen } from 'store/plan/itinerarySlice';
 import { selectIsLoop } from 'store/plan/planSelectors';
 import { planOptionsChanged } from 'store/plan/planSlice';
@@ -16,13 +15,16 @@ import { DistanceFigure } from './DistanceFigure';
 import { DistanceSlider } from './DistanceSlider';
 import { ItineraryList } from './ItineraryList';
 
+/** On a shorter screen, two rows of categories would leave the map too little room. */
+const MIN_FULL_SIZE_HEIGHT = 720;
+
 /** Length, shape, stops and categories: the body of Home's sheet. */
 export function PlanControls(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const choice = useDistanceChoice();
   const isLoop = useAppSelector(selectIsLoop);
-  const isShortScreen = useIsShortScreen();
+  const isShortScreen = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   const { categories, setCategories } = usePreferredCategories();
 
   function changeShape(loop: boolean): void {

@@ -98,7 +98,7 @@ const buildStyles = (palette: Palette) =>
     // The rows have padding of their own.
     rows: {
       marginHorizontal: -SPACE.x4,
-      marginTop: -SPACE.x3,
+      marginTop: -SPACE.x2,
       marginBottom: -SPACE.x4,
     },
     divider: {

@@ -20,7 +20,6 @@ import { useAppSelector } from 'hooks/common/useStore';
 import { useCurrentLocation } from 'hooks/plan/useCurrentLocation';
 import { useGeneration } from 'hooks/plan/useGeneration';
 import { useHomeMap } from 'hooks/plan/useHomeMap';
-import { useIsShortScreen } from 'hooks/plan/useIsShortScreen';
 import { useStartPoint } from 'hooks/plan/useStartPoint';
 import { selectCanAddStop, selectItinerary } from 'store/plan/itinerarySlice';
 import { selectPlanOptions } from 'store/plan/planSlice';
@@ -36,7 +35,6 @@ export function HomeScreen(): ReactElement {
   const { mapProps, droppedPin, dismissPin, recentreMap } = useHomeMap();
   const generation = useGeneration();
   const { isGenerating, generateAndPreview } = generation;
-  const isShortScreen = useIsShortScreen();
   const canAddStop = useAppSelector(selectCanAddStop);
   const { end } = useAppSelector(selectItinerary);
   const { requestedKm } = useAppSelector(selectPlanOptions);
@@ -79,7 +77,7 @@ export function HomeScreen(): ReactElement {
       />
       <MapSheet
         isAboveTabBar
-        maxRestingFraction={isShortScreen ? 0.62 : 0.68}
+        maxRestingFraction={0.62}
         onHeightChange={setSheetHeight}
         footer={
           <>
