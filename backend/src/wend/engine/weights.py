@@ -113,12 +113,10 @@ FAMILIARITY_DECAY = 0.92
 ROUTE_MARGIN_M = 12.0
 CELL_MARGIN_M = 7.0
 
-# --- Snapping (network/snapping.py, search/access.py): metres added to a way's distance ---
+# --- Snapping (search/access.py): metres added to a way's distance ---
 
-# Its component is shorter than the walk,
-SHORT_COMPONENT_PENALTY_M = 40.0
-# or too short even for going out and back.
-TINY_COMPONENT_PENALTY_M = 250.0
+# With `step_free`, its step-free component is shorter than the walk.
+CUT_OFF_PENALTY_M = 40.0
 # It lies in closed grounds, or is a ford or a fast road.
 AVOIDED_WAY_PENALTY_M = 40.0
 # A required stop is unreachable if its nearest way is further than this,

@@ -6,13 +6,16 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from wend.engine import weights
 from wend.engine.arrays import Floats, Integers, Records, compile_kernel
 from wend.engine.models import Coordinate
 from wend.engine.network.geodesy import compute_offsets_m
 from wend.engine.network.graph import MAX_EDGE_LENGTH_M, Graph, find_in_square
 
 SEARCH_RADII_M = (40.0, 160.0, 750.0)
+# A component that is shorter than the walk ranks as if it were this much further away,
+SHORT_COMPONENT_PENALTY_M = 40.0
+# and one that is too short even for going out and back, this much.
+TINY_COMPONENT_PENALTY_M = 250.0
 NEAREST_POINT_DTYPE = np.dtype(
     [
         ("arc", "i4"),  # the edge's arc whose points ascend
@@ -63,8 +66,8 @@ def snap_coordinate(
         component_lengths_m = graph.component_lengths_m[graph.arcs["head"][nearest["arc"]]]
         ranks_m = nearest["distance_m"] + np.where(
             component_lengths_m < walk_m / 2,
-            weights.TINY_COMPONENT_PENALTY_M,
-            weights.SHORT_COMPONENT_PENALTY_M * (component_lengths_m < walk_m),
+            TINY_COMPONENT_PENALTY_M,
+            SHORT_COMPONENT_PENALTY_M * (component_lengths_m < walk_m),
         )
         if compute_penalties_m is not None:
             ranks_m += compute_penalties_m(nearest["arc"].copy())

@@ -54,7 +54,14 @@ def _list_waypoints(context: Context, line: Line, stops: list[Stop]) -> list[Pla
             waypoints.append(PlannedWaypoint(point_index, stop.poi.access_point))
         elif stop is stops[-1]:
             waypoints.append(PlannedWaypoint(point_index))
-    return waypoints
+    # A point holds one POI. It yields to a location, and replaces a neutral end.
+    taken_points = {waypoint.point_index for waypoint in waypoints if waypoint.location}
+    distinct = []
+    for waypoint in waypoints:
+        if waypoint.location or waypoint.point_index not in taken_points:
+            distinct.append(waypoint)
+            taken_points.add(waypoint.point_index)
+    return distinct
 
 
 def _add_neutral_waypoints(

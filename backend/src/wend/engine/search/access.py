@@ -52,8 +52,7 @@ def snap_usable_way(
         is_avoided = arcs["is_restricted"] | arcs["is_ford"] | arcs["is_fast_road"]
         is_cut_off = model.is_step_free & (component_lengths_m < walk_m)
         penalties_m = (
-            weights.AVOIDED_WAY_PENALTY_M * is_avoided
-            + weights.SHORT_COMPONENT_PENALTY_M * is_cut_off
+            weights.AVOIDED_WAY_PENALTY_M * is_avoided + weights.CUT_OFF_PENALTY_M * is_cut_off
         )
         return np.where(is_usable, penalties_m, math.inf)
 
