@@ -128,3 +128,11 @@ def test_no_way_is_used_while_closed(hill_town, generation_request):
     closing_time = departure.replace(hour=CLOSING_HOUR, minute=0)
     is_open = departure.hour >= OPENING_HOUR and arrival <= closing_time
     assert is_open or not is_any_walked(route, DAYTIME_PATHS)
+
+
+@seeded
+@given(build_requests(loops))
+def test_ascent_equals_descent_on_a_loop(hill_town, generation_request):
+    route = generate_route(hill_town, generation_request)
+
+    assert route.ascent_m == pytest.approx(route.descent_m, abs=1)
