@@ -1,5 +1,5 @@
 import type { Route, WarningType } from '../../src/types/domain';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createRemoteLibrary, getCard, openTab } from '../support/librarySteps';
 import { holdNextRequest, refuseNextRequest } from '../support/networkFaults';
 import { dragSliderTo, tapToGenerate } from '../support/planSteps';
@@ -133,6 +133,10 @@ test('route preview from a favourite', async ({ app, page, capture }) => {
   await openTab(page, 'Favourites');
   await getCard(page, 'Lunch break').click();
   await app.expectLineOnMap('planned');
+  await expect(page.getByText('Ready offline').last()).toBeVisible();
+  await app.goOffline();
+  await page.getByRole('button', { name: 'Reverse direction' }).click();
+  await app.expectLineOnMap('savedBasemap');
   await capture('preview-favourite');
 });
 

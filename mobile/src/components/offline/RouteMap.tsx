@@ -31,12 +31,15 @@ interface Props extends Omit<
   offlineRoute?: MappedRoute | null;
   /** The top of the row of floating buttons, between which the offline map is labelled. */
   labelTop: number;
+  /** The width that the row's right side needs beyond its corner button. */
+  labelRightMargin?: number;
 }
 
 /** A `WalkMap` that draws a route's offline map when it has no connection or no tiles. */
 export function RouteMap({
   offlineRoute = null,
   labelTop,
+  labelRightMargin = 0,
   ...mapProps
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +58,12 @@ export function RouteMap({
         onTileAvailabilityChange={setAreTilesAvailable}
       />
       {savedBasemap && (
-        <View style={[styles.labelRow, { top: labelTop }]}>
+        <View
+          style={[
+            styles.labelRow,
+            { top: labelTop, marginRight: labelRightMargin },
+          ]}
+        >
           <View style={styles.label}>
             <Icon name='cloud-offline' size={16} />
             <AppText

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WalkMap } from 'components/map/WalkMap';
+import { FLOATING_BUTTON_INSET } from 'components/map/mapAppearance';
+import { RouteMap } from 'components/offline/RouteMap';
 import { useFitCamera } from 'hooks/map/useFitCamera';
 import type { RoutePages } from 'hooks/route/useRouteHistory';
 import type { RouteSelectionState } from 'hooks/route/useRouteSelection';
+import { SIZE, SPACE } from 'theme';
 import { createMeasuredLine, getCoordinateAt } from 'tracking/measuredLine';
 import type { Route } from 'types/domain';
 import type { Geometry } from 'types/geo';
-import type { MapInsets, MapMarker } from 'types/map';
+import type { MapMarker } from 'types/map';
 import type { RoutePlace } from 'utils/route/places';
 import { buildRouteMarkers } from 'utils/routeMarkers';
 
@@ -24,7 +26,8 @@ interface Props {
   warningStretches: Geometry[] | undefined;
   /** A new value fits the camera again after the user has moved the map. */
   cameraKey: string;
-  insets: MapInsets;
+  controlsTop: number;
+  sheetHeight: number;
 }
 
 export function PreviewMap({
@@ -34,7 +37,8 @@ export function PreviewMap({
   selection: { placeId, profileOffsetM, toggleItem },
   warningStretches,
   cameraKey,
-  insets,
+  controlsTop,
+  sheetHeight,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const cameraProps = useFitCamera(
@@ -67,9 +71,12 @@ export function PreviewMap({
   };
 
   return (
-    <WalkMap
+    <RouteMap
       {...cameraProps}
-      insets={insets}
+      offlineRoute={route}
+      labelTop={controlsTop}
+      labelRightMargin={SIZE.touchTarget + SPACE.x2}
+      insets={{ top: controlsTop + FLOATING_BUTTON_INSET, bottom: sheetHeight }}
       otherRoutes={otherRoutes}
       plannedLine={route.geometry}
       warningStretches={warningStretches}

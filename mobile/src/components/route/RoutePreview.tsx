@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FLOATING_BUTTON_INSET } from 'components/map/mapAppearance';
+import { OfflineReadyLabel } from 'components/offline/OfflineReadyLabel';
 import { AppText } from 'components/ui/AppText';
 import { MapSheet } from 'components/ui/MapSheet';
 import { useFormat } from 'hooks/common/useFormat';
@@ -68,10 +68,8 @@ export function RoutePreview({
         selection={selection}
         warningStretches={shownWarning?.stretches}
         cameraKey={`${routeKey}:${rowPressCount}`}
-        insets={{
-          top: controlsTop + FLOATING_BUTTON_INSET,
-          bottom: sheetHeight,
-        }}
+        controlsTop={controlsTop}
+        sheetHeight={sheetHeight}
       />
       <PreviewControls
         route={route}
@@ -112,6 +110,7 @@ export function RoutePreview({
           {pages.routes.length > 1 && <RoutePager {...pages} />}
         </View>
         <RouteMetrics route={route} isFromFavourite={isFromFavourite} />
+        <OfflineReadyLabel route={route} />
         <RouteTags route={route} isReversed={isReversed} />
         {profile && (
           <ElevationSlider
