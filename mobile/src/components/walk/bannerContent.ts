@@ -12,6 +12,9 @@ import {
 import type { UpcomingTurn } from 'walk/returnPath';
 import type { TurnShape } from './TurnArrow';
 
+/** A shorter distance would be rounded to 0 m. */
+const MIN_SHOWN_TURN_DISTANCE_M = 5;
+
 export interface BannerContent {
   tone: 'guiding' | 'alert' | 'idle';
   icon: GlyphName | TurnShape;
@@ -159,7 +162,10 @@ export function getBannerContent({
   return {
     tone: 'guiding',
     icon: nextTurn ?? 'flag',
-    title: joinQuantity(formatShortDistance(nextTurnDistanceM, units)),
+    title:
+      nextTurn && nextTurnDistanceM < MIN_SHOWN_TURN_DISTANCE_M
+        ? i18n.t('guidance.banner.now')
+        : joinQuantity(formatShortDistance(nextTurnDistanceM, units)),
     detail: nextTurn
       ? describeTurn(nextTurn)
       : i18n.t('guidance.banner.lastLeg'),

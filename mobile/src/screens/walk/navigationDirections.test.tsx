@@ -70,6 +70,12 @@ describe('directions', () => {
     expect(screen.getByText('Take care: steep slope ahead')).toBeTruthy();
   });
 
+  it('says "Now" at the turn', async () => {
+    const app = await openNavigation();
+    await act(() => app.stand([200, 0], 12));
+    expect(screen.getByText('Now')).toBeTruthy();
+  });
+
   it('shows the next place', async () => {
     await openNavigation();
     expect(screen.getByLabelText('Next place: Pond in 320 m')).toBeTruthy();

@@ -168,6 +168,7 @@ export const guidance = {
     wrongWayDetail: 'Turn around to continue, or tap Head back',
     riding: 'On a ride',
     ridingDetail: 'This part isn’t counted',
+    now: 'Now',
     lastLeg: 'Follow the route to the finish',
     pathBack: 'Follow the green path back',
     returnTurn: 'In {{distance}}: {{turn}}',
