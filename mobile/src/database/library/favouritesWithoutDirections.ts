@@ -12,9 +12,10 @@ export async function listFavouriteIdsWithoutDirections(
     `SELECT id FROM (
        SELECT id, saved_at_ms FROM favourites WHERE ${IS_LIVE}
        ORDER BY is_on_server DESC, saved_at_ms, id LIMIT ?
-     ) JOIN favourite_routes ON favourite_id = id
-     WHERE json_array_length(route_json, '$.instructions') = 0
-     ORDER BY saved_at_ms DESC`,
+     ) WHERE id IN (
+       SELECT favourite_id FROM favourite_routes
+       WHERE json_array_length(route_json, '$.instructions') = 0
+     ) ORDER BY saved_at_ms DESC`,
     [editableCount ?? SQL_NO_LIMIT],
   );
   return rows.map((row) => row.id);
