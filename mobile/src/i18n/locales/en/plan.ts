@@ -83,7 +83,8 @@ export const generation = {
   seePlans: 'See plans',
   tooShort: 'Your places need a longer walk',
   lengthen: 'Make it {{length}}',
-  tooShortLocked: 'Your places need {{length}}, which takes Wend Plus',
+  tooShortLocked:
+    'Reaching your places takes {{length}}. That needs Wend Plus.',
   tooFar: 'Your places are too far for one walk',
   tooFarDetail: 'Remove one, or choose a nearer start.',
   stopUnreachable: 'No path leads to stop {{number}}, {{name}}',
