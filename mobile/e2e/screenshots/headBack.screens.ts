@@ -48,7 +48,7 @@ test('head back outside the saved map', async ({ app, page, capture }) => {
   await getButton(page, 'Start').click();
   await waitForUpdates(page);
   await followRoute(app, 400);
-  await app.page.evaluate(() => {
+  await page.evaluate(() => {
     const { route, status } = wendDev.store.getState().walk.active!;
     const walked = route!.geometry.slice(0, status.route!.pointIndex + 1);
     wendDev.locationSimulator.walker.followPath(walked.reverse(), 5);

@@ -3,7 +3,7 @@ import { toGridCoordinate } from 'test/simulatedWalks';
 import { expectWithin } from 'test/trackerDriver';
 import { openTestSession } from 'test/walkSessionDriver';
 import type { Route, WalkingPath } from 'types/domain';
-import { buildDirectPath } from './headBack';
+import { buildDirectPath, connectPath } from './headBack';
 
 const PATH_HOME: WalkingPath = {
   geometry: buildGridGeometry('600,100 300,100 300,0 0,0'),
@@ -80,6 +80,18 @@ describe('heading back along a path', () => {
     await session.walk('600,100 300,100 300,0 0,0');
     expect(session.getWalk()!.status.route!.hasArrived).toBe(true);
   });
+});
+
+it('connects a path to the walker and keeps its turns at their points', () => {
+  const path = connectPath(
+    PATH_HOME,
+    toGridCoordinate([700, 100]),
+    toGridCoordinate([0, 0]),
+  );
+  expect(path.distanceKm).toBeCloseTo(0.8, 2);
+  expect(path.geometry[path.instructions[0].pointIndex]).toEqual(
+    PATH_HOME.geometry[1],
+  );
 });
 
 describe('cancelling', () => {

@@ -6,6 +6,7 @@ import { getRouteStatus, type RouteStatus } from 'tracking/trackerStatus';
 import type { Route, WalkingPath } from 'types/domain';
 import type { Coordinate } from 'types/geo';
 import {
+  computeCumulativeDistancesM,
   computeDistanceM,
   convertToCoordinate,
   convertToLatLon,
@@ -38,6 +39,37 @@ export function buildDirectPath(
     geometry: [start, end].map(convertToLatLon),
     instructions: [],
     distanceKm: computeDistanceM(start, end) / 1000,
+  };
+}
+
+/** Extends a path between two ways to `start` and `end`, so that the walker begins on it. Keeps what the guidance uses. */
+export function connectPath(
+  path: WalkingPath,
+  start: Coordinate,
+  end: Coordinate,
+): WalkingPath {
+  const geometry = [
+    convertToLatLon(start),
+    ...path.geometry,
+    convertToLatLon(end),
+  ];
+  const shiftRange = <Range extends { startIndex: number; endIndex: number }>(
+    range: Range,
+  ): Range => ({
+    ...range,
+    startIndex: range.startIndex + 1,
+    endIndex: range.endIndex + 1,
+  });
+  return {
+    geometry,
+    instructions: path.instructions.map((instruction) => ({
+      ...instruction,
+      pointIndex: instruction.pointIndex + 1,
+    })),
+    sections: path.sections?.map(shiftRange),
+    warnings: path.warnings?.map(shiftRange),
+    distanceKm:
+      computeCumulativeDistancesM(geometry)[geometry.length - 1] / 1000,
   };
 }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { FLOATING_BUTTON_INSET } from 'components/map/mapAppearance';
 import { RouteMap } from 'components/offline/RouteMap';
+import { useCompassHeading } from 'hooks/map/useCompassHeading';
 import { useFitCamera } from 'hooks/map/useFitCamera';
 import type { Geometry } from 'types/geo';
 import { convertToLatLon } from 'utils/geo';
@@ -32,6 +33,7 @@ export function HeadBackMap({
     ...traceChunks.flatMap((chunk) => chunk.geometry),
     ...(status.position ? [convertToLatLon(status.position)] : []),
   ]);
+  const heading = useCompassHeading();
   const shortestGeometry = shortest?.path.geometry;
   const cameraProps = useFitCamera(
     'headBack',
@@ -46,6 +48,7 @@ export function HeadBackMap({
       labelTop={controlsTop}
       insets={{ top: controlsTop + FLOATING_BUTTON_INSET, bottom: sheetHeight }}
       position={status.position ?? undefined}
+      heading={heading}
       traceChunks={traceChunks}
       plannedLine={isShortestChosen ? undefined : plannedGeometry}
       returnPath={

@@ -13,6 +13,7 @@ import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
 import { useWalkMarkers } from 'hooks/walk/useWalkMarkers';
 import { findReturnPath } from 'store/walk/walkCommands';
 import type { Route } from 'types/domain';
+import { getDestinationKind } from 'utils/walk/destination';
 import type { FollowedRoute } from 'walk/headBack';
 import type { ActiveWalk } from 'walk/snapshot';
 import { getBannerContent } from './bannerContent';
@@ -91,7 +92,7 @@ export function RouteGuidance({
         position &&
         !routeStatus.hasArrived && (
           <HeadBackButton
-            isHeadingBack={Boolean(headBack)}
+            isHeadingBack={Boolean(headBack) && !routeStatus.isWrongWay}
             isSuggested={routeStatus.isWrongWay}
           />
         )
@@ -122,7 +123,7 @@ export function RouteGuidance({
         distanceM={status?.distanceM ?? 0}
         totalKm={route.actualKm}
         routeStatus={routeStatus}
-        isLoop={route.loop}
+        isLoop={getDestinationKind(plannedRoute) === 'start'}
         hasStarted={walk !== null}
       />
     </LiveMapLayout>

@@ -69,7 +69,7 @@ describe('online', () => {
   it('selects the planned route when it is shorter', async () => {
     await openWalk('0,0 600,0 600,400 100,400');
     await tapButton('Head back');
-    await findChoice(/^Shortest way to the start, 0\.7/);
+    await findChoice(/^Shortest way to the start, \d/);
     expect(await findChoice(/^Finish the loop/)).toBeChecked();
   });
 

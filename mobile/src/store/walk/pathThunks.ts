@@ -15,7 +15,7 @@ import { selectPreferences } from 'store/preferences/preferencesSlice';
 import type { AppThunk } from 'store/types';
 import type { Route, WalkingPath, WalkOptions } from 'types/domain';
 import type { Coordinate } from 'types/geo';
-import { buildDirectPath, type HeadBackPath } from 'walk/headBack';
+import { buildDirectPath, connectPath, type HeadBackPath } from 'walk/headBack';
 import type { ReturnPathRequest } from 'walk/returnPath';
 
 /** On a weak connection, a request that takes longer yields to the saved map. */
@@ -128,7 +128,9 @@ export function findHeadBackPath(
               { start, end, options },
               UNTRACKED_MUTATION,
             ),
-          ).unwrap(),
+          )
+            .unwrap()
+            .then((found) => connectPath(found, start, end)),
         searchSavedMap: (map) => findOfflinePathToEnd(map, start, end),
       }),
     );
