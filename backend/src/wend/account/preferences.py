@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from wend.auth.sockets import publish_event
-from wend.core.clock_skew import check_clock_skew, compute_next_updated_at, is_later
+from wend.core.clock_skew import MAX_CLOCK_SKEW, check_clock_skew, compute_next_updated_at, is_later
 from wend.core.database import db
 from wend.core.events import Event
 from wend.core.schemas import EPOCH
@@ -52,10 +52,11 @@ def get_preferences(user_id: UUID) -> Preferences:
 
 def save_preferences(user_id: UUID, upload: PreferencesInput) -> Preferences:
     now = get_current_time()
-    times = [upload.updated_at or now] if upload.edited_at is None else upload.edited_at.values()
-    check_clock_skew(max(times, default=now), now)
     begin_user_write(user_id)
     stored = get_preferences(user_id)
+    upload = _redate_if_ahead(stored, upload, now)
+    times = [upload.updated_at or now] if upload.edited_at is None else upload.edited_at.values()
+    check_clock_skew(max(times, default=now), now)
 
     if upload.edited_at is None:
         updated_at = upload.updated_at or compute_next_updated_at(stored.updated_at, now)
@@ -78,6 +79,26 @@ def save_preferences(user_id: UUID, upload: PreferencesInput) -> Preferences:
     db.session.commit()
     publish_event(user_id, Event.SYNC)
     return merged
+
+
+def _redate_if_ahead(
+    stored: Preferences, upload: PreferencesInput, now: datetime
+) -> PreferencesInput:
+    """Convert a copied response that is dated over `MAX_CLOCK_SKEW` ahead into edits made `now`.
+
+    App version 1.0 cannot sign in while its version is rejected. It repeats the upload at each
+    sync, so a setting that has changed since the copied response is left out.
+    """
+    base_times = upload.setting_updated_at
+    is_ahead = is_later(upload.updated_at, now + MAX_CLOCK_SKEW)
+    if not is_ahead or base_times is None or upload.edited_at is not None:
+        return upload
+    edited_at = {
+        name: now
+        for name in _list_changed_settings(stored, upload)
+        if stored.setting_updated_at.get(name) == base_times.get(name)
+    }
+    return upload.model_copy(update={"edited_at": edited_at})
 
 
 def _flatten_settings(preferences: Preferences | PreferencesInput) -> _Settings:

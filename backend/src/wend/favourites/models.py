@@ -1,8 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKeyConstraint, Index
-from sqlalchemy.orm import Mapped, relationship
+from sqlalchemy import JSON, ForeignKeyConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wend.routes.models import RouteRow
 from wend.sync.models import SyncedRow
@@ -13,6 +13,7 @@ class FavouriteRow(SyncedRow):
 
     Attributes:
         updated_at: The time of the user's last edit: saving or renaming.
+        former_names: The latest values that renames have replaced, oldest first.
         route_updated_at: The time of the route's last replacement, or None for the original.
     """
 
@@ -31,6 +32,7 @@ class FavouriteRow(SyncedRow):
 
     route_id: Mapped[UUID]
     name: Mapped[str]
+    former_names: Mapped[list[str]] = mapped_column(JSON, server_default="[]")
     saved_at: Mapped[datetime]
     last_walked_at: Mapped[datetime | None]
     route_updated_at: Mapped[datetime | None]

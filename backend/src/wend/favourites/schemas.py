@@ -25,6 +25,12 @@ class FavouriteInput(FavouriteFields):
         "under the same id and whatever `updatedAt` says.",
     )
 
+    @property
+    def is_dated_by_walk(self) -> bool:
+        """App version 1.0 omits `routeUpdatedAt`, and sets `updatedAt` to the time of a walk."""
+        is_whole_version = "route_updated_at" not in self.model_fields_set
+        return is_whole_version and self.last_walked_at == self.updated_at
+
     @model_validator(mode="after")
     def complete_route_name(self) -> Self:
         self.route.name = self.route.name or self.name

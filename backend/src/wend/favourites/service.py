@@ -20,6 +20,7 @@ from wend.users.service import begin_user_write
 
 FREE_FAVOURITE_LIMIT = 3
 PAGE_SIZE = 25
+MAX_FORMER_NAME_COUNT = 10
 
 
 def _convert_row(row: FavouriteRow) -> Favourite:
@@ -69,6 +70,9 @@ def save_favourite(
     stored = _favourites.find_version(user_id, favourite_id)
     if isinstance(stored, TombstoneRow) and favourite.updated_at <= stored.updated_at:
         return _favourites.convert_version(stored)
+    if isinstance(stored, TombstoneRow) and favourite.is_dated_by_walk:
+        # The phone ignores a tombstone that is older than its version.
+        return Tombstone(id=favourite_id, updated_at=favourite.updated_at, deleted=True)
 
     if isinstance(stored, FavouriteRow):
         row = stored
@@ -98,7 +102,8 @@ def save_favourite(
 def _merge_edits(row: FavouriteRow, favourite: FavouriteInput, uploaded_route: RouteRow) -> bool:
     """Apply the name and the route where they are newer. Return whether `row` changed."""
     is_newer = favourite.updated_at > row.updated_at
-    is_renamed = is_newer and favourite.name != row.name
+    is_name_stale = favourite.is_dated_by_walk and favourite.name in row.former_names
+    is_renamed = is_newer and favourite.name != row.name and not is_name_stale
     if favourite.route_updated_at or row.route_updated_at:
         is_route_replaced = is_later(favourite.route_updated_at, row.route_updated_at)
     else:
@@ -111,8 +116,11 @@ def _merge_edits(row: FavouriteRow, favourite: FavouriteInput, uploaded_route: R
 
     if is_route_replaced:
         _set_route(row, uploaded_route, favourite.route_updated_at)
+    if is_renamed:
+        row.former_names = [*row.former_names, row.name][-MAX_FORMER_NAME_COUNT:]
+        row.name = favourite.name
     if is_newer:
-        row.name, row.updated_at = favourite.name, favourite.updated_at
+        row.updated_at = favourite.updated_at
     return is_newer or is_route_replaced
 
 
