@@ -36,6 +36,21 @@ def test_deletion_is_reported_years_later(app, anonymous_client, walker, clock):
     assert find_deleted_ids(anonymous_client, user_id) == [user_id]
 
 
+def test_deletion_is_reported_after_a_change_of_the_secret_key(app, anonymous_client, walker):
+    user_id = walker.get("/me").json["id"]
+    walker.delete("/me")
+    app.secret_key = "another secret key that only the tests use"
+
+    assert find_deleted_ids(anonymous_client, user_id) == [user_id]
+
+
+def test_account_keeps_its_user_id_after_a_change_of_the_secret_key(app, anonymous_client, walker):
+    user_id = walker.get("/me").json["id"]
+    app.secret_key = "another secret key that only the tests use"
+
+    assert anonymous_client.sign_in("walker@example.com").get("/me").json["id"] == user_id
+
+
 def test_address_of_a_deleted_account_gets_a_new_user_id(anonymous_client, walker):
     user_id = walker.get("/me").json["id"]
     walker.delete("/me")

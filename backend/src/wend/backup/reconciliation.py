@@ -5,7 +5,7 @@ from itertools import islice
 
 from sqlalchemy import delete, select, update
 
-from wend.auth.account_ids import compute_user_id_hash
+from wend.auth.account_ids import list_marker_hashes
 from wend.auth.models import DeletedAccountRow, SessionRow, SignInCodeRow
 from wend.auth.native import schedule_apple_revocations
 from wend.core.database import db
@@ -37,7 +37,7 @@ def repeat_deletions(user_id_hashes: set[str]) -> int:
     user_ids = [
         user_id
         for user_id in db.session.scalars(select(UserRow.id))
-        if compute_user_id_hash(user_id) in user_id_hashes
+        if user_id_hashes.intersection(list_marker_hashes(user_id))
     ]
     for user_id in user_ids:
         schedule_apple_revocations(user_id)

@@ -40,7 +40,7 @@ export const privacy = {
   sections: [
     {
       title: 'Location',
-      body: 'Wend reads your position to start a route where you are, to guide you and to record. It does so in the background only during a walk or while auto-record is on. A position goes to Wend’s server when you generate a route, search for a start point, ask for the way back or save a walk. Searches and ways back aren’t stored.',
+      body: 'Wend reads your position to start a route where you are, to guide you and to record. It does so in the background only during a walk or while auto-record is on. A position goes to Wend’s server when you generate a route, search for a start point, ask for the way back, open or save a route, or save a walk. Searches, ways back and requests for maps aren’t stored.',
     },
     {
       title: 'Who else receives data',
@@ -56,7 +56,7 @@ export const privacy = {
     },
     {
       title: 'Your choices',
-      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. A route you no longer keep is cleared within 30 days. Delete account, in Settings, erases your data from the server and this phone. The server keeps only a scrambled account ID, so that your other phones erase their copies when they connect.',
+      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. A route you no longer keep is cleared within 30 days. Delete account, in Settings, erases your data from the server and this phone. The server keeps only a scrambled account ID, made from your e-mail address or sign-in ID, with no time limit, so that your other phones erase their copies when they connect.',
     },
   ],
 } as const;
