@@ -7,6 +7,7 @@ from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from wend.api import create_api
+from wend.auth.bearer import find_current_user_id
 from wend.auth.sockets import authenticate_socket
 from wend.auth.tasks import revoke_apple_tokens
 from wend.core.database import init_database
@@ -55,7 +56,7 @@ def create_app(config: AppConfig, services: Services) -> Flask:
     app.extensions[SERVICES_EXTENSION_KEY] = services
     init_request_logging(app)
     app.after_request(add_server_time_header)
-    init_large_transfers(app)
+    init_large_transfers(app, find_current_user_id)
     init_database(app, config.database_url)
     init_rate_limits(app, is_enabled=config.has_rate_limits, redis_url=config.redis_url)
     init_task_queue(app, config.redis_url, TASK_INTERVALS)

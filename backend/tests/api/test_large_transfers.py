@@ -5,7 +5,11 @@ import pytest
 from tests.api.support.factories import create_points, create_recording
 from tests.api.support.helpers import get_error
 from wend.core import large_transfers
-from wend.core.large_transfers import MAX_TRANSFER_COUNT, PROXY_BUFFER_BYTES
+from wend.core.large_transfers import (
+    MAX_TRANSFER_COUNT,
+    MAX_USER_TRANSFER_COUNT,
+    PROXY_BUFFER_BYTES,
+)
 from wend.settings import BACKEND_DIRECTORY
 
 
@@ -14,17 +18,21 @@ def small_proxy_buffer(monkeypatch):
     monkeypatch.setattr(large_transfers, "PROXY_BUFFER_BYTES", 2_000)
 
 
+def store_large_recording(client):
+    recording = create_recording(points=create_points(100))
+    client.put_recording(recording)
+    return f"/recordings/{recording['id']}"
+
+
 @pytest.fixture
 def large_path(walker):
-    recording = create_recording(points=create_points(100))
-    walker.put_recording(recording)
-    return f"/recordings/{recording['id']}"
+    return store_large_recording(walker)
 
 
 @pytest.fixture
 def unread_responses(walker, large_path):
     with ExitStack() as responses:
-        for _ in range(MAX_TRANSFER_COUNT):
+        for _ in range(MAX_USER_TRANSFER_COUNT):
             responses.enter_context(walker.get(large_path))
         yield responses
 
@@ -35,6 +43,23 @@ def test_large_download_is_rejected_while_the_slots_are_taken(walker, large_path
 
 def test_large_upload_is_rejected_while_the_slots_are_taken(walker, unread_responses):
     response = walker.put_recording(create_recording(points=create_points(100)))
+
+    assert get_error(response) == (429, "rate_limited")
+
+
+def test_one_user_cannot_take_every_slot(subscriber, unread_responses):
+    response = subscriber.put_recording(create_recording(points=create_points(100)))
+
+    assert response.status_code == 200
+
+
+def test_large_upload_is_rejected_while_other_users_hold_every_slot(
+    anonymous_client, subscriber, unread_responses
+):
+    unread_responses.enter_context(subscriber.get(store_large_recording(subscriber)))
+    client = anonymous_client.sign_in("third@example.com")
+
+    response = client.put_recording(create_recording(points=create_points(100)))
 
     assert get_error(response) == (429, "rate_limited")
 

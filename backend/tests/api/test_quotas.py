@@ -1,9 +1,11 @@
 from dataclasses import replace
 
 import pytest
+from sqlalchemy import select
 
 from tests.api.support.factories import (
     create_favourite,
+    create_generation_request,
     create_note,
     create_points,
     create_preferences,
@@ -13,9 +15,11 @@ from tests.api.support.factories import (
     edit_item,
 )
 from tests.api.support.helpers import count_rows, get_error, run_task
+from wend.core.database import db
 from wend.quotas import write_rates
 from wend.quotas.storage import LIMITS_BY_QUOTA, Quota
 from wend.retention.tasks import delete_unused_routes
+from wend.routes.models import RouteRow
 
 QUOTA_ERROR = (403, "quota_exceeded")
 
@@ -104,6 +108,17 @@ def test_replaced_routes_that_recordings_name_count_in_the_quota(app, walker, se
         run_task(app, delete_unused_routes)
 
     assert statuses == [200, 200, 403]
+
+
+def test_route_generated_over_the_quota_is_stored_as_a_signature(app, walker, set_limit):
+    walker.put_favourite(create_favourite())
+    set_limit(Quota.ROUTE_BYTES, 0)
+
+    route = walker.post("/routes/generate", create_generation_request()).json
+
+    with app.app_context():
+        query = select(RouteRow.size_bytes).filter_by(signature=route["signature"])
+        assert db.session.scalar(query) == 0
 
 
 def test_route_that_grows_under_the_same_id_counts_in_the_quota(walker, set_limit):

@@ -4,9 +4,10 @@ The proxy buffers bodies up to `PROXY_BUFFER_BYTES`. A larger one holds a thread
 client takes to send or read it, and parsing it takes many times its size in memory.
 """
 
-from collections.abc import Iterable, Iterator
-from contextlib import ExitStack, contextmanager
-from threading import BoundedSemaphore
+from collections.abc import Callable, Iterable, Iterator
+from contextlib import AbstractContextManager, ExitStack, contextmanager, nullcontext
+from threading import Lock
+from uuid import UUID
 
 from flask import Flask, Response, current_app
 
@@ -16,30 +17,48 @@ from wend.core.errors import ErrorCode, RequestError
 PROXY_BUFFER_BYTES = 4 * 1024 * 1024
 # Of the 8 threads of a gunicorn worker.
 MAX_TRANSFER_COUNT = 3
+MAX_USER_TRANSFER_COUNT = 2
 
 _EXTENSION_KEY = "wend.large_transfers"
 
 
-def init_large_transfers(app: Flask) -> None:
-    app.extensions[_EXTENSION_KEY] = BoundedSemaphore(MAX_TRANSFER_COUNT)
+class _TransferSlots:
+    """The large transfers in progress in one process."""
+
+    def __init__(self, find_user_id: Callable[[], UUID | None]) -> None:
+        self._find_user_id = find_user_id
+        self._user_ids: list[UUID | None] = []
+        self._lock = Lock()
+
+    @contextmanager
+    def reserve_slot(self) -> Iterator[None]:
+        user_id = self._find_user_id()
+        with self._lock:
+            is_user_at_limit = self._user_ids.count(user_id) >= MAX_USER_TRANSFER_COUNT
+            if is_user_at_limit or len(self._user_ids) >= MAX_TRANSFER_COUNT:
+                raise RequestError(
+                    ErrorCode.RATE_LIMITED,
+                    f"{len(self._user_ids)} large transfers are in progress.",
+                )
+            self._user_ids.append(user_id)
+        try:
+            yield
+        finally:
+            with self._lock:
+                self._user_ids.remove(user_id)
+
+
+def init_large_transfers(app: Flask, find_user_id: Callable[[], UUID | None]) -> None:
+    app.extensions[_EXTENSION_KEY] = _TransferSlots(find_user_id)
     app.after_request(_limit_response)
 
 
-@contextmanager
-def reserve_transfer(size_bytes: int | None) -> Iterator[None]:
+def reserve_transfer(size_bytes: int | None) -> AbstractContextManager[None]:
     """Hold one of the process's slots, if `size_bytes` is unknown or beyond the proxy's buffer."""
     if size_bytes is not None and size_bytes < PROXY_BUFFER_BYTES:
-        yield
-        return
-    semaphore: BoundedSemaphore = current_app.extensions[_EXTENSION_KEY]
-    if not semaphore.acquire(blocking=False):
-        raise RequestError(
-            ErrorCode.RATE_LIMITED, f"{MAX_TRANSFER_COUNT} large transfers are in progress."
-        )
-    try:
-        yield
-    finally:
-        semaphore.release()
+        return nullcontext()
+    slots: _TransferSlots = current_app.extensions[_EXTENSION_KEY]
+    return slots.reserve_slot()
 
 
 def _limit_response(response: Response) -> Response:

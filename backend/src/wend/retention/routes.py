@@ -10,12 +10,10 @@ from wend.core.database import db
 from wend.favourites.models import FavouriteRow
 from wend.recordings.models import RecordingRow
 from wend.routes.models import RouteRow
-from wend.routes.repository import HISTORY_LENGTH
+from wend.routes.repository import ERASED_VALUES, HISTORY_LENGTH
 from wend.services.container import get_current_time
 
 UNSAVED_ROUTE_LIFETIME = timedelta(days=30)
-
-_ERASED_VALUES = {"name": None, "geometry": b"", "document": "", "size_bytes": 0}
 
 
 def list_users_with_expired_routes() -> Sequence[UUID]:
@@ -30,9 +28,8 @@ def remove_expired_routes(user_id: UUID) -> None:
     """
     for _, route_id, is_in_history in db.session.execute(_select_expired_routes(user_id)).all():
         if is_in_history:
-            # The new id frees the old one, under which a phone can still upload the whole route.
             query = update(RouteRow).filter_by(user_id=user_id, id=route_id)
-            db.session.execute(query.values(id=uuid4(), **_ERASED_VALUES))
+            db.session.execute(query.values(id=uuid4(), **ERASED_VALUES))
         else:
             db.session.execute(delete(RouteRow).filter_by(user_id=user_id, id=route_id))
 

@@ -17,8 +17,7 @@ class RouteRow(Base):
         name: A copy from `document`, which generation reads without parsing.
         geometry: Little-endian float64 (lat, lon) pairs, which generation reads without parsing.
         document: The route's other fields, as JSON.
-        size_bytes: The size of `geometry` and `document`. It is 0 once `delete_unused_routes` has
-            erased them and left only the signature.
+        size_bytes: The size of `geometry` and `document`. It is 0 if only the signature is kept.
     """
 
     __tablename__ = "routes"

@@ -1,7 +1,7 @@
 """Storage of routes, and each user's history of generated routes."""
 
 from typing import NamedTuple
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import numpy as np
 from numpy.typing import NDArray
@@ -9,12 +9,16 @@ from pydantic_core import from_json
 from sqlalchemy import bindparam, select
 
 from wend.core.database import db
+from wend.quotas.storage import Quota, is_over_quota, sum_user_bytes
 from wend.routes.models import RouteRow
 from wend.routes.schemas import Route
 
 HISTORY_LENGTH = 50
 # The number of latest routes whose streets a new route steers away from.
 AVOIDED_ROUTE_COUNT = 8
+# A row with these holds only a signature. It takes a new id, so that a phone can still upload the
+# whole route under the old one.
+ERASED_VALUES = {"name": None, "geometry": b"", "document": "", "size_bytes": 0}
 
 _COORDINATE_DTYPE = "<f8"
 
@@ -50,6 +54,13 @@ def create_route_row(user_id: UUID, route: Route) -> RouteRow:
         geometry=np.array(route.geometry, _COORDINATE_DTYPE).tobytes(),
         document=route.model_dump_json(exclude={"id", "user_id", "signature", "geometry"}),
     )
+
+
+def create_history_row(user_id: UUID, route: Route) -> RouteRow:
+    """Over the quota, keep only the signature, since a recording would retain the whole route."""
+    if is_over_quota(Quota.ROUTE_BYTES, sum_user_bytes(RouteRow.size_bytes, user_id)):
+        return RouteRow(user_id=user_id, id=uuid4(), signature=route.signature, **ERASED_VALUES)
+    return create_route_row(user_id, route)
 
 
 def convert_route_row(row: RouteRow) -> Route:

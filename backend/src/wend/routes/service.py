@@ -100,7 +100,7 @@ def _resolve_departure_time(request: GenerateRouteRequest) -> datetime:
 
 def _add_to_history(user_id: UUID, route: Route) -> bool:
     """Store `route`, or return False if a concurrent request has stored the same signature."""
-    row = repository.create_route_row(user_id, route)
+    row = repository.create_history_row(user_id, route)
     row.change_number = begin_user_write(user_id)
     is_new = not repository.is_recent_signature(user_id, route.signature)
     if is_new:
