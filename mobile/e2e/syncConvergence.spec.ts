@@ -6,20 +6,15 @@ import { createHttpClient } from 'services/http/createHttpClient';
 import { assertConvergence } from 'test/convergence/properties';
 import { runScenario } from 'test/convergence/runScenario';
 import { scenarioArbitrary } from 'test/convergence/scenarios';
-import { createHttpSyncApi } from 'test/httpSyncApi';
 import type { ServerApi } from 'test/syncDevice';
-import { fetchTokens } from '../dev/devInbox';
+import { createServerApi, signInClient } from './support/serverApi';
 
 const SEED = 20_260_602;
 const RUN_COUNT = Number(process.env.WEND_SYNC_RUN_COUNT ?? 15);
 
 async function createSubscriberApi(): Promise<ServerApi> {
   const client = createHttpClient(process.env.WEND_API_URL!);
-  const { accessToken } = await fetchTokens(
-    client,
-    `${randomUUID()}@example.com`,
-  );
-  client.defaults.headers.common.Authorization = `Bearer ${accessToken}`;
+  await signInClient(client, `${randomUUID()}@example.com`);
   const purchase = {
     transactionId: randomUUID(),
     period: 'monthly',
@@ -29,12 +24,7 @@ async function createSubscriberApi(): Promise<ServerApi> {
   await client.post('/me/subscription', {
     receipt: `fake:${JSON.stringify(purchase)}`,
   });
-  return {
-    ...createHttpSyncApi(client),
-    getPreferences: async () => (await client.get('/me/preferences')).data,
-    putPreferences: async (input) =>
-      (await client.put('/me/preferences', input)).data,
-  };
+  return createServerApi(client);
 }
 
 test('two devices converge through the real backend on the newest change to each field', () =>

@@ -7,6 +7,9 @@ from benchmarks.api.processes import find_free_port
 from tests.api.support.helpers import get_error
 from wend.services.email import EmailDeliveryError
 
+POSITION = {"lat": 0, "lon": 0.001}
+LINE = [[0, 0.001], [0, 0.002]]
+
 
 @pytest.fixture
 def config(config):
@@ -99,6 +102,31 @@ def test_invalid_address_does_not_reset_the_limits(anonymous_client):
     request_code(anonymous_client, "invalid", "192.0.2.1")
 
     assert request_code(anonymous_client, "ada@example.com", "192.0.2.1").status_code == 429
+
+
+class TestPathCalls:
+    """The inputs lie outside every region, so each call ends at once."""
+
+    @pytest.mark.parametrize(
+        ("path", "body", "allowed_count"),
+        [
+            ("/routes/match", {"geometry": LINE}, 60),
+            ("/routes/offline-map", {"geometry": LINE}, 60),
+            ("/routes/direct", {"start": POSITION, "end": POSITION}, 300),
+            ("/routes/return-path", {"position": POSITION, "geometry": LINE}, 300),
+            ("/routes/backdrop", {"south": 0, "west": 0, "north": 0.01, "east": 0.01}, 300),
+        ],
+    )
+    def test_calls_are_limited_per_minute(self, walker, path, body, allowed_count):
+        statuses = [walker.post(path, body).status_code for _ in range(allowed_count + 1)]
+
+        assert statuses.index(429) == allowed_count
+
+    def test_limit_of_one_user_does_not_affect_another(self, walker, subscriber):
+        for _ in range(61):
+            walker.post("/routes/match", {"geometry": LINE})
+
+        assert subscriber.post("/routes/match", {"geometry": LINE}).status_code != 429
 
 
 class TestWithoutRedis:

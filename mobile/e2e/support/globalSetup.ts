@@ -34,7 +34,7 @@ export default async function startServers(): Promise<Teardown> {
   };
 }
 
-/** Sets WEND_API_URL once the backend is ready. */
+/** Sets WEND_API_URL and WEND_DATABASE_PATH once the backend is ready. */
 export async function startBackend(dataDirectory: string): Promise<Teardown> {
   const port = await getPort({ host: HOST });
   const apiUrl = `http://${HOST}:${port}`;
@@ -59,6 +59,7 @@ export async function startBackend(dataDirectory: string): Promise<Teardown> {
   }
 
   process.env.WEND_API_URL = apiUrl;
+  process.env.WEND_DATABASE_PATH = path.join(dataDirectory, 'wend.sqlite3');
   return async () => {
     backend.kill();
     const { all: output } = await backend;

@@ -50,7 +50,7 @@ it('undoes a migration that fails midway', async () => {
   expect(await listItems(database)).toEqual([{ name: 'kept' }]);
 });
 
-it('refuses a database from a newer app', async () => {
+it('rejects a database from a newer app', async () => {
   const database = await createItemDatabase();
 
   await expect(applyMigrations(database, [])).rejects.toThrow(
