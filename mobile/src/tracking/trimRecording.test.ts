@@ -1,4 +1,9 @@
-import { WALK_START_MS } from 'test/simulatedWalks';
+import { buildNote } from 'test/libraryFactories';
+import {
+  toGridCoordinate,
+  WALK_START_MS,
+  type GridPoint,
+} from 'test/simulatedWalks';
 import {
   createTrackerDriver,
   expectWithin,
@@ -72,4 +77,37 @@ it.each([
   { startM: 800, endM: 800 },
 ])('changes nothing for the range %j', (range) => {
   expect(trimRecording(RECORDING, range)).toBe(RECORDING);
+});
+
+describe('a note', () => {
+  function trimNote(point: GridPoint, elapsedSeconds: number) {
+    const note = buildNote({
+      ...toGridCoordinate(point),
+      createdAt: new Date(WALK_START_MS + elapsedSeconds * 1000).toISOString(),
+    });
+    const { notes } = trimRecording(
+      { ...RECORDING, notes: [note] },
+      { startM: 100, endM: 1800 },
+    );
+    return { note, trimmedNote: notes[0] };
+  }
+
+  it.each<[string, GridPoint, number]>([
+    ['in the trimmed start', [0, 0], 5],
+    ['in the trimmed end', [1950, 50], 1540],
+    ['begun in the trimmed start and saved after it', [10, 0], 200],
+    ['written after the trace, beside its kept part', [500, 300], 2000],
+  ])('%s keeps its text and loses its position', (_, point, elapsedSeconds) => {
+    const { note, trimmedNote } = trimNote(point, elapsedSeconds);
+    expect(trimmedNote).toEqual({ ...note, lat: null, lon: null });
+  });
+
+  it.each<[string, GridPoint, number]>([
+    ['in the kept part', [500, 0], 450],
+    ['written off the trace during a pause', [1000, -80], 930],
+    ['begun in the kept part and saved after it', [1790, 50], 1500],
+  ])('%s keeps its position', (_, point, elapsedSeconds) => {
+    const { note, trimmedNote } = trimNote(point, elapsedSeconds);
+    expect(trimmedNote).toEqual(note);
+  });
 });

@@ -1,8 +1,14 @@
+import type { Note } from 'types/domain';
 import type { RecordingWithPoints } from 'types/library';
+import { convertToLatLon } from 'utils/geo';
 import { interpolateCoordinate } from './coordinates';
+import { createMeasuredLine, matchToLine } from './measuredLine';
 import { toRecordingPoint, toTracePoint } from './recordingPoints';
 import { measureSteps } from './traceSplits';
 import type { TracePoint } from './traceStep';
+
+/** A note's position is this far from the trace at most, where the trace cuts a bend. */
+const NOTE_TOLERANCE_M = 5;
 
 /** Distances walked from the start of a recording. */
 export interface DistanceRange {
@@ -26,7 +32,38 @@ function interpolatePoint(
   };
 }
 
-/** Keeps `range` of a recording, and all its notes. A range that holds no distance changes nothing. */
+/** A trim can hide where the walker lives, so a note outside `trimmed` loses its position. */
+function clearTrimmedPositions(
+  recording: RecordingWithPoints,
+  trimmed: RecordingWithPoints,
+): Note[] {
+  if (recording.notes.length === 0) {
+    return recording.notes;
+  }
+  const [line, keptLine] = [recording, trimmed].map(({ points }) =>
+    createMeasuredLine(points.map(convertToLatLon)),
+  );
+  return recording.notes.map((note) => {
+    const { lat, lon, createdAt } = note;
+    if (lat === null || lon === null) {
+      return note;
+    }
+    const isInTrimmedTime =
+      createdAt < trimmed.startedAt ||
+      (trimmed.endedAt !== recording.endedAt &&
+        createdAt > (trimmed.endedAt ?? createdAt));
+    // A note from a pause or a ride is off the trace, and belongs to its nearest part.
+    const offTraceM = isInTrimmedTime
+      ? 0
+      : (matchToLine(line, { lat, lon })?.distanceM ?? 0);
+    const maxDistanceM = offTraceM + NOTE_TOLERANCE_M;
+    return matchToLine(keptLine, { lat, lon }, { maxDistanceM })
+      ? note
+      : { ...note, lat: null, lon: null };
+  });
+}
+
+/** Keeps `range` of a recording, and the text of all its notes. A range that holds no distance changes nothing. */
 export function trimRecording(
   recording: RecordingWithPoints,
   range: DistanceRange,
@@ -66,7 +103,7 @@ export function trimRecording(
       segmentIndex: point.segmentIndex - firstSegmentIndex,
     }),
   );
-  return {
+  const trimmed = {
     ...recording,
     startedAt: isStartTrimmed ? trimmedPoints[0].t : recording.startedAt,
     endedAt: isEndTrimmed
@@ -78,4 +115,5 @@ export function trimRecording(
     ),
     points: trimmedPoints,
   };
+  return { ...trimmed, notes: clearTrimmedPositions(recording, trimmed) };
 }
