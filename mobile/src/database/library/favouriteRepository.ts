@@ -60,6 +60,18 @@ async function listFavouriteNames(executor: SqlExecutor): Promise<string[]> {
   return rows.map((row) => row.name);
 }
 
+async function findLastWalkedAtMs(
+  executor: SqlExecutor,
+  route: Route,
+): Promise<number | null> {
+  const [row] = await executor.selectRows<{ walked_at_ms: number | null }>(
+    `SELECT MAX(IFNULL(ended_at_ms, started_at_ms)) AS walked_at_ms
+     FROM recordings WHERE route_id = ? AND distance_km > 0 AND ${IS_LIVE}`,
+    [route.id],
+  );
+  return row.walked_at_ms ?? getTraceWalkedAtMs(route);
+}
+
 async function isLimitReached(
   executor: SqlExecutor,
   maxCount: number | null,
@@ -92,7 +104,7 @@ export function insertFavourite(
         id,
         name: createUniqueName(name, await listFavouriteNames(executor)),
         saved_at_ms: savedAtMs,
-        last_walked_at_ms: getTraceWalkedAtMs(route),
+        last_walked_at_ms: await findLastWalkedAtMs(executor, route),
         // With a time, the route replaces the server's copy, which may have the other direction.
         route_updated_at_ms: savedAtMs,
         updated_at_ms: savedAtMs,

@@ -146,6 +146,20 @@ describe('finishing', () => {
     expect(values).toEqual([[expectedWalkedAtMs]]);
   });
 
+  it('dates a favourite that is made after its route was walked', async () => {
+    const app = await signInWalkApp();
+    await app.dispatch(startWalk(ROUTE));
+    await app.walk('0,0 100,0');
+    await app.dispatch(finishAndSaveWalk());
+
+    await app.dispatch(saveFavourite({ route: ROUTE, name: ROUTE.name }));
+
+    const [{ values }] = getDatabaseFile(app).exec(
+      'SELECT last_walked_at_ms FROM favourites',
+    );
+    expect(values).toEqual([[app.services.clock.nowMs]]);
+  });
+
   it('drops a replaced walk that has neither distance nor notes', async () => {
     const app = await startRecording();
     await app.dispatch(finishAndSaveWalk());
