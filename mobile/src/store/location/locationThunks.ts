@@ -1,4 +1,7 @@
+import pTimeout from 'p-timeout';
+
 import type { AppThunk } from 'store/types';
+import type { Coordinate } from 'types/geo';
 import type { LocationPermission } from 'types/location';
 import {
   locatingEnded,
@@ -6,6 +9,9 @@ import {
   permissionRead,
   selectIsLocationGranted,
 } from './locationSlice';
+
+/** expo-location has no timeout of its own, and indoors a reading may never end. */
+const LOCATING_TIMEOUT_MS = 10_000;
 
 type PermissionThunk = AppThunk<Promise<LocationPermission>>;
 
@@ -32,16 +38,25 @@ export function requestBackgroundPermission(): PermissionThunk {
   };
 }
 
-/** Reads the position once. Resolves to false without permission or without a position. */
+/**
+ * Reads the position once. Resolves to false without permission, or without a position
+ * in `LOCATING_TIMEOUT_MS`. A position that arrives later is still stored.
+ */
 export function locateDevice(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     if (!selectIsLocationGranted(getState())) return false;
     dispatch(locatingStarted({ nowMs: services.clock.getNowMs() }));
-    const position = await services.locationProvider.getCurrentFix().then(
-      ({ lat, lon }) => ({ lat, lon }),
-      () => null,
+    const endLocating = (position: Coordinate | null): boolean => {
+      dispatch(locatingEnded({ position, nowMs: services.clock.getNowMs() }));
+      return position !== null;
+    };
+    const reading = services.locationProvider.getCurrentFix().then(
+      ({ lat, lon }) => endLocating({ lat, lon }),
+      () => endLocating(null),
     );
-    dispatch(locatingEnded({ position, nowMs: services.clock.getNowMs() }));
-    return position !== null;
+    return pTimeout(reading, {
+      milliseconds: LOCATING_TIMEOUT_MS,
+      fallback: () => endLocating(null),
+    });
   };
 }
