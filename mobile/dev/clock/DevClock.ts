@@ -14,6 +14,10 @@ export class DevClock implements Clock {
     return Date.now() + this.offsetMs;
   }
 
+  getMonotonicMs(): number {
+    return performance.now() + this.offsetMs;
+  }
+
   advance(durationMs: number): void {
     this.offsetMs += durationMs;
     this.storage.setItem(OFFSET_KEY, String(this.offsetMs));

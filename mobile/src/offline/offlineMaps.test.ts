@@ -8,6 +8,7 @@ import {
 } from 'database/library/favouriteRepository';
 import { createUserDatabases } from 'database/userDatabases';
 import { deleteDraft, writeDraft } from 'database/walk/draftRepository';
+import { systemClock } from 'services/clock/clock';
 import { USER_ID } from 'test/factories';
 import {
   buildGridGeometry,
@@ -41,7 +42,7 @@ afterEach(() => {
 async function openMaps(driver = createSqlJsDriver()) {
   const database = await createUserDatabases(driver).openDatabase(USER_ID);
   const options = {
-    clock: { getNowMs: () => Date.now() },
+    clock: systemClock,
     database,
     signal: controller.signal,
     fetchMap: jest.fn().mockResolvedValue(buildOfflineMap()),

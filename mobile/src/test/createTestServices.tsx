@@ -25,7 +25,13 @@ function createMemoryStorage() {
 }
 
 function createManualClock() {
-  const clock = { nowMs: START_TIME_MS, getNowMs: () => clock.nowMs };
+  const clock = {
+    nowMs: START_TIME_MS,
+    /** The part of `nowMs` that the monotonic clock has missed. */
+    jumpMs: 0,
+    getNowMs: () => clock.nowMs,
+    getMonotonicMs: (): number => clock.nowMs - clock.jumpMs,
+  };
   return clock;
 }
 

@@ -8,6 +8,7 @@ import {
   createTracker,
   finishTracker,
   pauseTracker,
+  reportClockGain,
   resumeTracker,
   trackFixes,
 } from 'tracking/tracker';
@@ -79,6 +80,16 @@ export function createTrackerDriver(
     tickAfter(seconds: number) {
       driver.nowMs += seconds * 1000;
       driver.deliverBatch([]);
+    },
+    setClockForward(durationMs: number, fixJumpMs = durationMs) {
+      driver.clockErrorMs += durationMs;
+      driver.fixTimeErrorMs += fixJumpMs;
+      reportClockGain(driver.tracker, durationMs);
+    },
+    /** Time passes, and the monotonic clock misses it. */
+    sleepDeeply(durationMs: number) {
+      driver.nowMs += durationMs;
+      reportClockGain(driver.tracker, durationMs);
     },
     pause() {
       driver.points.push(

@@ -9,6 +9,7 @@ interface Coverage {
   offsetM: number;
   coveredM: number;
   minStartDistanceM: number | null;
+  hasTurnedBack: boolean;
 }
 
 /** True once the walker has set out, after which reaching the end is an arrival. */
@@ -27,14 +28,17 @@ export function hasDeparted(
   );
 }
 
-/** Both ends of a loop are its end for a walker who has followed enough of it. */
+/** Both ends of a loop are its end for a walker who has followed enough of it, as is any pass by its start for one who turned back. */
 export function isAtEnd(
   { isLoop, forward: { line } }: Courses,
-  { offsetM, coveredM }: Coverage,
+  { offsetM, coveredM, hasTurnedBack }: Coverage,
+  startDistanceM: number,
 ): boolean {
   const isBackAtStart =
-    isLoop &&
-    offsetM <= ARRIVAL_DISTANCE_M &&
-    coveredM >= line.lengthM * MIN_COVERED_FRACTION;
-  return isBackAtStart || line.lengthM - offsetM <= ARRIVAL_DISTANCE_M;
+    (hasTurnedBack && startDistanceM <= ARRIVAL_DISTANCE_M) ||
+    (offsetM <= ARRIVAL_DISTANCE_M &&
+      coveredM >= line.lengthM * MIN_COVERED_FRACTION);
+  return (
+    (isLoop && isBackAtStart) || line.lengthM - offsetM <= ARRIVAL_DISTANCE_M
+  );
 }

@@ -138,3 +138,57 @@ describe('rejoining', () => {
     });
   });
 });
+
+describe('going straight on where a loop turns off its shared path', () => {
+  const ROUTE = '0,0 300,0 300,400 700,400 700,0 300,0 0,0';
+
+  it.each([60, 120, 180])(
+    'warns and keeps the direction for a walker who turns back after %i m',
+    (lengthM) => {
+      const driver = navigatePath(ROUTE);
+      driver.walk(parsePath(`0,0 ${300 + lengthM},0 300,0 300,100`), {
+        noiseM: 4,
+      });
+      expect(driver.getCueTypes()).toEqual(['wrongWay']);
+      expectWithin(driver.getRouteStatus().remainingM, 1800, 15);
+    },
+  );
+
+  it('ends the warning when the walker heads back to the fork', () => {
+    const driver = navigatePath(ROUTE);
+    driver.walk(parsePath('0,0 450,0 400,0'));
+    expect(driver.getRouteStatus().isWrongWay).toBe(false);
+  });
+
+  it('reverses for a walker who keeps going', () => {
+    const driver = navigatePath(ROUTE);
+    driver.walk(parsePath(ROUTE).reverse(), { noiseM: 4 });
+    expect(driver.getCueTypes()).toEqual(['wrongWay', 'reversed', 'arrival']);
+  });
+});
+
+describe('a loop that passes its start midway', () => {
+  const TWO_LOOPS = '0,0 300,0 300,300 0,300 0,0 0,-400 -400,-400 -400,0 0,0';
+  const SPUR_THEN_LOOP = '0,0 600,0 0,0 0,-400 -400,-400 -400,0 0,0';
+
+  it.each([
+    [TWO_LOOPS, '0,0 300,0 300,300 0,300 0,0 0,-300 0,0'],
+    [SPUR_THEN_LOOP, '0,0 600,0 200,0 600,0 0,0'],
+  ])('%s ends there for a walker who turned back on %s', (route, path) => {
+    const driver = navigatePath(route);
+    driver.walk(parsePath(path));
+    driver.stand([0, 0], 10);
+    expect(driver.getRouteStatus().hasArrived).toBe(true);
+  });
+
+  it.each([
+    [TWO_LOOPS, '0,0 300,0 300,300 0,300 0,0'],
+    [TWO_LOOPS, '0,0 -400,0 -400,-400 0,-400 0,0'],
+    [SPUR_THEN_LOOP, '0,0 400,0 0,0'],
+  ])('%s continues there after %s', (route, path) => {
+    const driver = navigatePath(route);
+    driver.walk(parsePath(path));
+    driver.stand([0, 0], 10);
+    expect(driver.getRouteStatus().hasArrived).toBe(false);
+  });
+});

@@ -2,7 +2,7 @@ import type { Coordinate } from 'types/geo';
 import type { LocationFix } from 'types/location';
 import { computeDistanceM, projectToMetres } from 'utils/geo';
 import { computeMeanCoordinate, type Vector } from './coordinates';
-import type { NoiseEstimate } from './noise';
+import { estimateWanderVarianceM2, type NoiseEstimate } from './noise';
 
 export const SMOOTHING_WINDOW_MS = 10_000;
 const END_SMOOTHING_WINDOW_MS = 3000;
@@ -32,6 +32,8 @@ export interface MotionSample {
   smoothed: TimedPosition;
   /** The standard deviation of `smoothed` on each axis. */
   noiseM: number;
+  /** The variance of an error in `smoothed` that changes too slowly to be part of `noiseM`. */
+  wanderVarianceM2: number;
   speedMps: number;
   /** Null while the direction of travel is unknown. */
   heading: Vector | null;
@@ -101,7 +103,14 @@ export function appendSample(
     (velocity ? Math.hypot(velocity.x, velocity.y) : 0);
   return [
     ...history,
-    { fix, smoothed, noiseM, speedMps, heading: velocity },
+    {
+      fix,
+      smoothed,
+      noiseM,
+      wanderVarianceM2: estimateWanderVarianceM2(noise),
+      speedMps,
+      heading: velocity,
+    },
   ].filter(
     (_, index, samples) =>
       samples.length - index <= SPEED_FIX_COUNT ||

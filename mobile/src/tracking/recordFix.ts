@@ -94,7 +94,7 @@ function recordWalking(recorder: Recorder, startMs: number): TracePoint[] {
 function recordAcceptedFix(recorder: Recorder, fix: LocationFix): TracePoint[] {
   const { movement, noise } = recorder;
   if (!movement.lastRideFix) {
-    const previousFixes = recorder.history.slice(-2).map((item) => item.fix);
+    const previousFixes = recorder.history.map((sample) => sample.fix);
     observeNoise(noise, [...previousFixes, fix]);
   }
   recorder.history = appendSample(recorder.history, fix, noise);

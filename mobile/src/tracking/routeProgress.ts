@@ -1,12 +1,18 @@
 import type { Coordinate } from 'types/geo';
 import { computeDistanceM } from 'utils/geo';
-import { ARRIVAL_DISTANCE_M, hasDeparted, isAtEnd } from './arrival';
+import { hasDeparted, isAtEnd } from './arrival';
 import { selectCourse, type Courses } from './course';
+import {
+  DIRECTION_CONFIRMATION_M,
+  handleBacktrack,
+  joinLine,
+  resolveDirection,
+} from './direction';
 import { MAX_FIX_INTERVAL_MS } from './exclusions';
 import type { MotionSample } from './motion';
-import type { LineMatch, MeasuredLine } from './measuredLine';
+import type { LineMatch } from './measuredLine';
+import type { MissedFork } from './missedFork';
 import {
-  matchAlongHeading,
   matchAnywhere,
   matchNearby,
   ON_ROUTE_DISTANCE_M,
@@ -14,8 +20,6 @@ import {
 } from './routeMatching';
 import { DEFAULT_WALKING_SPEED_MPS } from './traceStep';
 
-const MIN_DIRECTION_MARGIN_M = 10;
-const DIRECTION_CONFIRMATION_M = 100;
 /** A larger change of offset than the walker's movement plus this is a change of pass, not walking. */
 const MAX_OFFSET_ERROR_M = 25;
 /** After a shorter displacement, the walker spent a gap at rest. */
@@ -23,19 +27,15 @@ const MIN_GAP_DISPLACEMENT_M = 50;
 /** Walking this far in one direction shows which way the walker faces. */
 const HEADING_CONFIRMATION_M = 30;
 
-/** How far back the walker goes before the warning, and before a loop reverses. */
-const BACKTRACK_LIMITS_M = {
-  unconfirmed: { wrongWayM: 50, reversalM: 50 },
-  following: { wrongWayM: 50, reversalM: 200 },
-  // The way back to the line often runs along it, against its direction.
-  rejoining: { wrongWayM: 150, reversalM: 300 },
-};
-
 export interface RouteProgress {
   isReversed: boolean;
   /** Until it is confirmed, a loop may turn out to be walked the other way. */
   isDirectionConfirmed: boolean;
   isWrongWay: boolean;
+  /** The walker is retracing a loop, which then ends wherever it passes its start. */
+  hasTurnedBack: boolean;
+  /** While it is set, `offsetM` stays at the fork. */
+  missedFork: MissedFork | null;
   hasArrived: boolean;
   offsetM: number;
   /** From leaving the line until the walker has followed it again. */
@@ -59,6 +59,8 @@ export function createRouteProgress(): RouteProgress {
     isReversed: false,
     isDirectionConfirmed: false,
     isWrongWay: false,
+    hasTurnedBack: false,
+    missedFork: null,
     hasArrived: false,
     offsetM: 0,
     isRejoining: false,
@@ -95,42 +97,6 @@ function predictOffset(
       ? (getGapMs(progress, sample) / 1000) * DEFAULT_WALKING_SPEED_MPS
       : 0;
   return { offsetM: progress.offsetM, advanceM: Math.max(movedM, gapM) };
-}
-
-function joinLine(progress: RouteProgress, offsetM: number): void {
-  progress.offsetM = offsetM;
-  progress.forwardM = 0;
-  progress.backwardM = 0;
-  progress.isWrongWay = false;
-}
-
-function reverseDirection(progress: RouteProgress, offsetM: number): void {
-  progress.isReversed = !progress.isReversed;
-  progress.isRejoining = false;
-  joinLine(progress, offsetM);
-}
-
-/** Compares both directions of a loop at the same offset, and returns the match of the better one. */
-function resolveDirection(
-  progress: RouteProgress,
-  match: LineMatch | null,
-  oppositeMatch: LineMatch | null,
-): LineMatch | null {
-  const distanceM = match?.distanceM ?? Infinity;
-  const isOppositeBetter =
-    oppositeMatch !== null &&
-    distanceM > ON_ROUTE_DISTANCE_M &&
-    oppositeMatch.distanceM <= ON_ROUTE_DISTANCE_M &&
-    oppositeMatch.distanceM < distanceM - MIN_DIRECTION_MARGIN_M;
-  if (isOppositeBetter) {
-    reverseDirection(progress, oppositeMatch.offsetM);
-    return oppositeMatch;
-  }
-  progress.isDirectionConfirmed =
-    oppositeMatch === null &&
-    distanceM <= ON_ROUTE_DISTANCE_M &&
-    progress.forwardM >= DIRECTION_CONFIRMATION_M;
-  return match;
 }
 
 /** True at the step that reaches the confirmation distance, so that noise after it changes nothing. */
@@ -173,9 +139,10 @@ function matchProgress(
   const prediction = predictOffset(progress, sample);
   let match = matchNearby(line, sample, prediction);
   if (courses.isLoop && !progress.isDirectionConfirmed) {
-    const opposite = selectCourse(courses, !progress.isReversed);
-    const oppositeMatch = matchNearby(opposite.line, sample, prediction);
-    match = resolveDirection(progress, match, oppositeMatch);
+    match = resolveDirection(courses, progress, sample, prediction, match);
+  }
+  if (progress.missedFork) {
+    return true;
   }
   const isAfterGap = getGapMs(progress, sample) > 0;
   const isContinuous =
@@ -196,42 +163,6 @@ function matchProgress(
   return match !== null;
 }
 
-function getBacktrackLimits(
-  progress: RouteProgress,
-): (typeof BACKTRACK_LIMITS_M)['following'] {
-  if (progress.isRejoining && progress.offsetM > ARRIVAL_DISTANCE_M) {
-    return BACKTRACK_LIMITS_M.rejoining;
-  }
-  return progress.isDirectionConfirmed ||
-    progress.coveredM >= DIRECTION_CONFIRMATION_M
-    ? BACKTRACK_LIMITS_M.following
-    : BACKTRACK_LIMITS_M.unconfirmed;
-}
-
-function handleBacktrack(
-  line: MeasuredLine,
-  isLoop: boolean,
-  progress: RouteProgress,
-  sample: MotionSample,
-): void {
-  const { backwardM, offsetM } = progress;
-  const { wrongWayM, reversalM } = getBacktrackLimits(progress);
-  const shouldWarn = !progress.isWrongWay && backwardM > wrongWayM;
-  // A walker who is over halfway back to the start is heading there.
-  const shouldReverse =
-    isLoop && backwardM > Math.max(wrongWayM, Math.min(reversalM, offsetM));
-  // Walking back along a path that the route uses in both directions is walking its other pass.
-  const otherPass =
-    (shouldWarn || shouldReverse) && matchAlongHeading(line, sample, offsetM);
-  if (otherPass) {
-    joinLine(progress, otherPass.offsetM);
-  } else if (shouldReverse) {
-    reverseDirection(progress, line.lengthM - offsetM);
-  } else if (shouldWarn) {
-    progress.isWrongWay = true;
-  }
-}
-
 function handleEnd(
   { isLoop, forward }: Courses,
   progress: RouteProgress,
@@ -242,6 +173,7 @@ function handleEnd(
   } else if (isLoop) {
     progress.isDirectionConfirmed = false;
     progress.isRejoining = false;
+    progress.hasTurnedBack = false;
     progress.coveredM = 0;
     joinLine(progress, 0);
   }
@@ -271,7 +203,7 @@ export function advanceProgress(
     );
   }
   handleBacktrack(line, courses.isLoop, progress, sample);
-  if (isAtEnd(courses, progress)) {
+  if (isAtEnd(courses, progress, startDistanceM)) {
     handleEnd(courses, progress);
   }
 }

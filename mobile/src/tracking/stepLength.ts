@@ -44,8 +44,8 @@ interface Step {
   previous: Coordinate | null;
   from: Coordinate;
   to: Coordinate;
-  /** The standard deviation of these positions on each axis. */
-  noiseM: number;
+  /** The variance of these positions on each axis. */
+  errorVarianceM2: number;
   speedMps: number;
 }
 
@@ -120,7 +120,8 @@ function estimateTurnLossM({ previous, from, to, speedMps }: Step): number {
 export function estimateStepLengthM(step: Step): number {
   const straightM = computeDistanceM(step.from, step.to);
   const noiseGainM =
-    (NOISE_GAIN_FACTOR * step.noiseM ** 2) / Math.max(straightM, MIN_STEP_M);
+    (NOISE_GAIN_FACTOR * step.errorVarianceM2) /
+    Math.max(straightM, MIN_STEP_M);
   return Math.max(straightM + estimateTurnLossM(step) - noiseGainM, 0);
 }
 

@@ -70,6 +70,7 @@ describe('distance', () => {
 
   it.each<[number, FixOptions['overrides']]>([
     [30, {}],
+    [15, {}],
     [60, {}],
     [30, { speedMps: null, accuracyM: null }],
   ])(
@@ -83,6 +84,20 @@ describe('distance', () => {
           seed,
           overrides,
         };
+        expectWithin(
+          measureWalkM(parsePath('0,0 500,0 500,500'), options),
+          1000,
+          50,
+        );
+      });
+    },
+  );
+
+  it.each([3, 4, 5])(
+    'is within 5%% at %i km/h with 4 m of error that wanders over 15 s',
+    (speedKmh) => {
+      assertForSeeds((seed) => {
+        const options = { speedKmh, wanderM: 4, wanderSeconds: 15, seed };
         expectWithin(
           measureWalkM(parsePath('0,0 500,0 500,500'), options),
           1000,

@@ -83,7 +83,7 @@ function appendStep(
     previous: trace.previousOrigin,
     from: origin,
     to: point,
-    noiseM: sample.noiseM,
+    errorVarianceM2: sample.noiseM ** 2 + sample.wanderVarianceM2,
     speedMps: computeAverageSpeedMps(trace, point.timestampMs),
   });
   trace.distanceM += Math.max(

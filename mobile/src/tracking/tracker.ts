@@ -1,6 +1,11 @@
 import type { RecordingMode } from 'types/domain';
 import type { LocationFix } from 'types/location';
 import { applyTimeouts } from './autoMode';
+import {
+  rejectClockJump,
+  resolveClockJump,
+  suspectClockJump,
+} from './clockJump';
 import type { Courses } from './course';
 import { selectUsableFixes } from './fixFilter';
 import {
@@ -72,11 +77,21 @@ export function getWalkTimeMs({ clock }: Tracker, nowMs: number): number {
   return convertToWalkTimeMs(clock, nowMs);
 }
 
+/** Call before each other function, with what the device's clock has gained on a monotonic one since the last call. */
+export function reportClockGain(
+  { clock, recorder }: Tracker,
+  gainMs: number,
+): void {
+  suspectClockJump(clock, recorder, gainMs);
+}
+
 export function pauseTracker(tracker: Tracker, nowMs: number): TracePoint[] {
   return pauseRecorder(tracker.recorder, advanceClock(tracker.clock, nowMs));
 }
 
 export function resumeTracker(tracker: Tracker, nowMs: number): void {
+  // A jump that is rejected after the pause would count as recorded time.
+  rejectClockJump(tracker.clock);
   resumeRecorder(tracker.recorder, advanceClock(tracker.clock, nowMs));
   tracker.guidance.beyondLineSinceMs = null;
 }
@@ -108,9 +123,16 @@ export function trackFixes(
   }
   const { clock, recorder, guidance } = tracker;
   const update: TrackerUpdate = { points: [], cues: [] };
+  const usableFixes = resolveClockJump(
+    clock,
+    recorder,
+    selectUsableFixes(fixes),
+  );
+  // A rejected jump moves walk time forward.
+  advanceClock(clock, nowMs);
   const alignedFixes = alignFixes(
     clock,
-    selectUsableFixes(fixes),
+    usableFixes,
     recorder.filter.lastTimestampMs,
   );
   for (const fix of alignedFixes) {

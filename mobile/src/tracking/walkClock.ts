@@ -1,7 +1,7 @@
 import type { LocationFix } from 'types/location';
 
 /** The newest fix of a batch is normally dated within this time of its delivery. */
-const MAX_SKEW_MS = 15_000;
+export const MAX_SKEW_MS = 15_000;
 const MAX_PENDING_FIX_COUNT = 120;
 
 /** A batch whose timestamps disagreed with the clock. */
@@ -20,6 +20,10 @@ export interface WalkClock {
   fixOffsetMs: number;
   lastWalkTimeMs: number;
   skewedBatch: SkewedBatch | null;
+  /** The walk time of the last forward jump that fixes confirmed. */
+  lastJumpMs: number | null;
+  /** A forward jump that `deviceOffsetMs` leaves out, and that no fix has confirmed yet. */
+  pendingJump: { durationMs: number; startMs: number } | null;
 }
 
 export function createWalkClock(startMs: number): WalkClock {
@@ -28,6 +32,8 @@ export function createWalkClock(startMs: number): WalkClock {
     fixOffsetMs: 0,
     lastWalkTimeMs: startMs,
     skewedBatch: null,
+    lastJumpMs: null,
+    pendingJump: null,
   };
 }
 

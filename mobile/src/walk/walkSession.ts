@@ -1,4 +1,5 @@
 import { DEFAULT_AUTO_START_SPEED_KMH } from 'constants/walking';
+import { reportClockGain } from 'tracking/tracker';
 import type { RouteStatus } from 'tracking/trackerStatus';
 import type { DistanceRange } from 'tracking/trimRecording';
 import type { Route } from 'types/domain';
@@ -14,6 +15,7 @@ import {
   resumeWalk,
   startWalk,
 } from './activeWalkCommands';
+import { createClockMonitor } from './clockMonitor';
 import {
   addNote,
   discardWalk,
@@ -83,6 +85,7 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
     startSpeedKmh: DEFAULT_AUTO_START_SPEED_KMH,
   });
   const enqueueTask = createTaskQueue();
+  const measureClockGainMs = createClockMonitor(options.clock);
   let isClosed = false;
   let tickTimer: ReturnType<typeof setInterval> | null = null;
 
@@ -108,6 +111,9 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
   ): Promise<Result | null> {
     return enqueueTask(async () => {
       if (isClosed) return null;
+      const clockGainMs = measureClockGainMs();
+      if (state.activeWalk)
+        reportClockGain(state.activeWalk.tracker, clockGainMs);
       const result = await command();
       updateTickTimer();
       if (!isClosed) options.onSnapshot(getSnapshot());

@@ -26,6 +26,11 @@ export function createLiveActivityDriver({
   let updatedAtMs = -Infinity;
   let shownContent: LiveActivityContent | null = null;
 
+  /** True also after the clock has been set back by `durationMs` or more. */
+  function hasElapsed(sinceMs: number, durationMs: number): boolean {
+    return Math.abs(clock.getNowMs() - sinceMs) >= durationMs;
+  }
+
   function showContent(
     method: 'start' | 'update',
     content: LiveActivityContent,
@@ -37,13 +42,13 @@ export function createLiveActivityDriver({
 
   return {
     startActivity(content) {
-      if (clock.getNowMs() - startedAtMs >= RENEWAL_AGE_MS) {
+      if (hasElapsed(startedAtMs, RENEWAL_AGE_MS)) {
         startedAtMs = clock.getNowMs();
         showContent('start', content);
       }
     },
     updateActivity(content) {
-      const isDue = clock.getNowMs() - updatedAtMs >= MIN_UPDATE_INTERVAL_MS;
+      const isDue = hasElapsed(updatedAtMs, MIN_UPDATE_INTERVAL_MS);
       if (isDue && !shallowEqual(content, shownContent)) {
         showContent('update', content);
       }
