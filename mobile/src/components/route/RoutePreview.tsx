@@ -90,6 +90,12 @@ export function RoutePreview({
         topClearance={height * MIN_MAP_FRACTION}
         reportsExpandedHeight
         onHeightChange={setSheetHeight}
+        trailingContent={
+          <>
+            <HighlightList route={route} />
+            <WayBreakdown route={route} />
+          </>
+        }
         footer={
           <PreviewActions
             route={route}
@@ -132,8 +138,6 @@ export function RoutePreview({
           selectedId={selection.placeId}
           onToggle={(id) => toggleRow('place', id)}
         />
-        <HighlightList route={route} />
-        <WayBreakdown route={route} />
       </MapSheet>
     </View>
   );

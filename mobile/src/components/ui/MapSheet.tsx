@@ -23,6 +23,8 @@ import { ExpandingHandle, HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 interface Props extends PropsWithChildren {
   /** Stays pinned below the scrolling content, so its text scales less. */
   footer: ReactNode;
+  /** Follows `children`. It is mounted only once it can come into view. */
+  trailingContent?: ReactNode;
   /** Reports the height that the resting sheet and its footer cover, for the map's insets. */
   onHeightChange: (height: number) => void;
   /** Makes `onHeightChange` follow the sheet when it is expanded. */
@@ -41,6 +43,7 @@ const DEFAULT_TOP_CLEARANCE = 72;
 /** The bottom sheet over a full-screen map, as tall as its content. */
 export function MapSheet({
   footer,
+  trailingContent,
   onHeightChange,
   reportsExpandedHeight = false,
   maxRestingFraction = 0.6,
@@ -54,6 +57,7 @@ export function MapSheet({
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const [snapIndex, setSnapIndex] = useState(0);
+  const [isTrailingMounted, setIsTrailingMounted] = useState(false);
 
   const limitHeight = (maxCoveredHeight: number): number =>
     Math.round(
@@ -78,6 +82,16 @@ export function MapSheet({
   const bottomPadding = isAboveTabBar
     ? SPACE.x6
     : Math.max(insets.bottom, SPACE.x4);
+
+  const isMeasured = contentHeight > 0 && containerHeight > 0;
+  if (
+    trailingContent &&
+    !isTrailingMounted &&
+    isMeasured &&
+    (snapIndex > 0 || !isExpandable)
+  ) {
+    setIsTrailingMounted(true);
+  }
 
   const reportedHeight =
     reportsExpandedHeight && snapIndex > 0 ? expandedHeight : restingHeight;
@@ -119,6 +133,7 @@ export function MapSheet({
               }
             >
               {children}
+              {isTrailingMounted && trailingContent}
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
