@@ -11,7 +11,7 @@ import type { Highlight, Route } from 'types/domain';
 import { joinQuantity } from 'utils/format';
 
 const ROWS: { type: Highlight['type']; icon: GlyphName }[] = [
-  { type: 'toilets', icon: 'male-female' },
+  { type: 'toilets', icon: 'woman' },
   { type: 'drinking_water', icon: 'water' },
   { type: 'playground', icon: 'happy' },
   { type: 'notable_place', icon: 'camera' },
