@@ -70,19 +70,21 @@ def _merge_features(features: list[BasemapFeature]) -> Iterator[GeoJson]:
     for kind, name, geometry in features:
         groups[kind, name].append(geometry)
     for (kind, name), geometries in groups.items():
-        parts = shapely.get_parts(geometries)
-        dimension = shapely.get_dimensions(parts[0])
-        merged = (
-            shapely.line_merge(shapely.multilinestrings(parts))
-            if dimension == 1
-            else (shapely.multipolygons if dimension == 2 else shapely.multipoints)(parts)
-        )
-        rounded = shapely.transform(merged, lambda coordinates: coordinates.round(6))
         yield {
             "type": "Feature",
             "properties": {"kind": kind, "name": name},
-            "geometry": mapping(rounded),
+            "geometry": mapping(_merge_geometries(geometries)),
         }
+
+
+def _merge_geometries(geometries: list[BaseGeometry]) -> BaseGeometry:
+    parts = shapely.transform(
+        shapely.get_parts(geometries), lambda points: points.round(6)
+    ).tolist()
+    if isinstance(parts[0], shapely.LineString):
+        return shapely.line_merge(shapely.MultiLineString(parts))
+    is_area = isinstance(parts[0], shapely.Polygon)
+    return shapely.MultiPolygon(parts) if is_area else shapely.MultiPoint(parts)
 
 
 def _build_box(bounds: Bounds) -> shapely.Polygon:
