@@ -22,7 +22,7 @@ def test_bridge_is_an_edge_whose_removal_separates_its_ends(edge_list):
     tails, heads = np.array(edge_list, np.int32).T
     network = Network(tails, heads, np.ones(len(tails)), VERTEX_COUNT)
 
-    assert find_bridges(network).tolist() == [
+    assert find_bridges(network, np.ones(len(tails), bool)).tolist() == [
         not are_connected(edge_list[:index] + edge_list[index + 1 :], *edge)
         for index, edge in enumerate(edge_list)
     ]

@@ -69,14 +69,17 @@ def build_chains(extract: Extract) -> Chains:
     is_blocking = node_profiles["is_blocking"][tagged_nodes["profile"]][entry_tagged_nodes]
     records, network = _split_ways(np.asarray(extract.node_ids), units, ways["size"], is_blocking)
 
-    is_kept = compute_component_lengths_m(network)[network.tails] >= MIN_COMPONENT_LENGTH_M
+    all_chains = np.ones(len(records), np.bool_)
+    is_kept = (compute_component_lengths_m(network, all_chains) >= MIN_COMPONENT_LENGTH_M)[
+        network.tails
+    ]
     if not is_kept.any():
         raise RegionError(
             f"The extract has no connected walkable ways of {MIN_COMPONENT_LENGTH_M:.0f} m or more."
         )
     is_bridge, is_on_cycle = find_cycles(network, is_kept)
     records["is_on_cycle"] = ~is_bridge & is_on_cycle[network.tails]
-    degrees = np.bincount(np.concatenate((network.tails, network.heads))).astype(np.int32)
+    degrees = network.count_degrees(all_chains)
     return Chains(
         records[is_kept], ways, units, entry_tagged_nodes, tagged_nodes, degrees, is_on_cycle
     )
@@ -112,6 +115,7 @@ def _split_ways(
     records["way"] = way_stops.searchsorted(records["first_entry"], "right")
 
     vertex_ids = np.unique(node_ids[ends])
+    del is_end, ends, is_first
     vertex_count = len(vertex_ids)
     for vertex_field, entry_field in (("tail", "first_entry"), ("head", "last_entry")):
         records[vertex_field] = vertex_ids.searchsorted(node_ids[records[entry_field]])

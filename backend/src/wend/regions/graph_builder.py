@@ -200,9 +200,7 @@ def _write_nodes(
         indices = vertex_nodes[vertices]
         nodes["x"][indices], nodes["y"][indices] = positions.T
         keys[indices] = compute_grid_keys(positions)
-    degrees = np.zeros(network.node_count, np.int32)
-    np.add.at(degrees, network.tails, 1)
-    np.add.at(degrees, network.heads, 1)
+    degrees = network.count_degrees(np.ones(len(network.tails), np.bool_))
     nodes["end_arc"] = degrees.cumsum(dtype=np.int32)
     nodes["first_arc"] = nodes["end_arc"] - degrees
     writer.write_array("nodes", nodes)

@@ -4,10 +4,11 @@ from dataclasses import dataclass
 
 import numpy as np
 from scipy.sparse import csr_array
-from scipy.sparse.csgraph import connected_components, depth_first_order, dijkstra
+from scipy.sparse.csgraph import dijkstra
 
-from wend.engine.arrays import Booleans, Floats, Integers
+from wend.engine.arrays import Booleans, Floats, Integers, compile_kernel
 
+NO_INDEX = -1
 MAX_DEPTH_M = 10_000.0
 # A smaller cycle at the end of a dead end, such as a turning circle, is part of the dead end.
 MIN_CYCLE_LENGTH_M = 400.0
@@ -23,6 +24,13 @@ class Network:
     heads: Integers
     lengths_m: Floats
     node_count: int
+
+    def count_degrees(self, is_included: Booleans) -> Integers:
+        """Return, per node, the number of ends of included edges."""
+        degrees = np.zeros(self.node_count, np.int32)
+        for nodes in (self.tails, self.heads):
+            np.add.at(degrees, nodes[is_included], 1)
+        return degrees
 
     def select_edges(self, is_selected: Booleans) -> "Network":
         tails, heads = self.tails[is_selected], self.heads[is_selected]
@@ -42,95 +50,127 @@ class Topology:
 def analyse_topology(network: Network, is_usable: Booleans, is_restricted: Booleans) -> Topology:
     """Analyse the usable edges. A restricted one connects its ends but completes no cycle."""
     is_bridge, is_on_cycle = find_cycles(network, is_usable & ~is_restricted)
-    usable = network.select_edges(is_usable)
-    enters_dead_end = np.ones((2, len(is_usable)), np.bool_)
-    enters_dead_end[:, is_usable] = _find_dead_end_arcs(usable)
+    is_spur = is_usable & ~(is_on_cycle[network.tails] & is_on_cycle[network.heads])
     return Topology(
-        compute_component_lengths_m(usable),
-        _compute_depths_m(usable, is_on_cycle),
+        compute_component_lengths_m(network, is_usable),
+        _compute_depths_m(network.select_edges(is_spur), is_on_cycle),
         is_bridge,
-        enters_dead_end,
+        _find_dead_end_arcs(network, is_usable),
     )
 
 
 def find_cycles(network: Network, is_included: Booleans) -> tuple[Booleans, Booleans]:
     """Flag the edges on no cycle of included edges, and the nodes on a long enough one."""
-    is_bridge = np.ones(len(is_included), np.bool_)
-    is_bridge[is_included] = find_bridges(network.select_edges(is_included))
-    cycle_lengths_m = compute_component_lengths_m(network.select_edges(~is_bridge))
-    return is_bridge, cycle_lengths_m >= MIN_CYCLE_LENGTH_M
+    is_bridge = find_bridges(network, is_included)
+    return is_bridge, compute_component_lengths_m(network, ~is_bridge) >= MIN_CYCLE_LENGTH_M
 
 
-def compute_component_lengths_m(network: Network) -> Floats:
-    """Return, per node, the length of its component."""
-    matrix = _build_matrix(network.tails, network.heads, network.node_count)
-    count, components = connected_components(matrix, directed=False)
-    lengths_m = np.bincount(components[network.tails], network.lengths_m, count)
-    return lengths_m.astype(np.float32)[components]
-
-
-def find_bridges(network: Network) -> Booleans:
-    """Flag the edges that lie on no cycle.
-
-    With the edges of a depth-first tree pointing down and all others pointing up, the
-    bridges are exactly the edges between strongly connected components (Robbins' theorem).
-    """
-    tails, heads, node_count = network.tails, network.heads, network.node_count
-    ranks = _rank_depth_first(network)
-    is_descending = ranks[tails] < ranks[heads]
-    uppers, lowers = np.where(is_descending, tails, heads), np.where(is_descending, heads, tails)
-    # A node's tree edge is the one from its latest-visited ancestor.
-    upper_ranks = np.where(tails == heads, -2, ranks[uppers])
-    parent_ranks = np.full(node_count, -1, np.int32)
-    np.maximum.at(parent_ranks, lowers, upper_ranks)
-    parent_edges = np.flatnonzero(upper_ranks == parent_ranks[lowers])
-    is_tree_edge = np.zeros(len(tails), np.bool_)
-    is_tree_edge[parent_edges[np.unique(lowers[parent_edges], return_index=True)[1]]] = True
-
-    oriented = _build_matrix(
-        np.where(is_tree_edge, uppers, lowers), np.where(is_tree_edge, lowers, uppers), node_count
+def compute_component_lengths_m(network: Network, is_included: Booleans) -> Floats:
+    """Return, per node, the length of its component of included edges."""
+    return _sum_components(
+        network.tails, network.heads, network.lengths_m, is_included, network.node_count
     )
-    _, blocks = connected_components(oriented, connection="strong")
-    return np.asarray(blocks[tails] != blocks[heads])
 
 
-def _rank_depth_first(network: Network) -> Integers:
-    tails, heads, node_count = network.tails, network.heads, network.node_count
-    _, components = connected_components(_build_matrix(tails, heads, node_count), directed=False)
-    # Chaining the components lets one traversal cover them all, and creates no cycle.
-    roots = np.unique(components, return_index=True)[1].astype(np.int32)
-    chained = _build_matrix(
-        np.concatenate((tails, roots[:-1])), np.concatenate((heads, roots[1:])), node_count
-    )
-    order, _ = depth_first_order(chained, 0, directed=False)
-    ranks = np.empty(node_count, np.int32)
-    ranks[order] = np.arange(node_count, dtype=np.int32)
-    return ranks
+def find_bridges(network: Network, is_included: Booleans) -> Booleans:
+    """Flag the edges that lie on no cycle of included edges."""
+    return _flag_bridges(network.tails, network.heads, is_included, network.node_count)
 
 
-def _compute_depths_m(network: Network, is_on_cycle: Booleans) -> Floats:
+# SciPy's graph routines copy the network several times, which would set an import's peak memory.
+
+
+@compile_kernel
+def _sum_components(
+    tails: Integers, heads: Integers, lengths_m: Floats, is_included: Booleans, node_count: int
+) -> Floats:
+    """Union-find in which a node's parent is never a higher node."""
+    parents = np.arange(node_count, dtype=np.int32)
+    sums_m = np.zeros(node_count)
+    for edge in range(len(tails)):
+        if is_included[edge]:
+            tail_root, head_root = (
+                _find_root(parents, tails[edge]),
+                _find_root(parents, heads[edge]),
+            )
+            root, merged_root = min(tail_root, head_root), max(tail_root, head_root)
+            if root != merged_root:
+                parents[merged_root] = root
+                sums_m[root] += sums_m[merged_root]
+            sums_m[root] += lengths_m[edge]
+    for node in range(node_count):
+        sums_m[node] = sums_m[parents[node]]
+    return sums_m.astype(np.float32)
+
+
+@compile_kernel
+def _find_root(parents: Integers, node: int) -> int:
+    while parents[node] != node:
+        parents[node] = parents[parents[node]]
+        node = parents[node]
+    return node
+
+
+@compile_kernel
+def _flag_bridges(
+    tails: Integers, heads: Integers, is_included: Booleans, node_count: int
+) -> Booleans:
+    """Tarjan's depth-first search. Arcs 2e and 2e + 1 leave the tail and the head of edge e."""
+    pending_arcs = np.full(node_count, NO_INDEX, np.int32)
+    next_arcs = np.empty(2 * len(tails), np.int32)
+    for arc in range(len(next_arcs)):
+        if is_included[arc // 2]:
+            node = heads[arc // 2] if arc % 2 else tails[arc // 2]
+            next_arcs[arc], pending_arcs[node] = pending_arcs[node], arc
+
+    is_bridge = ~is_included
+    ranks = np.full(node_count, NO_INDEX, np.int32)
+    lowest_ranks = np.empty(node_count, np.int32)
+    parent_edges = np.full(node_count, NO_INDEX, np.int32)
+    visited_count = 0
+    for root in range(node_count):
+        node = root
+        while pending_arcs[node] != NO_INDEX or node != root:
+            if ranks[node] == NO_INDEX:
+                ranks[node] = lowest_ranks[node] = visited_count
+                visited_count += 1
+            if pending_arcs[node] == NO_INDEX:
+                edge = parent_edges[node]
+                parent = tails[edge] + heads[edge] - node
+                is_bridge[edge] = lowest_ranks[node] > ranks[parent]
+                lowest_ranks[parent] = min(lowest_ranks[parent], lowest_ranks[node])
+                node = parent
+                continue
+            edge = pending_arcs[node] // 2
+            pending_arcs[node] = next_arcs[pending_arcs[node]]
+            neighbour = tails[edge] + heads[edge] - node
+            if ranks[neighbour] == NO_INDEX:
+                parent_edges[neighbour] = edge
+                node = neighbour
+            elif edge != parent_edges[node]:
+                lowest_ranks[node] = min(lowest_ranks[node], ranks[neighbour])
+    return is_bridge
+
+
+def _compute_depths_m(spurs: Network, is_on_cycle: Booleans) -> Floats:
     """Return, per node, the distance to the nearest node on a cycle, up to MAX_DEPTH_M."""
-    spurs = network.select_edges(~(is_on_cycle[network.tails] & is_on_cycle[network.heads]))
     ends = np.concatenate((spurs.tails, spurs.heads))
-    matrix = csr_array((spurs.lengths_m, (spurs.tails, spurs.heads)), (network.node_count,) * 2)
+    matrix = csr_array((spurs.lengths_m, (spurs.tails, spurs.heads)), (spurs.node_count,) * 2)
     origins = np.unique(ends[is_on_cycle[ends]])
-    depths_m = dijkstra(matrix, directed=False, indices=origins, min_only=True)
-    return np.where(is_on_cycle, 0, np.minimum(depths_m, MAX_DEPTH_M)).astype(np.float32)
+    depths_m = dijkstra(matrix, directed=False, indices=origins, min_only=True).astype(np.float32)
+    depths_m[is_on_cycle] = 0
+    return np.minimum(depths_m, MAX_DEPTH_M, out=depths_m)
 
 
-def _find_dead_end_arcs(network: Network) -> Booleans:
-    """Prune leaves, and flag the forward and the backward arcs that lead towards them."""
-    tails = np.stack((network.tails, network.heads))
-    heads = tails[::-1]
-    degrees = np.bincount(tails.ravel(), minlength=network.node_count).astype(np.int32)
-    is_flagged = np.zeros(tails.shape, np.bool_)
+def _find_dead_end_arcs(network: Network, is_usable: Booleans) -> Booleans:
+    """Prune leaves, and flag the arcs that lead towards them, and those that are not usable."""
+    ends = (network.tails, network.heads)
+    degrees = network.count_degrees(is_usable)
+    is_flagged = np.stack((~is_usable, ~is_usable))
     for _ in range(MAX_DEAD_END_EDGES):
-        is_pruned = is_flagged.any(axis=0)
-        is_leaf_arc = ~is_pruned & (degrees[heads] == 1) & (degrees[tails] > 1)
-        is_flagged |= is_leaf_arc
-        np.subtract.at(degrees, tails[is_leaf_arc], 1)
+        is_kept, is_leaf, is_inner = ~is_flagged.any(axis=0), degrees == 1, degrees > 1
+        for row, (tails, heads) in enumerate((ends, ends[::-1])):
+            is_leaf_arc = is_kept & is_leaf[heads] & is_inner[tails]
+            is_flagged[row] |= is_leaf_arc
+            np.subtract.at(degrees, tails[is_leaf_arc], 1)
     return is_flagged
-
-
-def _build_matrix(tails: Integers, heads: Integers, node_count: int) -> "csr_array[np.float64]":
-    return csr_array((np.ones(len(tails)), (tails, heads)), shape=(node_count, node_count))
