@@ -50,6 +50,25 @@ it('uploads an edit that is newer than the backup', async () => {
   });
 });
 
+it('marks the favourite that the free limit rejects after a restore', async () => {
+  const restoreBackup = server.createBackup();
+  for (const id of ['renamed', 'a', 'b', 'c']) {
+    await phone.saveFavourite(id);
+    phone.nowMs += 1000;
+  }
+  await phone.renameFavourite('renamed', 'Uploaded last');
+  await phone.sync();
+
+  restoreBackup();
+  server.settings.maxFavouriteCount = 3;
+  await phone.sync();
+
+  const favourites = await phone.listFavourites();
+  expect(favourites.filter((item) => !item.isWithinFreeLimit)).toMatchObject([
+    { id: 'renamed', backupStatus: 'needsSubscription' },
+  ]);
+});
+
 it('uploads nothing that the backup holds', async () => {
   await phone.saveFavourite('a');
   await phone.saveRecording();

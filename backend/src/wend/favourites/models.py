@@ -14,7 +14,7 @@ class FavouriteRow(SyncedRow):
     Attributes:
         updated_at: The time of the user's last edit: saving or renaming.
         former_names: The latest values that renames have replaced, oldest first.
-        route_updated_at: The time of the route's last replacement, or None for the original.
+        route_updated_at: The time of the route's last upload that gave one, or None.
     """
 
     __tablename__ = "favourites"

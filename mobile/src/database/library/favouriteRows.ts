@@ -17,7 +17,7 @@ export interface FavouriteRow extends SyncColumns, RouteColumns {
   name: string;
   saved_at_ms: number;
   last_walked_at_ms: number | null;
-  /** Null until the route is replaced. */
+  /** The time of the save or of the last replacement. Null if app version 1.0 saved the route. */
   route_updated_at_ms: number | null;
 }
 

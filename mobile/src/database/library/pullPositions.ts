@@ -36,6 +36,7 @@ export async function resetSyncState(
   await executor.runStatement(
     `UPDATE ${collection} SET sync_state = 'local' WHERE sync_state = 'synced'`,
   );
+  await executor.runStatement(`UPDATE ${collection} SET is_on_server = 0`);
   await executor.runStatement(
     'DELETE FROM pull_positions WHERE collection = ?',
     [collection],

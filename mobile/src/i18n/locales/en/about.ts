@@ -21,7 +21,7 @@ export const heldData = {
     },
     {
       title: 'Routes and favourites',
-      body: 'Your favourites, the routes you’ve recorded walks on, and your last 50 routes, so that the next one is different. A route you haven’t saved or walked is cleared after 30 days, start point and all; only a fingerprint of it remains.',
+      body: 'Your favourites with their last few names, the routes you’ve recorded walks on, and your last 50 routes, so that the next one is different. A route you haven’t saved or walked is cleared after 30 days, start point and all; only a fingerprint of it remains.',
     },
     {
       title: 'Walks you save',
