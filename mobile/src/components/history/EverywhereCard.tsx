@@ -87,6 +87,13 @@ export function EverywhereCard(): ReactElement {
         ) : (
           <Icon name='map-outline' size={32} colour='secondaryText' />
         )}
+        <AppText
+          colour='secondaryText'
+          maxFontSizeMultiplier={1}
+          style={styles.credit}
+        >
+          {t('map.credit')}
+        </AppText>
       </View>
       <View style={styles.caption}>
         <View style={styles.texts}>
@@ -106,6 +113,8 @@ const buildStyles = (palette: Palette) =>
     card: {
       overflow: 'hidden',
       borderRadius: CORNER.card,
+      borderWidth: 2,
+      borderColor: palette.card,
       backgroundColor: palette.card,
     },
     picture: {
@@ -114,6 +123,7 @@ const buildStyles = (palette: Palette) =>
       justifyContent: 'center',
       backgroundColor: palette.mapLand,
     },
+    credit: { position: 'absolute', left: SPACE.x3, bottom: 0, fontSize: 10 },
     caption: {
       flexDirection: 'row',
       alignItems: 'center',

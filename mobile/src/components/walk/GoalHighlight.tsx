@@ -12,6 +12,8 @@ import { sumWalks } from 'utils/history/progress';
 import { HighlightRow } from './HighlightRow';
 
 const MAX_MENTIONED_WALK_COUNT = 5;
+/** Three walks shown as 5.0 km make 15 km, also if each is 4.96 km. */
+const WALK_COUNT_TOLERANCE = 0.05;
 
 interface Props {
   recording: Pick<RecordingWithPoints, 'startedAt' | 'distanceKm'>;
@@ -45,7 +47,10 @@ export function GoalHighlight({
   function describeStatus(): string {
     if (isReachedByWalk) return t('highlights.goalReached');
     if (isMet) return t('highlights.goalExceeded');
-    const count = Math.ceil((goal.thresholdKm - totalKm) / distanceKm);
+    const count = Math.max(
+      Math.ceil((goal.goalKm - totalKm) / distanceKm - WALK_COUNT_TOLERANCE),
+      1,
+    );
     return count <= MAX_MENTIONED_WALK_COUNT
       ? t('highlights.goalWalksLeft', { count })
       : t('highlights.goalDistanceLeft', {
