@@ -1,10 +1,12 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
 import {
   storeMissingLines,
   storeMissingStreets,
 } from 'database/history/streetIndexer';
 import { libraryApi } from 'store/library/libraryApi';
 import { summaryLoaded } from 'store/library/librarySlice';
-import { sessionClosed } from 'store/lifecycle';
+import { sessionClosed, sessionOpened } from 'store/lifecycle';
 import { openUserDatabase } from 'store/session/sessionThunks';
 import type { StartListening } from 'store/types';
 
@@ -14,8 +16,7 @@ const DEBOUNCE_MS = 400;
 /** Keeps the lines and new streets of all walks current. The summary loads after each write. */
 export function addHistoryListeners(startListening: StartListening): void {
   startListening({
-    predicate: (action) =>
-      summaryLoaded.match(action) || sessionClosed.match(action),
+    matcher: isAnyOf(sessionOpened, summaryLoaded, sessionClosed),
     effect: async (action, listenerApi) => {
       const { dispatch, delay, extra, pause, signal } = listenerApi;
       listenerApi.cancelActiveListeners();
