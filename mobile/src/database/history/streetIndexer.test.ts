@@ -70,12 +70,9 @@ it('keeps a street when its first walk is deleted and another covers it', async 
 
 it('stores no result that depends on a walk deleted during the run', async () => {
   await saveWalk(1, 1000);
+  await runIndexer();
   await saveWalk(2, 600);
-  let walkCount = 0;
-  await runIndexer(async () => {
-    walkCount += 1;
-    if (walkCount === 2) await device.deleteRecording('day-1');
-  });
+  await runIndexer(() => device.deleteRecording('day-1'));
   expect(await readLengthM()).toBeCloseTo(600, -1.5);
 });
 

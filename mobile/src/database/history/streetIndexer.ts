@@ -12,8 +12,11 @@ import type { Database, SqlExecutor } from '../database';
 import { findTracePositions } from '../library/traceRepository';
 import { listStreetLines, parseLines } from './streetQueries';
 
-/** Lets other work run between two walks. Rejects to cancel; the walks done so far stay stored. */
-type YieldControl = () => Promise<void>;
+/** A commit costs more than a walk does, and other queries wait for a whole batch. */
+const BATCH_SIZE = 20;
+
+/** Runs before each batch. Rejects to cancel; the earlier batches stay stored. */
+type CheckCancellation = () => Promise<void>;
 
 interface PendingWalk extends Bounds {
   recording_id: string;
@@ -22,6 +25,27 @@ interface PendingWalk extends Bounds {
 
 function serialiseLines(lines: Geometry[]): string {
   return JSON.stringify(lines.map(packLine));
+}
+
+async function writeInBatches<Item>(
+  database: Database,
+  items: Item[],
+  throwIfCancelled: CheckCancellation,
+  writeItem: (
+    executor: SqlExecutor,
+    item: Item,
+    index: number,
+  ) => Promise<void>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    await throwIfCancelled();
+    const batch = items.slice(start, start + BATCH_SIZE);
+    await database.runTransaction(async (executor) => {
+      for (const [offset, item] of batch.entries()) {
+        await writeItem(executor, item, start + offset);
+      }
+    });
+  }
 }
 
 async function writeLines(executor: SqlExecutor, id: string): Promise<void> {
@@ -39,17 +63,14 @@ async function writeLines(executor: SqlExecutor, id: string): Promise<void> {
 /** Stores the simplified lines of each trace that has none, and returns the number of those traces. */
 export async function storeMissingLines(
   database: Database,
-  yieldControl: YieldControl,
+  throwIfCancelled: CheckCancellation,
 ): Promise<number> {
   const rows = await database.selectRows<{ recording_id: string }>(
     'SELECT recording_id FROM recording_traces EXCEPT SELECT recording_id FROM walk_lines',
   );
-  for (const row of rows) {
-    await yieldControl();
-    await database.runTransaction((executor) =>
-      writeLines(executor, row.recording_id),
-    );
-  }
+  await writeInBatches(database, rows, throwIfCancelled, (executor, row) =>
+    writeLines(executor, row.recording_id),
+  );
   return rows.length;
 }
 
@@ -62,11 +83,11 @@ async function countMeasuredWalks(executor: SqlExecutor): Promise<number> {
 
 /**
  * Stores the new streets of each walk that has none, oldest first, and returns the number of
- * those walks. Stops early if a walk that it depends on is deleted meanwhile.
+ * those walks. Stores no more once a walk that it depends on is deleted.
  */
 export async function storeMissingStreets(
   database: Database,
-  yieldControl: YieldControl,
+  throwIfCancelled: CheckCancellation,
 ): Promise<number> {
   const { measuredCount, walks } = await database.runTransaction(
     async (executor) => ({
@@ -87,22 +108,25 @@ export async function storeMissingStreets(
   const index: StreetIndex = new Map();
   addStreets(index, await listStreetLines(database, bounds));
 
-  for (const [walkIndex, walk] of walks.entries()) {
-    await yieldControl();
-    const expectedCount = measuredCount + walkIndex;
-    const { lengthM, lines } = findNewStreets(
-      index,
-      parseLines(walk.lines_json),
-    );
-    const linesJson = serialiseLines(lines);
-    const insertedRows = await database.selectRows(
-      `INSERT INTO new_streets SELECT recording_id, started_at_ms, ?, ? FROM walk_lines
-       WHERE recording_id = ? AND (SELECT COUNT(*) FROM new_streets) = ? RETURNING 1`,
-      [lengthM, linesJson, walk.recording_id, expectedCount],
-    );
-    if (insertedRows.length === 0) break;
-    // As stored, so that a resumed run gives the same result.
-    addStreets(index, parseLines(linesJson));
-  }
+  await writeInBatches(
+    database,
+    walks,
+    throwIfCancelled,
+    async (executor, walk, walkIndex) => {
+      const expectedCount = measuredCount + walkIndex;
+      const { lengthM, lines } = findNewStreets(
+        index,
+        parseLines(walk.lines_json),
+      );
+      const linesJson = serialiseLines(lines);
+      await executor.runStatement(
+        `INSERT INTO new_streets SELECT recording_id, started_at_ms, ?, ? FROM walk_lines
+       WHERE recording_id = ? AND (SELECT COUNT(*) FROM new_streets) = ?`,
+        [lengthM, linesJson, walk.recording_id, expectedCount],
+      );
+      // As stored, so that a resumed run gives the same result.
+      addStreets(index, parseLines(linesJson));
+    },
+  );
   return walks.length;
 }

@@ -23,7 +23,6 @@ export function addHistoryListeners(startListening: StartListening): void {
       if (sessionClosed.match(action)) return;
 
       await delay(DEBOUNCE_MS);
-      // Each statement is asynchronous, so rendering continues between two walks.
       const throwIfCancelled = (): Promise<void> => pause(Promise.resolve());
       try {
         const database = await dispatch(openUserDatabase());
