@@ -18,7 +18,7 @@ import { LoadFailureView } from './LoadFailureView';
 import { SearchBar } from './SearchBar';
 
 /** In screen heights. The default of 21 mounts over a hundred swipeable rows. */
-export const LIST_WINDOW_SIZE = 5;
+export const LIST_WINDOW_SIZE = 3;
 
 interface Props extends PropsWithChildren {
   collection: 'favourites' | 'recordings';
