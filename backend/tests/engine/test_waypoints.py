@@ -158,3 +158,44 @@ def test_route_takes_no_tunnel_to_reach_the_water_above_it(tmp_path):
     routes = generate_routes(import_map(town, tmp_path), categories=[Category.WATER])
 
     assert max(to_line(route).bounds[3] for route in routes) < 1
+
+
+def create_ring_road():
+    """The only loop of 3 km. Places beyond y = 1,200 are outside every candidate radius."""
+    town = OsmMap()
+    town.add_street(*get_rectangle(0, 0, 100, 1_400))
+    return town
+
+
+def list_poi_names(town, tmp_path, categories):
+    route = import_map(town, tmp_path).generate_route(
+        create_request((50, 0), categories=categories)
+    )
+    return [poi.name for poi in list_pois(route)]
+
+
+@pytest.mark.parametrize("categories", [[Category.PARK], []])
+def test_named_park_on_the_line_replaces_an_unnamed_wood(tmp_path, categories):
+    town = create_ring_road()
+    town.add_way(get_rectangle(90, 100, 500, 450), natural="wood")
+    town.add_way(get_rectangle(-100, 1_350, 200, 1_600), leisure="park", name="End Park")
+
+    assert list_poi_names(town, tmp_path, categories) == ["End Park"]
+
+
+def test_unnamed_place_stays_if_it_is_the_only_one_of_its_category(tmp_path):
+    town = create_ring_road()
+    town.add_way(get_rectangle(90, 100, 500, 450), natural="wood")
+    town.add_node((50, 1_405), amenity="cafe", name="End Café")
+
+    names = list_poi_names(town, tmp_path, [Category.PARK, Category.CAFE])
+
+    assert set(names) == {"Wood", "End Café"}
+
+
+def test_second_place_on_the_line_is_listed_instead_of_a_neutral_point(tmp_path):
+    town = create_ring_road()
+    town.add_node((105, 300), amenity="cafe", name="Near Café")
+    town.add_node((50, 1_405), amenity="cafe", name="End Café")
+
+    assert set(list_poi_names(town, tmp_path, [Category.CAFE])) == {"Near Café", "End Café"}

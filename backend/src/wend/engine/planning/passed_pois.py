@@ -1,15 +1,12 @@
 """Makes up for dropped or missing waypoints with POIs that a path passes anyway."""
 
 import numpy as np
-from scipy.spatial.distance import cdist
 
 from wend.engine import weights
-from wend.engine.arrays import Integers, Records, compile_kernel, compute_norms
-from wend.engine.network.graph import CATEGORIES
-from wend.engine.planning.candidates import Candidates, list_chosen_access_points
+from wend.engine.arrays import Integers, Records, compile_kernel
+from wend.engine.planning.candidates import Candidates
 from wend.engine.planning.context import Context
-from wend.engine.planning.detours import SCENERY_FIELDS
-from wend.engine.planning.path import Path, Poi, Stop
+from wend.engine.planning.path import Poi, Stop
 
 
 def add_passed_pois(
@@ -17,7 +14,7 @@ def add_passed_pois(
 ) -> list[Stop]:
     """Return `stops` with candidates on `arcs`: of missing categories, then up to `poi_count`."""
     pois = [stop.poi for stop in stops if stop.poi]
-    max_count = _get_max_poi_count(context, stops)
+    max_count = get_max_poi_count(context, stops)
     poi_count = min(poi_count, max_count)
     has_one_category = len(set(context.request.categories)) == 1
     if len(pois) >= (poi_count if has_one_category else max_count):
@@ -60,62 +57,8 @@ def add_passed_pois(
     return sorted(stops, key=lambda stop: stop.arc_index)
 
 
-def add_nearby_pois(context: Context, path: Path) -> list[Stop]:
-    """Return the stops of `path`, and a POI beside it of each chosen category that they lack.
-
-    Unlike a candidate, such a POI may lie at any distance from the start.
-    """
-    pois = [stop.poi for stop in path.stops if stop.poi]
-    missing = set(context.request.categories) - {CATEGORIES[poi.category] for poi in pois}
-    free_count = _get_max_poi_count(context, path.stops) - len(pois)
-    if not missing or free_count <= 0 or len(path.arcs) < 2:
-        return path.stops
-
-    reach_m = compute_norms(path.samples - context.router.centre).max()
-    indices = list_chosen_access_points(context, reach_m + weights.SCENIC_PASSING_DISTANCE_M)
-    categories = context.graph.access_points["category"][indices]
-    found = [
-        _find_nearby_poi(context, path, indices[categories == CATEGORIES.index(category)])
-        for category in sorted(missing)
-    ]
-    added = [stop for stop in found if stop is not None][:free_count]
-    return sorted([*added, *path.stops], key=lambda stop: stop.arc_index)
-
-
-def _find_nearby_poi(context: Context, path: Path, access_indices: Integers) -> Stop | None:
-    """Return a stop at the worthiest of some access points of one category that `path` passes."""
-    graph = context.graph
-    if not len(access_indices):
-        return None
-    access_points = graph.access_points.take(access_indices)
-    # Stop `i` lies at the head of arc `i - 1`, unless an anchor cuts that arc.
-    arc_indices = np.setdiff1d(
-        np.arange(1, len(path.arcs)), [stop.arc_index for stop in path.stops if stop.anchor]
-    )
-    arcs = graph.arcs.take(path.arcs[arc_indices - 1])
-    max_distances_m = np.full(len(arcs), weights.PASSING_DISTANCE_M)
-    if field := SCENERY_FIELDS.get(CATEGORIES[access_points["category"][0]]):
-        max_distances_m[arcs[field] > weights.MIN_SCENIC_SHARE] = weights.SCENIC_PASSING_DISTANCE_M
-
-    distances_m = cdist(
-        graph.get_positions(access_points["node"]), graph.get_positions(arcs["head"])
-    )
-    rows, columns = np.nonzero(distances_m <= max_distances_m)
-    if not len(rows):
-        return None
-    best = np.lexsort((distances_m[rows, columns], -access_points["weight"][rows]))[0]
-    access_point = access_points[rows[best]]
-    poi = Poi(
-        int(access_indices[rows[best]]),
-        int(access_point["group"]),
-        int(access_point["category"]),
-        float(access_point["weight"]),
-    )
-    return Stop(int(arc_indices[columns[best]]), poi)
-
-
-def _get_max_poi_count(context: Context, stops: list[Stop]) -> int:
-    """A neutral end is a waypoint too."""
+def get_max_poi_count(context: Context, stops: list[Stop]) -> int:
+    """Return how many of `stops` may be POIs; a neutral end is a waypoint too."""
     return context.max_poi_count - (stops[-1].poi is None and stops[-1].anchor is None)
 
 

@@ -6,7 +6,7 @@ from wend.engine import rules
 from wend.engine.network.line import Line, build_line, join_lines, merge_split_arcs
 from wend.engine.network.polyline import measure_distances_m
 from wend.engine.planning.context import Context, list_locations
-from wend.engine.planning.passed_pois import add_nearby_pois
+from wend.engine.planning.listed_pois import choose_listed_stops
 from wend.engine.planning.path import Path, Stop, split_at_anchors
 from wend.engine.planning.plan import PlannedWaypoint, RoutePlan
 from wend.engine.planning.signature import compute_signature
@@ -32,7 +32,7 @@ def build_plan(
             if first.anchor
         ]
     )
-    waypoints = _list_waypoints(context, line, add_nearby_pois(context, path))
+    waypoints = _list_waypoints(context, line, choose_listed_stops(context, path))
     if not _is_new(context, line, waypoints):
         completed = _add_neutral_waypoints(context, line, waypoints, radius_m, rng)
         if completed is None:
