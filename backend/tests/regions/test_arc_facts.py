@@ -28,6 +28,9 @@ LINK = shapely.LineString([(5, 0), (395, 0)])
         {"amenity": "school"},
         {"leisure": "golf_course"},
         {"leisure": "garden", "fee": "yes"},
+        {"leisure": "garden", "charge": "5 EUR"},
+        {"leisure": "park", "fee": "Apr-Oct"},
+        {"military": "naval_base"},
         {"leisure": "park", "access": "private"},
         {"historic": "archaeological_site", "fee": "yes"},
     ],
@@ -283,3 +286,21 @@ def test_network_is_connected_across_import_tiles(tmp_path):
     graph = import_graph(OsmMap().add_grid(-6_000, -6_000, 6_000, 6_000, 2_000), tmp_path)
 
     assert graph.component_lengths_m == pytest.approx(14 * 12_000, rel=0.01)
+
+
+def test_outline_of_a_pier_is_not_a_way(tmp_path):
+    town = create_block_map()
+    town.add_way([MIDDLE, (220, -80), (180, -80), MIDDLE], man_made="pier")
+
+    assert find_arc(import_graph(town, tmp_path), (200, -80)) is None
+
+
+def test_path_along_the_outline_of_a_stepped_area_is_not_step_free(tmp_path):
+    town = create_block_map()
+    town.add_way([EAST, MIDDLE, (200, -20), (400, -20), EAST], highway="steps", area="yes")
+
+    graph = import_graph(town, tmp_path)
+
+    shared_arcs = find_arc_indices(graph, shapely.Point(300, 0))
+    assert graph.arcs["step_barrier"][shared_arcs].all()
+    assert find_arc(graph, (100, 0))["step_barrier"] == StepBarrier.NONE

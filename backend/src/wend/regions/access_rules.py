@@ -13,6 +13,8 @@ PUBLIC_DESIGNATIONS = {
     "public_footpath", "public_bridleway", "restricted_byway", "byway_open_to_all_traffic",
     "core_path",
 }  # fmt: skip
+# Any other value of `fee` or `toll`, such as a price or the hours it applies, means a charge.
+FREE_OF_CHARGE = {"no", "none", "free", "donation", "voluntary", "unknown", "0"}
 # One `value @ condition` of a conditional tag. Only a bracketed condition can hold a semicolon.
 CONDITIONAL_VALUE = re.compile(r"(\w+)\s*@\s*(?:\(([^)]*)\)|([^;]*))")
 VEHICLE_CONDITION = re.compile(r"weight|axleload|length|width|height|wheels|occupants|fuel")
@@ -50,6 +52,12 @@ def has_public_access(tags: Tags) -> bool:
         tags.get("foot", tags.get("access")) in PUBLIC_ACCESS
         or tags.get("designation") in PUBLIC_DESIGNATIONS
     )
+
+
+def has_charge(tags: Tags) -> bool:
+    """`charge` gives the price, and counts only if neither `fee` nor `toll` says otherwise."""
+    values = [tags[key] for key in ("fee", "toll") if key in tags] or [tags.get("charge", "no")]
+    return any(value.lower() not in FREE_OF_CHARGE for value in values)
 
 
 def read_opening_hours(tags: Tags) -> Hours:

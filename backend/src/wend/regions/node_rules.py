@@ -3,7 +3,14 @@
 from typing import NamedTuple
 
 from wend.engine.network.facts import StepBarrier
-from wend.regions.access_rules import ALWAYS_OPEN, Hours, Tags, is_access_allowed, read_access_hours
+from wend.regions.access_rules import (
+    ALWAYS_OPEN,
+    Hours,
+    Tags,
+    has_charge,
+    is_access_allowed,
+    read_access_hours,
+)
 
 NODE_KEYS = ("barrier", "entrance", "ford", "kerb", "highway")
 CLOSED_ENTRANCES = {"no", "emergency"}
@@ -38,9 +45,7 @@ def classify_node(tags: Tags) -> NodeProfile:
     return NodeProfile(
         is_blocking=_is_blocking(tags),
         is_ford=tags.get("ford", "no") != "no" or tags.get("highway") == "ford",
-        is_restricted=_is_gate(tags)
-        and tags.get("barrier") != "toll_booth"
-        and "yes" in (tags.get("fee"), tags.get("toll")),
+        is_restricted=_is_gate(tags) and tags.get("barrier") != "toll_booth" and has_charge(tags),
         step_barrier=_get_step_barrier(tags),
     )
 

@@ -129,6 +129,8 @@ class _Reader:
         tags = _read_tags(way.tags)
         if not MAP_KEYS.isdisjoint(tags) and len(way.nodes):
             nodes = _read_nodes(way)
+            if tags.get("man_made") == "pier" and "highway" not in tags and way.is_closed():
+                tags = {"area": "yes", **tags}  # OpenStreetMap implies it for a closed pier.
             way_profile = classify_way(tags, is_signed_route=way.id in self._signed_way_ids)
             if way_profile is not None:
                 self._add_walkable_way(nodes, way_profile, tags)

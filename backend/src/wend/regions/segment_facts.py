@@ -38,6 +38,11 @@ def build_segment_profiles(
     profiles["step_barrier"] = np.where(
         profiles["step_barrier"], profiles["step_barrier"], _spread_to_segments(tile, barriers)
     )
+    # The outline of a square can run along the edge of a stepped area, which is a drop.
+    is_on_edge = _find_segments_shared_with_steps(tile, profiles) & ~is_road
+    profiles["step_barrier"][is_on_edge & (profiles["step_barrier"] == StepBarrier.NONE)] = (
+        StepBarrier.RAISED_KERB
+    )
 
     _, enclosed = _find_segments_inside(tile, closed_grounds, ~profiles["is_public"])
     profiles["is_restricted"][enclosed] = True
@@ -64,6 +69,14 @@ def build_segment_schedules(
         areas, segments = np.delete(areas, firsts), np.delete(segments, firsts)
     hours_indices = np.column_stack(columns) * tile.has_segment[:, None]
     return schedules.intern_schedules(hours_indices, tile.coordinates)
+
+
+def _find_segments_shared_with_steps(tile: Tile, profiles: Records) -> Booleans:
+    # The sum of its ends identifies a segment in either direction.
+    lat_sums, lon_sums = (tile.coordinates + np.roll(tile.coordinates, -1, axis=0)).T
+    keys = lat_sums + 1j * lon_sums
+    is_steps = tile.has_segment & (profiles["kind"] == WayKind.STEPS)
+    return np.asarray(tile.has_segment & np.isin(keys, keys[is_steps]))
 
 
 def _spread_to_segments(tile: Tile, point_values: Integers) -> Integers:
