@@ -1,3 +1,9 @@
+import { startWalk } from 'store/walk/walkCommands';
+import { createTestServices } from 'test/createTestServices';
+import { buildRoute } from 'test/factories';
+import { createGuidedRoute, simulateWalk } from 'test/simulatedWalks';
+import { parsePath } from 'test/trackerDriver';
+import { setAppState, signInWalkApp } from 'test/walkApp';
 import { createAndroidSpeech } from './androidSpeech';
 
 interface Utterance {
@@ -67,6 +73,43 @@ jest.mock('@mhpdev/react-native-speech', () => ({
 
 beforeEach(() => {
   mockModule = new FakeSpeechModule();
+});
+
+afterEach(() => jest.useRealTimers());
+
+/** A swipe-away. The React context and its speech engine stay; JavaScript timers stop. */
+function destroyActivity() {
+  setAppState('background');
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+}
+
+it('speaks a turn after the activity is destroyed', async () => {
+  const route = createGuidedRoute(parsePath('0,0 60,0 60,1800'), {
+    instructions: [
+      {
+        type: 'left',
+        pointIndex: 1,
+        streetName: 'Meadow Path',
+        previousStreetName: null,
+      },
+    ],
+  });
+  const services = createTestServices();
+  services.speech.speakText.mockImplementation(createAndroidSpeech().speakText);
+  const app = await signInWalkApp({}, services);
+  await app.dispatch(startWalk(buildRoute(route)));
+
+  destroyActivity();
+  const startMs = services.clock.nowMs;
+  for (const fix of simulateWalk(parsePath('0,0 55,0'), { startMs })) {
+    services.clock.nowMs = fix.timestampMs;
+    await services.locationProvider.emitFixes([fix]);
+  }
+  mockModule.finishAllUtterances();
+
+  expect(mockModule.spokenUtterances).toMatchObject([
+    { text: expect.stringContaining('Turn left onto Meadow Path') },
+  ]);
 });
 
 it('holds audio focus during a cue', async () => {

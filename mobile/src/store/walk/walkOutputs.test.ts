@@ -85,6 +85,18 @@ describe('live activity', () => {
     expect(liveActivity.update).toHaveBeenCalledTimes(140 / 5);
   });
 
+  it('is still updated after the clock is set back', async () => {
+    const app = await signInWalkApp();
+    await app.dispatch(startWalk(null));
+    await app.walk('0,0 20,0');
+    app.services.clock.nowMs -= 3_600_000;
+    app.services.liveActivity.update.mockClear();
+
+    await app.walk('20,0 100,0');
+
+    expect(app.services.liveActivity.update).toHaveBeenCalled();
+  });
+
   it('does not hold up the walk while its start waits for a prompt', async () => {
     const app = await signInWalkApp();
     app.services.liveActivity.start.mockReturnValue(
