@@ -83,6 +83,13 @@ describe('deep sleep', () => {
     expectWithin(driver.getStatus().elapsedMs, 3 * LEG_MS, 3000);
   });
 
+  it('counts as time after a short underpass with an inaccurate first fix', () => {
+    const driver = walkFirstLeg();
+    driver.sleepDeeply(36_000);
+    driver.walk(parsePath('550,0 1000,0'), { overrides: { accuracyM: 30 } });
+    expectWithin(driver.getStatus().elapsedMs, 2 * LEG_MS, 3000);
+  });
+
   it('counts as time when a batch covers it', () => {
     const driver = walkFirstLeg();
     const fixes = simulateWalk(parsePath('500,0 1000,0'), {

@@ -1,7 +1,8 @@
 import type { LocationFix } from 'types/location';
+import { computeDistanceM } from 'utils/geo';
 import { MAX_BRIDGED_SPEED_MPS, MAX_FIX_INTERVAL_MS } from './exclusions';
-import { isReachable } from './fixFilter';
 import type { Recorder } from './recorder';
+import { STATIONARY_RADIUS_M } from './stopDetection';
 import { MAX_SKEW_MS, type WalkClock } from './walkClock';
 
 /** Leaving a jump out makes sparse fixes look regular, so they must stay so for this long. */
@@ -48,14 +49,12 @@ function shiftFix(fix: LocationFix, offsetMs: number): LocationFix {
 
 function isNextFix(previous: LocationFix, fix: LocationFix): boolean {
   const intervalMs = fix.timestampMs - previous.timestampMs;
+  const speedMps = Math.max(MAX_BRIDGED_SPEED_MPS, previous.speedMps ?? 0);
   return (
     intervalMs > -MAX_SKEW_MS &&
     intervalMs <= MAX_FIX_INTERVAL_MS &&
-    isReachable(
-      previous,
-      fix,
-      Math.max(MAX_BRIDGED_SPEED_MPS, previous.speedMps ?? 0),
-    )
+    computeDistanceM(previous, fix) <=
+      STATIONARY_RADIUS_M + (speedMps * Math.max(intervalMs, 0)) / 1000
   );
 }
 
