@@ -82,7 +82,7 @@ def _is_well_spaced(context: Context, path: Path, stop: Stop, stops: list[Stop])
 
 
 def _list_nearby_stops(context: Context, path: Path) -> list[Stop]:
-    """Return a stop per chosen access point that `path` passes, the worthiest and nearest first."""
+    """Return a stop per chosen access point that `path` passes, by weight and then distance."""
     graph = context.graph
     reach_m = compute_norms(path.samples - context.router.centre).max()
     indices = list_chosen_access_points(context, reach_m + weights.SCENIC_PASSING_DISTANCE_M)
@@ -95,9 +95,10 @@ def _list_nearby_stops(context: Context, path: Path) -> list[Stop]:
 
     access_points = graph.access_points.take(indices)
     arcs = graph.arcs.take(path.arcs[arc_indices - 1])
-    distances_m, nearest = KDTree(graph.get_positions(arcs["head"])).query(
-        graph.get_positions(access_points["node"]),
-        distance_upper_bound=weights.SCENIC_PASSING_DISTANCE_M,
+    tree = KDTree(graph.get_positions(arcs["head"]))
+    positions = graph.get_positions(access_points["node"])
+    distances_m, nearest = map(
+        np.asarray, tree.query(positions, distance_upper_bound=weights.SCENIC_PASSING_DISTANCE_M)
     )
     rows: Integers = np.isfinite(distances_m).nonzero()[0]
     limits_m = _compute_passing_distances_m(context, access_points[rows], arcs[nearest[rows]])
