@@ -15,6 +15,7 @@ import { selectGenerationFailure } from 'store/plan/planSlice';
 import type { RequestChanges } from 'store/plan/planThunks';
 import { findSufficientStep } from 'utils/distanceScale';
 import { CoveredAreaButtons } from './CoveredAreaButtons';
+import { NoStepFreeRouteNotice } from './NoStepFreeRouteNotice';
 import { UnreachablePlaceNotice } from './UnreachablePlaceNotice';
 
 interface Props {
@@ -88,13 +89,8 @@ export function GenerationNotice({
       return renderTooShortNotice();
     case 'no_step_free_route':
       return (
-        <Notice
-          tone='caution'
-          title={t('generation.noStepFreeRoute')}
-          action={{
-            label: t('generation.allowSteps'),
-            onPress: () => onRetry({ allowsSteps: true }),
-          }}
+        <NoStepFreeRouteNotice
+          onAllowSteps={() => onRetry({ allowsSteps: true })}
         />
       );
     case 'offline':

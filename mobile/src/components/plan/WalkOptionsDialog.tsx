@@ -41,7 +41,11 @@ export function WalkOptionsDialog({ choice, onClose }: Props): ReactElement {
         <SwitchRow
           icon='accessibility'
           title={t('walkOptions.stepFree')}
-          detail={describeWayOption(t('walkOptions.stepFreeDetail'))}
+          detail={t(
+            hasWayAttributes
+              ? 'walkOptions.stepFreeDetail'
+              : 'walkOptions.noStepData',
+          )}
           isOn={options.stepFree}
           onChange={(stepFree) => changeOptions({ stepFree })}
         />

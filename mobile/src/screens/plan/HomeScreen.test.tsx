@@ -211,6 +211,7 @@ describe('the options row', () => {
     await app.store.dispatch(updatePreferences({ walkOptions }));
     await renderWithApp(app);
     await screen.findByText('Current location');
+    return app.services;
   }
 
   it.each([
@@ -237,6 +238,23 @@ describe('the options row', () => {
     ]);
 
     expect(await screen.findByText('No steps (no data here)')).toBeVisible();
+  });
+
+  it('blames missing data when such an area has no step-free walk', async () => {
+    const { server } = await renderWithOptions(
+      '2026-12-01T10:00Z',
+      { stepFree: true },
+      [MIGRATED_REGION],
+    );
+    server.setHandler(ENDPOINT, () =>
+      createErrorResponse(422, 'no_step_free_route'),
+    );
+
+    await tapButton('Generate');
+
+    expect(
+      await screen.findByText('Wend’s map of this area doesn’t show steps'),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -65,6 +65,7 @@ export const walkOptions = {
   hillsDetail: 'How much climbing you want',
   hillChoices: { flatter: 'Flatter', any: 'Any', hillier: 'Hillier' },
   noData: 'No data for this area, so it has no effect here',
+  noStepData: 'No data for this area, so Wend asks before each walk here',
   noElevation: 'No height data for this area',
   disclaimer: 'Based on OpenStreetMap, which can be incomplete.',
   done: 'Done',
@@ -91,6 +92,8 @@ export const generation = {
   endUnreachable: 'No path leads to the end, {{name}}',
   removePlace: 'Remove it',
   noStepFreeRoute: 'No walk without steps fits here',
+  noStepData: 'Wend’s map of this area doesn’t show steps',
+  noStepDataDetail: 'Any walk here might have some.',
   allowSteps: 'Allow steps this time',
 } as const;
 
