@@ -35,7 +35,15 @@ test('head back with a saved map', async ({ app, page, capture }) => {
   await expect(getButton(page, 'Change route')).toBeVisible();
   await followRoute(app, 120);
   await capture('following-offline');
+});
 
+test('return to route with a saved map', async ({ app, page, capture }) => {
+  await syncOfflineFavourite(app);
+  await app.goOffline();
+  await getCard(page, FAVOURITE_NAME).click();
+  await getButton(page, 'Start').click();
+  await waitForUpdates(page);
+  await followRoute(app, 600);
   await leaveRoute(app, 150, 60);
   await getButton(page, 'Return to route').click();
   await app.expectLineOnMap('returnPath');

@@ -61,7 +61,9 @@ export async function applyFixes(
     walk.returnPath = null;
     walk.returnPathRequest = null;
   }
-  [...cues, ...collectDetourCues(walk)].forEach((cue) => options.onCue(cue));
+  [...cues, ...collectDetourCues(walk)]
+    .filter((cue) => !walk.headBack || cue.type !== 'skipped')
+    .forEach((cue) => options.onCue(cue));
 
   const { state: recorderState, filter } = tracker.recorder;
   if (recorderState === 'finished') {

@@ -52,6 +52,12 @@ describe('heading back along a path', () => {
     expect(session.getCueTypes()).toEqual(['turn', 'arrival']);
   });
 
+  it('does not warn that a shortcut skips part of the path', async () => {
+    const session = await startHeadingBack();
+    await session.walk('600,100 600,0 200,0');
+    expect(session.getCueTypes()).toEqual(['offRoute', 'backOnRoute']);
+  });
+
   it('keeps the recording and its route id', async () => {
     const session = await startHeadingBack();
     await session.walk('600,100 300,100 300,0 0,0');

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActionButton } from 'components/ui/ActionButton';
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
 import { Touchable } from 'components/ui/Touchable';
@@ -19,24 +20,37 @@ interface Props {
   isHeadingBack?: boolean;
   /** Fills the button, for a walker who has turned around. */
   isSuggested?: boolean;
+  /** Sits in a row of action buttons, not on the map. */
+  isInFooter?: boolean;
 }
 
-/** Floats on the map and opens Head back. */
 export function HeadBackButton({
   isHeadingBack = false,
   isSuggested = false,
+  isInFooter = false,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const palette = usePalette();
   const label = t(isHeadingBack ? 'headBack.change' : 'headBack.title');
   const colour = isSuggested ? 'onAction' : 'text';
+  const openHeadBack = (): void => navigation.navigate('HeadBack');
 
+  if (isInFooter) {
+    return (
+      <ActionButton
+        variant='secondary'
+        label={label}
+        isThrottled
+        onPress={openHeadBack}
+      />
+    );
+  }
   return (
     <Touchable
       aria-label={label}
       isThrottled
-      onPress={() => navigation.navigate('HeadBack')}
+      onPress={openHeadBack}
       style={[
         styles.button,
         { backgroundColor: isSuggested ? palette.action : palette.card },

@@ -9,7 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastArea } from 'components/feedback/toastArea';
-import { CREDIT_HEIGHT } from 'components/map/mapAppearance';
+import {
+  CREDIT_HEIGHT,
+  FLOATING_BUTTON_INSET,
+} from 'components/map/mapAppearance';
 import { RouteMap } from 'components/offline/RouteMap';
 import { IconButton } from 'components/ui/IconButton';
 import { MapSheet } from 'components/ui/MapSheet';
@@ -74,9 +77,9 @@ export function LiveMapLayout({
   // In large text a notice fills the sheet, and would hide the figures for a whole walk.
   const isNoticeLast = (useIsLargeText() || isSheetCompact) && canTrack;
   const belowHeaderTop = headerBottom + SPACE.x3;
-  // A fitted path must also clear the back button.
+  // A fitted path must also clear the back button and the offline map's label.
   const mapTop =
-    headerBottom + (camera.mode === 'fit' ? SIZE.touchTarget / 2 : 0);
+    headerBottom + (camera.mode === 'fit' ? FLOATING_BUTTON_INSET : 0);
   const hasBottomButtons = !isFollowing || Boolean(mapButton);
   const mapHeight = screenHeight - headerBottom - sheetHeight;
   const canOrient =

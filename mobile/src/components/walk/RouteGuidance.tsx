@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { HeadBackButton } from 'components/headBack/HeadBackButton';
 import { ActionButton } from 'components/ui/ActionButton';
@@ -12,6 +13,7 @@ import { useCourse } from 'hooks/walk/useCourse';
 import { useTrackingPermission } from 'hooks/walk/useTrackingPermission';
 import { useWalkMarkers } from 'hooks/walk/useWalkMarkers';
 import { findReturnPath } from 'store/walk/walkCommands';
+import { SPACE } from 'theme';
 import type { Route } from 'types/domain';
 import { getDestinationKind } from 'utils/walk/destination';
 import type { FollowedRoute } from 'walk/headBack';
@@ -48,8 +50,13 @@ export function RouteGuidance({
   );
   const isOffRoute = routeStatus.isOffRoute && status?.state === 'recording';
   const isDirectLine = headBack === 'directLine';
-  const returnPath =
-    ((isOffRoute || isDirectLine) && walk?.returnPath) || undefined;
+  const { geometry: returnGeometry, isDirect = false } =
+    ((isOffRoute || isDirectLine) && walk?.returnPath) || {};
+  // Each snapshot has a new object, which would redraw an unchanged path.
+  const returnPath = useMemo(
+    () => returnGeometry && { geometry: returnGeometry, isDirect },
+    [returnGeometry, isDirect],
+  );
   // Off route, the way back may lead to a part that is already walked.
   const plannedLine = isOffRoute ? line.geometry : remainingGeometry;
   const markers = useWalkMarkers(route, walk);
@@ -74,7 +81,7 @@ export function RouteGuidance({
             canTrack,
             returnPath,
             returnTurn,
-            isDirectLine,
+            headBack,
             units,
           })}
         />
@@ -90,6 +97,7 @@ export function RouteGuidance({
       mapButton={
         canTrack &&
         position &&
+        !isOffRoute &&
         !routeStatus.hasArrived && (
           <HeadBackButton
             isHeadingBack={Boolean(headBack) && !routeStatus.isWrongWay}
@@ -100,12 +108,16 @@ export function RouteGuidance({
       footer={
         <>
           {isOffRoute && (
-            <ActionButton
-              icon='return-up-back'
-              label={t('guidance.returnToRoute')}
-              isBusy={walk?.isFindingReturnPath}
-              onPress={() => dispatch(findReturnPath())}
-            />
+            <View style={styles.row}>
+              <ActionButton
+                icon='return-up-back'
+                label={t('guidance.returnToRoute')}
+                isBusy={walk?.isFindingReturnPath}
+                onPress={() => dispatch(findReturnPath())}
+                style={styles.returnButton}
+              />
+              <HeadBackButton isInFooter isHeadingBack={Boolean(headBack)} />
+            </View>
           )}
           {status && (
             <WalkControls
@@ -129,3 +141,8 @@ export function RouteGuidance({
     </LiveMapLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.x2 },
+  returnButton: { flexGrow: 1 },
+});

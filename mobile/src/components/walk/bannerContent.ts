@@ -10,6 +10,7 @@ import {
   describeTurn,
 } from 'store/walk/directionText';
 import type { UpcomingTurn } from 'walk/returnPath';
+import type { ActiveWalk } from 'walk/snapshot';
 import type { TurnShape } from './TurnArrow';
 
 /** A shorter distance would be rounded to 0 m. */
@@ -32,8 +33,7 @@ interface BannerInput {
   canTrack: boolean;
   returnPath: MapReturnPath | undefined;
   returnTurn?: UpcomingTurn | null;
-  /** The walker is heading back along a straight line. */
-  isDirectLine?: boolean;
+  headBack?: ActiveWalk['headBack'];
   units: Units;
 }
 
@@ -74,7 +74,7 @@ export function getBannerContent({
   canTrack,
   returnPath,
   returnTurn,
-  isDirectLine,
+  headBack,
   units,
 }: BannerInput): BannerContent {
   if (!canTrack) {
@@ -128,7 +128,7 @@ export function getBannerContent({
       detail: i18n.t('guidance.banner.ridingDetail'),
     };
   }
-  if (isDirectLine) {
+  if (headBack === 'directLine') {
     return {
       tone: 'guiding',
       icon: 'compass',
@@ -145,7 +145,7 @@ export function getBannerContent({
       footnote:
         [
           returnTurn && describeReturnTurn(returnTurn, units),
-          describeRejoin(rejoin, units),
+          !headBack && describeRejoin(rejoin, units),
         ]
           .filter(Boolean)
           .join('\n') || undefined,
