@@ -45,10 +45,11 @@ test('6 min at 5 km/h shows speed, distance and remaining time', async ({
   expect(Math.abs(minutes - (route.actualKm - 0.5) * 12)).toBeLessThan(3);
 });
 
-test('offline, the way back is a labelled direct line', async ({
+test('offline without a saved map, the way back is a labelled direct line', async ({
   app,
   page,
 }) => {
+  await page.route('**/routes/offline-map', (request) => request.abort());
   await startStraightRoute(page);
   await app.goOffline();
   await goOffRoute(app);

@@ -8,6 +8,7 @@ import type { WalkingPath } from 'types/domain';
 import type { Coordinate, Geometry } from 'types/geo';
 import {
   computeCumulativeDistancesM,
+  computeDistanceM,
   convertToCoordinate,
   convertToLatLon,
 } from 'utils/geo';
@@ -41,6 +42,10 @@ function sliceLine(line: MeasuredLine, fromM: number, toM: number): Geometry {
 
 function getNodeOffsetM(map: SavedMap, snap: WaySnap, node: number): number {
   return node === map.ways.startNodes[snap.way] ? 0 : snap.line.lengthM;
+}
+
+function getLegEnd({ geometry }: Leg): Coordinate {
+  return convertToCoordinate(geometry[geometry.length - 1]);
 }
 
 function computeLengthM(legs: Leg[]): number {
@@ -125,9 +130,23 @@ function buildPathToLine(
   position: Coordinate,
   line: MeasuredLine,
 ): WalkingPath {
-  const lastPoint = convertToCoordinate(legs[legs.length - 1].geometry.at(-1)!);
+  const lastPoint = getLegEnd(legs[legs.length - 1]);
   const { offsetM = 0 } = matchToLine(line, lastPoint) ?? {};
   return buildWalkingPath(map, legs, position, getCoordinateAt(line, offsetM));
+}
+
+/** Drops the legs after the first one that ends on `line`. */
+function cutAtLine(legs: Leg[], line: MeasuredLine): Leg[] {
+  let measured = { point: line.origin, gapM: 0 };
+  const joinIndex = legs.findIndex((leg) => {
+    const point = getLegEnd(leg);
+    // The triangle inequality spares most scans of the line.
+    const minGapM = measured.gapM - computeDistanceM(measured.point, point);
+    if (minGapM > JOIN_DISTANCE_M) return false;
+    measured = { point, gapM: matchToLine(line, point)?.distanceM ?? 0 };
+    return measured.gapM <= JOIN_DISTANCE_M;
+  });
+  return joinIndex < 0 ? legs : legs.slice(0, joinIndex + 1);
 }
 
 /** `line` is the one that the map was built for. Returns null outside the map. */
@@ -159,11 +178,5 @@ export function findOfflinePathToJoin(
   const destination = getCoordinateAt(line, line.lengthM);
   const legs = findLegsToEnd(map, position, destination);
   if (!legs) return null;
-  const joinIndex = legs.findIndex(({ geometry }) =>
-    matchToLine(line, convertToCoordinate(geometry[geometry.length - 1]), {
-      maxDistanceM: JOIN_DISTANCE_M,
-    }),
-  );
-  const legsToJoin = joinIndex < 0 ? legs : legs.slice(0, joinIndex + 1);
-  return buildPathToLine(map, legsToJoin, position, line);
+  return buildPathToLine(map, cutAtLine(legs, line), position, line);
 }
