@@ -66,6 +66,7 @@ test('navigation', async ({ app, page, capture }) => {
 });
 
 test('navigation off route', async ({ app, page, capture }) => {
+  await page.route('**/routes/offline-map', (request) => request.abort());
   await app.launchSignedIn();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('radio', { name: 'Miles' }).click();
