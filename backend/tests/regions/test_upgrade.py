@@ -14,7 +14,7 @@ from tests.regions.osm import OsmMap
 from tests.regions.rasters import write_geotiff
 from tests.regions.support import find_arc, import_town
 from wend.engine.models import Category
-from wend.engine.network.facts import Lighting, WayKind
+from wend.engine.network.facts import Lighting, StepBarrier, WayKind
 from wend.regions.catalog import RegionCatalog
 
 FIXTURE_PATH = Path(__file__).parent / "fixtures" / "format_6.tar.gz"
@@ -81,6 +81,12 @@ def test_format_6_ways_keep_their_kinds_and_have_unknown_lighting(directory):
         WayKind.RESIDENTIAL,
     ]
     assert {arc["lighting"] for arc in arcs} == {Lighting.UNKNOWN}
+
+
+def test_format_6_steps_are_a_barrier_to_step_free_paths(directory):
+    (region,) = RegionCatalog(directory).load_regions()
+
+    assert find_arc(region.graph, (-300, 100))["step_barrier"] == StepBarrier.STEPS
 
 
 def test_format_6_region_keeps_its_outlines(directory):

@@ -12,7 +12,7 @@ import numpy as np
 import shapely
 
 from wend.engine.arrays import Integers, Records
-from wend.engine.network.facts import FIRST_BUSY_KIND, Pavement, PoiKind, WayKind
+from wend.engine.network.facts import FIRST_BUSY_KIND, Pavement, PoiKind, StepBarrier, WayKind
 from wend.engine.network.graph import ARC_DTYPE, POI_DTYPE, SHAPE_DTYPE
 from wend.regions.edges import FULL_FRACTION, copy_shared_fields
 from wend.regions.graph_file import GraphWriter
@@ -136,6 +136,7 @@ def _convert_arcs(old_arcs: Records, old_shapes: Records) -> Records:
         for field in ("kind", "pavement", "is_tunnel"):
             arcs[field][is_selected] = nearest[field]
     arcs["traffic"][arcs["kind"] >= FIRST_BUSY_KIND] = FULL_FRACTION
+    arcs["step_barrier"][arcs["kind"] == WayKind.STEPS] = StepBarrier.STEPS
     arcs["is_step_free_bridge"] = arcs["is_bridge"]
     arcs["enters_step_free_dead_end"] = arcs["enters_dead_end"]
     return arcs

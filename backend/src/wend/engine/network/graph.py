@@ -119,7 +119,7 @@ ACCESS_DTYPE = np.dtype(
 class Graph:
     projection: Projection
     has_way_attributes: bool
-    """False after a migration without source data: `kind` is estimated, other facts are 0."""
+    """False after a migration without source data: kinds and steps are estimated, the rest is 0."""
     nodes: Records
     node_keys: Integers
     component_lengths_m: Floats
