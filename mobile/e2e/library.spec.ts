@@ -9,7 +9,7 @@ import {
 } from './support/librarySteps';
 import { tapToGenerate } from './support/planSteps';
 
-test('acceptance 4: a favourite opens and navigates after an offline relaunch', async ({
+test('a favourite opens and navigates after an offline relaunch', async ({
   app,
   page,
 }) => {
@@ -43,7 +43,7 @@ test('acceptance 4: a favourite opens and navigates after an offline relaunch', 
   await expect(getCard(page, route.name)).toContainText('Walked today');
 });
 
-test('acceptance 5: a free user’s fourth favourite opens the Paywall, and three remain', async ({
+test('a free user’s fourth favourite opens the Paywall, and three remain', async ({
   app,
   page,
 }) => {
