@@ -9,6 +9,7 @@ from wend.engine.network.cells import (
     get_cell_centres,
     get_cell_ids,
     project_cell_centres,
+    select_cells,
 )
 from wend.engine.network.geodesy import Projection
 
@@ -53,3 +54,14 @@ def test_interpolated_cell_centres_are_within_a_decimetre_of_their_projections()
 
     expected = projection.project_points(get_cell_centres(cell_ids))
     assert project_cell_centres(cell_ids, projection) == pytest.approx(expected, abs=0.1)
+
+
+def test_selection_keeps_only_the_cells_of_a_box_far_from_the_prime_meridian():
+    lat, lon = np.meshgrid(np.linspace(49.25, 49.31, 500), np.linspace(-123.16, -123.08, 500))
+    cell_ids = np.unique(get_cell_ids(lat, lon))
+    is_inside = (abs(lat - 49.28) <= 0.01) & (abs(lon + 123.12) <= 0.01)
+
+    selected = select_cells(cell_ids, np.array([(49.27, -123.13), (49.29, -123.11)]))
+
+    assert np.isin(get_cell_ids(lat[is_inside], lon[is_inside]), selected).all()
+    assert abs(get_cell_centres(selected) - (49.28, -123.12)).max() < 0.0105

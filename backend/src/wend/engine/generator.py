@@ -30,7 +30,7 @@ from wend.engine.planning.path import Path
 from wend.engine.planning.plan import RoutePlan
 from wend.engine.planning.selection import select_targets
 from wend.engine.planning.waypoints import build_plan
-from wend.engine.search.shortest_path import SearchScope
+from wend.engine.search.models import SearchScope
 from wend.engine.search.tree import TreePair
 
 

@@ -101,6 +101,10 @@ TYPICAL_SURCHARGE = 0.25
 TYPICAL_SCENERY_SHARE = 0.3
 # A*'s estimate, relative to the typical cost. Above the least cost, it trades exactness for speed.
 HEURISTIC_FACTOR = 0.8
+# The same for the legs between selected stops, which are only a draft for the length fit,
+LEG_HEURISTIC_FACTOR = 1.2
+# and for the forward search of that fit.
+SECTION_HEURISTIC_FACTOR = 0.6
 
 # --- History (search/history.py) ---
 
@@ -255,7 +259,7 @@ MAX_SCENIC_DETOUR_M = 300.0
 # --- Length fit (planning/fitting.py, planning/rerouting.py) ---
 
 MAX_REROUTE_STEPS = 6
-MAX_FORCED_STEPS = 3
+MAX_FORCED_STEPS = 2
 MAX_SECTION_LEGS = 3
 # A section's priority for rerouting, in metres: its length, falling again beyond this one,
 IDEAL_SECTION_M = 3_500.0
@@ -274,6 +278,9 @@ LEG_PRIORITY_RATIO = 0.08
 # the length, as a short path can be nearly straight and a long one never is.
 MAX_SECTION_DETOUR_FACTOR = 1.55
 SECTION_DETOUR_FACTOR_PER_M = 0.0001
+# The searches of a section stop at this many paths of the required length, the cheapest ones.
+FORWARD_PATH_COUNT = 400
+BACKWARD_PATH_COUNT = 500
 # A section may come out too long by the lesser of these.
 MAX_OVERSHOOT_M = 1_200.0
 MAX_OVERSHOOT_RATIO = 0.095

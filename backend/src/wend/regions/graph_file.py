@@ -4,6 +4,7 @@ import math
 import mmap
 import shutil
 from dataclasses import fields
+from functools import cache
 from pathlib import Path
 from typing import Any
 
@@ -66,9 +67,15 @@ def load_graph(path: Path, projection: Projection, *, has_way_attributes: bool) 
         for name in ARRAY_NAMES:
             npy_format.read_magic(file)
             shape, _, dtype = npy_format.read_array_header_1_0(file)
-            values = np.frombuffer(memory, dtype, math.prod(shape), file.tell())
+            values = np.frombuffer(memory, _intern_dtype(dtype), math.prod(shape), file.tell())
             arrays[name] = values.reshape(shape)
             end = file.tell() + values.nbytes
             file.seek(end + -end % npy_format.ARRAY_ALIGN)
     schedules = ScheduleTable(arrays.pop("schedule_bytes"), arrays.pop("schedule_offsets"))
     return Graph(projection, has_way_attributes, schedules=schedules, **arrays)
+
+
+@cache
+def _intern_dtype(dtype: np.dtype[Any]) -> np.dtype[Any]:
+    """Return one instance for equal dtypes; Numba compares others field by field on each call."""
+    return dtype

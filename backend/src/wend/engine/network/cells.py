@@ -22,6 +22,7 @@ _CELL_SIZE_DEGREES = CELL_SIZE_M / METERS_PER_DEGREE
 _COLUMN_COUNT = 1 << 21
 # A row of this many cells is straight to within a tenth of a metre.
 _MAX_RUN_LENGTH = 64
+_CORNER_SIGNS = np.array([(-1, -1), (-1, 1), (1, -1), (1, 1)])
 
 
 def compute_cells(polylines: Iterable[GeometryLike]) -> NDArray[np.int64]:
@@ -56,14 +57,30 @@ def join_cell_ids(rows: NDArray[np.int64], columns: NDArray[np.int64]) -> NDArra
     return rows * _COLUMN_COUNT + columns
 
 
-def find_cell_bounds(centre: Coordinate, radius_m: float) -> tuple[int, int, int, int]:
-    """Return the first row and column, then the last, of the cells within `radius_m`."""
+def list_corners(centre: Coordinate, radius_m: float) -> NDArray[np.float64]:
+    """Return the (lat, lon) corners of the square that extends `radius_m` from `centre`."""
     lat_margin = radius_m / METERS_PER_DEGREE
     lon_margin = lat_margin / math.cos(math.radians(centre.lat))
-    lat = centre.lat + lat_margin * np.array([-1, -1, 1, 1])
-    lon = centre.lon + lon_margin * np.array([-1, 1, -1, 1])
+    corners: NDArray[np.float64] = np.array(centre) + _CORNER_SIGNS * (lat_margin, lon_margin)
+    return corners
+
+
+def find_cell_bounds(centre: Coordinate, radius_m: float) -> tuple[int, int, int, int]:
+    """Return the first row and column, then the last, of the cells within `radius_m`."""
+    lat, lon = list_corners(centre, radius_m).T
     rows, columns = (part.tolist() for part in split_cell_ids(get_cell_ids(lat, lon)))
     return min(rows), min(columns), max(rows), max(columns)
+
+
+def select_cells(cell_ids: NDArray[np.int64], coordinates: Floats) -> NDArray[np.int64]:
+    """Return the `cell_ids` that intersect the bounding box of the (lat, lon) `coordinates`."""
+    lat, lon = coordinates.T
+    rows = np.arange(lat.min() // _CELL_SIZE_DEGREES - 1, lat.max() // _CELL_SIZE_DEGREES + 2)
+    # Each row has its own cell width, and so its own range of columns.
+    first_ids, last_ids = get_cell_ids(
+        (rows + 0.5) * _CELL_SIZE_DEGREES, np.array([[lon.min()], [lon.max()]])
+    )
+    return _select_in_row_ranges(cell_ids, first_ids, last_ids)
 
 
 def get_cell_centres(cell_ids: NDArray[np.int64]) -> NDArray[np.float64]:
@@ -104,6 +121,21 @@ def _sample_polyline(polyline: GeometryLike) -> NDArray[np.float64]:
     step_indices = np.repeat(np.arange(len(steps)), counts)
     fractions = expand_ranges(np.ones_like(counts), counts + 1) / (counts[step_indices] + 1)
     return np.concatenate([points, points[step_indices] + steps[step_indices] * fractions[:, None]])
+
+
+@compile_kernel
+def _select_in_row_ranges(
+    cell_ids: NDArray[np.int64], first_ids: NDArray[np.int64], last_ids: NDArray[np.int64]
+) -> NDArray[np.int64]:
+    """Return the `cell_ids` from `first_ids` to `last_ids`, which are those of consecutive rows."""
+    selected = np.empty_like(cell_ids)
+    count = 0
+    for cell_id in cell_ids:
+        index = cell_id // _COLUMN_COUNT - first_ids[0] // _COLUMN_COUNT
+        if 0 <= index < len(first_ids) and first_ids[index] <= cell_id <= last_ids[index]:
+            selected[count] = cell_id
+            count += 1
+    return selected[:count]
 
 
 @compile_kernel

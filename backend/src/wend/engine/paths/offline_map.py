@@ -25,8 +25,9 @@ from wend.engine.paths.proximity import (
     to_edges,
 )
 from wend.engine.search.access import snap_usable_way
+from wend.engine.search.models import NO_INDEX, SearchScope
 from wend.engine.search.router import Router, Terminal
-from wend.engine.search.shortest_path import NO_INDEX, ORIGIN_DTYPE, SearchScope, find_usable_arcs
+from wend.engine.search.shortest_path import ORIGIN_DTYPE, find_usable_arcs
 from wend.engine.search.tree import SearchTree, TreePair
 
 CORRIDOR_RADIUS_M = 400.0

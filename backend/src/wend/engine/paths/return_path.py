@@ -16,8 +16,9 @@ from wend.engine.network.line import COORDINATE_DECIMALS, MIN_STEP_M, Line, buil
 from wend.engine.network.snapping import Snap
 from wend.engine.paths.path_router import connect_walker, create_path_router
 from wend.engine.paths.proximity import GAP_COST, LineIndex, estimate_tolerance_m, list_arcs_from
+from wend.engine.search.models import NO_INDEX, SearchScope
 from wend.engine.search.router import Router
-from wend.engine.search.shortest_path import NO_INDEX, SearchScope, find_usable_arcs, price_path
+from wend.engine.search.shortest_path import find_usable_arcs, price_path
 from wend.engine.search.tree import SearchTree, TreePair
 
 SEARCH_LENGTHS_M = (400.0, 1_600.0, 6_000.0, 20_000.0)

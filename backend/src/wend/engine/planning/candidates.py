@@ -12,7 +12,8 @@ from wend.engine.network.graph import CATEGORIES, NO_NAME, compute_grid_keys, fi
 from wend.engine.network.polyline import measure_distances_m
 from wend.engine.network.raster import FAMILIAR_LAYER, read_raster
 from wend.engine.planning.context import Context
-from wend.engine.search.shortest_path import SearchScope, price_nodes
+from wend.engine.search.models import SearchScope
+from wend.engine.search.shortest_path import price_nodes
 from wend.engine.search.tree import SearchTree
 
 CANDIDATE_DTYPE = np.dtype(

@@ -142,7 +142,7 @@ def _build_router(graph: Graph, trees: TreePair, start: Snap, request: Generatio
     )
     raster_ratio = weights.LOOP_RASTER_RATIO if is_loop else weights.ONE_WAY_RASTER_RATIO
     raster = create_raster(requested_m * raster_ratio)
-    paint_history(raster, graph.projection, start.position, reach_m, request)
+    paint_history(raster, graph.projection, start, reach_m, request)
     return Router(graph, trees, model, start.position, raster)
 
 

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from wend.engine import rules
+from wend.engine import rules, weights
 from wend.engine.arrays import Floats, Integers
 from wend.engine.network.polyline import sample_arcs
 from wend.engine.network.snapping import Snap
@@ -10,8 +10,8 @@ from wend.engine.planning.context import Context
 from wend.engine.planning.detours import remove_detours
 from wend.engine.planning.path import Path, Stop, compute_trims_m, measure_path
 from wend.engine.planning.selection import Target
+from wend.engine.search.models import NO_INDEX
 from wend.engine.search.router import Router, Terminal
-from wend.engine.search.shortest_path import NO_INDEX
 
 
 def connect_targets(context: Context, targets: list[Target | Snap], radius_m: float) -> Path | None:
@@ -23,8 +23,9 @@ def connect_targets(context: Context, targets: list[Target | Snap], radius_m: fl
     walked_samples: list[Floats] = []
     for target in targets:
         origin = create_departure_terminal(router, arcs, stops[-1])
+        destination = _create_target_terminal(context, arcs, target)
         leg = router.find_leg(
-            origin, _create_target_terminal(context, arcs, target), max_length_m, walked_samples
+            origin, destination, max_length_m, walked_samples, weights.LEG_HEURISTIC_FACTOR
         )
         if leg is None:
             return None

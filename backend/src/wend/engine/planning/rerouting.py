@@ -12,8 +12,8 @@ from wend.engine.planning.legs import create_departure_terminal
 from wend.engine.planning.passed_pois import add_passed_pois
 from wend.engine.planning.path import Path, Stop, measure_path
 from wend.engine.planning.via import ViaGoal, choose_via_node
+from wend.engine.search.models import NO_INDEX, SearchScope
 from wend.engine.search.router import Terminal
-from wend.engine.search.shortest_path import NO_INDEX, SearchScope
 
 
 def reroute_section(
@@ -41,7 +41,9 @@ def reroute_section(
         path.samples[path.get_sample_index(last) + 1 :],
     )
     origin, destination = _create_terminals(context, path, first, last)
-    scope, backward_scope = _build_scopes(context, path, first, last, length_m, is_forced=is_forced)
+    scope, backward_scope = _build_scopes(
+        context, path, first, last, destination, length_m, is_forced=is_forced
+    )
     forward, backward = router.grow_tree_pair(
         origin, scope, destination, backward_scope, other_parts
     )
@@ -91,11 +93,23 @@ def _create_terminals(
 
 
 def _build_scopes(
-    context: Context, path: Path, first: Stop, last: Stop, length_m: float, *, is_forced: bool
+    context: Context,
+    path: Path,
+    first: Stop,
+    last: Stop,
+    destination: Terminal,
+    length_m: float,
+    *,
+    is_forced: bool,
 ) -> tuple[SearchScope, SearchScope]:
-    """Return the scopes of the forward and the backward search."""
+    """Return the scopes of the forward and the backward search.
+
+    Both settle nodes by the estimated cost of the whole section through them, so in a dense
+    network they can stop long before they have covered every path that is short enough.
+    """
+    router, requested_m = context.router, context.requested_m
     max_length_m = length_m + min(
-        context.requested_m * weights.MAX_OVERSHOOT_RATIO, weights.MAX_OVERSHOOT_M
+        requested_m * weights.MAX_OVERSHOOT_RATIO, weights.MAX_OVERSHOOT_M
     )
     x, y = path.samples[path.get_sample_index(last)].tolist()
     span_m = math.dist((x, y), path.samples[path.get_sample_index(first)].tolist())
@@ -104,13 +118,33 @@ def _build_scopes(
         weights.MAX_SECTION_DETOUR_FACTOR,
         (1 + max_length_m / max(span_m, 1.0)) / 2,  # leaves the search room to move
     )
-    is_drawn_end = last.anchor is None and last.arc_index == len(path.arcs)
-    return (
-        SearchScope(
-            x, y, max_length_m, 1.0 if is_forced else detour_factor, skips_dead_ends=not is_forced
-        ),
-        SearchScope(x, y, max_length_m, is_backward=True, is_origin_an_end=is_drawn_end),
+    # Without a target, a search never stops early.
+    arrivals = destination.origins
+    cheapest_arc = arrivals["arc"].item(arrivals["cost"].argmin())
+    target = NO_INDEX if is_forced else context.graph.arcs["head"].item(cheapest_arc)
+    forward_scope = SearchScope(
+        x,
+        y,
+        max_length_m,
+        detour_factor=1.0 if is_forced else detour_factor,
+        heuristic_weight=router.typical_cost * weights.SECTION_HEURISTIC_FACTOR,
+        target=target,
+        long_path_m=length_m,
+        long_path_count=weights.FORWARD_PATH_COUNT,
+        skips_dead_ends=not (is_forced or router.dead_end_depths_m.item(target)),
     )
+    backward_scope = SearchScope(
+        x,
+        y,
+        max_length_m,
+        heuristic_weight=1.0,
+        target=target,
+        long_path_m=length_m - requested_m * weights.LENGTH_TOLERANCE_RATIO,
+        long_path_count=weights.BACKWARD_PATH_COUNT,
+        is_backward=True,
+        is_origin_an_end=last.anchor is None and last.arc_index == len(path.arcs),
+    )
+    return forward_scope, backward_scope
 
 
 def _build_goal(

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from wend.engine.arrays import Integers, Records, compile_kernel
+from wend.engine.arrays import Integers, Records, compile_kernel, inline_kernel
 
 MAX_OVERLAP_CHECKS = 100
 CELL_TABLE_BITS = 12
@@ -71,17 +71,21 @@ def choose_via_node(
         if score - checked_score < SAME_PATH_TOLERANCE:
             continue
         checked_score, check_count = score, check_count + 1
-        _walk_cells(nodes, forward_labels, node, cells, check_count, goal.clearance_m, True)
-        overlap_m = _walk_cells(
-            nodes, backward_labels, node, cells, check_count, goal.clearance_m, False
+        _walk_cells(
+            nodes, forward_labels, node, cells, check_count, goal.clearance_m, True, math.inf
         )
-        score += goal.overlap_cost * max(overlap_m - 2 * goal.clearance_m, 0.0)
+        free_overlap_m = 2 * goal.clearance_m
+        max_overlap_m = free_overlap_m + (best_score - score) / goal.overlap_cost
+        overlap_m = _walk_cells(
+            nodes, backward_labels, node, cells, check_count, goal.clearance_m, False, max_overlap_m
+        )
+        score += goal.overlap_cost * max(overlap_m - free_overlap_m, 0.0)
         if score < best_score:
             best_node, best_score = node, score
     return best_node
 
 
-@compile_kernel
+@inline_kernel
 def _score_node(arcs: Records, forward: Records, backward: Records, goal: ViaGoal) -> float:
     length_m = forward["length_m"] + backward["length_m"]
     # Cost per metre, so that a shorter path has no advantage.
@@ -106,13 +110,15 @@ def _walk_cells(
     mark: int,
     cell_size_m: float,
     is_marking: bool,
+    max_marked_m: float,
 ) -> float:
     """Follow the tree from `node` to its origin through a hashed grid, arcs taken as straight.
 
     Either marks a point of the path in each cell, or returns the length near marked points.
+    It stops once that length exceeds `max_marked_m`.
     """
     marked_m = 0.0
-    while labels[node]["parent"] >= 0:
+    while labels[node]["parent"] >= 0 and marked_m <= max_marked_m:
         parent = labels[node]["parent"]
         x, y = nodes[node]["x"] / cell_size_m, nodes[node]["y"] / cell_size_m
         dx, dy = nodes[parent]["x"] / cell_size_m - x, nodes[parent]["y"] / cell_size_m - y
@@ -129,7 +135,7 @@ def _walk_cells(
     return marked_m
 
 
-@compile_kernel
+@inline_kernel
 def _is_near_mark(cells: Records, mark: int, column: float, row: float) -> bool:
     for row_offset in range(-1, 2):
         for column_offset in range(-1, 2):

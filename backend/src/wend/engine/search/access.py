@@ -10,8 +10,9 @@ from wend.engine.arrays import Booleans, Floats, Integers, expand_ranges
 from wend.engine.models import Coordinate
 from wend.engine.network.facts import WayKind
 from wend.engine.network.snapping import Snap, snap_coordinate
+from wend.engine.search.models import SearchScope
 from wend.engine.search.router import Router
-from wend.engine.search.shortest_path import SearchScope, find_usable_arcs
+from wend.engine.search.shortest_path import find_usable_arcs
 from wend.engine.search.tree import SearchTree
 
 # The sizes of successive searches for the way out of a dead end or closed grounds.

@@ -13,7 +13,7 @@ from wend.engine.network.facts import FIRST_ROAD_KIND, Lighting, Pavement, Surfa
 from wend.engine.network.graph import Graph
 from wend.engine.network.snapping import Snap
 from wend.engine.search.daylight import is_dark
-from wend.engine.search.shortest_path import CostModel
+from wend.engine.search.models import CostModel
 
 
 def build_cost_model(

@@ -5,10 +5,11 @@ import numpy as np
 from wend.engine import weights
 from wend.engine.arrays import Floats
 from wend.engine.models import GenerationRequest
-from wend.engine.network.cells import get_cell_ids, project_cell_centres
+from wend.engine.network.cells import get_cell_ids, list_corners, project_cell_centres, select_cells
 from wend.engine.network.geodesy import Projection
 from wend.engine.network.polyline import sample_line, select_nearby
 from wend.engine.network.raster import CELL_SIZE_M, FAMILIAR_LAYER, Raster, paint_raster
+from wend.engine.network.snapping import Snap
 
 MAX_ROUTE_LENGTH_M = 50_000.0
 
@@ -16,7 +17,7 @@ MAX_ROUTE_LENGTH_M = 50_000.0
 def paint_history(
     raster: Raster,
     projection: Projection,
-    start: Floats,
+    start: Snap,
     reach_m: float,
     request: GenerationRequest,
 ) -> None:
@@ -25,7 +26,7 @@ def paint_history(
     radius_m = min(reach_m, len(raster) * CELL_SIZE_M / 2)
 
     def paint_nearby(positions: Floats, margin_m: float, familiarity: float) -> None:
-        nearby = select_nearby(positions, start, radius_m)
+        nearby = select_nearby(positions, start.position, radius_m)
         paint_raster(raster, FAMILIAR_LAYER, nearby, margin_m, round(255 * familiarity))
 
     recent_geometries = request.recent_geometries[: weights.MAX_RECENT_ROUTES]
@@ -36,8 +37,11 @@ def paint_history(
             weights.ROUTE_MARGIN_M,
             weights.NEWEST_ROUTE_FAMILIARITY * weights.FAMILIARITY_DECAY**age,
         )
-    if len(request.walked_cells):
-        centres = project_cell_centres(request.walked_cells, projection)
+    if not len(request.walked_cells):
+        return
+    cell_ids = select_cells(request.walked_cells, list_corners(start.coordinate, radius_m))
+    if len(cell_ids):
+        centres = project_cell_centres(cell_ids, projection)
         paint_nearby(centres, weights.CELL_MARGIN_M, weights.WALKED_FAMILIARITY)
 
 
@@ -50,9 +54,6 @@ def compute_novelty_ratio(line: Floats, offsets_m: Floats, request: GenerationRe
         np.interp(sample_offsets_m, offsets_m, line[:, 0]),
         np.interp(sample_offsets_m, offsets_m, line[:, 1]),
     )
-    is_in_range = (request.walked_cells >= cell_ids.min()) & (
-        request.walked_cells <= cell_ids.max()
-    )
-    walked_cells = np.sort(request.walked_cells[is_in_range])
+    walked_cells = np.sort(select_cells(request.walked_cells, line))
     is_new = walked_cells.searchsorted(cell_ids) == walked_cells.searchsorted(cell_ids, "right")
     return float(np.mean(is_new))

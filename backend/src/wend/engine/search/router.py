@@ -1,6 +1,6 @@
 """The searches of one request, sharing its cost model and raster."""
 
-from collections.abc import Sequence
+from collections.abc import Hashable, Sequence
 from dataclasses import dataclass, field
 from functools import cached_property
 from typing import NamedTuple
@@ -13,13 +13,8 @@ from wend.engine.network.graph import Graph
 from wend.engine.network.raster import USED_LAYER, Raster, create_raster, paint_raster
 from wend.engine.network.snapping import Snap
 from wend.engine.search.costs import estimate_typical_cost
-from wend.engine.search.shortest_path import (
-    NO_INDEX,
-    ORIGIN_DTYPE,
-    CostModel,
-    SearchScope,
-    price_origins,
-)
+from wend.engine.search.models import NO_INDEX, CostModel, SearchScope
+from wend.engine.search.shortest_path import ORIGIN_DTYPE, price_origins
 from wend.engine.search.tree import SearchTree, TreePair
 
 # The marks that a raster's byte can hold. A request runs fewer searches than this.
@@ -56,6 +51,7 @@ class Router:
     model: CostModel
     centre: Floats
     raster: Raster = field(default_factory=lambda: create_raster(0.0))
+    _origins_cache: dict[Hashable, Records] = field(default_factory=dict, init=False)
 
     @cached_property
     def typical_cost(self) -> float:
@@ -82,16 +78,10 @@ class Router:
 
         In closed grounds, only the way to their exit counts.
         """
-        is_open = self.graph.arcs["is_twin_open" if is_backward else "is_open"]
-        exit_arcs = set(self.model.exit_arcs.tolist()).intersection(snap.arcs)
-        rows = [
-            (arc, length_m, 0.0)
-            for arc, length_m in zip(snap.arcs, snap.remaining_m, strict=True)
-            if (arc in exit_arcs if exit_arcs else is_open[arc] or length_m == 0)
-        ]
-        origins = np.array(rows, ORIGIN_DTYPE)
-        price_origins(self.graph.arcs, origins, is_backward, retraced_arc, self.model)
-        return Terminal(origins, snap)
+        key = (snap.arcs, snap.remaining_m, is_backward, retraced_arc)
+        if key not in self._origins_cache:
+            self._origins_cache[key] = self._create_edge_origins(snap, is_backward, retraced_arc)
+        return Terminal(self._origins_cache[key], snap)
 
     @staticmethod
     def create_node_terminal(arc: int) -> Terminal:
@@ -131,6 +121,7 @@ class Router:
         destination: Terminal,
         max_length_m: float,
         avoided: Sequence[Floats] = (),
+        heuristic_factor: float = weights.HEURISTIC_FACTOR,
     ) -> Integers | None:
         """Return the arcs of the cheapest path, if any. `destination` is a backward terminal."""
         if (arc := self._find_shared_arc(origin, destination)) is not None:
@@ -143,7 +134,7 @@ class Router:
             focus_y=float(target["y"]),
             max_length_m=float(max_length_m),
             detour_factor=1.0,
-            heuristic_weight=self.typical_cost * weights.HEURISTIC_FACTOR,
+            heuristic_weight=self.typical_cost * heuristic_factor,
             target=nodes[0],
             other_target=nodes[-1],
             skips_dead_ends=not any(self.dead_end_depths_m.item(node) for node in nodes),
@@ -161,6 +152,18 @@ class Router:
         if destination.snap is None:
             return arcs
         return np.concatenate((arcs, graph.reverse_arcs(arrivals["arc"][row : row + 1])))
+
+    def _create_edge_origins(self, snap: Snap, is_backward: bool, retraced_arc: int) -> Records:
+        is_open = self.graph.arcs["is_twin_open" if is_backward else "is_open"]
+        exit_arcs = set(self.model.exit_arcs.tolist()).intersection(snap.arcs)
+        rows = [
+            (arc, length_m, 0.0)
+            for arc, length_m in zip(snap.arcs, snap.remaining_m, strict=True)
+            if (arc in exit_arcs if exit_arcs else is_open[arc] or length_m == 0)
+        ]
+        origins = np.array(rows, ORIGIN_DTYPE)
+        price_origins(self.graph.arcs, origins, is_backward, retraced_arc, self.model)
+        return origins
 
     @staticmethod
     def _find_shared_arc(origin: Terminal, destination: Terminal) -> int | None:

@@ -4,12 +4,13 @@ They share a module because a kernel may call only the kernels of its own; see `
 """
 
 import math
-from typing import Any, NamedTuple
+from typing import Any
 
 import numpy as np
 from numpy.typing import NDArray
 
 from wend.engine.arrays import Booleans, Floats, Integers, Records, compile_kernel, inline_kernel
+from wend.engine.search.models import NO_INDEX, CostModel, SearchScope
 
 LABEL_DTYPE = np.dtype(
     [
@@ -41,7 +42,6 @@ TOTALS_DTYPE = np.dtype(
         ("scenery_saving", "f8"),
     ]
 )
-NO_INDEX = -1
 # A heap entry is one integer: the priority in sixteenths of a cost unit, then the node.
 PRIORITY_SCALE = 16.0
 NODE_BITS = 32
@@ -49,80 +49,6 @@ HEAP_PADDING = 2
 # In 256ths of a turn, like the arcs' bearings.
 RIGHT_ANGLE = 64
 REVERSAL_ANGLE = 122
-
-
-class CostModel(NamedTuple):
-    """Which arcs a walk may use, and their prices. `weights.py` explains each price.
-
-    Attributes:
-        is_schedule_closed: By schedule id, whether it closes at any time during the walk.
-        exit_arcs: Restricted or closed arcs that the walk needs to leave one of its points.
-        allows_restricted: Whether every restricted arc is usable, priced as a hazard.
-        allows_closed: The same for every closed arc.
-        comfort_weight: Scales every price other than length and hazards.
-        way_surcharges: By WayKind and Pavement.
-        surface_surcharges: By Surface.
-        lighting_surcharges: By WayKind, Lighting and whether any of the arc is green.
-    """
-
-    is_step_free: bool
-    is_schedule_closed: Booleans
-    exit_arcs: Integers
-    allows_restricted: bool
-    allows_closed: bool
-    ford_cost: float
-    hazard_surcharge: float
-    comfort_weight: float
-    way_surcharges: Floats
-    surface_surcharges: Floats
-    lighting_surcharges: Floats
-    traffic_surcharge: float
-    busy_contact_cost: float
-    tunnel_surcharge: float
-    steep_surcharge: float
-    ascent_cost: float
-    descent_cost: float
-    level_surcharge: float
-    hilly_grade: float
-    green_discount: float
-    waterside_discount: float
-    promenade_discount: float
-    signed_route_discount: float
-    max_discount: float
-    familiar_surcharge: float
-    retrace_surcharge: float
-    turn_cost: float
-    bend_cost: float
-    reversal_cost: float
-
-
-class SearchScope(NamedTuple):
-    """Where a search may go. Distances are straight lines to (`focus_x`, `focus_y`).
-
-    Attributes:
-        max_length_m: The bound on a path's length plus `detour_factor` times its distance.
-        heuristic_weight: The estimated cost per metre of distance; 0 gives Dijkstra.
-        max_node_count: The number of settled nodes at which to stop.
-        target: The search stops once it has settled this node and `other_target`, if set.
-        is_backward: Whether the paths will be walked towards the origin.
-        is_origin_an_end: Whether the walk ends at the origin, so that no turn is made there.
-        opposite_generation: If set, the search stays within that generation of the opposite
-            tree, whose path lengths then count towards `max_length_m`.
-    """
-
-    focus_x: float
-    focus_y: float
-    max_length_m: float
-    detour_factor: float = 0.0
-    max_distance_m: float = math.inf
-    heuristic_weight: float = 0.0
-    max_node_count: int = 1 << 31
-    target: int = NO_INDEX
-    other_target: int = NO_INDEX
-    skips_dead_ends: bool = False
-    is_backward: bool = False
-    is_origin_an_end: bool = False
-    opposite_generation: int = NO_INDEX
 
 
 @inline_kernel
@@ -296,7 +222,7 @@ def grow_tree(
         heap_size += 1
 
     # Indices in this loop are unsigned, which spares Numba's handling of negative ones.
-    settled_count = 0
+    settled_count = long_path_count = 0
     unsettled_target_count = 1 + (scope.other_target != NO_INDEX)
     while heap_size:
         node = np.uint32(_pop_entry(heap, heap_size) & ((1 << NODE_BITS) - 1))
@@ -308,7 +234,11 @@ def grow_tree(
         settled_nodes[settled_count] = node
         settled_count += 1
         unsettled_target_count -= int(node == scope.target) + int(node == scope.other_target)
-        if unsettled_target_count == 0 or settled_count == scope.max_node_count:
+        if long_path_count < scope.long_path_count:
+            remaining_m, _ = _estimate_remainder(nodes[node], opposite_labels[node], scope)
+            long_path_count += label["length_m"] + remaining_m >= scope.long_path_m
+        is_finished = unsettled_target_count == 0 and long_path_count == scope.long_path_count
+        if is_finished or settled_count == scope.max_node_count:
             break
 
         bearing = arcs[label["arc"]]["end_bearing"]
@@ -326,22 +256,12 @@ def grow_tree(
             ):
                 continue
             head = nodes[head_node]
-            distance_m = math.sqrt(
-                (head["x"] - scope.focus_x) ** 2 + (head["y"] - scope.focus_y) ** 2
+            remaining_m, remaining_cost = _estimate_remainder(
+                head, opposite_labels[head_node], scope
             )
             length_m = label["length_m"] + arc["length_m"]
-            if (
-                distance_m > scope.max_distance_m
-                or length_m + scope.detour_factor * distance_m > scope.max_length_m
-            ):
+            if length_m + remaining_m > scope.max_length_m:
                 continue
-            if scope.opposite_generation != NO_INDEX:
-                opposite = opposite_labels[head_node]
-                if (
-                    opposite["state"] != 2 * scope.opposite_generation + 1
-                    or length_m + opposite["length_m"] > scope.max_length_m
-                ):
-                    continue
 
             raster_row = np.uint16(arc["raster_row"] & raster_mask)
             raster_column = np.uint16(arc["raster_column"] & raster_mask)
@@ -365,7 +285,7 @@ def grow_tree(
             head_label["hazard_cost"] = label["hazard_cost"] + hazard_cost
             head_label["bridge_m"] = label["bridge_m"] + arc["length_m"] * _is_bridge(arc, model)
             head_label["area_m2"] = label["area_m2"] + swept_m2
-            priority = int((cost + scope.heuristic_weight * distance_m) * PRIORITY_SCALE)
+            priority = int((cost + remaining_cost) * PRIORITY_SCALE)
             _push_entry(heap, heap_size, priority << NODE_BITS | arc["head"])
             heap_size += 1
     return settled_count
@@ -384,6 +304,21 @@ def trace_path(labels: Records, node: int) -> Integers:
         path[index] = labels[node]["arc"]
         node = labels[node]["parent"]
     return path
+
+
+@inline_kernel
+def _estimate_remainder(
+    node: Records, opposite: Records, scope: SearchScope
+) -> tuple[float, float]:
+    """Return the length and cost from `node` to the focus; the length is infinite out of scope."""
+    if scope.opposite_generation != NO_INDEX:
+        is_settled = opposite["state"] == 2 * scope.opposite_generation + 1
+        return opposite["length_m"] if is_settled else math.inf, scope.heuristic_weight * opposite[
+            "cost"
+        ]
+    distance_m = math.sqrt((node["x"] - scope.focus_x) ** 2 + (node["y"] - scope.focus_y) ** 2)
+    length_m = scope.detour_factor * distance_m if distance_m <= scope.max_distance_m else math.inf
+    return length_m, scope.heuristic_weight * distance_m
 
 
 @inline_kernel

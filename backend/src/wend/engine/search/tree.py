@@ -9,14 +9,8 @@ import numpy as np
 from wend.engine.arrays import Floats, Integers, Records
 from wend.engine.network.graph import Graph
 from wend.engine.network.raster import Raster
-from wend.engine.search.shortest_path import (
-    HEAP_PADDING,
-    LABEL_DTYPE,
-    CostModel,
-    SearchScope,
-    grow_tree,
-    trace_path,
-)
+from wend.engine.search.models import CostModel, SearchScope
+from wend.engine.search.shortest_path import HEAP_PADDING, LABEL_DTYPE, grow_tree, trace_path
 
 MAX_ORIGIN_COUNT = 2
 
