@@ -10,7 +10,7 @@ const ENTRY_SOURCE = '/mobile/index.ts';
 const DEV_SOURCE_PATTERN =
   /^\/mobile\/(dev|e2e|src\/test)\/|\/node_modules\/(maplibre-gl|sql\.js)\//;
 
-/** A release refuses to build without these. The bundles are never run. */
+/** A release fails to build without these. The bundles are never run. */
 const RELEASE_ENVIRONMENT = {
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
   EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.bundle-check',

@@ -32,7 +32,7 @@ function rasterise(markup: Markup, widthPx: number): Sharp {
 
 async function renderAssets(): Promise<void> {
   const images: Record<string, Sharp> = {
-    // The App Store refuses an icon with an alpha channel.
+    // The App Store rejects an icon with an alpha channel.
     icon: rasterise(ICON, ICON_WIDTH_PX).removeAlpha(),
     'adaptive-background': rasterise(ADAPTIVE_BACKGROUND, ICON_WIDTH_PX),
     'adaptive-foreground': rasterise(ADAPTIVE_FOREGROUND, ICON_WIDTH_PX),

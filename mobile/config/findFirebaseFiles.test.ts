@@ -42,7 +42,7 @@ it('names the missing file when only one exists', () => {
   );
 });
 
-it('refuses a variable that names no file', () => {
+it('rejects a variable that names no file', () => {
   expect(() =>
     findFirebaseFiles(projectRoot, { GOOGLE_SERVICES_JSON: 'misspelt.json' }),
   ).toThrow('misspelt.json');

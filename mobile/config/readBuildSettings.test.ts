@@ -24,7 +24,7 @@ it('reads every setting of a release', () => {
 });
 
 it.each(['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_MAPBOX_TOKEN'])(
-  'refuses a release whose %s is blank',
+  'rejects a release whose %s is blank',
   (name) => {
     expect(() =>
       readBuildSettings({ ...RELEASE_ENVIRONMENT, [name]: ' ' }),
@@ -50,7 +50,7 @@ it('removes the spaces and trailing slash of a pasted API address', () => {
 });
 
 it.each(['http://api.example.com', 'api.example.com', 'https://'])(
-  'refuses the API address %s',
+  'rejects the API address %s',
   (url) => {
     expect(() => readBuildSettings({ EXPO_PUBLIC_API_URL: url })).toThrow(
       'EXPO_PUBLIC_API_URL must be an https:// URL',
@@ -58,7 +58,7 @@ it.each(['http://api.example.com', 'api.example.com', 'https://'])(
   },
 );
 
-it('refuses a secret Mapbox token', () => {
+it('rejects a secret Mapbox token', () => {
   expect(() =>
     readBuildSettings({ EXPO_PUBLIC_MAPBOX_TOKEN: 'sk.example' }),
   ).toThrow('must be a public token');

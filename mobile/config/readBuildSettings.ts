@@ -30,10 +30,7 @@ function readMapboxToken(environment: Environment): string | undefined {
 }
 
 /** Expo sets NODE_ENV whenever it makes a release bundle; the EAS profile fails a build sooner. */
-function checkIsRelease({
-  NODE_ENV,
-  EAS_BUILD_PROFILE = '',
-}: Environment): boolean {
+function isRelease({ NODE_ENV, EAS_BUILD_PROFILE = '' }: Environment): boolean {
   return (
     NODE_ENV === 'production' || RELEASE_PROFILES.includes(EAS_BUILD_PROFILE)
   );
@@ -46,7 +43,7 @@ export function readBuildSettings(
   const missingNames = RELEASE_VARIABLES.filter(
     (name) => !readText(environment, name),
   );
-  if (checkIsRelease(environment) && missingNames.length > 0) {
+  if (isRelease(environment) && missingNames.length > 0) {
     throw new Error(
       `A release build needs ${missingNames.join(' and ')}. See docs/phone-builds.md.`,
     );

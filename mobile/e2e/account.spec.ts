@@ -122,9 +122,7 @@ test('deleting the account during a walk stops the location updates', async ({
   await expectSignInScreen(page);
   await expectNoStoredTrace(page, userId);
   await expect
-    .poll(() =>
-      page.evaluate(() => wendDev.locationSimulator.checkIsUpdating()),
-    )
+    .poll(() => page.evaluate(() => wendDev.locationSimulator.isUpdating()))
     .toBe(false);
 });
 

@@ -19,11 +19,11 @@ function forwardDeviceEvents(
     }
   }
 
-  void connectivity.checkIsOnline().then(reportConnectivity);
+  void connectivity.isOnline().then(reportConnectivity);
   connectivity.onChange(reportConnectivity);
   AppState.addEventListener('change', (appState) => {
     if (appState !== 'active') return;
-    void connectivity.checkIsOnline().then(reportConnectivity);
+    void connectivity.isOnline().then(reportConnectivity);
     store.dispatch(appForegrounded());
   });
 }

@@ -5,7 +5,7 @@ import { PanelButton, PanelSection } from '../panel/PanelSection';
 
 const LOCATION_SOURCE_KEY = 'dev.isLocationSimulated';
 
-export function checkIsLocationSimulated(): boolean {
+export function isLocationSimulated(): boolean {
   return localStorage.getItem(LOCATION_SOURCE_KEY) === 'true';
 }
 
@@ -16,7 +16,7 @@ function selectLocationSource(isSimulated: boolean): Promise<void> {
 }
 
 export function LocationSourceSection(): ReactElement {
-  const isSimulated = checkIsLocationSimulated();
+  const isSimulated = isLocationSimulated();
   return (
     <PanelSection title='Location source'>
       <PanelButton

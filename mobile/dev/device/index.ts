@@ -9,7 +9,7 @@ import { createDevServices } from '../createDevServices';
 import { registerDevApp } from '../registerDevApp';
 import {
   LocationSourceSection,
-  checkIsLocationSimulated,
+  isLocationSimulated,
 } from './LocationSourceSection';
 import { SvgMap } from './SvgMap';
 
@@ -24,7 +24,7 @@ const { services, standIns } = createDevServices(
   mapboxToken ? deviceServices.MapView : SvgMap,
 );
 // Fixes carry the time of their own source, so the clock goes with the location.
-const { clock, compass, locationProvider } = checkIsLocationSimulated()
+const { clock, compass, locationProvider } = isLocationSimulated()
   ? services
   : deviceServices;
 

@@ -35,7 +35,7 @@ export interface LocationSimulator extends LocationProvider {
   /** Sets the most that the user grants when prompted. The default is `always`. */
   setPromptAnswer(permission: SimulatedPermission): void;
   setSignal(signal: SimulatedSignal): void;
-  checkIsUpdating(): boolean;
+  isUpdating(): boolean;
   /** Delivers one fix for each second since the last delivery. Await it after advancing the clock. */
   deliverFixes(): Promise<void>;
 }
@@ -49,13 +49,13 @@ export function createLocationSimulator(clock: Clock): LocationSimulator {
   let deliveryTimer: ReturnType<typeof setInterval> | undefined;
   let lastFixMs = 0;
 
-  function checkIsPermitted(): boolean {
+  function isPermitted(): boolean {
     return permission !== 'undetermined' && permission !== 'denied';
   }
 
   function readFix(timestampMs: number): LocationFix | null {
     const accuracyM = SIGNAL_ACCURACIES_M[signal];
-    if (accuracyM === null || !checkIsPermitted()) {
+    if (accuracyM === null || !isPermitted()) {
       return null;
     }
     const speedMps = walker.getSpeedMps();
@@ -88,7 +88,7 @@ export function createLocationSimulator(clock: Clock): LocationSimulator {
     setSignal(newSignal) {
       signal = newSignal;
     },
-    checkIsUpdating: () => deliveryTimer !== undefined,
+    isUpdating: () => deliveryTimer !== undefined,
 
     getPermission: async () => PERMISSIONS[permission],
     async requestForegroundPermission() {
@@ -114,7 +114,7 @@ export function createLocationSimulator(clock: Clock): LocationSimulator {
       return fix;
     },
     async startUpdates() {
-      if (!checkIsPermitted()) {
+      if (!isPermitted()) {
         throw new Error(`Cannot start updates: permission=${permission}`);
       }
       if (!deliveryTimer) {

@@ -32,7 +32,7 @@ export class FakeNativeSignIn implements NativeSignIn {
 
   constructor(private readonly services: SharedServices) {}
 
-  async checkIsAvailable(): Promise<boolean> {
+  async isAvailable(): Promise<boolean> {
     return true;
   }
 

@@ -47,7 +47,9 @@ export async function startBackend(dataDirectory: string): Promise<Teardown> {
 
   const earlyExit = await Promise.race([
     backend,
-    expect(() => fetch(`${apiUrl}/health`)).toPass({
+    expect(async () =>
+      expect(await fetch(`${apiUrl}/health`)).toHaveProperty('ok', true),
+    ).toPass({
       intervals: [250],
       timeout: BACKEND_START_TIMEOUT_MS,
     }),

@@ -27,7 +27,7 @@ export async function openRecordingTab(page: Page): Promise<void> {
 
 /** Waits for the location updates, so that the simulator covers all of the time skipped next. */
 export async function waitForUpdates(page: Page): Promise<void> {
-  await page.waitForFunction(() => wendDev.locationSimulator.checkIsUpdating());
+  await page.waitForFunction(() => wendDev.locationSimulator.isUpdating());
 }
 
 export async function startRecording(page: Page): Promise<void> {

@@ -56,10 +56,7 @@ export function AppNavigator(): ReactElement {
   const isInMainApp = isSignedIn && hasCompletedOnboarding;
 
   return (
-    <NavigationContainer
-      theme={buildNavigationTheme(palette)}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={buildNavigationTheme(palette)}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

@@ -50,7 +50,7 @@ export function createTestServices() {
     computeSha256: async (text) =>
       createHash('sha256').update(text).digest('hex'),
     connectivity: {
-      checkIsOnline: async () => true,
+      isOnline: async () => true,
       onChange: () => () => undefined,
     },
     crashReporter: { reportUnhandledError: jest.fn() },
@@ -70,7 +70,7 @@ export function createTestServices() {
       Button: ({ onPress }) => (
         <Button title='Continue with Apple' onPress={onPress} />
       ),
-      checkIsAvailable: async () => true,
+      isAvailable: async () => true,
       requestCredential: jest.fn().mockResolvedValue(null),
     },
     push: createPushMock(),

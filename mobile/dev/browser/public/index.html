@@ -22,6 +22,11 @@
         overflow: clip;
         transform: translate(0);
       }
+      /* A text field's own frame shows the focus. */
+      input,
+      textarea {
+        outline: none;
+      }
       #root {
         display: flex;
         height: 100%;

@@ -85,9 +85,6 @@ const buildStyles = (palette: Palette) =>
       fontFamily: FONT.medium,
       fontSize: 16,
       color: palette.text,
-      // The frame shows the focus.
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
     multiline: {
       minHeight: 104,

@@ -18,7 +18,7 @@ interface Props {
   action?: { label: string; onPress: () => void };
 }
 
-/** One thing that was special about a walk. */
+/** One highlight of a walk. */
 export function HighlightRow({
   icon,
   colour,

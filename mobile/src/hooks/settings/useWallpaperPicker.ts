@@ -7,7 +7,7 @@ import { isWallpaperLocked } from 'store/widget/widgetSelectors';
 import { usePreferenceEditor } from './usePreferenceEditor';
 
 export function useWallpaperPicker(): {
-  checkIsLocked(wallpaper: Wallpaper): boolean;
+  isLocked(wallpaper: Wallpaper): boolean;
   selectWallpaper(wallpaper: Wallpaper): void;
 } {
   const navigation = useAppNavigation();
@@ -16,7 +16,7 @@ export function useWallpaperPicker(): {
   const isSubscriber = useAppSelector(selectIsSubscriber);
 
   return {
-    checkIsLocked: (wallpaper) => isWallpaperLocked(wallpaper, isSubscriber),
+    isLocked: (wallpaper) => isWallpaperLocked(wallpaper, isSubscriber),
     selectWallpaper(wallpaper) {
       if (isWallpaperLocked(wallpaper, isSubscriber)) {
         navigation.navigate('Paywall', {

@@ -21,7 +21,7 @@ export function useNativeSignIn(): NativeSignInState {
   const { isRunning, errorMessage, runTask } = useSignInTask();
 
   useEffect(() => {
-    void nativeSignIn.checkIsAvailable().then(setIsAvailable);
+    void nativeSignIn.isAvailable().then(setIsAvailable);
   }, [nativeSignIn]);
 
   function signIn(): void {

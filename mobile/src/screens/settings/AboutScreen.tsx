@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { WendLogo } from 'components/artwork/WendLogo';
 import { ActionRow } from 'components/settings/ActionRow';
 import { DetailPage } from 'components/settings/DetailPage';
-import { HeldDataGroup } from 'components/settings/HeldDataGroup';
+import { StoredDataGroup } from 'components/settings/StoredDataGroup';
 import { RowGroup } from 'components/settings/RowGroup';
 import { AppText } from 'components/ui/AppText';
 import {
@@ -52,7 +52,7 @@ export function AboutScreen(): ReactElement {
           />
         ))}
       </RowGroup>
-      <HeldDataGroup />
+      <StoredDataGroup />
       <RowGroup title={t('about.legal')}>
         <ActionRow
           icon='shield-checkmark'

@@ -15,7 +15,7 @@ import { SPACE } from 'theme';
 export function WallpaperScreen(): ReactElement {
   const { t } = useTranslation();
   const content = useAppSelector(selectWidgetContent);
-  const { checkIsLocked, selectWallpaper } = useWallpaperPicker();
+  const { isLocked, selectWallpaper } = useWallpaperPicker();
 
   return (
     <DetailPage title={t('wallpaperPicker.title')}>
@@ -30,7 +30,7 @@ export function WallpaperScreen(): ReactElement {
             key={wallpaper.id}
             wallpaper={wallpaper}
             isSelected={wallpaper.id === content.wallpaperId}
-            isLocked={checkIsLocked(wallpaper)}
+            isLocked={isLocked(wallpaper)}
             onPress={() => selectWallpaper(wallpaper)}
           />
         ))}

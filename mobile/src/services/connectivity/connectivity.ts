@@ -1,6 +1,6 @@
 import type { Unsubscribe } from 'types/common';
 
 export interface Connectivity {
-  checkIsOnline(): Promise<boolean>;
+  isOnline(): Promise<boolean>;
   onChange(listener: (isOnline: boolean) => void): Unsubscribe;
 }

@@ -3,7 +3,7 @@ import * as Network from 'expo-network';
 import type { Connectivity } from './connectivity';
 
 export const deviceConnectivity: Connectivity = {
-  async checkIsOnline() {
+  async isOnline() {
     const state = await Network.getNetworkStateAsync();
     return state.isConnected !== false;
   },

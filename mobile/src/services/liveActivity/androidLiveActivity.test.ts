@@ -111,7 +111,7 @@ it('leaves no notification when an update follows the end', async () => {
   expect(listTitles()).toEqual([]);
 });
 
-it('posts nothing when the user refuses notifications', async () => {
+it('posts nothing when the user denies notifications', async () => {
   setPermission(false);
 
   await createAndroidLiveActivity().start(CONTENT);
@@ -119,7 +119,7 @@ it('posts nothing when the user refuses notifications', async () => {
   expect(listTitles()).toEqual([]);
 });
 
-it('resolves when the system refuses the notification', async () => {
+it('resolves when the system rejects the notification', async () => {
   library.scheduleNotificationAsync.mockRejectedValue(
     new Error('Failed to schedule'),
   );

@@ -3,7 +3,7 @@ import type { LiveActivity } from './liveActivity';
 
 /**
  * Runs the calls of a platform's activity in order, and ignores their failures: the
- * system refuses them when the user has disabled or dismissed the activity.
+ * system rejects them when the user has disabled or dismissed the activity.
  */
 export function guardLiveActivity(activity: LiveActivity): LiveActivity {
   const enqueueTask = createTaskQueue();

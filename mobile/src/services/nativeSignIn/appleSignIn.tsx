@@ -39,7 +39,7 @@ export function createAppleSignIn({
 }: Pick<SharedServices, 'computeSha256' | 'generateId'>): NativeSignIn {
   return {
     Button: AppleButton,
-    checkIsAvailable: Apple.isAvailableAsync,
+    isAvailable: Apple.isAvailableAsync,
     async requestCredential() {
       // The token carries the digest, and the server asks for the value behind it,
       // so an intercepted token signs no one in.

@@ -31,11 +31,11 @@ beforeEach(() => {
 });
 
 it('is available with a client id and Play services', async () => {
-  await expect(googleSignIn.checkIsAvailable()).resolves.toBe(true);
+  await expect(googleSignIn.isAvailable()).resolves.toBe(true);
 });
 
 it('is unavailable without a client id', async () => {
-  await expect(createGoogleSignIn(undefined).checkIsAvailable()).resolves.toBe(
+  await expect(createGoogleSignIn(undefined).isAvailable()).resolves.toBe(
     false,
   );
 });
@@ -45,7 +45,7 @@ it('is unavailable without Play services', async () => {
     code: 'PLAY_SERVICES_NOT_AVAILABLE',
   });
 
-  await expect(googleSignIn.checkIsAvailable()).resolves.toBe(false);
+  await expect(googleSignIn.isAvailable()).resolves.toBe(false);
 });
 
 it('returns a token for the web client', async () => {

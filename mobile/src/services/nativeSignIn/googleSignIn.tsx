@@ -30,7 +30,7 @@ export function createGoogleSignIn(
 ): NativeSignIn {
   return {
     Button: GoogleButton,
-    async checkIsAvailable() {
+    async isAvailable() {
       if (webClientId === undefined) return false;
       // The library rejects, and never resolves to false, without Play services.
       return GoogleSignin.hasPlayServices({

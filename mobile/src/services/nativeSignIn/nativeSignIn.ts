@@ -16,7 +16,7 @@ export interface NativeSignInButtonProps {
 export interface NativeSignIn {
   /** The platform's official sign-in button. */
   Button: ComponentType<NativeSignInButtonProps>;
-  checkIsAvailable(): Promise<boolean>;
+  isAvailable(): Promise<boolean>;
   /** Resolves to null when the user cancels. */
   requestCredential(): Promise<NativeCredential | null>;
 }

@@ -4,8 +4,8 @@ import type { Unsubscribe } from 'types/common';
 export type ServerEvent = 'sync' | 'user';
 
 export interface ServerEventSubscriber {
-  /** Called before each connection attempt. `wasRefused` asks for a new token. */
-  getAccessToken(wasRefused: boolean): Promise<string | null>;
+  /** Called before each connection attempt. `wasRejected` asks for a new token. */
+  getAccessToken(wasRejected: boolean): Promise<string | null>;
   onEvent(event: ServerEvent): void;
 }
 

@@ -23,7 +23,8 @@ function subscribeWithFakeSocket() {
   jest.mocked(io).mockReturnValue(socket as unknown as Socket);
   const onEvent = jest.fn();
   const unsubscribe = createSocketServerEvents('http://127.0.0.1').subscribe({
-    getAccessToken: async (wasRefused) => (wasRefused ? 'renewed' : 'current'),
+    getAccessToken: async (wasRejected) =>
+      wasRejected ? 'renewed' : 'current',
     onEvent,
   });
   return { emitter, socket, sentCredentials, onEvent, unsubscribe };

@@ -9,7 +9,7 @@ const MAX_RECONNECTION_DELAY_MS = 30_000;
 export function createSocketServerEvents(apiUrl: string): ServerEvents {
   return {
     subscribe({ getAccessToken, onEvent }) {
-      let refusalCount = 0;
+      let rejectionCount = 0;
       let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
       const socket = io(apiUrl, {
@@ -17,8 +17,8 @@ export function createSocketServerEvents(apiUrl: string): ServerEvents {
         transports: ['websocket'],
         reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
         auth(sendCredentials) {
-          // Without a token the server refuses the attempt, which schedules the next.
-          getAccessToken(refusalCount > 0).then(
+          // Without a token the server rejects the attempt, which schedules the next.
+          getAccessToken(rejectionCount > 0).then(
             (token) => sendCredentials({ token }),
             () => sendCredentials({}),
           );
@@ -26,22 +26,22 @@ export function createSocketServerEvents(apiUrl: string): ServerEvents {
       });
 
       // Socket.IO reconnects after a transport failure (`active`), but not
-      // after the server refused or closed the connection.
-      function reconnectIfRefused(): void {
+      // after the server rejected or closed the connection.
+      function reconnectIfRejected(): void {
         if (socket.active) return;
-        refusalCount += 1;
+        rejectionCount += 1;
         retryTimer = setTimeout(
           () => socket.connect(),
-          computeBackoffMs(refusalCount),
+          computeBackoffMs(rejectionCount),
         );
       }
 
       socket.on('connect', () => {
-        refusalCount = 0;
+        rejectionCount = 0;
         EVENTS.forEach((event) => onEvent(event));
       });
-      socket.on('connect_error', reconnectIfRefused);
-      socket.on('disconnect', reconnectIfRefused);
+      socket.on('connect_error', reconnectIfRejected);
+      socket.on('disconnect', reconnectIfRejected);
       EVENTS.forEach((event) => socket.on(event, () => onEvent(event)));
 
       return () => {

@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { KeyValueStorage } from './keyValueStorage';
 
-// The default accessibility class refuses reads while the phone is locked,
+// The default accessibility class rejects reads while the phone is locked,
 // which is when the background task runs.
 const OPTIONS: SecureStore.SecureStoreOptions = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,

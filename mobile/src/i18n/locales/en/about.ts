@@ -12,7 +12,7 @@ export const about = {
   legal: 'Legal',
 } as const;
 
-export const heldData = {
+export const storedData = {
   title: 'What Wend holds',
   sections: [
     {

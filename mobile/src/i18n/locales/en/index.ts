@@ -1,4 +1,4 @@
-import { about, heldData, privacy, terms } from './about';
+import { about, storedData, privacy, terms } from './about';
 import { categories, common, errors, tabs, units } from './common';
 import { generation, home, itinerary, startSearch, walkOptions } from './plan';
 import {
@@ -38,7 +38,7 @@ import {
 export const en = {
   about,
   account,
-  heldData,
+  storedData,
   paywall,
   privacy,
   settings,

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { TextSectionGroup } from './TextSectionGroup';
 
-export function HeldDataGroup(): ReactElement {
+export function StoredDataGroup(): ReactElement {
   const { t } = useTranslation();
   return (
     <TextSectionGroup
-      title={t('heldData.title')}
-      sections={t('heldData.sections', { returnObjects: true })}
+      title={t('storedData.title')}
+      sections={t('storedData.sections', { returnObjects: true })}
     />
   );
 }
