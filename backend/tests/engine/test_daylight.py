@@ -26,6 +26,10 @@ def test_walk_that_ends_after_dusk_is_dark():
     assert is_walk_dark(LEIPZIG, "2026-12-16T16:05+01:00", 1)
 
 
+def test_walk_at_the_equator_that_ends_just_after_dusk_is_dark():
+    assert is_walk_dark(Coordinate(0.0, 0.0), "2026-03-20T13:00+00:00", 5.6)
+
+
 def test_walk_that_begins_before_dawn_is_dark():
     assert is_walk_dark(LEIPZIG, "2026-12-16T07:00+01:00", 2)
 

@@ -49,6 +49,8 @@ TRAFFIC_SURCHARGE = 8.8
 # Per side on which an arc meets a busy road; a crossing pays it twice.
 BUSY_CONTACT_COST = 170.0
 TUNNEL_SURCHARGE = 3.0
+# Replaces TUNNEL_SURCHARGE where the way carries motor traffic.
+ROAD_TUNNEL_SURCHARGE = 20.0
 STEEP_SURCHARGE = 1.5
 # Replaces STEEP_SURCHARGE for a step-free or flatter walk.
 AVOIDED_STEEP_SURCHARGE = 5.0
@@ -101,9 +103,11 @@ TYPICAL_SURCHARGE = 0.25
 TYPICAL_SCENERY_SHARE = 0.3
 # A*'s estimate, relative to the typical cost. Above the least cost, it trades exactness for speed.
 HEURISTIC_FACTOR = 0.8
-# The same for the legs between selected stops, which are only a draft for the length fit,
-LEG_HEURISTIC_FACTOR = 1.2
-# and for the forward search of that fit.
+# A search grows with the square of its length, so the legs of a long route raise that factor to
+# this much per metre requested, up to the maximum.
+LEG_HEURISTIC_FACTOR_PER_M = 0.00008
+MAX_LEG_HEURISTIC_FACTOR = 1.25
+# The factor of the length fit's forward search.
 SECTION_HEURISTIC_FACTOR = 0.6
 
 # --- History (search/history.py) ---

@@ -18,15 +18,17 @@ def connect_targets(context: Context, targets: list[Target | Snap], radius_m: fl
     """Return a path from the start through `targets`, or None if one is out of reach."""
     router, graph = context.router, context.graph
     max_length_m = context.requested_m * (1 + rules.MAX_ERROR_RATIO)
+    heuristic_factor = min(
+        max(weights.LEG_HEURISTIC_FACTOR_PER_M * context.requested_m, weights.HEURISTIC_FACTOR),
+        weights.MAX_LEG_HEURISTIC_FACTOR,
+    )
     arcs: Integers = np.empty(0, np.int32)
     stops = [Stop(0, anchor=context.anchors[0])]
     walked_samples: list[Floats] = []
     for target in targets:
         origin = create_departure_terminal(router, arcs, stops[-1])
         destination = _create_target_terminal(context, arcs, target)
-        leg = router.find_leg(
-            origin, destination, max_length_m, walked_samples, weights.LEG_HEURISTIC_FACTOR
-        )
+        leg = router.find_leg(origin, destination, max_length_m, walked_samples, heuristic_factor)
         if leg is None:
             return None
         if isinstance(target, Snap):

@@ -55,7 +55,7 @@ def build_cost_model(
         lighting_surcharges=_tabulate_lighting_surcharges(avoids_unlit),
         traffic_surcharge=weights.TRAFFIC_SURCHARGE,
         busy_contact_cost=weights.BUSY_CONTACT_COST,
-        tunnel_surcharge=weights.TUNNEL_SURCHARGE,
+        tunnel_surcharges=_tabulate_tunnel_surcharges(),
         steep_surcharge=_get_steep_surcharge(options),
         ascent_cost=weights.ASCENT_COST * is_flatter,
         descent_cost=weights.DESCENT_COST * is_flatter,
@@ -117,6 +117,13 @@ def _tabulate_way_surcharges() -> Floats:
     table[FIRST_ROAD_KIND:, Pavement.PRESENT] *= weights.PAVEMENT_FACTOR
     table[WayKind.TERTIARY :, [Pavement.SEPARATE, Pavement.ABSENT]] += weights.CARRIAGEWAY_SURCHARGE
     return table + weights.BASE_SURCHARGE
+
+
+@cache
+def _tabulate_tunnel_surcharges() -> Floats:
+    table = np.full(len(WayKind), weights.TUNNEL_SURCHARGE)
+    table[FIRST_ROAD_KIND:] = weights.ROAD_TUNNEL_SURCHARGE
+    return table
 
 
 @cache

@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from wend.engine.arrays import Booleans, Floats, Integers
 
+# Cached kernels embed this value, so it must never change.
 NO_INDEX = -1
 
 
@@ -20,6 +21,7 @@ class CostModel(NamedTuple):
         way_surcharges: By WayKind and Pavement.
         surface_surcharges: By Surface.
         lighting_surcharges: By WayKind, Lighting and whether any of the arc is green.
+        tunnel_surcharges: By WayKind.
     """
 
     is_step_free: bool
@@ -35,7 +37,7 @@ class CostModel(NamedTuple):
     lighting_surcharges: Floats
     traffic_surcharge: float
     busy_contact_cost: float
-    tunnel_surcharge: float
+    tunnel_surcharges: Floats
     steep_surcharge: float
     ascent_cost: float
     descent_cost: float

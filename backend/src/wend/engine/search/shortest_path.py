@@ -83,7 +83,7 @@ def _price_arc(arc: Records, is_reversed: bool, model: CostModel) -> tuple[float
         + model.surface_surcharges[arc["surface"]]
         + model.lighting_surcharges[arc["kind"], arc["lighting"], np.uint8(arc["green"] > 0)]
         + model.traffic_surcharge * arc["traffic"] / 255
-        + model.tunnel_surcharge * arc["is_tunnel"]
+        + model.tunnel_surcharges[arc["kind"]] * arc["is_tunnel"]
         + model.steep_surcharge * arc["is_steep"]
     )
     discomfort_cost = (
