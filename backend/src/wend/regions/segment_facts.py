@@ -14,6 +14,9 @@ from wend.regions.way_rules import WayProfile
 
 # A way that shares its nodes with the outline of an area is outside it.
 AREA_INSET_M = 0.05
+# A segment of at least the first length overlaps a line that is within the second distance.
+MIN_OVERLAP_M = 2.0
+OVERLAP_TOLERANCE_M = 0.2
 # These lie on a street, whatever area is drawn across them.
 STREET_SIDE_KINDS = (WayKind.PAVEMENT, WayKind.CROSSING)
 
@@ -39,10 +42,7 @@ def build_segment_profiles(
         profiles["step_barrier"], profiles["step_barrier"], _spread_to_segments(tile, barriers)
     )
     # The outline of a square can run along the edge of a stepped area, which is a drop.
-    is_on_edge = _find_segments_shared_with_steps(tile, profiles) & ~is_road
-    profiles["step_barrier"][is_on_edge & (profiles["step_barrier"] == StepBarrier.NONE)] = (
-        StepBarrier.RAISED_KERB
-    )
+    profiles["step_barrier"][_find_segments_along_steps(tile, profiles)] = StepBarrier.RAISED_KERB
 
     _, enclosed = _find_segments_inside(tile, closed_grounds, ~profiles["is_public"])
     profiles["is_restricted"][enclosed] = True
@@ -71,12 +71,22 @@ def build_segment_schedules(
     return schedules.intern_schedules(hours_indices, tile.coordinates)
 
 
-def _find_segments_shared_with_steps(tile: Tile, profiles: Records) -> Booleans:
-    # The sum of its ends identifies a segment in either direction.
-    lat_sums, lon_sums = (tile.coordinates + np.roll(tile.coordinates, -1, axis=0)).T
-    keys = lat_sums + 1j * lon_sums
-    is_steps = tile.has_segment & (profiles["kind"] == WayKind.STEPS)
-    return np.asarray(tile.has_segment & np.isin(keys, keys[is_steps]))
+def _find_segments_along_steps(tile: Tile, profiles: Records) -> Integers:
+    """Return the segments of paths without a step barrier that lie on a segment of steps."""
+    steps = np.flatnonzero(tile.has_segment & (profiles["kind"] == WayKind.STEPS))
+    ends = np.stack((tile.positions[steps], tile.positions[steps + 1]), axis=1)
+    tree = shapely.STRtree(np.asarray(shapely.linestrings(ends)))
+    segments = np.flatnonzero(
+        (profiles["kind"] < FIRST_ROAD_KIND)
+        & (profiles["step_barrier"] == StepBarrier.NONE)
+        & (tile.lengths_m >= MIN_OVERLAP_M)
+    )
+    # Two points tell an overlap from a way that crosses above or below the steps.
+    for fraction in (0.25, 0.75):
+        points = np.asarray(shapely.points(tile.get_segment_positions(fraction)[segments]))
+        matches, _ = tree.query(points, "dwithin", distance=OVERLAP_TOLERANCE_M)
+        segments = segments[np.unique(matches)]
+    return segments
 
 
 def _spread_to_segments(tile: Tile, point_values: Integers) -> Integers:
