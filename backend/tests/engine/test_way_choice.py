@@ -40,7 +40,7 @@ def walk_daily(catalog, count):
     return routes + regenerate_routes(catalog, replace(request, walked_cells=walked_cells), count)
 
 
-def test_variety_never_buys_a_ford(tmp_path):
+def test_familiar_street_is_preferred_to_a_ford(tmp_path):
     town = create_forked_town(highway="footway")
     town.add_node(BRANCH[2], ford="yes")
 
@@ -50,10 +50,16 @@ def test_variety_never_buys_a_ford(tmp_path):
 
 
 @pytest.mark.parametrize("tags", FAST_ROADS, ids=str)
-def test_variety_never_buys_a_fast_road(tmp_path, tags):
+def test_familiar_street_is_preferred_to_a_fast_road(tmp_path, tags):
     routes = walk_daily(import_map(create_forked_town(**tags), tmp_path), 8)
 
     assert not any(map(is_branch_used, routes))
+
+
+def test_familiar_street_is_preferred_to_a_road_tunnel(tmp_path):
+    town = create_forked_town(highway="residential", tunnel="yes", foot="yes")
+
+    assert not any(map(is_branch_used, walk_daily(import_map(town, tmp_path), 8)))
 
 
 @pytest.mark.parametrize("tags", FAST_ROADS, ids=str)

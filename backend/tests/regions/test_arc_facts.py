@@ -297,7 +297,9 @@ def test_outline_of_a_pier_is_not_a_way(tmp_path):
 
 def test_path_along_the_outline_of_a_stepped_area_is_not_step_free(tmp_path):
     town = create_block_map()
-    town.add_way([EAST, (330, 0), MIDDLE, (200, -20), (400, -20), EAST], highway="steps", area="yes")
+    town.add_way(
+        [EAST, (330, 0), MIDDLE, (200, -20), (400, -20), EAST], highway="steps", area="yes"
+    )
 
     graph = import_graph(town, tmp_path)
 

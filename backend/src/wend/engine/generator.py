@@ -112,7 +112,7 @@ def _run_attempts(context: Context, rng: np.random.Generator) -> list[AcceptedPa
             if objective.meets_stop_criteria(path, weights.MAX_REROUTE_STEPS * (attempt + 1)):
                 break
             if path.retraced_ratio <= weights.RETRY_RETRACED_RATIO and objective.is_safe(path):
-                continue  # The radius fits; another draw may only polish the route.
+                continue  # The radius fits; the next attempt only draws other targets.
             context = context.scale_prices(retracing=weights.RETRY_RETRACE_FACTOR)
         is_too_long = draft is None or draft.length_m > context.requested_m
         radius_m = _adjust_radius_m(context, radius_m, is_too_long=is_too_long)

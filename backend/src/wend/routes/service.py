@@ -23,7 +23,8 @@ from wend.subscriptions.service import is_subscriber
 from wend.users.service import begin_user_write
 
 FREE_MAX_REQUESTED_KM = 5
-MAX_ATTEMPT_COUNT = 4
+# A generation is repeated if a concurrent request stores the same signature first.
+MAX_GENERATION_COUNT = 4
 MAX_DEPARTURE_OFFSET = timedelta(days=366)
 
 
@@ -33,7 +34,7 @@ def generate_route(user_id: UUID, request: GenerateRouteRequest) -> Route:
             ErrorCode.DISTANCE_LIMIT_EXCEEDED,
             f"requestedKm {request.requested_km:g} is over the free limit {FREE_MAX_REQUESTED_KM}.",
         )
-    for _ in range(MAX_ATTEMPT_COUNT):
+    for _ in range(MAX_GENERATION_COUNT):
         route = _compute_route(user_id, request)
         if _add_to_history(user_id, route):
             return route

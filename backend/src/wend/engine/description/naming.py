@@ -18,6 +18,8 @@ MAX_NAME_LENGTH = 60
 BUSINESSES = {Category.CAFE, Category.RESTAURANT}
 # A park, shore or landmark says more about a walk than a business does.
 BUSINESS_WEIGHT = 0.1
+# Above any POI's weight, which is at most 1.
+REQUIRED_STOP_WEIGHT = 2.0
 MAX_STREET_COUNT = 3
 MAX_HIGHLIGHT_COUNT = 3
 # An unnamed waypoint is located by a street within this distance along the line.
@@ -77,11 +79,14 @@ def build_route_name(
 
 
 def _generate_route_names(
-    traversal: Traversal, waypoints: list[PlannedWaypoint], highlights: list[Highlight], loop: bool
+    traversal: Traversal,
+    waypoints: list[PlannedWaypoint],
+    highlights: list[Highlight],
+    is_loop: bool,
 ) -> Iterator[str]:
     """Yield at least one name, the best first."""
-    template = "{} loop" if loop else "Walk via {}"
-    destination = None if loop else _get_subject(traversal.graph, waypoints[-1])
+    template = "{} loop" if is_loop else "Walk via {}"
+    destination = None if is_loop else _get_subject(traversal.graph, waypoints[-1])
     if destination:
         yield _shorten_subject("Walk to {}", destination)
     sights = [item.name for item in highlights if item.type is HighlightType.NOTABLE_PLACE]
@@ -100,11 +105,11 @@ def _generate_route_names(
         longer_names = [f"Walk to {destination} via {subject}" for subject in subjects]
     else:
         longer_names = [template.format(" and ".join(pair)) for pair in combinations(subjects, 2)]
-        directed = f"Loop {direction} via {{}}" if loop else f"Walk {direction} via {{}}"
+        directed = f"Loop {direction} via {{}}" if is_loop else f"Walk {direction} via {{}}"
         longer_names += map(directed.format, subjects)
     yield from (name for name in longer_names if len(name) <= MAX_NAME_LENGTH)
     if not destination:
-        yield f"{'Loop' if loop else 'Walk'} to the {direction}"
+        yield f"{'Loop' if is_loop else 'Walk'} to the {direction}"
 
 
 def _find_compass_direction(traversal: Traversal) -> str:
@@ -141,7 +146,7 @@ def _get_subject(graph: Graph, waypoint: PlannedWaypoint) -> str | None:
 def _rank_waypoint(graph: Graph, waypoint: PlannedWaypoint) -> float:
     """Required stops outrank every POI."""
     if waypoint.access_point is None:
-        return 2.0
+        return REQUIRED_STOP_WEIGHT
     access_point = graph.access_points[waypoint.access_point]
     is_business = CATEGORIES[access_point["category"]] in BUSINESSES
     return float(access_point["weight"]) * (BUSINESS_WEIGHT if is_business else 1.0)

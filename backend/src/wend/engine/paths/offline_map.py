@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 from datetime import datetime
+from typing import NamedTuple
 
 import numpy as np
 
@@ -68,6 +69,13 @@ class OfflineNetwork:
     labels: list[tuple[str, Category, Coordinate]]
 
 
+class _TreePaths(NamedTuple):
+    """The nodes on some paths of a tree, and the edge by which each continues, or AT_TARGET."""
+
+    nodes: Integers
+    edges: Integers
+
+
 def build_offline_network(
     graph: Graph,
     trees: TreePair,
@@ -95,7 +103,7 @@ def build_offline_network(
     end_paths = _extract_paths(graph, _grow_end_tree(router, end, coordinates, corridor), nodes)
 
     end_edges = to_edges(graph, np.array(end.arcs[:1] if end else [], np.int32))
-    edges = np.unique(np.concatenate((edges, line_paths[1], end_paths[1], end_edges)))
+    edges = np.unique(np.concatenate((edges, line_paths.edges, end_paths.edges, end_edges)))
     edges = edges[edges != AT_TARGET].astype(np.int32)
     nodes, end_indices = np.unique(_list_end_nodes(graph, edges), return_inverse=True)
     names, name_indices = np.unique(graph.shapes["name"][edges], return_inverse=True)
@@ -111,8 +119,8 @@ def build_offline_network(
         names=[graph.get_name(name) for name in names.tolist()],
         is_busy=find_busy_roads(records),
         is_usable=find_usable_arcs(graph.arcs, edges, router.model),
-        next_ways_to_line=_index_paths(*line_paths, nodes, edges),
-        next_ways_to_end=_index_paths(*end_paths, nodes, edges),
+        next_ways_to_line=_index_paths(line_paths, nodes, edges),
+        next_ways_to_end=_index_paths(end_paths, nodes, edges),
         end_way=int(edges.searchsorted(end_edges[0])) if end else None,
         labels=_list_labels(graph, corridor),
     )
@@ -171,8 +179,8 @@ def _create_scope(centre: Floats, max_length_m: float) -> SearchScope:
     )  # fmt: skip
 
 
-def _extract_paths(graph: Graph, tree: SearchTree, nodes: Integers) -> tuple[Integers, Integers]:
-    """Return the nodes on the tree's paths from `nodes`, and the edge by which each continues.
+def _extract_paths(graph: Graph, tree: SearchTree, nodes: Integers) -> _TreePaths:
+    """Return the tree's paths from `nodes`.
 
     A path may leave the corridor, for example across the middle of a loop.
     """
@@ -185,15 +193,13 @@ def _extract_paths(graph: Graph, tree: SearchTree, nodes: Integers) -> tuple[Int
         frontier = frontier[(frontier != NO_INDEX) & ~is_listed[frontier]]
     listed = tree.nodes[is_listed[tree.nodes]]
     edges = to_edges(graph, tree.labels["arc"][listed])
-    return listed, np.where(parents[listed] == NO_INDEX, AT_TARGET, edges)
+    return _TreePaths(listed, np.where(parents[listed] == NO_INDEX, AT_TARGET, edges))
 
 
-def _index_paths(
-    path_nodes: Integers, path_edges: Integers, nodes: Integers, edges: Integers
-) -> Integers:
+def _index_paths(paths: _TreePaths, nodes: Integers, edges: Integers) -> Integers:
     next_ways = np.full(len(nodes), NO_PATH)
-    ways = np.where(path_edges == AT_TARGET, AT_TARGET, edges.searchsorted(path_edges))
-    next_ways[nodes.searchsorted(path_nodes)] = ways
+    ways = np.where(paths.edges == AT_TARGET, AT_TARGET, edges.searchsorted(paths.edges))
+    next_ways[nodes.searchsorted(paths.nodes)] = ways
     return next_ways
 
 
