@@ -8,7 +8,8 @@ import {
 } from 'test/gpxFactories';
 import { buildNote, buildPoints, buildRecording } from 'test/libraryFactories';
 import { buildRecordingGpx, buildRouteGpx } from './buildGpx';
-import { convertLine, listImportableLines } from './convertGpx';
+import { convertLine } from './convertGpx';
+import { listImportableLines } from './importableLines';
 import { parseGpx } from './parseGpx';
 
 const CONTEXT = {
@@ -92,6 +93,22 @@ describe('a track with times', () => {
 
     expect(notes).toMatchObject([{ text: 'Bench <3', lat: 60.001 }]);
   });
+
+  it.each([
+    ['no time', ''],
+    ['a time before the walk', '<time>2020-01-01T00:00:00Z</time>'],
+  ])(
+    'dates a waypoint with %s to when the walk passed it',
+    async (_description, time) => {
+      const waypoint = `<wpt lat="60.0045" lon="25">${time}<name>Halfway</name></wpt>`;
+
+      const { notes } = await convertToRecording(
+        buildTrackFile('Walk').replace('<trk>', `${waypoint}<trk>`),
+      );
+
+      expect(notes).toMatchObject([{ createdAt: '2024-03-12T08:06:40.000Z' }]);
+    },
+  );
 });
 
 describe('a line without times', () => {
@@ -120,6 +137,18 @@ describe('a line without times', () => {
     );
 
     expect(await convertFile(text)).toHaveLength(1);
+  });
+
+  it('is kept beside a track that goes elsewhere', async () => {
+    const text = buildTrackFile('Hill').replace(
+      '<trk>',
+      `<rte>${buildGpxPoints({ tag: 'rtept', firstIndex: 80 })}</rte><trk>`,
+    );
+
+    expect(await convertFile(text)).toMatchObject([
+      { type: 'route' },
+      { type: 'recording' },
+    ]);
   });
 });
 

@@ -6,14 +6,14 @@ import { toRecordingPoint } from 'tracking/recordingPoints';
 import type { Note, Route, Waypoint } from 'types/domain';
 import type { Geometry } from 'types/geo';
 import type { RecordingWithPoints } from 'types/library';
-import { computeDistanceM, convertToLatLon } from 'utils/geo';
+import { convertToLatLon } from 'utils/geo';
 import { buildTraceLine, createRouteFromLine } from 'utils/routeFromTrace';
 import {
   normaliseLine,
   normaliseParagraphs,
   truncateCharacters,
 } from 'utils/userText';
-import type { GpxDocument, GpxLine, GpxWaypoint } from './gpxDocument';
+import type { GpxDocument, GpxLine } from './gpxDocument';
 import { GpxError, MAX_GPX_POINT_COUNT, MAX_GPX_ROUTE_KM } from './gpxError';
 import {
   isRecordedTrack,
@@ -21,13 +21,10 @@ import {
   type MeasuredTrack,
 } from './measureTrack';
 import type { ReportProgress } from './progress';
+import { listNoteContents, MAX_NOTE_COUNT } from './trackNotes';
 
 const MIN_WALK_LENGTH_M = 20;
-const MAX_NOTE_COUNT = 1_000;
 const MAX_ROUTE_PLACE_COUNT = 5;
-/** A waypoint that is farther than this from a track belongs to something else. */
-const MAX_NOTE_OFFSET_M = 200;
-const MAX_COMPARED_POINT_COUNT = 2_000;
 
 /** `leftOutM` is the length of the rides, gaps or separate parts that the result lacks. */
 export type GpxContent = { leftOutM: number } & (
@@ -42,16 +39,6 @@ export interface ConversionContext {
   defaultRouteName: string;
   generateId: () => string;
   computeSha256: (text: string) => Promise<string>;
-}
-
-/** Leaves out a route that only repeats one of the file's tracks, as planners write both. */
-export function listImportableLines({ lines }: GpxDocument): GpxLine[] {
-  const tracks = lines.filter((line) => line.isTrack);
-  return lines.filter(
-    (line) =>
-      line.isTrack ||
-      !tracks.some((track) => lines.length === 2 || track.name === line.name),
-  );
 }
 
 export function getLineName(line: GpxLine, document: GpxDocument): string {
@@ -136,40 +123,6 @@ function convertToRecording(
   };
 }
 
-function listNoteContents(
-  line: GpxLine,
-  document: GpxDocument,
-  { points }: MeasuredTrack,
-): (Pick<Note, 'text' | 'lat' | 'lon'> & { timeMs: number | null })[] {
-  const stride = Math.ceil(points.length / MAX_COMPARED_POINT_COUNT);
-  const samples = points.filter((_point, index) => index % stride === 0);
-  const isOnTrack = (waypoint: GpxWaypoint): boolean =>
-    document.isFromWend ||
-    samples.some(
-      (point) => computeDistanceM(point, waypoint) <= MAX_NOTE_OFFSET_M,
-    );
-  // Version 1.0 of Wend has no extension, and separates these notes by a blank line.
-  const descriptions = document.isFromWend
-    ? line.description.split('\n\n')
-    : [line.description];
-  const unplacedNotes = line.walk
-    ? line.notes
-    : descriptions.map((text) => ({ text, timeMs: null }));
-
-  return [
-    ...document.waypoints
-      .slice(0, MAX_NOTE_COUNT)
-      .filter(isOnTrack)
-      .map(({ name, description, lat, lon, timeMs }) => ({
-        text: [...new Set([name, description])].join('\n'),
-        lat,
-        lon,
-        timeMs,
-      })),
-    ...unplacedNotes.map((note) => ({ ...note, lat: null, lon: null })),
-  ];
-}
-
 async function convertToRoute(
   line: GpxLine,
   document: GpxDocument,
@@ -185,7 +138,9 @@ async function convertToRoute(
   const route = await createRouteFromLine({
     id: createRouteId(context.userId, geometry),
     userId: context.userId,
-    name: getLineName(line, document) || context.defaultRouteName,
+    name:
+      getLineName(line, document) ||
+      truncateCharacters(context.defaultRouteName, MAX_FAVOURITE_NAME_LENGTH),
     seed: 'import',
     createdAt: new Date(context.nowMs).toISOString(),
     geometry,

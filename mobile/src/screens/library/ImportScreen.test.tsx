@@ -64,6 +64,18 @@ it.each([
   },
 );
 
+it.each([
+  ['route', { formatTime: null }, 'walk'],
+  ['walk', {}, /^\w+day \w+ walk$/],
+])(
+  'previews an unnamed %s under the name that it will get',
+  async (_type, options, expectedTitle) => {
+    await openWithWend(buildFile(buildTrackFile('', options)));
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  },
+);
+
 it('imports routes up to the free limit', async () => {
   const app = await openWithWend(buildRouteFile(10));
   await pickMoreFiles(app, [11, 12, 13].map(buildRouteFile));

@@ -2,13 +2,9 @@ import {
   isRecordingStored,
   isRouteStored,
 } from 'database/library/duplicateQueries';
-import {
-  convertLine,
-  getLineName,
-  listImportableLines,
-  type GpxContent,
-} from 'gpx/convertGpx';
+import { convertLine, getLineName, type GpxContent } from 'gpx/convertGpx';
 import { GpxError, MAX_GPX_SIZE_BYTES } from 'gpx/gpxError';
+import { listImportableLines } from 'gpx/importableLines';
 import { parseGpx } from 'gpx/parseGpx';
 import { scaleProgress, type ReportProgress } from 'gpx/progress';
 import { i18n } from 'i18n';
@@ -18,6 +14,7 @@ import { selectUser } from 'store/session/sessionSlice';
 import { openUserDatabase } from 'store/session/sessionThunks';
 import type { AppThunk } from 'store/types';
 import { normaliseLine } from 'utils/userText';
+import { getWalkTitle } from 'utils/walk/recordingText';
 
 /** Parsing takes about this fraction of a file's time, and measuring the rest. */
 const PARSING_FRACTION = 0.3;
@@ -96,7 +93,6 @@ export function previewFile(
     );
     const items: ImportItem[] = [];
     for (const [index, line] of lines.entries()) {
-      const title = getLineName(line, document) || fileTitle;
       await reportLineProgress(index / lines.length);
       try {
         const content = await convertLine(
@@ -112,8 +108,13 @@ export function previewFile(
         const status = (await dispatch(isContentStored(content)))
           ? 'duplicate'
           : 'ready';
+        const title =
+          content.type === 'route'
+            ? content.route.name
+            : getWalkTitle(content.recording);
         items.push({ id: generateId(), title, status, content });
       } catch (error) {
+        const title = getLineName(line, document) || fileTitle;
         items.push(buildRejection(title, error));
       }
     }
