@@ -6,6 +6,12 @@ import {
   openTab,
   tapButton,
 } from '../support/librarySteps';
+import {
+  addNote,
+  followRoute,
+  getButton,
+  startNavigation,
+} from '../support/walkSteps';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -75,6 +81,47 @@ test('highlights and search', async ({ app, page, capture }) => {
   await capture('walk-highlights');
   await tapButton(page, /Pace by/);
   await capture('walk-highlights-unfolded');
+});
+
+test('the summary of an unsaved walk', async ({ app, page, capture }) => {
+  await openHistory(app);
+  await tapButton(page, 'Set a weekly goal');
+  await setGoal(app, '20');
+  // The dev region has no elevation.
+  await page.route('**/routes/generate', async (request) => {
+    const response = await request.fetch();
+    const json = { ...(await response.json()), ascentM: 38 };
+    await request.fulfill({ response, json });
+  });
+  await openTab(page, 'Home');
+  await startNavigation(page);
+  await followRoute(app, 1000);
+  await addNote(page, 'Bench by pond');
+  await followRoute(app, 1500);
+  await tapButton(page, 'Finish');
+  await expect(getButton(page, 'Save recording')).toBeVisible();
+  await capture('summary-highlights');
+  await tapButton(page, 'Trim');
+  await capture('summary-trim-notes');
+});
+
+test('traces that are not downloaded', async ({ app, page, capture }) => {
+  const remote = await createRemoteLibrary(app);
+  const route = await remote.generateRoute(3);
+  for (const dayCount of [1, 2, 3]) {
+    await remote.saveRecording(route, Date.now() - dayCount * DAY_MS);
+  }
+  let requestCount = 0;
+  await page.route(/\/recordings\/[\da-f-]{36}/, (request) =>
+    ++requestCount === 1 ? request.continue() : request.abort(),
+  );
+  await app.launchSignedIn();
+  await openTab(page, 'Recordings');
+  await expect(page.getByTestId('overview')).toBeVisible();
+  await capture('overview-missing-traces');
+  await getCard(page, 'Everywhere').click();
+  await app.expectLineOnMap('pastTraces');
+  await capture('everywhere-missing-traces');
 });
 
 test('the map of all walks', async ({ app, page, capture }) => {

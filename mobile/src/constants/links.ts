@@ -5,6 +5,9 @@ export const OPENSTREETMAP_COPYRIGHT_URL =
 export const OPENSTREETMAP_FEEDBACK_URL =
   'https://www.openstreetmap.org/fixthemap';
 export const MAPBOX_CREDITS_URL = 'https://www.mapbox.com/about/maps';
+export const GEONAMES_URL = 'https://www.geonames.org/';
+export const ELEVATION_CREDITS_URL =
+  'https://registry.opendata.aws/copernicus-dem/';
 
 export const STORE_SUBSCRIPTIONS_URL = Platform.select({
   ios: 'https://apps.apple.com/account/subscriptions',

@@ -40,6 +40,7 @@ export function WalkTrimmer({
   const { startM, endM } = range;
   const isTrimmed = startM > 0 || endM < totalM;
   const trimmed = trimRecording(recording, useDeferredValue(range));
+  const hasPositionedNotes = recording.notes.some(({ lat }) => lat !== null);
 
   function describeEnd(timestamp: string, removedM: number): string {
     const time = formatTimeOfDay(timestamp);
@@ -120,6 +121,11 @@ export function WalkTrimmer({
           })
         }
       />
+      {hasPositionedNotes && (
+        <AppText variant='footnote' colour='secondaryText'>
+          {t('walkTrim.notes')}
+        </AppText>
+      )}
     </RecordingMapLayout>
   );
 }

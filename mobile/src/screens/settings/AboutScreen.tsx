@@ -10,6 +10,8 @@ import { StoredDataGroup } from 'components/settings/StoredDataGroup';
 import { RowGroup } from 'components/settings/RowGroup';
 import { AppText } from 'components/ui/AppText';
 import {
+  ELEVATION_CREDITS_URL,
+  GEONAMES_URL,
   MAPBOX_CREDITS_URL,
   OPENSTREETMAP_COPYRIGHT_URL,
   OPENSTREETMAP_FEEDBACK_URL,
@@ -25,6 +27,8 @@ const CREDITS = [
     url: OPENSTREETMAP_COPYRIGHT_URL,
   },
   { name: 'mapbox', icon: 'map', url: MAPBOX_CREDITS_URL },
+  { name: 'geoNames', icon: 'business', url: GEONAMES_URL },
+  { name: 'elevation', icon: 'trending-up', url: ELEVATION_CREDITS_URL },
   { name: 'improveMap', icon: 'create', url: OPENSTREETMAP_FEEDBACK_URL },
 ] as const;
 

@@ -129,6 +129,18 @@ describe('Trim', () => {
     expect(await screen.findByText(/^Keeps 20 m/)).toBeTruthy();
   });
 
+  it('says that notes in a trimmed part lose their position', async () => {
+    const app = await signInWalkApp();
+    await app.dispatch(startWalk(null));
+    await app.walk('0,0 200,0');
+    await app.addNote('Heron');
+    await showSummary(app);
+
+    await tapButton('Trim');
+
+    expect(await screen.findByText(/lose their position/)).toBeTruthy();
+  });
+
   it('changes nothing after Back', async () => {
     await moveSliders(0.1, 0.7);
     await tapButton('Back');

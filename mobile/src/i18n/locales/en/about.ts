@@ -7,6 +7,11 @@ export const about = {
   openStreetMapDetail: 'Routes and places, under the Open Database Licence',
   mapbox: '© Mapbox',
   mapboxDetail: 'The map you see',
+  geoNames: 'GeoNames',
+  geoNamesDetail: 'City names, under CC BY 4.0',
+  elevation: 'NASA SRTM and Copernicus DEM',
+  elevationDetail:
+    'Heights, where a route shows its climb. Copernicus DEM © DLR e.V. and Airbus Defence and Space GmbH, provided by the European Union and ESA',
   improveMap: 'Improve this map',
   improveMapDetail: 'Report a missing or closed path',
   legal: 'Legal',
@@ -17,15 +22,19 @@ export const storedData = {
   sections: [
     {
       title: 'Your account',
-      body: 'Your e-mail address, when you joined, your settings and a sign-in record for each phone. If you use Apple or Google to sign in, the ID they give Wend, and for Apple a token to end that link.',
+      body: 'Your e-mail address, when you joined and a sign-in record for each phone. Your settings, with your weekly goal and walk options such as step-free. If you use Apple or Google to sign in, the ID they give Wend, and for Apple a token to end that link.',
     },
     {
       title: 'Routes and favourites',
-      body: 'Your favourites with their last few names, the routes you’ve recorded walks on, and your last 50 routes, so that the next one is different. A route you haven’t saved or walked is cleared after 30 days, start point and all; only a fingerprint of it remains.',
+      body: 'Your favourites with their last few names, the routes you’ve recorded walks on, and your last 50 routes, so that the next one is different. A route includes its start, stops and end, its walk options and when you planned to set off. One you haven’t saved or walked is cleared after 30 days, with all of these; only a fingerprint of it remains.',
     },
     {
       title: 'Walks you save',
-      body: 'Each position with its time, speed and accuracy, and your notes with where you wrote them. Walks of the last 30 days steer new routes to new streets. A walk stays on your phone until you save it.',
+      body: 'The walk’s name, each position with its time, speed and accuracy, and your notes with where you wrote them. Walks of the last 30 days steer new routes to new streets. A walk stays on your phone until you save it.',
+    },
+    {
+      title: 'Files you import',
+      body: 'The walks and routes you choose to import, kept like your own. The file is read on your phone and is never uploaded.',
     },
     {
       title: 'Your subscription',
@@ -40,7 +49,11 @@ export const privacy = {
   sections: [
     {
       title: 'Location',
-      body: 'Wend reads your position to start a route where you are, to guide you and to record. It does so in the background only during a walk or while auto-record is on. A position goes to Wend’s server when you generate a route, search for a start point, ask for the way back, open or save a route, or save a walk. Searches, ways back and requests for maps aren’t stored.',
+      body: 'Wend reads your position to start a route where you are, to guide you and to record. It does so in the background only during a walk or while auto-record is on. The compass shows which way you face; its readings aren’t stored or sent.',
+    },
+    {
+      title: 'What goes to Wend’s server',
+      body: 'Your start, stops, end and walk options when you generate a route. What you type, and a position to search near, when you look for a place. Your position when you ask for the way back. A route’s line, to make its offline map, and to add directions to a favourite made from a walk or a file. The rectangle around a walk or route, to draw the map behind its small picture. Of these requests the server stores only generated routes. It also receives the walks, favourites and settings you save.',
     },
     {
       title: 'Who else receives data',
@@ -52,11 +65,11 @@ export const privacy = {
     },
     {
       title: 'On this phone',
-      body: 'Your favourites, walks and settings are kept on the phone so that they open without a connection. They stay there when you sign out, ready for your next sign-in.',
+      body: 'Your favourites, walks and settings are kept on the phone so that they open without a connection. Your offline maps and the last six places you picked in Search are kept only there. All of it stays when you sign out, ready for your next sign-in. Searching your walks and favourites sends nothing.',
     },
     {
       title: 'Your choices',
-      body: 'You can export any route or walk as a GPX file. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. A route you no longer keep is cleared within 30 days. Delete account, in Settings, erases your data from the server and this phone. The server keeps only a scrambled account ID, made from your e-mail address or sign-in ID, with no time limit, so that your other phones erase their copies when they connect.',
+      body: 'You can export any route or walk as a GPX file, and clear your recent places in Search. Deleting a walk, note or favourite erases its content; only its ID and dates remain, so that your other phones delete it too. A route you no longer keep is cleared within 30 days. Delete account, in Settings, erases your data from the server and this phone. The server keeps only a scrambled account ID, made from your e-mail address or sign-in ID, with no time limit, so that your other phones erase their copies when they connect.',
     },
   ],
 } as const;

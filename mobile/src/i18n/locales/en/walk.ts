@@ -274,6 +274,7 @@ export const walkTrim = {
   start: 'Start',
   end: 'End',
   removed: '{{time}} · {{distance}} off',
+  notes: 'Notes in a trimmed part keep their text and lose their position.',
   reset: 'Reset',
   done: 'Done',
 } as const;
