@@ -22,14 +22,18 @@ SEA_PROBE_OFFSET_DEGREES = 2e-6
 GeoJson = dict[str, Any]
 
 
-def build_basemap(catalog: RegionCatalog, bounds: Bounds) -> GeoJson:
-    """Return a FeatureCollection in the form of the app's `BasemapFeatures`."""
+def build_basemap(
+    catalog: RegionCatalog, bounds: Bounds, kinds: list[str] | None = None
+) -> GeoJson:
+    """Return the features of `kinds`, or of every kind, as the app's `BasemapFeatures`."""
     view = _build_box(bounds)
     features: list[BasemapFeature] = []
     for region in catalog.find_regions(bounds):
         if region.summary.has_way_attributes and view.intersects(_build_box(region.summary.bounds)):
             region_features, tree = _index_features(region.source_path, region.summary.bounds)
             features += [region_features[index] for index in tree.query(view)]
+    if kinds is not None:
+        features = [feature for feature in features if feature.kind in kinds]
     for kind in MINOR_KINDS:
         if len(features) > MAX_FEATURE_COUNT:
             features = [feature for feature in features if feature.kind != kind]

@@ -12,7 +12,7 @@ from shapely.geometry.base import BaseGeometry
 
 BUSY_ROADS = ("motorway", "trunk", "primary", "secondary")
 TAGS_BY_AREA_KIND = {
-    "water": "natural=water waterway=riverbank landuse=reservoir",
+    "water": "natural=water natural=bay waterway=riverbank landuse=reservoir",
     "wood": "natural=wood natural=scrub landuse=forest",
     "park": "leisure=park leisure=garden leisure=common leisure=pitch landuse=grass landuse=meadow "
     "landuse=cemetery landuse=village_green landuse=recreation_ground natural=grassland",
@@ -53,6 +53,8 @@ def read_features(source_path: Path) -> Iterator[BasemapFeature]:
             continue
         if isinstance(entity, Node) and entity.tags.get("place") in LOCALITIES:
             yield BasemapFeature("localityLabel", name, shapely.Point(entity.lon, entity.lat))
+        elif isinstance(entity, Node) and entity.tags.get("natural") == "bay":
+            yield BasemapFeature("waterLabel", name, shapely.Point(entity.lon, entity.lat))
         elif isinstance(entity, Way) and "area" not in entity.tags:
             yield from _read_line(entity, name)
         elif isinstance(entity, Area):

@@ -11,7 +11,7 @@ from wend.auth.email_addresses import normalize_typed_email
 from wend.auth.schemas import CodeRequest
 from wend.core.errors import ErrorCode, RequestError
 from wend.core.schemas import Schema
-from wend.geocoding.schemas import Bounds as BoundsQuery
+from wend.geocoding.schemas import Bounds as BoundsSchema
 from wend.regions.models import Bounds
 from wend.services.container import get_services
 from wend.services.identity import NativeProvider
@@ -21,6 +21,10 @@ class NativeTokenRequest(Schema):
     provider: NativeProvider
     email: str
     nonce: str | None = None
+
+
+class BasemapQuery(BoundsSchema):
+    kinds: str | None = None  # comma-separated; every kind by default
 
 
 def create_dev_blueprint(inbox: DevInbox, identity_provider: DevIdentityProvider) -> APIBlueprint:
@@ -41,8 +45,10 @@ def create_dev_blueprint(inbox: DevInbox, identity_provider: DevIdentityProvider
         return {"idToken": identity_provider.issue_token(body.provider, email, body.nonce)}
 
     @blueprint.get("/basemap")
-    @blueprint.input(BoundsQuery, location="query", arg_name="query")
-    def get_basemap(query: BoundsQuery) -> dict[str, Any]:
-        return build_basemap(get_services().region_catalog, Bounds(**dict(query)))
+    @blueprint.input(BasemapQuery, location="query", arg_name="query")
+    def get_basemap(query: BasemapQuery) -> dict[str, Any]:
+        bounds = Bounds(south=query.south, west=query.west, north=query.north, east=query.east)
+        kinds = query.kinds.split(",") if query.kinds else None
+        return build_basemap(get_services().region_catalog, bounds, kinds)
 
     return blueprint

@@ -52,6 +52,15 @@ def test_native_token_signs_in(client):
     assert client.get("/me", headers=headers).json["email"] == "walker@example.com"
 
 
+def test_basemap_has_only_the_requested_kinds(client):
+    response = client.get(
+        "/dev/basemap?south=60.165&west=24.94&north=60.17&east=24.95&kinds=park,street"
+    )
+
+    kinds = {feature["properties"]["kind"] for feature in response.json["features"]}
+    assert kinds == {"park", "street"}
+
+
 def test_basemap_is_served_to_the_preview(client):
     response = client.get(
         "/dev/basemap?south=60.165&west=24.94&north=60.17&east=24.95",

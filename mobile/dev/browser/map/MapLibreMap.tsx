@@ -1,8 +1,4 @@
-import {
-  Map as LibreMap,
-  type GeoJSONSource,
-  type MapMouseEvent,
-} from 'maplibre-gl';
+import { Map as LibreMap, type MapMouseEvent } from 'maplibre-gl';
 import {
   useEffect,
   useEffectEvent,
@@ -28,7 +24,12 @@ import type { MapViewProps } from 'types/map';
 import type { MapViewport } from 'utils/mapViewport';
 import { toLineFeatures } from 'utils/geoJson';
 import { MapLibreMarker } from './MapLibreMarker';
-import { applyPalette, buildStyle, listDrawnSourceIds } from './mapLayers';
+import {
+  applyPalette,
+  buildBlankStyle,
+  listDrawnSourceIds,
+  setSourceData,
+} from './mapLayers';
 import { useBasemap } from './useBasemap';
 
 /**
@@ -57,7 +58,7 @@ export function MapLibreMap({
   const { viewport, bearing, onLayout } = useMapViewport(camera, insets);
   const { isLoading } = useBasemap(map, onTileAvailabilityChange);
 
-  const buildInitialStyle = useEffectEvent(() => buildStyle(palette));
+  const buildInitialStyle = useEffectEvent(() => buildBlankStyle(palette));
   const reportUserPan = useEffectEvent(() => onUserPan?.());
   const reportLongPress = useEffectEvent(({ lngLat }: MapMouseEvent) =>
     onLongPress?.({ lat: lngLat.lat, lon: lngLat.lng }),
@@ -70,6 +71,8 @@ export function MapLibreMap({
       attributionControl: false,
       dragRotate: false,
       fadeDuration: 0,
+      // tilesetLayers.test.ts validates the layers.
+      validateStyle: false,
     });
     newMap.on('style.load', () => setMap(newMap));
     newMap.on('dragstart', () => reportUserPan());
@@ -102,10 +105,12 @@ export function MapLibreMap({
     });
   }, [map, viewport, isPointerDown]);
 
+  const drawSavedBasemap = useEffectEvent((loadedMap: LibreMap) => {
+    const features = savedBasemap ?? toLineFeatures([]);
+    setSourceData(loadedMap, 'savedBasemap', features, palette);
+  });
   useEffect(() => {
-    map
-      ?.getSource<GeoJSONSource>('savedBasemap')
-      ?.setData(savedBasemap ?? toLineFeatures([]));
+    if (map) drawSavedBasemap(map);
   }, [map, savedBasemap]);
 
   return (
@@ -154,11 +159,11 @@ function LineData({
   lineProps: LineProps;
 }): null {
   const lineValue = lineProps[LINE_STYLES[id].prop];
-  const selectCurrentLines = useEffectEvent(() => selectLines(id, lineProps));
-  useEffect(() => {
-    map
-      .getSource<GeoJSONSource>(id)
-      ?.setData(toLineFeatures(selectCurrentLines()));
-  }, [map, id, lineValue]);
+  const palette = usePalette();
+  const drawLines = useEffectEvent(() => {
+    const features = toLineFeatures(selectLines(id, lineProps));
+    setSourceData(map, id, features, palette);
+  });
+  useEffect(() => drawLines(), [map, lineValue]);
   return null;
 }

@@ -1,4 +1,6 @@
+import type { FeatureCollection } from 'geojson';
 import type {
+  GeoJSONSource,
   LayerSpecification,
   Map as LibreMap,
   StyleSpecification,
@@ -12,40 +14,62 @@ import {
   buildLineLayers,
   getArrowImageName,
 } from 'components/map/style/lineLayers';
-import type { MapLayer } from 'components/map/style/mapLayer';
 import { FONT, type Palette } from 'theme';
-import { toLineFeatures } from 'utils/geoJson';
 
-const BASEMAP_IDS = ['savedBasemap', 'basemap'];
+/** From bottom to top. */
+const SOURCE_IDS = ['savedBasemap', 'basemap', ...LINE_IDS] as const;
+type SourceId = (typeof SOURCE_IDS)[number];
+
 const ARROW_PIXEL_RATIO = 3;
 
 /** The style has no `glyphs`, so MapLibre draws labels with the page's own fonts. */
-export function buildStyle(palette: Palette): StyleSpecification {
+export function buildBlankStyle(palette: Palette): StyleSpecification {
   return {
     version: 8,
     transition: { duration: 0 },
-    sources: Object.fromEntries(
-      [...BASEMAP_IDS, ...LINE_IDS].map((id) => [
-        id,
-        { type: 'geojson', data: toLineFeatures([]) },
-      ]),
-    ),
-    layers: buildLayers(palette),
+    sources: {},
+    layers: [
+      {
+        id: 'land',
+        type: 'background',
+        paint: { 'background-color': palette.mapLand },
+      },
+    ],
   };
 }
 
-export function applyPalette(map: LibreMap, palette: Palette): void {
-  for (const role of ARROW_ROLES) {
-    const name = getArrowImageName(palette, role);
-    const pixelSize = ARROW_SIZE * ARROW_PIXEL_RATIO;
-    const image = new Image(pixelSize, pixelSize);
-    image.onload = () => {
-      if (map.style && !map.hasImage(name))
-        map.addImage(name, image, { pixelRatio: ARROW_PIXEL_RATIO });
-    };
-    image.src = `data:image/svg+xml,${encodeURIComponent(drawArrow(palette, role))}`;
+/** Adds a source and its layers with its first features, since empty ones take time to load too. */
+export function setSourceData(
+  map: LibreMap,
+  id: SourceId,
+  data: FeatureCollection,
+  palette: Palette,
+): void {
+  const source = map.getSource<GeoJSONSource>(id);
+  if (source) {
+    source.setData(data);
+    return;
   }
-  for (const layer of buildLayers(palette)) {
+  if (data.features.length === 0) return;
+
+  const upperSourceId = SOURCE_IDS.slice(SOURCE_IDS.indexOf(id) + 1).find(
+    (otherId) => map.getSource(otherId),
+  );
+  const upperLayerId =
+    upperSourceId && buildLayers(upperSourceId, palette)[0].id;
+  map.addSource(id, { type: 'geojson', data });
+  for (const layer of buildLayers(id, palette)) {
+    map.addLayer(layer, upperLayerId);
+  }
+}
+
+export function applyPalette(map: LibreMap, palette: Palette): void {
+  addArrowImages(map, palette);
+  map.setPaintProperty('land', 'background-color', palette.mapLand);
+  const layers = SOURCE_IDS.filter((id) => map.getSource(id)).flatMap((id) =>
+    buildLayers(id, palette),
+  );
+  for (const layer of layers) {
     for (const [name, value] of Object.entries(layer.paint ?? {})) {
       map.setPaintProperty(layer.id, name, value);
     }
@@ -56,7 +80,11 @@ export function applyPalette(map: LibreMap, palette: Palette): void {
 }
 
 export function listDrawnSourceIds(map: LibreMap): string[] {
-  const layers = [...LINE_IDS, 'savedBasemap-street', 'savedBasemap-path'];
+  const layers = [
+    ...LINE_IDS,
+    'savedBasemap-street',
+    'savedBasemap-path',
+  ].filter((id) => map.getLayer(id));
   return [
     ...new Set(
       map.queryRenderedFeatures({ layers }).map((feature) => feature.source),
@@ -64,22 +92,25 @@ export function listDrawnSourceIds(map: LibreMap): string[] {
   ];
 }
 
-function buildLayers(palette: Palette): LayerSpecification[] {
-  const attachSource = (
-    source: string,
-    layers: MapLayer[],
-  ): LayerSpecification[] =>
-    layers.map((layer) => ({ ...layer, source }) as LayerSpecification);
+function addArrowImages(map: LibreMap, palette: Palette): void {
+  for (const role of ARROW_ROLES) {
+    const name = getArrowImageName(palette, role);
+    const pixelSize = ARROW_SIZE * ARROW_PIXEL_RATIO;
+    const image = new Image(pixelSize, pixelSize);
+    image.onload = () => {
+      if (map.style && !map.hasImage(name))
+        map.addImage(name, image, { pixelRatio: ARROW_PIXEL_RATIO });
+    };
+    image.src = `data:image/svg+xml,${encodeURIComponent(drawArrow(palette, role))}`;
+  }
+}
 
-  return [
-    {
-      id: 'land',
-      type: 'background',
-      paint: { 'background-color': palette.mapLand },
-    },
-    ...BASEMAP_IDS.flatMap((id) =>
-      attachSource(id, buildGeoJsonBasemapLayers(palette, [FONT.medium], id)),
-    ),
-    ...LINE_IDS.flatMap((id) => attachSource(id, buildLineLayers(id, palette))),
-  ];
+function buildLayers(id: SourceId, palette: Palette): LayerSpecification[] {
+  const layers =
+    id === 'basemap' || id === 'savedBasemap'
+      ? buildGeoJsonBasemapLayers(palette, [FONT.medium], id)
+      : buildLineLayers(id, palette);
+  return layers.map(
+    (layer) => ({ ...layer, source: id }) as LayerSpecification,
+  );
 }

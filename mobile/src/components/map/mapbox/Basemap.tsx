@@ -18,41 +18,52 @@ import {
   buildStreetsLayers,
 } from './tilesetLayers';
 
-const NO_FEATURES: BasemapFeatures = {
-  type: 'FeatureCollection',
-  features: [],
-};
+const LOWEST_TILE_LAYER_ID = 'park';
+const LOWEST_POINT_LAYER_ID = 'facility';
 
-/** Mapbox stacks layers in the order they are added, so every source stays mounted. */
+/** Mapbox stacks layers in the order they are added, unless they name an existing layer to go below. */
 export const Basemap = memo(function Basemap({
-  savedBasemap = NO_FEATURES,
+  savedBasemap,
 }: Pick<MapViewProps, 'savedBasemap'>): ReactElement {
   const palette = usePalette();
-  const savedLayers = buildGeoJsonBasemapLayers(palette, LABEL_FONTS, 'saved');
 
   return (
     <>
       <BackgroundLayer id='land' style={{ backgroundColor: palette.mapLand }} />
-      {/* A source draws nothing until its glyphs load, so the labels have their own. */}
-      <ShapeSource id='savedGround' shape={savedBasemap}>
-        {savedLayers
-          .filter((layer) => layer.type !== 'symbol')
-          .map((layer) => renderLayer(layer))}
-      </ShapeSource>
       <VectorSource id='streets' url={TILESET_URLS.streets}>
         {buildStreetsLayers(palette).map((layer) => renderLayer(layer))}
       </VectorSource>
-      <ShapeSource id='savedLabels' shape={savedBasemap}>
-        {savedLayers
-          .filter((layer) => layer.type === 'symbol')
-          .map((layer) => renderLayer(layer))}
-      </ShapeSource>
       <RasterDemSource id='elevation' url={TILESET_URLS.elevation}>
         {renderLayer(buildHillshadeLayer(palette), 'water')}
       </RasterDemSource>
       <VectorSource id='terrain' url={TILESET_URLS.terrain}>
         {renderLayer(buildContourLayer(palette), 'water')}
       </VectorSource>
+      {savedBasemap && <SavedBasemap features={savedBasemap} />}
     </>
   );
 });
+
+/** A source draws nothing until its glyphs load, so the labels have their own. */
+function SavedBasemap({
+  features,
+}: {
+  features: BasemapFeatures;
+}): ReactElement {
+  const layers = buildGeoJsonBasemapLayers(usePalette(), LABEL_FONTS, 'saved');
+
+  return (
+    <>
+      <ShapeSource id='savedGround' shape={features}>
+        {layers
+          .filter((layer) => layer.type !== 'symbol')
+          .map((layer) => renderLayer(layer, LOWEST_TILE_LAYER_ID))}
+      </ShapeSource>
+      <ShapeSource id='savedLabels' shape={features}>
+        {layers
+          .filter((layer) => layer.type === 'symbol')
+          .map((layer) => renderLayer(layer, LOWEST_POINT_LAYER_ID))}
+      </ShapeSource>
+    </>
+  );
+}

@@ -256,6 +256,43 @@ describe('tiles on Android, which emits no loading error', () => {
   });
 });
 
+describe('saved map', () => {
+  const savedBasemap = { type: 'FeatureCollection' as const, features: [] };
+
+  function listLayers() {
+    return screen.UNSAFE_root.findAll(({ type }) =>
+      String(type).endsWith('Layer'),
+    ).map(({ props }) => props);
+  }
+
+  it('adds no layer while there is none', async () => {
+    await renderMap();
+
+    expect(listLayers().filter(({ id }) => /^saved/.test(id))).toEqual([]);
+  });
+
+  it('puts its ground below the lowest layer of the tiles', async () => {
+    await renderMap({ savedBasemap });
+
+    const [, lowestTileLayer] = listLayers();
+    expect(getProps('LineLayer', 'saved-street').belowLayerID).toBe(
+      lowestTileLayer.id,
+    );
+  });
+
+  // On iOS, a layer that names a later layer is never added.
+  it('puts layers only below ones that precede them', async () => {
+    await renderMap({ savedBasemap });
+
+    const ids = listLayers().map(({ id }) => id);
+    const orphans = listLayers().filter(
+      ({ belowLayerID }, index) =>
+        belowLayerID && !ids.slice(0, index).includes(belowLayerID),
+    );
+    expect(orphans).toEqual([]);
+  });
+});
+
 describe('lines', () => {
   it('sends the planned line as [lon, lat] positions', async () => {
     await renderMap({ plannedLine: LINE });
