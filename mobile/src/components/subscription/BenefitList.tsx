@@ -11,10 +11,20 @@ import {
 } from 'constants/limits';
 import { useFormat } from 'hooks/common/useFormat';
 import { SPACE } from 'theme';
+import { buildScaleSteps, findNearestStep } from 'utils/distanceScale';
+import { joinQuantity, KM_PER_UNIT } from 'utils/format';
 
 export function BenefitList(): ReactElement {
   const { t } = useTranslation();
-  const { formatDistanceLimit } = useFormat();
+  const { units } = useFormat();
+  const steps = buildScaleSteps(units, KM_PER_UNIT[units]);
+
+  /** Returns the last step of Home's slider within `maxKm`. */
+  const formatDistanceLimit = (maxKm: number): string =>
+    joinQuantity({
+      value: String(findNearestStep(steps, maxKm, maxKm).amount),
+      unit: t(`units.distance.${units}`),
+    });
 
   const benefits = [
     {
