@@ -1,11 +1,17 @@
 import { expect, test } from './support/fixtures';
-import { createRemoteLibrary } from './support/librarySteps';
+import { createRemoteLibrary, getCard, openTab } from './support/librarySteps';
 import { tapToGenerate } from './support/planSteps';
 import {
   buildHills,
   dragProfileTo,
   modifyNextRoute,
 } from './support/previewSteps';
+import {
+  followRoute,
+  getButton,
+  getVisibleText,
+  waitForUpdates,
+} from './support/walkSteps';
 
 test('a drag on the profile moves a marker along the line', async ({
   app,
@@ -53,4 +59,37 @@ test('a loop that is saved reversed reaches the server reversed', async ({
       geometry: route.geometry.toReversed(),
       instructions: route.reverseInstructions,
     });
+});
+
+test('a favourite that is walked reversed keeps its offline map and is dated', async ({
+  app,
+  page,
+}) => {
+  const remote = await createRemoteLibrary(app);
+  const route = await remote.generateRoute(3);
+  await remote.saveFavourite('Lunch break', { route });
+  await app.launchSignedIn();
+  await openTab(page, 'Favourites');
+  const card = getCard(page, 'Lunch break');
+  await expect(card).toContainText('Ready offline');
+  await app.goOffline();
+  await card.click();
+
+  await getButton(page, 'Reverse direction').click();
+  await expect(getVisibleText(page, 'Ready offline')).toBeVisible();
+  await getButton(page, 'Start').click();
+  await waitForUpdates(page);
+
+  expect(
+    await page.evaluate(
+      () => wendDev.store.getState().walk.active?.route?.geometry,
+    ),
+  ).toEqual(route.geometry.toReversed());
+  await followRoute(app, 6 * 60);
+  await app.expectLineOnMap('savedBasemap');
+  await getButton(page, 'Finish').click();
+  await getButton(page, 'Save recording').click();
+  await openTab(page, 'Favourites');
+  await expect(card).toContainText('Walked today');
+  await expect(card).toContainText('Ready offline');
 });

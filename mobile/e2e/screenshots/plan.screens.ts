@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { openTab } from '../support/librarySteps';
-import { holdNextRequest, refuseNextRequest } from '../support/networkFaults';
+import { holdNextRequest, rejectNextRequest } from '../support/networkFaults';
 import {
   addPlace,
   chooseWalkOptions,
@@ -16,13 +16,14 @@ test('home', async ({ app, page, capture }) => {
   await app.launchSignedIn({ clockHour: 12 });
   await page.getByRole('checkbox', { name: 'Parks' }).click();
   await page.getByRole('checkbox', { name: 'Water' }).click();
+  await page.evaluate(() => wendDev.compass.setHeading(320));
   await capture('home');
 
   await dragSliderTo(page, 12);
   await page.getByRole('button', { name: 'Close' }).click();
   await capture('home-locked-distance');
 
-  await refuseNextRequest(page, GENERATE_PATH, 'region_too_small');
+  await rejectNextRequest(page, GENERATE_PATH, 'region_too_small');
   await generateButton.click();
   await capture('home-no-fit');
 
@@ -48,7 +49,7 @@ test('home without a position', async ({ app, page, capture }) => {
   await capture('home-no-start');
 
   await page.getByRole('button', { name: 'Use my location' }).click();
-  await capture('home-location-refused');
+  await capture('home-location-denied');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.evaluate(() => {
@@ -101,7 +102,7 @@ test('home by time after dark', async ({ app, page, capture }) => {
   await capture('home-by-time');
 
   await chooseWalkOptions(page, ['Firm ground', 'Flatter']);
-  await refuseNextRequest(page, GENERATE_PATH, 'no_step_free_route');
+  await rejectNextRequest(page, GENERATE_PATH, 'no_step_free_route');
   await page.getByRole('button', { name: 'Generate' }).click();
   await capture('home-no-step-free-route');
 
@@ -133,9 +134,42 @@ test('stops and end', async ({ app, page, capture }) => {
   await expect(page.getByText('need a longer walk')).toBeVisible();
   await capture('stops-too-short');
 
-  await refuseNextRequest(page, GENERATE_PATH, 'end_unreachable');
+  await rejectNextRequest(page, GENERATE_PATH, 'end_unreachable');
   await generateButton.click();
   await capture('stops-unreachable');
+});
+
+test('home with a route that arrived on another tab', async ({
+  app,
+  page,
+  capture,
+}) => {
+  await app.launchSignedIn({ clockHour: 12 });
+  await page.evaluate(() => wendDev.compass.setHeading(320));
+  const releaseRequest = await holdNextRequest(page, GENERATE_PATH);
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await openTab(page, 'Settings');
+  releaseRequest();
+  await expect(page.getByText('Your walk is ready')).toBeAttached();
+  await openTab(page, 'Home');
+  await capture('home-route-ready');
+});
+
+test('the limits of stops', async ({ app, page, capture }) => {
+  await app.launchSignedIn({ clockHour: 12 });
+  for (const name of ['Senaatintori', 'Kaisaniemen puisto', 'Esplanadi']) {
+    await addPlace(page, name);
+  }
+  await page.getByRole('button', { name: 'Add a place' }).click();
+  await capture('stops-limit');
+
+  await page.getByLabel('Place, street or address').fill('Ateneum');
+  await page.getByRole('button', { name: 'Ateneum' }).first().click();
+  await rejectNextRequest(page, GENERATE_PATH, 'distance_too_short', {
+    minimumKm: 41,
+  });
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await capture('stops-too-far');
 });
 
 test('home in miles', async ({ app, page, capture }) => {

@@ -1,7 +1,7 @@
 import type { Route, WarningType } from '../../src/types/domain';
 import { expect, test } from '../support/fixtures';
 import { createRemoteLibrary, getCard, openTab } from '../support/librarySteps';
-import { holdNextRequest, refuseNextRequest } from '../support/networkFaults';
+import { holdNextRequest, rejectNextRequest } from '../support/networkFaults';
 import { dragSliderTo, tapToGenerate } from '../support/planSteps';
 import {
   buildHills,
@@ -73,7 +73,7 @@ test('route preview', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: 'Save to favourites' }).click();
   await capture('preview-saved');
 
-  await refuseNextRequest(page, GENERATE_PATH, 'no_step_free_route');
+  await rejectNextRequest(page, GENERATE_PATH, 'no_step_free_route');
   await page.getByRole('button', { name: 'Regenerate' }).click();
   await capture('preview-no-step-free-route');
 

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { holdNextRequest, refuseNextRequest } from '../support/networkFaults';
+import { holdNextRequest, rejectNextRequest } from '../support/networkFaults';
 
 test('e-mail entry', async ({ app, page, capture }) => {
   const field = page.getByLabel('E-mail address', { exact: true });
@@ -39,7 +39,7 @@ test('code entry', async ({ app, page, capture }) => {
     'code_expired',
     'too_many_attempts',
   ] as const) {
-    await refuseNextRequest(page, '/auth/verify', failure);
+    await rejectNextRequest(page, '/auth/verify', failure);
     await field.clear();
     await field.fill('417205');
     await expect(page.getByRole('alert')).toBeVisible();

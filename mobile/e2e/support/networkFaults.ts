@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { ErrorCode } from '../../src/types/domain';
+import type { ApiError, ErrorCode } from '../../src/types/domain';
 
 /** Leaves the next request to `path` unanswered until the returned function is called. */
 export async function holdNextRequest(
@@ -17,14 +17,16 @@ export async function holdNextRequest(
   return releaseRequest;
 }
 
-export async function refuseNextRequest(
+export async function rejectNextRequest(
   page: Page,
   path: string,
   code: ErrorCode,
+  details?: ApiError['details'],
 ): Promise<void> {
   await page.route(
     (url) => url.pathname === path,
-    (route) => route.fulfill({ status: 422, json: { code, message: code } }),
+    (route) =>
+      route.fulfill({ status: 422, json: { code, message: code, details } }),
     { times: 1 },
   );
 }

@@ -14,3 +14,10 @@ export type RecentPlace = Omit<Place, 'distanceM'>;
 
 /** What the slider and its figure show. */
 export type Measure = 'distance' | 'time';
+
+/** What the user accepted in order to repeat a failed generation. */
+export interface RequestChanges {
+  requestedKm?: number;
+  /** Lifts "No steps" for this request only. */
+  allowsSteps?: boolean;
+}

@@ -4,18 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from 'components/ui/AppText';
 import { Icon } from 'components/ui/Icon';
-import { useHasOfflineMap } from 'hooks/offline/useHasOfflineMap';
+import { useAppSelector } from 'hooks/common/useStore';
+import { libraryApi } from 'store/library/libraryApi';
+import { selectIsFavouriteOffline } from 'store/offline/offlineMapsSlice';
 import { SPACE } from 'theme';
-import type { MappedRoute } from 'utils/offlineMapKey';
 
-/** Renders nothing until the route's offline map is on the phone. */
+/** Renders nothing until the route is a favourite whose offline map is on the phone. */
 export function OfflineReadyLabel({
-  route,
+  routeId,
 }: {
-  route: MappedRoute;
+  routeId: string;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (!useHasOfflineMap(route)) return null;
+  const { currentData: favouriteIds = [] } =
+    libraryApi.useListRouteFavouriteIdsQuery(routeId);
+  const isReady = useAppSelector((state) =>
+    favouriteIds.some((id) => selectIsFavouriteOffline(state, id)),
+  );
+  if (!isReady) return null;
   return (
     <View style={styles.row}>
       <Icon name='arrow-down-circle' size={16} colour='action' />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentLocation } from 'hooks/plan/useCurrentLocation';
-import { LocationRefusalDialog } from './LocationRefusalDialog';
+import { LocationDeniedDialog } from './LocationDeniedDialog';
 import { PlaceRow } from './PlaceRow';
 import { PlaceRowGroup } from './PlaceRowGroup';
 
@@ -30,7 +30,7 @@ export function CurrentLocationRow({
           onPress={chooseCurrentLocation}
         />
       </PlaceRowGroup>
-      <LocationRefusalDialog choice={currentLocation} />
+      <LocationDeniedDialog choice={currentLocation} />
     </>
   );
 }

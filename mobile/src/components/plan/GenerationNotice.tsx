@@ -12,7 +12,7 @@ import {
   selectScaleSteps,
 } from 'store/plan/planSelectors';
 import { selectGenerationFailure } from 'store/plan/planSlice';
-import type { RequestChanges } from 'store/plan/planThunks';
+import type { RequestChanges } from 'types/plan';
 import { findSufficientStep } from 'utils/distanceScale';
 import { CoveredAreaButtons } from './CoveredAreaButtons';
 import { NoStepFreeRouteNotice } from './NoStepFreeRouteNotice';
@@ -39,6 +39,8 @@ export function GenerationNotice({
   const sufficientStep = failure?.minimumKm
     ? findSufficientStep(steps, failure.minimumKm, maxKm)
     : undefined;
+  const retryWith = (changes: RequestChanges): void =>
+    onRetry({ ...failure?.changes, ...changes });
   const openPaywall = useDistanceUpgrade(
     sufficientStep?.distanceKm ?? requestedKm,
     onRetry,
@@ -73,7 +75,7 @@ export function GenerationNotice({
         title={t('generation.tooShort')}
         action={{
           label: t('generation.lengthen', { length }),
-          onPress: () => onRetry({ requestedKm: distanceKm }),
+          onPress: () => retryWith({ requestedKm: distanceKm }),
         }}
       />
     );
@@ -90,7 +92,8 @@ export function GenerationNotice({
     case 'no_step_free_route':
       return (
         <NoStepFreeRouteNotice
-          onAllowSteps={() => onRetry({ allowsSteps: true })}
+          start={failure.start ?? null}
+          onAllowSteps={() => retryWith({ allowsSteps: true })}
         />
       );
     case 'offline':

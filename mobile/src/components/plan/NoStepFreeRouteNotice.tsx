@@ -2,16 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from 'components/ui/Notice';
-import { useWalkOptions } from 'hooks/plan/useWalkOptions';
+import { useAreaData } from 'hooks/plan/useAreaData';
+import type { Coordinate } from 'types/geo';
 
 interface Props {
+  start: Coordinate | null;
   onAllowSteps: () => void;
 }
 
-/** The server also refuses a step-free walk in a region that has no data on steps. */
-export function NoStepFreeRouteNotice({ onAllowSteps }: Props): ReactElement {
+/** The server also rejects a step-free request in a region that does not record steps. */
+export function NoStepFreeRouteNotice({
+  start,
+  onAllowSteps,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { hasWayAttributes } = useWalkOptions();
+  const { hasWayAttributes } = useAreaData(start);
 
   return (
     <Notice

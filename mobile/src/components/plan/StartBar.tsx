@@ -84,6 +84,8 @@ const buildStyles = (palette: Palette) =>
       minHeight: START_BAR_HEIGHT,
       paddingHorizontal: SPACE.x4,
       borderRadius: CORNER.round,
+      borderWidth: 1,
+      borderColor: palette.isDark ? palette.divider : palette.card,
       backgroundColor: palette.card,
     },
     start: {

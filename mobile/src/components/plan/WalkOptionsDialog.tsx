@@ -36,7 +36,11 @@ export function WalkOptionsDialog({ choice, onClose }: Props): ReactElement {
       : t(`walkOptions.daylight.${daylight.status}`);
 
   return (
-    <DialogFrame title={t('walkOptions.title')} onDismiss={onClose}>
+    <DialogFrame
+      variant='sheet'
+      title={t('walkOptions.title')}
+      onDismiss={onClose}
+    >
       <View style={styles.rows}>
         <SwitchRow
           icon='accessibility'

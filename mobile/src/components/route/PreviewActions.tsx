@@ -6,9 +6,9 @@ import { FavouriteStar } from 'components/library/FavouriteStar';
 import { GenerationNotice } from 'components/plan/GenerationNotice';
 import { ActionButton } from 'components/ui/ActionButton';
 import { useStartNavigation } from 'hooks/walk/useStartNavigation';
-import type { RequestChanges } from 'store/plan/planThunks';
 import { SPACE } from 'theme';
 import type { Route } from 'types/domain';
+import type { RequestChanges } from 'types/plan';
 import { clampDistanceKm } from 'utils/distanceScale';
 
 interface Props {

@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useToastArea } from 'components/feedback/toastArea';
 import { IconButton } from 'components/ui/IconButton';
 import { useGoBack } from 'hooks/common/useGoBack';
 import { useGpxExport } from 'hooks/library/useGpxExport';
-import { SPACE } from 'theme';
+import { SIZE, SPACE } from 'theme';
 import type { Route } from 'types/domain';
 import { canReverse } from 'utils/route/reverseRoute';
 
@@ -27,6 +28,7 @@ export function PreviewControls({
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { exportRoute } = useGpxExport();
+  useToastArea({ top: top + SIZE.touchTarget + SPACE.x2 });
 
   return (
     <View style={[styles.controls, { top }]}>

@@ -116,7 +116,7 @@ export function RoutePreview({
           {pages.routes.length > 1 && <RoutePager {...pages} />}
         </View>
         <RouteMetrics route={route} isFromFavourite={isFromFavourite} />
-        <OfflineReadyLabel route={route} />
+        <OfflineReadyLabel routeId={route.id} />
         <RouteTags route={route} isReversed={isReversed} />
         {profile && (
           <ElevationSlider

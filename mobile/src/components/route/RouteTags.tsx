@@ -41,7 +41,7 @@ export function RouteTags({ route, isReversed }: Props): ReactElement | null {
     });
   }
   if (route.options?.stepFree) {
-    tags.push({ icon: 'walk', text: t('routePreview.noSteps') });
+    tags.push({ icon: 'accessibility', text: t('routePreview.noSteps') });
   }
   if (tags.length === 0) return null;
 

@@ -29,6 +29,8 @@ import { Touchable } from './Touchable';
 
 interface Props extends PropsWithChildren {
   title: string;
+  /** A `sheet` reaches the sides and the bottom of the screen. */
+  variant?: 'card' | 'sheet';
   /** Called for a tap outside, Android back and the screen reader's escape gesture. */
   onDismiss: () => void;
 }
@@ -36,6 +38,7 @@ interface Props extends PropsWithChildren {
 /** A modal card within thumb reach that stays above the keyboard. Mount it to show it. */
 export function DialogFrame({
   title,
+  variant = 'card',
   onDismiss,
   children,
 }: Props): ReactElement {
@@ -44,6 +47,7 @@ export function DialogFrame({
   const isMotionReduced = useReducedMotion();
   const dispatch = useAppDispatch();
   const id = useId();
+  const bottomInset = Math.max(insets.bottom, SPACE.x3);
 
   useEffect(() => {
     dispatch(dialogOpened(id));
@@ -70,11 +74,11 @@ export function DialogFrame({
         <View
           onAccessibilityEscape={onDismiss}
           style={[
-            styles.card,
-            {
-              marginTop: insets.top,
-              marginBottom: Math.max(insets.bottom, SPACE.x3),
-            },
+            styles.frame,
+            { marginTop: insets.top },
+            variant === 'card'
+              ? [styles.card, { marginBottom: bottomInset }]
+              : { paddingBottom: bottomInset - SPACE.x3 },
           ]}
         >
           <ScrollView
@@ -103,12 +107,13 @@ const buildStyles = (palette: Palette) =>
       justifyContent: 'flex-end',
       backgroundColor: palette.scrim,
     },
-    card: {
+    frame: {
       flexShrink: 1,
       overflow: 'hidden',
-      marginHorizontal: SPACE.x3,
-      borderRadius: CORNER.sheet,
+      borderTopLeftRadius: CORNER.sheet,
+      borderTopRightRadius: CORNER.sheet,
       backgroundColor: palette.card,
     },
+    card: { marginHorizontal: SPACE.x3, borderRadius: CORNER.sheet },
     content: { gap: SPACE.x3, padding: SPACE.side, paddingTop: SPACE.x6 },
   });

@@ -78,6 +78,9 @@ const buildStyles = (palette: Palette) =>
       ...FLOATING_SHADOW,
       width: SIZE.touchTarget,
       borderRadius: CORNER.round,
+      // A shadow does not show on a dark map.
+      borderWidth: palette.isDark ? 1 : 0,
+      borderColor: palette.divider,
       backgroundColor: palette.card,
     },
     filled: {

@@ -83,7 +83,8 @@ export function MapSheet({
     ? SPACE.x6
     : Math.max(insets.bottom, SPACE.x4);
 
-  const isMeasured = contentHeight > 0 && containerHeight > 0;
+  const isMeasured =
+    contentHeight > 0 && containerHeight > 0 && footerHeight > 0;
   if (
     trailingContent &&
     !isTrailingMounted &&
@@ -97,8 +98,8 @@ export function MapSheet({
     reportsExpandedHeight && snapIndex > 0 ? expandedHeight : restingHeight;
 
   useEffect(() => {
-    onHeightChange(reportedHeight + footerHeight);
-  }, [onHeightChange, reportedHeight, footerHeight]);
+    if (isMeasured) onHeightChange(reportedHeight + footerHeight);
+  }, [isMeasured, onHeightChange, reportedHeight, footerHeight]);
 
   return (
     <View

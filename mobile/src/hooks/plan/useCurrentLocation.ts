@@ -12,24 +12,24 @@ import { planOptionsChanged } from 'store/plan/planSlice';
 import { showToast } from 'utils/toast';
 
 export interface CurrentLocationChoice {
-  /** The system refused the permission, so only its settings can grant it. */
-  isRefusalShown: boolean;
+  /** The system denied the permission, so only its settings can grant it. */
+  isDenialShown: boolean;
   /** Makes the device's position the start. Resolves to false without permission. */
   chooseCurrentLocation: () => Promise<boolean>;
   openSystemSettings: () => void;
-  dismissRefusal: () => void;
+  dismissDenial: () => void;
 }
 
 export function useCurrentLocation(): CurrentLocationChoice {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { locationProvider } = useServices();
-  const [isRefusalShown, setIsRefusalShown] = useState(false);
+  const [isDenialShown, setIsDenialShown] = useState(false);
 
   async function chooseCurrentLocation(): Promise<boolean> {
     const permission = await dispatch(requestForegroundPermission());
     if (!isLocationGranted(permission)) {
-      setIsRefusalShown(true);
+      setIsDenialShown(true);
       return false;
     }
     dispatch(planOptionsChanged({ manualStart: null }));
@@ -40,12 +40,12 @@ export function useCurrentLocation(): CurrentLocationChoice {
   }
 
   return {
-    isRefusalShown,
+    isDenialShown,
     chooseCurrentLocation,
     openSystemSettings() {
-      setIsRefusalShown(false);
+      setIsDenialShown(false);
       void locationProvider.openSystemSettings();
     },
-    dismissRefusal: () => setIsRefusalShown(false),
+    dismissDenial: () => setIsDenialShown(false),
   };
 }

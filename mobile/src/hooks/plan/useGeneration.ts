@@ -8,7 +8,8 @@ import {
   selectIsShortcutPending,
   shortcutHandled,
 } from 'store/plan/planSlice';
-import { generateRoute, type RequestChanges } from 'store/plan/planThunks';
+import { generateRoute } from 'store/plan/planThunks';
+import type { RequestChanges } from 'types/plan';
 
 interface Generation {
   isGenerating: boolean;

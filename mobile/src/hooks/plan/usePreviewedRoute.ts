@@ -8,8 +8,9 @@ import {
   selectGeneratedRoute,
   selectIsGenerating,
 } from 'store/plan/planSlice';
-import { regenerateRoute, type RequestChanges } from 'store/plan/planThunks';
+import { regenerateRoute } from 'store/plan/planThunks';
 import type { Route } from 'types/domain';
+import type { RequestChanges } from 'types/plan';
 import { reverseRoute } from 'utils/route/reverseRoute';
 
 export interface PreviewedRoute {

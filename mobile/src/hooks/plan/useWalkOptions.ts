@@ -7,8 +7,7 @@ import { selectPreferences } from 'store/preferences/preferencesSlice';
 import { updatePreferences } from 'store/preferences/preferencesThunks';
 import type { PreferredWalkOptions } from 'types/domain';
 import { findDuskMs, isDark } from 'utils/daylight';
-import { containsCoordinate } from 'utils/geo';
-import { useCoveredAreas } from './useCoveredAreas';
+import { useAreaData, type AreaData } from './useAreaData';
 
 const HOUR_MS = 3_600_000;
 
@@ -16,13 +15,10 @@ export type Daylight =
   | { status: 'unknown' | 'dark' | 'lightAllNight' }
   | { status: 'beforeDusk'; duskMs: number };
 
-export interface WalkOptionsChoice {
+export interface WalkOptionsChoice extends AreaData {
   options: PreferredWalkOptions;
   daylight: Daylight;
   prefersLitStreets: boolean;
-  /** Both are true while the start or the regions are unknown. */
-  hasElevation: boolean;
-  hasWayAttributes: boolean;
   changeOptions: (changes: Partial<PreferredWalkOptions>) => void;
 }
 
@@ -33,9 +29,7 @@ export function useWalkOptions(): WalkOptionsChoice {
   const start = useAppSelector(selectStart);
   const requestedKm = useAppSelector(selectRequestedKm);
   const nowMs = useClockMs('minute');
-  const regions = useCoveredAreas().filter(
-    ({ bounds }) => start && containsCoordinate(bounds, start),
-  );
+  const areaData = useAreaData(start);
 
   // The server tests for darkness over the longest route that it may return.
   const longestKm = requestedKm * (1 + MAX_DISTANCE_ERROR_RATIO);
@@ -52,15 +46,12 @@ export function useWalkOptions(): WalkOptionsChoice {
   }
 
   return {
+    ...areaData,
     options,
     daylight: getDaylight(),
     prefersLitStreets:
       options.lighting === 'always' ||
       (options.lighting === 'after_dark' && isWalkDark),
-    hasElevation:
-      regions.length === 0 || regions.some((region) => region.hasElevation),
-    hasWayAttributes:
-      regions.length === 0 || regions.some((region) => region.hasWayAttributes),
     changeOptions: (walkOptions) =>
       void dispatch(updatePreferences({ walkOptions })),
   };

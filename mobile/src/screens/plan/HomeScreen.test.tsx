@@ -304,6 +304,12 @@ describe('after a rejected request', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says that the places are too far for the longest walk', async () => {
+    await generateWithError('distance_too_short', { minimumKm: 41 });
+
+    expect(await screen.findByText(/too far for one walk/)).toBeVisible();
+  });
+
   it('allows steps for one request and keeps the option', async () => {
     const getLastRequest = await generateWithError('no_step_free_route');
 

@@ -7,7 +7,7 @@ import { useToastArea } from 'components/feedback/toastArea';
 import { WalkMap } from 'components/map/WalkMap';
 import { DroppedPinMenu } from 'components/plan/DroppedPinMenu';
 import { GenerationNotice } from 'components/plan/GenerationNotice';
-import { LocationRefusalDialog } from 'components/plan/LocationRefusalDialog';
+import { LocationDeniedDialog } from 'components/plan/LocationDeniedDialog';
 import { PlanControls } from 'components/plan/PlanControls';
 import { START_BAR_HEIGHT, StartBar } from 'components/plan/StartBar';
 import { WalkOptionsRow } from 'components/plan/WalkOptionsRow';
@@ -118,7 +118,7 @@ export function HomeScreen(): ReactElement {
         <PlanControls />
       </MapSheet>
       {droppedPin && <DroppedPinMenu pin={droppedPin} onClose={dismissPin} />}
-      <LocationRefusalDialog choice={currentLocation} />
+      <LocationDeniedDialog choice={currentLocation} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
@@ -10,6 +11,7 @@ import {
   listFavouriteIdsByRoute,
 } from 'database/library/favouriteRepository';
 import { saveFavourite } from 'store/library/libraryThunks';
+import { updatePreferences } from 'store/preferences/preferencesThunks';
 import { openUserDatabase } from 'store/session/sessionThunks';
 import { createSignedInStore } from 'test/createTestStore';
 import { buildDescribedRoute } from 'test/describedRoute';
@@ -100,6 +102,26 @@ it('regenerates with steps allowed when no step-free route exists', async () => 
   await userEvent.press(
     await screen.findByRole('button', { name: /^Allow steps/ }),
   );
+
+  expect(await findTitle('Harbour loop')).toBeOnTheScreen();
+});
+
+it('keeps steps allowed when the walk then needs more distance', async () => {
+  const { services, store } = await renderPreview(buildRoute());
+  await act(() =>
+    store.dispatch(updatePreferences({ walkOptions: { stepFree: true } })),
+  );
+  services.server.setHandler(ENDPOINT, ({ body }) => {
+    if (body.options.stepFree)
+      return createErrorResponse(422, 'no_step_free_route');
+    return body.requestedKm < 4.5
+      ? createErrorResponse(422, 'distance_too_short', { minimumKm: 4.2 })
+      : { data: SECOND_ROUTE };
+  });
+  await tapButton('Regenerate');
+  await userEvent.press(await screen.findByText('Allow steps this time'));
+
+  await userEvent.press(await screen.findByText('Make it 4.5 km'));
 
   expect(await findTitle('Harbour loop')).toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { FailureCode } from 'api/apiFailure';
 import type { RequiredStop, Route } from 'types/domain';
-import type { ChosenPlace, Measure } from 'types/plan';
+import type { Coordinate } from 'types/geo';
+import type { ChosenPlace, Measure, RequestChanges } from 'types/plan';
 
 /** What the user chose on Home, as stored on the phone. Categories and walk options are synced preferences. */
 export interface PlanOptions {
@@ -22,6 +23,10 @@ export interface GenerationFailure {
   /** For `distance_too_short`, the length of the shortest walk through the itinerary. */
   minimumKm?: number;
   unreachablePlace?: UnreachablePlace;
+  /** For `no_step_free_route`, the start of the request. */
+  start?: Coordinate;
+  /** Those of the failed request, which a further retry keeps. */
+  changes?: RequestChanges;
 }
 
 interface PlanState {

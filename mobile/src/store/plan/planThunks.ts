@@ -11,7 +11,12 @@ import {
 import { selectUserId } from 'store/session/sessionSlice';
 import type { AppThunk } from 'store/types';
 import type { RequiredStop, Route } from 'types/domain';
-import type { ChosenPlace, PlaceRole, RecentPlace } from 'types/plan';
+import type {
+  ChosenPlace,
+  PlaceRole,
+  RecentPlace,
+  RequestChanges,
+} from 'types/plan';
 import { clampDistanceKm } from 'utils/distanceScale';
 import { endChosen, selectItinerary, stopAdded } from './itinerarySlice';
 import { selectIsLoop, selectRequestedKm, selectStart } from './planSelectors';
@@ -27,13 +32,6 @@ import {
   type PlanOptions,
 } from './planSlice';
 import { recentPlacesRestored } from './recentPlacesSlice';
-
-/** What the user accepted in order to repeat a failed generation. */
-export interface RequestChanges {
-  requestedKm?: number;
-  /** Lifts "No steps" for this request only. */
-  allowsSteps?: boolean;
-}
 
 type PlannedWalk = Omit<GenerateRouteRequest, 'options' | 'departureTime'>;
 
@@ -69,13 +67,14 @@ export function choosePlace(
 
 function buildFailure(
   error: unknown,
-  { stops, end }: PlannedWalk,
+  { start, stops, end }: PlannedWalk,
 ): GenerationFailure {
   const code = getFailureCode(error);
   const details = isApiFailure(error) ? error.details : undefined;
   if (code === 'distance_too_short') {
     return { code, minimumKm: Number(details?.minimumKm) };
   }
+  if (code === 'no_step_free_route') return { code, start };
   if (code === 'stop_unreachable' && stops) {
     const stopIndex = Number(details?.stopIndex);
     return { code, unreachablePlace: { ...stops[stopIndex], stopIndex } };
@@ -85,7 +84,10 @@ function buildFailure(
 }
 
 /** Requests `walk` for a departure now, with the user's current walk options. */
-function requestRoute(walk: PlannedWalk, allowsSteps = false): GenerationThunk {
+function requestRoute(
+  walk: PlannedWalk,
+  changes: RequestChanges,
+): GenerationThunk {
   return async (dispatch, getState, { services }) => {
     if (selectIsGenerating(getState())) return false;
     if (!selectIsOnline(getState())) {
@@ -97,7 +99,9 @@ function requestRoute(walk: PlannedWalk, allowsSteps = false): GenerationThunk {
     const { walkOptions } = selectPreferences(getState());
     const request = {
       ...walk,
-      options: allowsSteps ? { ...walkOptions, stepFree: false } : walkOptions,
+      options: changes.allowsSteps
+        ? { ...walkOptions, stepFree: false }
+        : walkOptions,
       departureTime: new Date(services.clock.getNowMs()).toISOString(),
     };
     dispatch(generationStarted());
@@ -113,7 +117,7 @@ function requestRoute(walk: PlannedWalk, allowsSteps = false): GenerationThunk {
     dispatch(
       generationFailed(
         selectIsOnline(getState())
-          ? buildFailure(result.error, walk)
+          ? { ...buildFailure(result.error, walk), changes }
           : { code: 'offline' },
       ),
     );
@@ -137,12 +141,10 @@ function convertToRequiredStop({ lat, lon, name }: ChosenPlace): RequiredStop {
 }
 
 /** Generates a route from the choices on Home, where a changed distance stays. */
-export function generateRoute({
-  requestedKm,
-  allowsSteps,
-}: RequestChanges = {}): GenerationThunk {
+export function generateRoute(changes: RequestChanges = {}): GenerationThunk {
   return async (dispatch, getState) => {
     if (selectIsGenerating(getState())) return false;
+    const { requestedKm } = changes;
     if (requestedKm) dispatch(planOptionsChanged({ requestedKm }));
     await dispatch(refreshStartPosition());
     const state = getState();
@@ -157,7 +159,7 @@ export function generateRoute({
       stops: stops.map(convertToRequiredStop),
       end: end && convertToRequiredStop(end),
     };
-    return dispatch(requestRoute(walk, allowsSteps));
+    return dispatch(requestRoute(walk, changes));
   };
 }
 
@@ -170,6 +172,6 @@ export function regenerateRoute(
   const requestedKm = clampDistanceKm(changes.requestedKm ?? route.requestedKm);
   return requestRoute(
     { start, requestedKm, loop, categories, stops, end },
-    changes.allowsSteps,
+    changes,
   );
 }

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from 'components/ui/ConfirmDialog';
 import type { CurrentLocationChoice } from 'hooks/plan/useCurrentLocation';
 
-export function LocationRefusalDialog({
+export function LocationDeniedDialog({
   choice,
 }: {
   choice: CurrentLocationChoice;
 }): ReactElement | null {
   const { t } = useTranslation();
-  if (!choice.isRefusalShown) return null;
+  if (!choice.isDenialShown) return null;
 
   return (
     <ConfirmDialog
@@ -18,7 +18,7 @@ export function LocationRefusalDialog({
       message={t('home.locationOffDetail')}
       confirmLabel={t('home.openSettings')}
       onConfirm={choice.openSystemSettings}
-      onCancel={choice.dismissRefusal}
+      onCancel={choice.dismissDenial}
     />
   );
 }
