@@ -54,7 +54,7 @@ ROAD_TUNNEL_SURCHARGE = 20.0
 STEEP_SURCHARGE = 1.5
 # Replaces STEEP_SURCHARGE for a step-free or flatter walk.
 AVOIDED_STEEP_SURCHARGE = 5.0
-# After dark. It exceeds FAMILIAR_SURCHARGE, so that variety never buys an unlit way.
+# After dark. It exceeds FAMILIAR_SURCHARGE, so that a familiar lit way costs less.
 UNLIT_SURCHARGE = 24.0
 # After dark, on a pavement or crossing in green space whose lighting is not mapped.
 POSSIBLY_UNLIT_SURCHARGE = 6.0
@@ -109,6 +109,8 @@ LEG_HEURISTIC_FACTOR_PER_M = 0.00008
 MAX_LEG_HEURISTIC_FACTOR = 1.25
 # The factor of the length fit's forward search.
 SECTION_HEURISTIC_FACTOR = 0.6
+# Its backward search estimates by this factor of the forward search's cost.
+BACKWARD_HEURISTIC_FACTOR = 1.0
 
 # --- History (search/history.py) ---
 
@@ -189,7 +191,7 @@ LENGTH_PER_STOP_M = 7_000
 GAP_RATIO = 0.45
 RETRY_GAP_RATIOS = (-0.1, 0.35)
 MAX_GAP_M = 4_000.0
-# Stops closer than this force a kink between them.
+# Stops closer than this force sharp turns between them.
 MIN_STOP_SPACING_RATIO = 0.04
 # The least distance of a drawn end, as a fraction of the spare length,
 MIN_DESTINATION_DISTANCE = 0.25

@@ -137,7 +137,7 @@ def _build_scopes(
         x,
         y,
         max_length_m,
-        heuristic_weight=1.0,
+        heuristic_weight=weights.BACKWARD_HEURISTIC_FACTOR,
         target=target,
         long_path_m=length_m - requested_m * weights.LENGTH_TOLERANCE_RATIO,
         long_path_count=weights.BACKWARD_PATH_COUNT,

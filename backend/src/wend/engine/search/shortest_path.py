@@ -313,9 +313,8 @@ def _estimate_remainder(
     """Return the length and cost from `node` to the focus; the length is infinite out of scope."""
     if scope.opposite_generation != NO_INDEX:
         is_settled = opposite["state"] == 2 * scope.opposite_generation + 1
-        return opposite["length_m"] if is_settled else math.inf, scope.heuristic_weight * opposite[
-            "cost"
-        ]
+        length_m = float(opposite["length_m"]) if is_settled else math.inf
+        return length_m, scope.heuristic_weight * float(opposite["cost"])
     distance_m = math.sqrt((node["x"] - scope.focus_x) ** 2 + (node["y"] - scope.focus_y) ** 2)
     length_m = scope.detour_factor * distance_m if distance_m <= scope.max_distance_m else math.inf
     return length_m, scope.heuristic_weight * distance_m
