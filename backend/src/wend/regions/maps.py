@@ -47,7 +47,8 @@ def build_offline_map(
     bounds = Bounds(*extremes).expand(CORRIDOR_RADIUS_M)
     outlines = region.find_outlines(bounds, MAX_OFFLINE_OUTLINE_COUNT)
     outlines = _select_near_line(region, outlines, corridor)
-    return OfflineMap(network, build_shapes(outlines, bounds, OFFLINE_TOLERANCE_DEGREES))
+    shapes = build_shapes(outlines, bounds, region.summary.bounds, OFFLINE_TOLERANCE_DEGREES)
+    return OfflineMap(network, shapes)
 
 
 def build_backdrop(region: Region, bounds: Bounds) -> list[Shape]:
@@ -56,7 +57,7 @@ def build_backdrop(region: Region, bounds: Bounds) -> list[Shape]:
     outlines = [outline for outline in outlines if outline.kind != OutlineKind.RAILWAY]
     streets = merge_streets(region.graph, np.reshape(bounds, (2, 2)))
     return [
-        *build_shapes(outlines, bounds, tolerance_degrees),
+        *build_shapes(outlines, bounds, region.summary.bounds, tolerance_degrees),
         Shape(ShapeKind.STREET, streets.simplify(tolerance_degrees, preserve_topology=False)),
     ]
 

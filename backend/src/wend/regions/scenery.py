@@ -51,12 +51,18 @@ def write_outlines(connection: sqlite3.Connection, outlines: Iterable[Outline]) 
 def find_outlines(
     connection: sqlite3.Connection, bounds: Bounds, max_count: int | None
 ) -> list[Outline]:
-    """Return the `max_count` largest outlines whose bounds intersect `bounds`, uncut."""
+    """Return the `max_count` largest outlines whose bounds intersect `bounds`, uncut.
+
+    Coastlines are returned beyond `max_count`, since the sea has no shape if one is missing.
+    """
     rows = connection.execute(
-        "SELECT kind, poi_kind, name, wkb FROM scenery WHERE id IN ("
-        " SELECT id FROM scenery_bounds WHERE north >= ? AND east >= ? AND south <= ? AND west <= ?"
-        " ORDER BY north - south + east - west DESC LIMIT ifnull(?, -1)) ORDER BY id",
-        (*bounds, max_count),
+        "WITH nearby AS ("
+        " SELECT id, north - south + east - west AS size FROM scenery_bounds"
+        " WHERE north >= ? AND east >= ? AND south <= ? AND west <= ?)"
+        " SELECT kind, poi_kind, name, wkb FROM scenery WHERE id IN (SELECT id FROM nearby)"
+        " AND (id IN (SELECT id FROM nearby ORDER BY size DESC LIMIT ifnull(?, -1)) OR kind = ?)"
+        " ORDER BY id",
+        (*bounds, max_count, OutlineKind.COASTLINE),
     )
     return [
         Outline(OutlineKind(kind), PoiKind(poi_kind), name, shapely.from_wkb(wkb))
