@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { getCard } from '../support/librarySteps';
+import { createRemoteLibrary, getCard, openTab } from '../support/librarySteps';
+import { holdNextRequest } from '../support/networkFaults';
 import {
   FAVOURITE_NAME,
   getChoice,
@@ -71,6 +72,41 @@ test('head back outside the saved map', async ({ app, page, capture }) => {
   await getButton(page, 'Go').click();
   await app.expectLineOnMap('directReturnPath');
   await capture('following-outside');
+});
+
+test('head back on a one-way walk', async ({ app, page, capture }) => {
+  const library = await createRemoteLibrary(app);
+  const route = await library.generateRoute(1, [], false);
+  await library.saveFavourite(FAVOURITE_NAME, { route });
+  await app.launchSignedIn();
+  await openTab(page, 'Favourites');
+  await getCard(page, FAVOURITE_NAME).click();
+  await getButton(page, 'Start').click();
+  await waitForUpdates(page);
+  await followRoute(app, 120);
+  await openHeadBack(page);
+  await capture('choosing-one-way');
+});
+
+test('head back at the start, and while searching', async ({
+  app,
+  page,
+  capture,
+}) => {
+  await app.launchSignedIn();
+  await startRecording(page);
+  await walkStraight(app, 10, { bearingDegrees: 250 });
+  await getButton(page, 'Head back').click();
+  await expect(getChoice(page, /already there$/)).toBeVisible();
+  await capture('already-there');
+
+  await getButton(page, 'Go').click();
+  await walkStraight(app, 200, { bearingDegrees: 250 });
+  const releaseRequest = await holdNextRequest(page, '/routes/direct');
+  await getButton(page, 'Head back').click();
+  await expect(getChoice(page, /Finding the way…$/)).toBeVisible();
+  await capture('searching');
+  releaseRequest();
 });
 
 test('head back from a recording', async ({ app, page, capture }) => {

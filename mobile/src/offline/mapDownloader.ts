@@ -76,7 +76,7 @@ export function createMapDownloader(
       if (failure && TRANSIENT_CODES.includes(failure.code)) throw error;
       const isRejected = failure !== null && failure.code !== 'internal_error';
       const delayMs = isRejected ? REJECTION_RETRY_MS : SERVER_ERROR_RETRY_MS;
-      return { map_json: null, retry_at_ms: clock.getNowMs() + delayMs };
+      return { retry_at_ms: clock.getNowMs() + delayMs };
     }
   }
 

@@ -168,7 +168,18 @@ describe('a failed download', () => {
     expect(maps.fetchMap).toHaveBeenCalledTimes(2);
   });
 
-  it('does not hold up the other routes', async () => {
+  it('keeps the map that it was to replace', async () => {
+    const maps = await openMaps();
+    await maps.addFavourite('loop');
+    await maps.update();
+    maps.getDefaultOptions.mockReturnValue({ stepFree: true });
+    maps.fetchMap.mockRejectedValue(buildFailure('internal_error'));
+    await maps.update();
+    expect(maps.getStoredMaps().favouriteIds).toEqual(['loop']);
+    expect(await maps.loadMap(MAPPED_LOOP)).not.toBeNull();
+  });
+
+  it('does not block the other routes', async () => {
     const maps = await openMaps();
     maps.fetchMap.mockRejectedValueOnce(buildFailure('internal_error'));
     await maps.addFavourite('loop');

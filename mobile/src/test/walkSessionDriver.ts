@@ -1,5 +1,6 @@
 import { createUserDatabases } from 'database/userDatabases';
 import type { LocationFix } from 'types/location';
+import { buildDirectPath } from 'walk/headBack';
 import { createWalkSession } from 'walk/walkSession';
 import { createTestServices } from './createTestServices';
 import { USER_ID } from './factories';
@@ -25,6 +26,10 @@ export async function openTestSession(services = createTestServices()) {
     generateId: services.generateId,
     openDatabase: () => userDatabases.openDatabase(USER_ID),
     fetchReturnPath: jest.fn().mockResolvedValue(null),
+    fetchHeadBackPath: jest.fn(async (start, end) => ({
+      path: buildDirectPath(start, end),
+      isDirect: true,
+    })),
     saveRecording: jest.fn().mockResolvedValue(undefined),
     onSnapshot: jest.fn(),
     onCue: jest.fn(),

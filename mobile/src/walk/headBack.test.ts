@@ -1,3 +1,4 @@
+import { getRouteFraction } from 'store/walk/statusText';
 import { buildGridGeometry, MAPPED_LOOP } from 'test/offlineMaps';
 import { toGridCoordinate } from 'test/simulatedWalks';
 import { expectWithin } from 'test/trackerDriver';
@@ -44,6 +45,14 @@ describe('heading back along a path', () => {
     const { nextTurn, remainingM } = session.getWalk()!.status.route!;
     expect(nextTurn).toMatchObject({ streetName: 'Short Cut' });
     expectWithin(remainingM, 700, 5);
+  });
+
+  it('measures the progress over the whole walk', async () => {
+    const session = await startHeadingBack();
+    expect(getRouteFraction(session.getWalk()!.status.route!)).toBeCloseTo(
+      0.5,
+      1,
+    );
   });
 
   it('guides to the arrival', async () => {
@@ -124,9 +133,51 @@ describe('heading back along a direct line', () => {
     expectWithin(session.getWalk()!.status.route!.remainingM, 1000, 15);
   });
 
+  it('becomes a path once one is available', async () => {
+    const session = await startHeadingBack(DIRECT_LINE);
+    await session.stand([600, 100], 100);
+    session.options.fetchHeadBackPath.mockResolvedValue({
+      path: PATH_HOME,
+      isDirect: false,
+    });
+    await session.stand([600, 100], 40);
+    expect(session.getWalk()!.route!.geometry).toEqual(PATH_HOME.geometry);
+  });
+
+  it('searches for a path twice a minute', async () => {
+    const session = await startHeadingBack(DIRECT_LINE);
+    await session.stand([600, 100], 75);
+    expect(session.options.fetchHeadBackPath).toHaveBeenCalledTimes(2);
+  });
+
+  it('ignores a path that arrives after the return to the planned route', async () => {
+    const session = await startHeadingBack(DIRECT_LINE);
+    session.options.fetchHeadBackPath.mockImplementation(async () => {
+      await session.cancelHeadBack();
+      return { path: PATH_HOME, isDirect: false };
+    });
+    await session.stand([600, 100], 40);
+    expect(session.getWalk()!.route).toEqual(MAPPED_LOOP);
+  });
+
   it('announces the arrival once', async () => {
     const session = await startHeadingBack(DIRECT_LINE);
     await session.walk('600,100 0,100 0,0');
     expect(session.getCueTypes()).toEqual(['arrival']);
   });
+});
+
+it('replaces the direct line back to the route once a path is available', async () => {
+  const session = await openTestSession();
+  await session.startWalk(MAPPED_LOOP);
+  await session.walk('0,0 300,0 300,-150');
+  await session.findReturnPath();
+  const geometry = buildGridGeometry('300,-150 350,-150 350,0');
+  session.options.fetchReturnPath.mockResolvedValue({
+    geometry,
+    instructions: [],
+    distanceKm: 0.2,
+  });
+  await session.stand([300, -150], 40);
+  expect(session.getWalk()!.returnPath).toEqual({ geometry, isDirect: false });
 });

@@ -1,6 +1,7 @@
 import { createCourses } from 'tracking/course';
 import { resetGuidance } from 'tracking/tracker';
 import { getRouteStatus, type RouteStatus } from 'tracking/trackerStatus';
+import type { WalkingPath } from 'types/domain';
 import { resumeWalk } from './activeWalkCommands';
 import {
   buildFollowedRoute,
@@ -8,7 +9,11 @@ import {
   type HeadBackPath,
 } from './headBack';
 import { createFollowedCourses, type LiveWalk } from './liveWalk';
-import { getWalkInProgress, type SessionState } from './sessionState';
+import {
+  getWalkInProgress,
+  writeWalk,
+  type SessionState,
+} from './sessionState';
 
 function setHeadBack(walk: LiveWalk, headBack: HeadBack | null): void {
   walk.headBack = headBack;
@@ -17,12 +22,7 @@ function setHeadBack(walk: LiveWalk, headBack: HeadBack | null): void {
   walk.returnPathRequest = null;
 }
 
-export async function startHeadBack(
-  state: SessionState,
-  { path, isDirect }: HeadBackPath,
-): Promise<void> {
-  const walk = getWalkInProgress(state);
-  if (!walk) return;
+function followPath(walk: LiveWalk, { path, isDirect }: HeadBackPath): void {
   const { tracker, headBack } = walk;
   setHeadBack(walk, {
     route: buildFollowedRoute(path, tracker.recorder.trace.distanceM / 1000),
@@ -30,7 +30,29 @@ export async function startHeadBack(
     plannedGuidance: headBack?.plannedGuidance ?? tracker.guidance,
   });
   resetGuidance(tracker);
+}
+
+export async function startHeadBack(
+  state: SessionState,
+  headBackPath: HeadBackPath,
+): Promise<void> {
+  const walk = getWalkInProgress(state);
+  if (!walk) return;
+  followPath(walk, headBackPath);
   await resumeWalk(state);
+}
+
+/** Does nothing if the walker has arrived, or no longer follows `directLine`. A pause continues. */
+export async function replaceDirectLine(
+  state: SessionState,
+  directLine: HeadBack,
+  path: WalkingPath,
+): Promise<void> {
+  const walk = getWalkInProgress(state);
+  if (walk?.headBack !== directLine) return;
+  if (walk.tracker.guidance.progress.hasArrived) return;
+  followPath(walk, { path, isDirect: false });
+  await writeWalk(state, walk);
 }
 
 export async function cancelHeadBack(state: SessionState): Promise<void> {

@@ -3,6 +3,7 @@ import type { Services } from 'services/services';
 import type { Cue } from 'tracking/guidance';
 import type { Tracker } from 'tracking/tracker';
 import type { Route, WalkingPath } from 'types/domain';
+import type { Coordinate } from 'types/geo';
 import type { RecordingWithPoints } from 'types/library';
 import type { WalkEnding } from './checkpoint';
 import {
@@ -10,6 +11,7 @@ import {
   type DraftStore,
   type WriteFailure,
 } from './draftStore';
+import type { HeadBackPath } from './headBack';
 import { createLiveWalk, endLiveWalk, type LiveWalk } from './liveWalk';
 import type { ReturnPathRequest } from './returnPath';
 import {
@@ -25,6 +27,12 @@ export interface WalkSessionOptions extends Pick<
   openDatabase(): Promise<Database>;
   /** Resolves to null when no path is available. */
   fetchReturnPath(request: ReturnPathRequest): Promise<WalkingPath | null>;
+  /** Resolves to the direct line when no path is available. */
+  fetchHeadBackPath(
+    start: Coordinate,
+    end: Coordinate,
+    plannedRoute: Route | null,
+  ): Promise<HeadBackPath>;
   /** Must be idempotent by id. */
   saveRecording(recording: RecordingWithPoints): Promise<void>;
   onSnapshot(snapshot: WalkSnapshot): void;

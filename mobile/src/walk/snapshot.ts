@@ -110,8 +110,18 @@ function getDestination({
   return firstPoint ? { lat: firstPoint.lat, lon: firstPoint.lon } : null;
 }
 
+/** While the walker is heading back, the progress covers the distance before the path too. */
+function includeWalkedDistance(
+  status: TrackerStatus,
+  { headBack }: LiveWalk,
+): TrackerStatus {
+  if (!headBack || !status.route) return status;
+  const lengthM = headBack.route.actualKm * 1000;
+  return { ...status, route: { ...status.route, lengthM } };
+}
+
 export function buildActiveWalk(walk: LiveWalk, nowMs: number): ActiveWalk {
-  const status = buildStatus(walk, nowMs);
+  const status = includeWalkedDistance(buildStatus(walk, nowMs), walk);
   const { headBack, returnPath, tracker } = walk;
   return {
     id: walk.id,

@@ -16,6 +16,7 @@ import {
   startWalk,
 } from './activeWalkCommands';
 import { createClockMonitor } from './clockMonitor';
+import { createDirectLineRetry } from './directLineRetry';
 import {
   addNote,
   discardWalk,
@@ -86,6 +87,11 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
   });
   const enqueueTask = createTaskQueue();
   const measureClockGainMs = createClockMonitor(options.clock);
+  const retryDirectLine = createDirectLineRetry({
+    state,
+    enqueueCommand,
+    findReturnPath,
+  });
   let isClosed = false;
   let tickTimer: ReturnType<typeof setInterval> | null = null;
 
@@ -125,8 +131,9 @@ export function createWalkSession(options: WalkSessionOptions): WalkSession {
     await enqueueCommandWithResult(command);
   }
 
-  function receiveFixes(fixes: LocationFix[]): Promise<void> {
-    return enqueueCommand(() => applyFixes(state, fixes));
+  async function receiveFixes(fixes: LocationFix[]): Promise<void> {
+    await enqueueCommand(() => applyFixes(state, fixes));
+    if (!isClosed) void retryDirectLine();
   }
 
   async function findReturnPath(): Promise<void> {

@@ -9,7 +9,7 @@ export const CREATE_OFFLINE_MAPS = `
     default_options_json TEXT,
     retry_at_ms INTEGER,
     map_json TEXT,
-    CHECK ((retry_at_ms IS NULL) <> (map_json IS NULL))
+    CHECK (retry_at_ms IS NOT NULL OR map_json IS NOT NULL)
   );
 
   ALTER TABLE favourite_routes ADD COLUMN map_key TEXT;

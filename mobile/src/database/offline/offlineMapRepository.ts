@@ -15,9 +15,10 @@ export interface OfflineMapRow {
   map_key: string;
   /** The user's options at the download. Null for a route with its own options. */
   default_options_json: string | null;
-  /** Null once the map is stored; otherwise the server had no map, and is asked again from this time. */
+  /** Null after a successful download; otherwise the time of the next attempt. */
   retry_at_ms: number | null;
-  map_json: string | null;
+  /** Omitted after a failed download, which keeps any stored map. */
+  map_json?: string;
 }
 
 export async function assignMissingKeys(executor: SqlExecutor): Promise<void> {
@@ -75,7 +76,7 @@ export async function findMapJson(
   executor: SqlExecutor,
   key: string,
 ): Promise<string | null> {
-  const [row] = await executor.selectRows<Pick<OfflineMapRow, 'map_json'>>(
+  const [row] = await executor.selectRows<{ map_json: string | null }>(
     'SELECT map_json FROM offline_maps WHERE map_key = ?',
     [key],
   );
@@ -100,12 +101,13 @@ export interface StoredMaps {
 export async function listStoredMaps(
   executor: SqlExecutor,
 ): Promise<StoredMaps> {
+  // `typeof` reads only the record's header, not the map.
   const rows = await executor.selectRows<{
     map_key: string;
     favourite_id: string | null;
   }>(
     `SELECT map_key, favourite_id FROM offline_maps
-     LEFT JOIN favourite_routes USING (map_key) WHERE retry_at_ms IS NULL`,
+     LEFT JOIN favourite_routes USING (map_key) WHERE typeof(map_json) = 'text'`,
   );
   return {
     keys: rows.map((row) => row.map_key),

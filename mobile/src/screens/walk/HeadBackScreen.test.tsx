@@ -133,6 +133,23 @@ describe('online', () => {
     ).toBeTruthy();
   });
 
+  it('uses the saved map when the server takes over 3 s', async () => {
+    const app = await openWalk('0,0 600,0 600,100');
+    app.services.server.setHandler(
+      'POST /routes/direct',
+      () => new Promise(() => undefined),
+    );
+    await tapButton('Head back');
+    await findChoice(/Finding the way…$/);
+    expect(
+      await screen.findByRole(
+        'radio',
+        { name: /^Shortest way to the start, \d/ },
+        { timeout: 10_000 },
+      ),
+    ).toBeTruthy();
+  });
+
   it('uses the saved map when the server is unreachable', async () => {
     const app = await openWalk('0,0 600,0 600,100');
     app.services.server.isReachable = false;

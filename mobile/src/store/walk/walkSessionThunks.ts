@@ -8,7 +8,7 @@ import type { RecordingWithPoints } from 'types/library';
 import { isTrackingAllowed } from 'utils/walk/trackingPermission';
 import type { WalkSnapshot } from 'walk/snapshot';
 import { createWalkSession } from 'walk/walkSession';
-import { fetchReturnPath } from './pathThunks';
+import { fetchReturnPath, findHeadBackPath } from './pathThunks';
 import { playCue, syncDeviceServices, updateLiveActivity } from './walkOutputs';
 import { snapshotPublished } from './walkSlice';
 
@@ -60,6 +60,8 @@ export function openWalkSession(userId: string): AppThunk {
       generateId: services.generateId,
       openDatabase: () => userDatabases.openDatabase(userId),
       fetchReturnPath: (request) => dispatch(fetchReturnPath(request)),
+      fetchHeadBackPath: (start, end, plannedRoute) =>
+        dispatch(findHeadBackPath(start, end, plannedRoute)),
       saveRecording: (recording) => dispatch(saveWalkedRecording(recording)),
       onSnapshot: (snapshot) => dispatch(mirrorSnapshot(snapshot)),
       onCue: (cue) => dispatch(playCue(cue)),
