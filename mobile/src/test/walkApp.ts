@@ -27,9 +27,19 @@ export function setAppState(appState: AppStateStatus) {
   AppState.currentState = appState;
 }
 
-// Only the walk's tick is faked, so that a "killed" store stays silent.
+/** The interval at which Testing Library's `findBy*` and `waitFor` poll. */
+const QUERY_POLL_INTERVAL_MS = 50;
+const setRealInterval = setInterval;
+
+// No other interval runs, so the store of a terminated process publishes nothing.
 beforeEach(() => {
-  jest.spyOn(global, 'setInterval').mockReturnValue(0 as never);
+  jest
+    .spyOn(global, 'setInterval')
+    .mockImplementation((callback, intervalMs) =>
+      intervalMs === QUERY_POLL_INTERVAL_MS
+        ? setRealInterval(callback, intervalMs)
+        : (0 as never),
+    );
   setAppState('active');
 });
 
@@ -61,7 +71,11 @@ function createWalkApp({ store, services }: TestApp) {
       store.dispatch(noteTargetChanged(null));
     },
     async runTick() {
-      const [handleTick] = jest.mocked(setInterval).mock.lastCall!;
+      const [handleTick] = jest
+        .mocked(setInterval)
+        .mock.calls.findLast(
+          ([, intervalMs]) => intervalMs !== QUERY_POLL_INTERVAL_MS,
+        )!;
       await handleTick();
       await flushTasks();
     },
