@@ -11,6 +11,7 @@ import {
   followRoute,
   getButton,
   leaveRoute,
+  standStill,
   startRecording,
   waitForUpdates,
   walkStraight,
@@ -95,13 +96,16 @@ test('head back at the start, and while searching', async ({
 }) => {
   await app.launchSignedIn();
   await startRecording(page);
-  await walkStraight(app, 10, { bearingDegrees: 250 });
+  await walkStraight(app, 60, { bearingDegrees: 250 });
+  await walkStraight(app, 55, { bearingDegrees: 70 });
+  await standStill(app, 5);
   await getButton(page, 'Head back').click();
   await expect(getChoice(page, /already there$/)).toBeVisible();
   await capture('already-there');
 
   await getButton(page, 'Go').click();
   await walkStraight(app, 200, { bearingDegrees: 250 });
+  await standStill(app, 5);
   const releaseRequest = await holdNextRequest(page, '/routes/direct');
   await getButton(page, 'Head back').click();
   await expect(getChoice(page, /Finding the way…$/)).toBeVisible();
