@@ -3,7 +3,7 @@ import type { Backdrop, BackdropOwner } from 'types/history';
 import { convertToLatLon } from 'utils/geo';
 import type { SqlExecutor } from '../database';
 import { findFavouriteRecord } from '../library/favouriteRows';
-import { findTracePositions } from '../library/traceRepository';
+import { listTracePositions } from '../library/traceRepository';
 import { upsertRow } from '../library/upsertRow';
 
 /** There is one overview, so each replaces the last. */
@@ -24,7 +24,8 @@ export async function listOwnerPoints(
   if (type === 'favourite') {
     return (await findFavouriteRecord(executor, id))?.route?.geometry ?? [];
   }
-  return (await findTracePositions(executor, id))?.map(convertToLatLon) ?? [];
+  const traces = await listTracePositions(executor, [id]);
+  return traces.at(0)?.points.map(convertToLatLon) ?? [];
 }
 
 export async function findBackdrop(

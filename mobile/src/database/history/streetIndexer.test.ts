@@ -76,6 +76,18 @@ it('stores no result that depends on a walk deleted during the run', async () =>
   expect(await readLengthM()).toBeCloseTo(600, -1.5);
 });
 
+it('stores no result that depends on a deleted walk of the same batch', async () => {
+  await saveWalk(1, 1000);
+  await saveWalk(2, 600);
+  await runIndexer(() => device.deleteRecording('day-1'));
+  expect(await readLengthM()).toBeCloseTo(600, -1.5);
+});
+
+it('measures more walks than one batch holds', async () => {
+  for (let day = 1; day <= 25; day += 1) await saveWalk(day, day * 100);
+  expect(await readLengthM()).toBeCloseTo(2500, -2);
+});
+
 it('removes a deleted walk from the map', async () => {
   await saveWalk(1, 1000);
   await runIndexer();

@@ -1,3 +1,4 @@
+import type { SqlValue } from 'services/sqlite/sqliteDriver';
 import type { Bounds, Geometry } from 'types/geo';
 import { computeBounds } from 'utils/geo';
 import { computeWalkBounds } from 'utils/history/mainArea';
@@ -9,11 +10,11 @@ import {
 import { simplifyTrace } from 'utils/history/traceLines';
 import { packLine } from 'utils/packedLine';
 import type { Database, SqlExecutor } from '../database';
-import { findTracePositions } from '../library/traceRepository';
+import { listTracePositions } from '../library/traceRepository';
 import { listStreetLines, parseLines } from './streetQueries';
 
-/** A commit costs more than a walk does, and other queries wait for a whole batch. */
-const BATCH_SIZE = 20;
+/** A statement costs more than a walk does. A batch opens no transaction, so other queries wait for one statement at most. */
+const BATCH_SIZE = 10;
 
 /** Runs before each batch. Rejects to cancel; the earlier batches stay stored. */
 type CheckCancellation = () => Promise<void>;
@@ -27,36 +28,77 @@ function serialiseLines(lines: Geometry[]): string {
   return JSON.stringify(lines.map(packLine));
 }
 
-async function writeInBatches<Item>(
-  database: Database,
+/** Returns the SQL and parameters of a table `batch` with `columnNames` and `rows`. */
+function buildBatchTable(
+  columnNames: string[],
+  rows: SqlValue[][],
+): { source: string; parameters: SqlValue[] } {
+  const placeholders = `(${columnNames.map(() => '?').join()})`;
+  return {
+    source: `WITH batch(${columnNames.join()}) AS (VALUES ${rows.map(() => placeholders).join()})`,
+    parameters: rows.flat(),
+  };
+}
+
+async function processInBatches<Item>(
   items: Item[],
   throwIfCancelled: CheckCancellation,
-  writeItem: (
-    executor: SqlExecutor,
-    item: Item,
-    index: number,
-  ) => Promise<void>,
+  processBatch: (batch: Item[], startIndex: number) => Promise<void>,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+  for (let index = 0; index < items.length; index += BATCH_SIZE) {
     await throwIfCancelled();
-    const batch = items.slice(start, start + BATCH_SIZE);
-    await database.runTransaction(async (executor) => {
-      for (const [offset, item] of batch.entries()) {
-        await writeItem(executor, item, start + offset);
-      }
-    });
+    await processBatch(items.slice(index, index + BATCH_SIZE), index);
   }
 }
 
-async function writeLines(executor: SqlExecutor, id: string): Promise<void> {
-  const points = await findTracePositions(executor, id);
-  if (!points) return;
-  const lines = simplifyTrace(points).filter((line) => line.length > 1);
-  const { south, west, north, east } = computeBounds(lines.flat());
+async function writeLines(executor: SqlExecutor, ids: string[]): Promise<void> {
+  const traces = await listTracePositions(executor, ids);
+  if (traces.length === 0) return;
+  const { source, parameters } = buildBatchTable(
+    ['id', 'south', 'west', 'north', 'east', 'lines_json'],
+    traces.map(({ recordingId, points }) => {
+      const lines = simplifyTrace(points).filter((line) => line.length > 1);
+      const { south, west, north, east } = computeBounds(lines.flat());
+      return [recordingId, south, west, north, east, serialiseLines(lines)];
+    }),
+  );
   await executor.runStatement(
-    `INSERT OR IGNORE INTO walk_lines
-     SELECT id, started_at_ms, ?, ?, ?, ?, ? FROM recordings WHERE id = ?`,
-    [south, west, north, east, serialiseLines(lines), id],
+    `${source} INSERT OR IGNORE INTO walk_lines
+     SELECT id, started_at_ms, south, west, north, east, lines_json
+     FROM batch JOIN recordings USING (id) JOIN recording_traces ON recording_id = id`,
+    parameters,
+  );
+}
+
+/** Adds the streets to `index`. Stores nothing if one of `walks` is deleted, or `new_streets` has not `expectedCount` rows. */
+function writeNewStreets(
+  executor: SqlExecutor,
+  index: StreetIndex,
+  walks: PendingWalk[],
+  expectedCount: number,
+): Promise<void> {
+  const rows: SqlValue[][] = [];
+  for (const walk of walks) {
+    const { lengthM, lines } = findNewStreets(
+      index,
+      parseLines(walk.lines_json),
+    );
+    const linesJson = serialiseLines(lines);
+    rows.push([walk.recording_id, lengthM, linesJson]);
+    // As stored, so that a resumed run gives the same result.
+    addStreets(index, parseLines(linesJson));
+  }
+  const { source, parameters } = buildBatchTable(
+    ['recording_id', 'length_m', 'lines_json'],
+    rows,
+  );
+  return executor.runStatement(
+    `${source} INSERT INTO new_streets
+     SELECT recording_id, started_at_ms, length_m, batch.lines_json
+     FROM batch JOIN walk_lines USING (recording_id)
+     WHERE (SELECT COUNT(*) FROM batch JOIN walk_lines USING (recording_id)) = ?
+       AND (SELECT COUNT(*) FROM new_streets) = ?`,
+    [...parameters, walks.length, expectedCount],
   );
 }
 
@@ -68,8 +110,9 @@ export async function storeMissingLines(
   const rows = await database.selectRows<{ recording_id: string }>(
     'SELECT recording_id FROM recording_traces EXCEPT SELECT recording_id FROM walk_lines',
   );
-  await writeInBatches(database, rows, throwIfCancelled, (executor, row) =>
-    writeLines(executor, row.recording_id),
+  const ids = rows.map((row) => row.recording_id);
+  await processInBatches(ids, throwIfCancelled, (batch) =>
+    writeLines(database, batch),
   );
   return rows.length;
 }
@@ -108,25 +151,8 @@ export async function storeMissingStreets(
   const index: StreetIndex = new Map();
   addStreets(index, await listStreetLines(database, bounds));
 
-  await writeInBatches(
-    database,
-    walks,
-    throwIfCancelled,
-    async (executor, walk, walkIndex) => {
-      const expectedCount = measuredCount + walkIndex;
-      const { lengthM, lines } = findNewStreets(
-        index,
-        parseLines(walk.lines_json),
-      );
-      const linesJson = serialiseLines(lines);
-      await executor.runStatement(
-        `INSERT INTO new_streets SELECT recording_id, started_at_ms, ?, ? FROM walk_lines
-       WHERE recording_id = ? AND (SELECT COUNT(*) FROM new_streets) = ?`,
-        [lengthM, linesJson, walk.recording_id, expectedCount],
-      );
-      // As stored, so that a resumed run gives the same result.
-      addStreets(index, parseLines(linesJson));
-    },
+  await processInBatches(walks, throwIfCancelled, (batch, startIndex) =>
+    writeNewStreets(database, index, batch, measuredCount + startIndex),
   );
   return walks.length;
 }

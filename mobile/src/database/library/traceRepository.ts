@@ -41,24 +41,17 @@ export async function writeTrace(
   );
 }
 
-async function findTuples(
-  executor: SqlExecutor,
-  recordingId: string,
-): Promise<PointTuple[] | null> {
-  const [row] = await executor.selectRows<{ points_json: string }>(
-    'SELECT points_json FROM recording_traces WHERE recording_id = ?',
-    [recordingId],
-  );
-  return row ? JSON.parse(row.points_json) : null;
-}
-
 /** Returns null if the trace has not been downloaded. */
 export async function findTrace(
   executor: SqlExecutor,
   recordingId: string,
 ): Promise<RecordingPoint[] | null> {
-  const tuples = await findTuples(executor, recordingId);
-  if (!tuples) return null;
+  const [row] = await executor.selectRows<{ points_json: string }>(
+    'SELECT points_json FROM recording_traces WHERE recording_id = ?',
+    [recordingId],
+  );
+  if (!row) return null;
+  const tuples: PointTuple[] = JSON.parse(row.points_json);
   return tuples.map(([lat, lon, timeMs, speed, accuracyM, segmentIndex]) => ({
     lat,
     lon,
@@ -69,18 +62,30 @@ export async function findTrace(
   }));
 }
 
-/** Like `findTrace`, without the cost of formatting each point's time. */
-export async function findTracePositions(
+/** Skips the cost of formatting each point's time. Leaves out a trace that has not been downloaded. */
+export async function listTracePositions(
   executor: SqlExecutor,
-  recordingId: string,
-): Promise<SegmentPoint[] | null> {
-  const tuples = await findTuples(executor, recordingId);
-  if (!tuples) return null;
-  return tuples.map(([lat, lon, , , , segmentIndex]) => ({
-    lat,
-    lon,
-    segmentIndex,
-  }));
+  recordingIds: string[],
+): Promise<{ recordingId: string; points: SegmentPoint[] }[]> {
+  const rows = await executor.selectRows<{
+    recording_id: string;
+    points_json: string;
+  }>(
+    `SELECT recording_id, points_json FROM recording_traces
+     WHERE recording_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(recordingIds)],
+  );
+  return rows.map((row) => {
+    const tuples: PointTuple[] = JSON.parse(row.points_json);
+    return {
+      recordingId: row.recording_id,
+      points: tuples.map(([lat, lon, , , , segmentIndex]) => ({
+        lat,
+        lon,
+        segmentIndex,
+      })),
+    };
+  });
 }
 
 export async function isTraceStored(
