@@ -1,9 +1,10 @@
 """Storage quotas. A feature checks one only when a write adds to it."""
 
 from enum import StrEnum
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from wend.core.database import Base, db
@@ -31,11 +32,11 @@ LIMITS_BY_QUOTA = {
 
 
 def count_user_rows(model: type[Base], user_id: UUID) -> int:
-    return _measure_usage(select(func.count()).select_from(model), user_id)
+    return _measure_usage(_build_count_query(model), user_id)
 
 
 def sum_user_bytes(size_column: InstrumentedAttribute[int], user_id: UUID) -> int:
-    return _measure_usage(select(func.sum(size_column)), user_id)
+    return _measure_usage(_build_sum_query(size_column), user_id)
 
 
 def is_over_quota(quota: Quota, usage: int) -> bool:
@@ -50,6 +51,16 @@ def check_quota(quota: Quota, usage: int) -> None:
         )
 
 
+@cache
+def _build_count_query(model: type[Base]) -> Select[int]:
+    return select(func.count()).select_from(model).filter_by(user_id=bindparam("user_id"))
+
+
+@cache
+def _build_sum_query(size_column: InstrumentedAttribute[int]) -> Select[int]:
+    return select(func.sum(size_column)).filter_by(user_id=bindparam("user_id"))
+
+
 def _measure_usage(query: Select[int], user_id: UUID) -> int:
     """Include the pending changes of this transaction, which the query flushes."""
-    return db.session.scalar(query.filter_by(user_id=user_id)) or 0
+    return db.session.scalar(query, {"user_id": user_id}) or 0

@@ -2,7 +2,7 @@
 
 from typing import Annotated, Self
 
-from pydantic import Field, StrictBool, model_validator
+from pydantic import ConfigDict, Field, StrictBool, model_validator
 
 from wend.core.schemas import (
     Geometry,
@@ -29,6 +29,12 @@ from wend.engine.network.facts import PoiKind
 MinuteOfWeek = Annotated[NonNegativeInteger, Field(le=MINUTES_PER_WEEK)]
 
 
+class LineItem(Schema):
+    """A route has hundreds of these, and pydantic serialises a string faster than an enum."""
+
+    model_config = ConfigDict(use_enum_values=True)
+
+
 class Season(Schema):
     """Applies every year from `firstDay` until the next season. The first begins on 01-01."""
 
@@ -50,12 +56,12 @@ class Schedule(Schema):
     seasons: Annotated[list[Season], Field(max_length=60, fail_fast=True)] | None
 
 
-class Landmark(Schema):
+class Landmark(LineItem):
     name: Label | None
     kind: PoiKind
 
 
-class Instruction(Schema):
+class Instruction(LineItem):
     """A manoeuvre at `geometry[pointIndex]`, from `previousStreetName` onto `streetName`."""
 
     type: InstructionType
@@ -71,7 +77,7 @@ class Instruction(Schema):
 Instructions = Annotated[list[Instruction], Field(max_length=5_000, fail_fast=True)]
 
 
-class GeometryRange(Schema):
+class GeometryRange(LineItem):
     """The points `startIndex` to `endIndex`, both included."""
 
     start_index: NonNegativeInteger
@@ -104,7 +110,7 @@ class RouteWarning(GeometryRange):
     closes_at: Timestamp | None = Field(default=None, description="Null if already closed.")
 
 
-class Highlight(Schema):
+class Highlight(LineItem):
     """Something beside the line that is not a waypoint, `offsetM` from the start."""
 
     type: HighlightType

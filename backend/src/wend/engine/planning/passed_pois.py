@@ -22,7 +22,7 @@ def add_passed_pois(
     # The arc before an anchor is not walked as far as its head.
     cut_indices = {stop.arc_index for stop in stops if stop.anchor}
     passed = [
-        (weight, arc_index, Poi(access_point, group, category, weight))
+        (weight, arc_index, access_point, group, category)
         for weight, arc_index, access_point, group, category in _list_passed(
             context.graph.arcs, arcs, candidates.pois
         )
@@ -35,25 +35,24 @@ def add_passed_pois(
     offsets_m = [0.0, *context.graph.arcs["length_m"][arcs].cumsum().tolist()]
     min_spacing_m = weights.MIN_STOP_SPACING_RATIO * context.requested_m
     stops = list(stops)
+    groups, categories = {poi.group for poi in pois}, {poi.category for poi in pois}
     for count_limit, requires_new_category in ((max_count, True), (poi_count, False)):
-        for weight, arc_index, poi in passed:
+        for weight, arc_index, access_point, group, category in passed:
             if len(pois) >= count_limit or weight < weights.MIN_POI_WEIGHT:
                 break
-            is_duplicate = any(
-                other.group == poi.group
-                or (requires_new_category and other.category == poi.category)
-                for other in pois
-            )
+            is_duplicate = group in groups or (requires_new_category and category in categories)
             if not is_duplicate and all(
                 abs(offsets_m[arc_index] - offsets_m[stop.arc_index]) >= min_spacing_m
                 for stop in stops
                 if stop.poi or stop.anchor or stop.arc_index == len(arcs)
             ):
-                pois.append(poi)
-                stops.append(Stop(arc_index, poi))
+                pois.append(Poi(access_point, group, category, weight))
+                stops.append(Stop(arc_index, pois[-1]))
+                groups.add(group)
+                categories.add(category)
     if not pois and max_count:
-        _, arc_index, poi = passed[0]
-        stops.append(Stop(arc_index, poi))
+        weight, arc_index, access_point, group, category = passed[0]
+        stops.append(Stop(arc_index, Poi(access_point, group, category, weight)))
     return sorted(stops, key=lambda stop: stop.arc_index)
 
 
