@@ -68,7 +68,7 @@ def _build_sea(
     """Return the sea within `bounds`; where the extract cuts a coastline, within the region."""
     if not len(coastlines):
         return coastlines
-    frame = shapely.box(*bounds)
+    frame: BaseGeometry = shapely.box(*bounds)
     if len(_find_open_ends(coastlines, frame)):
         frame = shapely.intersection(frame, shapely.box(*region_bounds))
         if not frame.area:
