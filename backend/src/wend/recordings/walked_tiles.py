@@ -15,7 +15,15 @@ from sqlalchemy import bindparam, delete, exists, select, tuple_
 
 from wend.core.database import db
 from wend.engine.models import Coordinate
-from wend.engine.network.cells import decode_cells, find_cell_bounds, join_cell_ids, split_cell_ids
+from wend.engine.network.cells import (
+    CELL_SIZE_M,
+    decode_cells,
+    find_cell_bounds,
+    get_cell_centres,
+    join_cell_ids,
+    list_corners,
+    split_cell_ids,
+)
 from wend.recordings.models import RecordingRow, WalkedTileRow
 from wend.services.container import get_current_time
 from wend.users.service import begin_user_write
@@ -29,6 +37,7 @@ MAX_TILE_COUNT = 1_000
 _DAY_DTYPE = np.dtype("<u2")
 _FIRST_DAY = date(1970, 1, 1)
 _CELL_OFFSETS = join_cell_ids(*np.indices((TILE_SIZE, TILE_SIZE)))
+_CORNER_OFFSETS = _CELL_OFFSETS[[0, 0, -1, -1], [0, -1, 0, -1]]
 
 _IS_USERS_TILE = WalkedTileRow.user_id == bindparam("user_id")
 _IS_RECENT_RECORDING = (RecordingRow.user_id == bindparam("user_id")) & (
@@ -60,10 +69,12 @@ def load_walked_cells(user_id: UUID, centre: Coordinate, radius_m: float) -> NDA
     south, west, north, east = (bound // TILE_SIZE for bound in find_cell_bounds(centre, radius_m))
     parameters = {"user_id": user_id, "south": south, "west": west, "north": north, "east": east}
     earliest_day = _get_day_number(_get_earliest_start())
+    tiles = db.session.execute(_SELECT_TILES, parameters).all()
+    indices = np.array([(row, column) for row, column, _ in tiles], np.int64).reshape(-1, 2)
+    first_ids = join_cell_ids(*(TILE_SIZE * indices.T))
     cells = [
-        _CELL_OFFSETS[_decode_days(days) >= earliest_day]
-        + join_cell_ids(np.array(row * TILE_SIZE), np.array(column * TILE_SIZE))
-        for row, column, days in db.session.execute(_SELECT_TILES, parameters)
+        _CELL_OFFSETS[_decode_days(tiles[index].days) >= earliest_day] + first_ids[index]
+        for index in _find_tiles_in_longitude_range(first_ids, centre, radius_m)
     ]
     return np.concatenate([np.empty(0, np.int64), *cells])
 
@@ -85,6 +96,18 @@ def add_walked_cells(recording: RecordingRow) -> None:
 
 def drop_walked_tiles(user_id: UUID) -> None:
     db.session.execute(delete(WalkedTileRow).filter_by(user_id=user_id))
+
+
+def _find_tiles_in_longitude_range(
+    first_ids: NDArray[np.int64], centre: Coordinate, radius_m: float
+) -> NDArray[np.intp]:
+    """Columns slant far from the prime meridian, so half of the queried tiles can lie outside."""
+    square_lons = list_corners(centre, radius_m + CELL_SIZE_M)[:, 1]
+    corner_ids = first_ids[:, None] + _CORNER_OFFSETS
+    lons = get_cell_centres(corner_ids.ravel())[:, 1].reshape(corner_ids.shape)
+    return np.flatnonzero(
+        (lons.max(axis=1) >= square_lons.min()) & (lons.min(axis=1) <= square_lons.max())
+    )
 
 
 def _needs_rebuild(user_id: UUID) -> bool:
