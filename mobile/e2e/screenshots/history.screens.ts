@@ -6,12 +6,7 @@ import {
   openTab,
   tapButton,
 } from '../support/librarySteps';
-import {
-  addNote,
-  followRoute,
-  getButton,
-  startNavigation,
-} from '../support/walkSteps';
+import { addNote, followRoute, startNavigation } from '../support/walkSteps';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -99,7 +94,7 @@ test('the summary of an unsaved walk', async ({ app, page, capture }) => {
   await addNote(page, 'Bench by pond');
   await followRoute(app, 1500);
   await tapButton(page, 'Finish');
-  await expect(getButton(page, 'Save recording')).toBeVisible();
+  await expect(page.getByText(/38\sm climb/)).toBeVisible();
   await capture('summary-highlights');
   await tapButton(page, 'Trim');
   await capture('summary-trim-notes');
