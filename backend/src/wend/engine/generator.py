@@ -104,7 +104,7 @@ def _run_attempts(context: Context, rng: np.random.Generator) -> list[AcceptedPa
             draft: Path | None = context.shortest_path
         else:
             targets = select_targets(context, candidates, rng, is_retry=attempt > 0)
-            draft = connect_targets(context, targets, radius_m)
+            draft = connect_targets(context, targets, radius_m, candidates.familiarity)
         path = draft and fit_path(context, objective, candidates, draft)
 
         if path and objective.is_accepted(path):

@@ -107,6 +107,8 @@ HEURISTIC_FACTOR = 0.8
 # this much per metre requested, up to the maximum.
 LEG_HEURISTIC_FACTOR_PER_M = 0.00008
 MAX_LEG_HEURISTIC_FACTOR = 1.25
+# A leg cannot avoid this power of the surroundings' familiarity, so its estimate includes that.
+UNAVOIDABLE_FAMILIARITY_EXPONENT = 4
 # The factor of the length fit's forward search.
 SECTION_HEURISTIC_FACTOR = 0.6
 # Its backward search estimates by this factor of the forward search's cost.

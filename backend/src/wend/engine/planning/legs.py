@@ -14,14 +14,16 @@ from wend.engine.search.models import NO_INDEX
 from wend.engine.search.router import Router, Terminal
 
 
-def connect_targets(context: Context, targets: list[Target | Snap], radius_m: float) -> Path | None:
-    """Return a path from the start through `targets`, or None if one is out of reach."""
+def connect_targets(
+    context: Context, targets: list[Target | Snap], radius_m: float, familiarity: float = 0.0
+) -> Path | None:
+    """Return a path from the start through `targets`, or None if one is out of reach.
+
+    `familiarity` is that of the surroundings, 0 to 1.
+    """
     router, graph = context.router, context.graph
     max_length_m = context.requested_m * (1 + rules.MAX_ERROR_RATIO)
-    heuristic_factor = min(
-        max(weights.LEG_HEURISTIC_FACTOR_PER_M * context.requested_m, weights.HEURISTIC_FACTOR),
-        weights.MAX_LEG_HEURISTIC_FACTOR,
-    )
+    heuristic_factor = _compute_heuristic_factor(context, familiarity)
     arcs: Integers = np.empty(0, np.int32)
     stops = [Stop(0, anchor=context.anchors[0])]
     walked_samples: list[Floats] = []
@@ -51,6 +53,17 @@ def create_departure_terminal(router: Router, earlier_arcs: Integers, stop: Stop
         return router.create_node_terminal(earlier_arcs.item(-1))
     way_back = router.graph.arcs["twin"].item(earlier_arcs[-1]) if len(earlier_arcs) else NO_INDEX
     return router.create_edge_terminal(stop.anchor, retraced_arc=way_back)
+
+
+def _compute_heuristic_factor(context: Context, familiarity: float) -> float:
+    router = context.router
+    factor = min(
+        max(weights.LEG_HEURISTIC_FACTOR_PER_M * context.requested_m, weights.HEURISTIC_FACTOR),
+        weights.MAX_LEG_HEURISTIC_FACTOR,
+    )
+    unavoidable_familiarity: float = familiarity**weights.UNAVOIDABLE_FAMILIARITY_EXPONENT
+    familiar_cost = router.model.comfort_weight * router.model.familiar_surcharge
+    return factor * (1 + unavoidable_familiarity * familiar_cost / router.typical_cost)
 
 
 def _create_target_terminal(context: Context, arcs: Integers, target: Target | Snap) -> Terminal:
