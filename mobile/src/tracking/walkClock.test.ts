@@ -8,6 +8,7 @@ import {
   expectWithin,
   parsePath,
 } from 'test/trackerDriver';
+import { createTracker, trackFixes } from './tracker';
 
 const HOUR_MS = 3_600_000;
 /** 1,024 weeks: the error of a receiver that missed a GPS week rollover. */
@@ -100,4 +101,17 @@ it('dates a walk by a clock that was corrected while armed', () => {
   const expectedMs = driver.getDeviceTimeMs();
   driver.walk(parsePath('0,0 200,0'));
   expectWithin(driver.tracker.recorder.startedAtMs, expectedMs, 10_000);
+});
+
+it('keeps the fixes that follow two batches which were only delivered late', () => {
+  const fixes = simulateWalk(parsePath('0,0 3000,0'));
+  const endMs = fixes[fixes.length - 1].timestampMs;
+  const tracker = createTracker('manual', WALK_START_MS, 2.5);
+  trackFixes(tracker, null, fixes.slice(0, 300), fixes[299].timestampMs);
+
+  trackFixes(tracker, null, [fixes[300]], endMs - 1000);
+  trackFixes(tracker, null, [fixes[301]], endMs);
+  trackFixes(tracker, null, fixes.slice(302), endMs);
+
+  expect(tracker.recorder.trace.distanceM).toBeGreaterThan(2900);
 });

@@ -76,6 +76,21 @@ function isLiveStream(previous: SkewedBatch, batch: SkewedBatch): boolean {
   );
 }
 
+/** Fixes that were only delivered late look like a clock that was set forward, until they catch up with it. */
+function revertFalseCorrection(clock: WalkClock, newestFix: LocationFix): void {
+  const deviceTimeMs = clock.lastWalkTimeMs - clock.deviceOffsetMs;
+  const hasCaughtUp =
+    Math.abs(newestFix.timestampMs - deviceTimeMs) <= MAX_SKEW_MS;
+  if (
+    hasCaughtUp &&
+    !clock.pendingJump &&
+    clock.fixOffsetMs - clock.deviceOffsetMs > MAX_SKEW_MS
+  ) {
+    clock.deviceOffsetMs = clock.fixOffsetMs;
+    advanceClock(clock, deviceTimeMs);
+  }
+}
+
 /**
  * Returns the fixes of a sorted batch that are newer than `afterMs`, in walk time.
  * Two consecutive batches with the same skew correct the clock's offsets.
@@ -88,6 +103,7 @@ export function alignFixes(
   if (fixes.length === 0) {
     return [];
   }
+  revertFalseCorrection(clock, fixes[fixes.length - 1]);
   const previous = clock.skewedBatch;
   clock.skewedBatch = null;
   const currentFixes = selectCurrentFixes(clock, fixes, afterMs);
