@@ -44,7 +44,7 @@ test('a manual recording is listed with its note', async ({ app, page }) => {
   await getButton(page, 'Stop').click();
   await getButton(page, 'Save recording').click();
 
-  await page.getByRole('button', { name: /walk.*0\.4 km/ }).click();
+  await page.getByRole('button', { name: /Today · 0\.4 km/ }).click();
 
   await expect(getButton(page, 'Edit note: Bench by pond')).toBeVisible();
 });
@@ -121,7 +121,7 @@ test('a paused walk reaches another phone as 1.0 km in two segments', async ({
   await openTab(secondApp.page, 'Recordings');
 
   await expect(
-    secondApp.page.getByRole('button', { name: /walk.*1\.0 km/ }),
+    secondApp.page.getByRole('button', { name: / · 1\.0 km/ }),
   ).toBeVisible();
   const { points }: RecordingDetail = await (await download).json();
   expect(splitIntoSegments(points)).toHaveLength(2);
@@ -142,7 +142,7 @@ test('a walk trimmed at both ends is saved as the part between them', async ({
   await getButton(page, 'Save recording').click();
 
   await expect(
-    page.getByRole('button', { name: /walk.*0\.4 km/ }),
+    page.getByRole('button', { name: /Today · 0\.4 km/ }),
   ).toBeVisible();
 });
 
@@ -160,7 +160,7 @@ test('offline, a walk becomes a favourite route from its summary', async ({
   await page.getByRole('tab', { name: 'Favourites' }).click();
 
   await expect(
-    page.getByRole('button', { name: /walk.*0\.4 km/ }),
+    page.getByRole('button', { name: /Today · 0\.4 km/ }),
   ).toBeVisible();
 });
 

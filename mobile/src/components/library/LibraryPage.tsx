@@ -17,9 +17,6 @@ import { SPACE } from 'theme';
 import { LoadFailureView } from './LoadFailureView';
 import { SearchBar } from './SearchBar';
 
-/** In screen heights. The default of 21 mounts over a hundred swipeable rows. */
-export const LIST_WINDOW_SIZE = 3;
-
 interface Props extends PropsWithChildren {
   collection: 'favourites' | 'recordings';
   list: PagedList<unknown>;
