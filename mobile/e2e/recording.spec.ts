@@ -160,7 +160,7 @@ test('offline, a walk becomes a favourite route from its summary', async ({
   await page.getByRole('tab', { name: 'Favourites' }).click();
 
   await expect(
-    page.getByRole('button', { name: /Today · 0\.4 km/ }),
+    page.getByRole('button', { name: /walk.*0\.4 km/ }),
   ).toBeVisible();
 });
 

@@ -17,6 +17,9 @@ import { SPACE } from 'theme';
 import { LoadFailureView } from './LoadFailureView';
 import { SearchBar } from './SearchBar';
 
+/** In screen heights. The default of 21 mounts over a hundred swipeable rows; at 3 a fast scroll can stall. */
+export const LIST_WINDOW_SIZE = 7;
+
 interface Props extends PropsWithChildren {
   collection: 'favourites' | 'recordings';
   list: PagedList<unknown>;

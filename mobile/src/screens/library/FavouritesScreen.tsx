@@ -10,7 +10,7 @@ import {
   DeleteFavouriteDialog,
   RenameFavouriteDialog,
 } from 'components/library/FavouriteDialogs';
-import { LibraryPage } from 'components/library/LibraryPage';
+import { LibraryPage, LIST_WINDOW_SIZE } from 'components/library/LibraryPage';
 import { ReadOnlyNotice } from 'components/library/ReadOnlyNotice';
 import { useAppNavigation } from 'hooks/common/useAppNavigation';
 import { useAppSelector } from 'hooks/common/useStore';
@@ -63,6 +63,7 @@ export function FavouritesScreen(): ReactElement {
           data={list.items}
           contentContainerStyle={styles.list}
           ListHeaderComponent={renderNotice()}
+          windowSize={LIST_WINDOW_SIZE}
           onEndReached={list.loadNextPage}
           renderItem={({ item }) => (
             <FavouriteCard

@@ -9,7 +9,7 @@ import {
   findBackupProblem,
 } from 'components/library/BackupNotice';
 import { DeleteRecordingDialog } from 'components/library/DeleteRecordingDialog';
-import { LibraryPage } from 'components/library/LibraryPage';
+import { LibraryPage, LIST_WINDOW_SIZE } from 'components/library/LibraryPage';
 import { RecordingCard } from 'components/library/RecordingCard';
 import {
   RenameRecordingDialog,
@@ -64,6 +64,7 @@ export function RecordingsScreen(): ReactElement {
           initialNumToRender={INITIAL_ROW_COUNT}
           stickySectionHeadersEnabled={false}
           contentContainerStyle={styles.list}
+          windowSize={LIST_WINDOW_SIZE}
           onEndReached={list.loadNextPage}
           ListHeaderComponent={
             search.inputText === null ? (
