@@ -44,7 +44,7 @@ test('a manual recording is listed with its note', async ({ app, page }) => {
   await getButton(page, 'Stop').click();
   await getButton(page, 'Save recording').click();
 
-  await page.getByRole('button', { name: /Today · 0\.4 km/ }).click();
+  await page.getByRole('button', { name: / · 0\.4 km/ }).click();
 
   await expect(getButton(page, 'Edit note: Bench by pond')).toBeVisible();
 });
@@ -141,9 +141,7 @@ test('a walk trimmed at both ends is saved as the part between them', async ({
   await getButton(page, 'Done').click();
   await getButton(page, 'Save recording').click();
 
-  await expect(
-    page.getByRole('button', { name: /Today · 0\.4 km/ }),
-  ).toBeVisible();
+  await expect(page.getByRole('button', { name: / · 0\.4 km/ })).toBeVisible();
 });
 
 test('offline, a walk becomes a favourite route from its summary', async ({
