@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from 'services/servicesContext';
 
-/** The one thing that the map points out on a route. */
+/** The item of a route that the map highlights. */
 type RouteSelection =
   | { type: 'place' | 'warning'; id: string }
   | { type: 'profile'; offsetM: number };

@@ -240,7 +240,7 @@ describe('the options row', () => {
     expect(await screen.findByText('No steps (no data here)')).toBeVisible();
   });
 
-  it('blames missing data when such an area has no step-free walk', async () => {
+  it('reports missing data when such an area has no step-free walk', async () => {
     const { server } = await renderWithOptions(
       '2026-12-01T10:00Z',
       { stepFree: true },
